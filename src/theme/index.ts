@@ -1,0 +1,5 @@
+export * from './createStyleHook';
+export * from './palette';
+export * from './theme';
+export * from './ThemeProvider';
+export * from './tokens';
