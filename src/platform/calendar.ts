@@ -1,0 +1,32 @@
+interface CalendarEventBase {
+  /** Unique per occurrence of a recurring event. */
+  id: string;
+  title: string;
+  location: string | null;
+  /** The calendar's colour, as #rrggbb. */
+  color: string | null;
+}
+
+export interface TimedEvent extends CalendarEventBase {
+  isAllDay: false;
+  /** ISO 8601 instants. */
+  startsAt: string;
+  endsAt: string;
+}
+
+export interface AllDayEvent extends CalendarEventBase {
+  isAllDay: true;
+  /** Calendar dates (YYYY-MM-DD), both inclusive. */
+  startDate: string;
+  endDate: string;
+}
+
+export type CalendarEvent = TimedEvent | AllDayEvent;
+
+export interface DeviceCalendar {
+  /**
+   * Events that overlap the local dates `from` to `to` (YYYY-MM-DD, both
+   * inclusive). Rejects without the `calendar` permission.
+   */
+  listEvents(from: string, to: string): Promise<CalendarEvent[]>;
+}

@@ -1,0 +1,5 @@
+export type HapticEffect = 'selection' | 'light' | 'medium' | 'success';
+
+export interface Haptics {
+  trigger(effect: HapticEffect): void;
+}
