@@ -56,3 +56,15 @@ export interface Player {
   getStatus(): PlayerStatus;
   subscribe(listener: (status: PlayerStatus) => void): Unsubscribe;
 }
+
+export const IDLE_RECORDER: RecorderStatus = {
+  state: 'idle',
+  durationMs: 0,
+  level: 0,
+};
+
+export const IDLE_PLAYER: PlayerStatus = {
+  state: 'idle',
+  positionMs: 0,
+  durationMs: 0,
+};
