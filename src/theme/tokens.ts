@@ -43,6 +43,8 @@ export const sizes = {
   chipHeight: 32,
   progressHeight: 6,
   dot: 8,
+  switchWidth: 48,
+  switchThumb: 24,
   sheetHandleWidth: 36,
   taskRing: 24,
   swipeTile: 70,

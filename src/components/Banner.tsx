@@ -1,0 +1,79 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  createStyleHook,
+  spacing as spacingTokens,
+  tones,
+  useTheme,
+  type Tone,
+} from '../theme';
+import type { Action } from './action';
+import { Icon, type IconName } from './Icon';
+import { SpringPressable } from './SpringPressable';
+import { Text } from './Text';
+
+type Props = {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A tinted inline notice: an error, a denied permission, a limit, or waiting for a connection. */
+export function Banner({
+  message,
+  title,
+  tone = 'neutral',
+  icon,
+  action,
+  style,
+}: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { foreground, fill } = tones[tone];
+  const isError = tone === 'danger';
+  return (
+    <View
+      role={isError ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[fill] }, style]}
+    >
+      <Icon
+        name={
+          icon ?? (isError ? 'alert-circle-outline' : 'information-outline')
+        }
+        color={foreground}
+      />
+      <View style={styles.body}>
+        {title ? <Text variant="calloutStrong">{title}</Text> : null}
+        <Text variant="callout" color={title ? 'secondary' : 'text'}>
+          {message}
+        </Text>
+        {action && (
+          <SpringPressable
+            hitSlop={spacingTokens.sm}
+            onPress={action.onPress}
+            style={styles.action}
+          >
+            <Text variant="calloutStrong" color={foreground}>
+              {action.label}
+            </Text>
+          </SpringPressable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ radii, spacing }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.group,
+  },
+  body: { flex: 1, gap: spacing.xxs },
+  action: { alignSelf: 'flex-start', paddingVertical: spacing.xs },
+}));

@@ -1,0 +1,68 @@
+import { Pressable, View } from 'react-native';
+import { createStyleHook, spacing as spacingTokens } from '../theme';
+import { Text } from './Text';
+
+type Props<Value> = {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={{ top: spacingTokens.xs, bottom: spacingTokens.xs }}
+            onPress={() => onChange(option.value)}
+            style={({ pressed }) => [
+              styles.segment,
+              isSelected && styles.thumb,
+              pressed && styles.pressed,
+            ]}
+          >
+            <Text
+              variant="section"
+              color={isSelected ? 'heading' : 'muted'}
+              numberOfLines={1}
+              isFixedSize
+            >
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(
+  ({ colors, opacities, radii, shadows, sizes, spacing }) => ({
+    track: {
+      flexDirection: 'row',
+      height: sizes.segmentedHeight,
+      padding: spacing.xxs,
+      borderRadius: radii.full,
+      backgroundColor: colors.track,
+    },
+    segment: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: spacing.xs,
+      borderRadius: radii.full,
+    },
+    thumb: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
+    pressed: { opacity: opacities.pressed },
+  }),
+);

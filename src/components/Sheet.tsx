@@ -1,0 +1,168 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../hooks/useBackButton';
+import {
+  createStyleHook,
+  durationsMs,
+  sizes as sizeTokens,
+  spacing as spacingTokens,
+} from '../theme';
+import { SheetHeader } from './SheetHeader';
+
+/** True below a Sheet, where text inputs must report their focus to it. */
+export const InsideSheetContext = createContext(false);
+
+type Props = {
+  isOpen: boolean;
+  onClose: () => void;
+  /** Shows a header with a Done button. Without it, `children` can render their own SheetHeader. */
+  title?: string;
+  /** Rendered through a portal, so the state of a text input belongs in a component inside the sheet. */
+  children: ReactNode;
+};
+
+const ANIMATION = { duration: durationsMs.sheet };
+
+/** A modal sheet as high as its content. The content is mounted only while the sheet is visible. */
+export function Sheet(props: Props) {
+  const [isMounted, setIsMounted] = useState(false);
+  if (props.isOpen && !isMounted) {
+    setIsMounted(true);
+  }
+  return isMounted ? (
+    <MountedSheet {...props} onHidden={() => setIsMounted(false)} />
+  ) : null;
+}
+
+function MountedSheet({
+  isOpen,
+  onClose,
+  onHidden,
+  title,
+  children,
+}: Props & { onHidden: () => void }) {
+  const styles = useStyles();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const safeArea = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  useBackButton(isOpen, onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (isOpen) {
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
+  const handleDismiss = () => {
+    if (isOpen) {
+      onClose();
+    }
+    onHidden();
+  };
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION}
+      topInset={safeArea.top + spacingTokens.lg}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{
+        marginHorizontal: Math.max(0, width - sizeTokens.sheetWidth) / 2,
+      }}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          aria-modal
+          role="dialog"
+          aria-label={title}
+          style={[
+            styles.content,
+            { paddingBottom: safeArea.bottom + spacingTokens.lg },
+          ]}
+        >
+          <InsideSheetContext value>
+            {title !== undefined && (
+              <SheetHeader title={title} onDone={onClose} />
+            )}
+            {children}
+          </InsideSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel={t('close')}
+      accessibilityHint={t('dismiss')}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+function SheetBackground() {
+  return <View style={useStyles().background} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createStyleHook(
+  ({ colors, radii, shadows, sizes, spacing }) => ({
+    backdrop: { backgroundColor: colors.backdrop },
+    background: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      bottom: 0,
+      left: 0,
+      pointerEvents: 'none',
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      backgroundColor: colors.sheet,
+      boxShadow: shadows.sheet,
+    },
+    handle: {
+      alignSelf: 'center',
+      width: sizes.sheetHandleWidth,
+      height: spacing.xs,
+      marginVertical: spacing.sm,
+      borderRadius: radii.full,
+      backgroundColor: colors.border,
+    },
+    content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
+  }),
+);

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyleHook } from '../theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+type Props = {
+  title: string;
+  onDone: () => void;
+  doneLabel?: string;
+  isDoneDisabled?: boolean;
+};
+
+export function SheetHeader({
+  title,
+  onDone,
+  doneLabel,
+  isDoneDisabled,
+}: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <Text
+        role="heading"
+        variant="bodyStrong"
+        color="heading"
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <Button
+        isCompact
+        label={doneLabel ?? t('done')}
+        isDisabled={isDoneDisabled}
+        onPress={onDone}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.xs,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '../hooks/useBackButton';
+import type { Selection } from '../hooks/useSelection';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+import { createStyleHook } from '../theme';
+import {
+  ScreenFrameContext,
+  useScreenFrame,
+  type ScreenFrame,
+} from './ScreenFrame';
+
+type Props = {
+  selection: Selection;
+  /** The list's Screen. */
+  children: ReactNode;
+  renderDetail: (id: string) => ReactNode;
+  /** Fills the detail pane while nothing is selected. */
+  placeholder: ReactNode;
+};
+
+/**
+ * A list beside its detail. When the window narrows, an open detail covers the
+ * list without remounting, so it keeps its unsent text.
+ */
+export function SplitView({
+  selection: { selectedId, clear },
+  children,
+  renderDetail,
+  placeholder,
+}: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isSplit } = useWindowLayout();
+  const { floatingControlsHeight } = useScreenFrame();
+  const isListCovered = !isSplit && selectedId !== null;
+  useBackButton(useIsFocused() && isListCovered, clear);
+  const detailFrame = useMemo<ScreenFrame>(
+    () => ({
+      leadingAction: isSplit
+        ? null
+        : { icon: 'chevron-left', label: t('back'), onPress: clear },
+      close: clear,
+      floatingControlsHeight,
+    }),
+    [clear, floatingControlsHeight, isSplit, t],
+  );
+
+  return (
+    <View style={styles.container}>
+      <View
+        aria-hidden={isListCovered}
+        style={isSplit ? styles.listPane : styles.fill}
+      >
+        {children}
+      </View>
+      {(isSplit || isListCovered) && (
+        <View
+          key={selectedId}
+          style={isSplit ? styles.fill : StyleSheet.absoluteFill}
+        >
+          <ScreenFrameContext value={detailFrame}>
+            {selectedId === null ? placeholder : renderDetail(selectedId)}
+          </ScreenFrameContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, sizes }) => ({
+  container: { flex: 1, flexDirection: 'row', backgroundColor: colors.canvas },
+  fill: { flex: 1, zIndex: 0 },
+  listPane: {
+    width: sizes.listPaneWidth,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderRightColor: colors.hairline,
+  },
+}));
