@@ -1,0 +1,148 @@
+/** Messages between the app and the editor page. Both sides validate what they receive. */
+import { z } from 'zod';
+import { isAllowedLink } from '../../domain/linkAddress';
+
+const linkSchema = z.string().refine(isAllowedLink);
+const entityKindSchema = z.enum(['person', 'project', 'organization']);
+
+/** Identifies one load of one document; messages of another session are not applied to it. */
+const sessionId = z.number().int();
+/** The count of local changes in a session. */
+const revision = z.number().int().nonnegative();
+
+const commandSchema = z.enum([
+  'bold',
+  'italic',
+  'strike',
+  'heading',
+  'bulletList',
+  'orderedList',
+  'taskList',
+  'indent',
+  'outdent',
+  'table',
+  'addRow',
+  'deleteRow',
+  'addColumn',
+  'deleteColumn',
+  'deleteTable',
+  'mention',
+  'reminder',
+  'undo',
+  'redo',
+  'focus',
+  'blur',
+]);
+
+const configurationSchema = z.object({
+  scheme: z.enum(['light', 'dark']),
+  fontScale: z.number().positive(),
+  labels: z.object({
+    editor: z.string(),
+    placeholder: z.string(),
+    checkbox: z.string(),
+    /** Contains "{time}". */
+    reminderSet: z.string(),
+    reminderPast: z.string(),
+    reminderMissingTime: z.string(),
+    reminderInvalidTime: z.string(),
+  }),
+});
+
+const annotationsSchema = z.object({
+  /** Detected mentions to underline. */
+  underlines: z.array(
+    z.object({
+      blockId: z.string(),
+      text: z.string().min(1),
+      entityId: z.string(),
+      kind: entityKindSchema,
+    }),
+  ),
+  /** The current name and kind of each entity link; a deleted entity is absent. */
+  linkedEntities: z.record(
+    z.object({ name: z.string(), kind: entityKindSchema }),
+  ),
+  /** Reminders at or before this minute of the day are past. Null disables reminder chips. */
+  elapsedMinute: z.number().nullable(),
+});
+
+const formatStateSchema = z.object({
+  activeCommands: z.array(commandSchema),
+  canUndo: z.boolean(),
+  canRedo: z.boolean(),
+  /** The link and the underlined entity at the cursor. */
+  href: linkSchema.nullable(),
+  entityId: z.string().nullable(),
+});
+
+const hostMessageSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('configure'),
+    configuration: configurationSchema,
+  }),
+  z.object({ type: z.literal('load'), sessionId, html: z.string() }),
+  // Ignored unless `revision` is the page's current one.
+  z.object({
+    type: z.literal('replace'),
+    sessionId,
+    revision,
+    html: z.string(),
+  }),
+  z.object({ type: z.literal('annotate'), annotations: annotationsSchema }),
+  z.object({ type: z.literal('command'), command: commandSchema }),
+  z.object({ type: z.literal('setLink'), href: linkSchema.nullable() }),
+  z.object({
+    type: z.literal('insertMention'),
+    entityId: z.string(),
+    name: z.string().min(1),
+    replacedText: z.string().min(1),
+  }),
+  z.object({ type: z.literal('reveal'), blockId: z.string() }),
+]);
+
+const pageMessageSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('ready') }),
+  // Answers `load` and an accepted `replace`: `html` is the base of the next change.
+  z.object({ type: z.literal('applied'), sessionId, html: z.string() }),
+  z.object({
+    type: z.literal('change'),
+    sessionId,
+    revision,
+    html: z.string(),
+  }),
+  z.object({ type: z.literal('focus'), isFocused: z.boolean() }),
+  z.object({ type: z.literal('format'), format: formatStateSchema }),
+  z.object({ type: z.literal('cursor'), textBeforeCursor: z.string() }),
+  z.object({ type: z.literal('openEntity'), entityId: z.string() }),
+  z.object({ type: z.literal('openLink'), href: linkSchema }),
+  z.object({ type: z.literal('sizeLimitReached') }),
+]);
+
+export type EditorCommand = z.infer<typeof commandSchema>;
+export type PageConfiguration = z.infer<typeof configurationSchema>;
+export type Annotations = z.infer<typeof annotationsSchema>;
+export type FormatState = z.infer<typeof formatStateSchema>;
+export type HostMessage = z.infer<typeof hostMessageSchema>;
+export type PageMessage = z.infer<typeof pageMessageSchema>;
+
+function parseMessage<Message>(
+  schema: z.ZodType<Message>,
+  data: string,
+): Message | null {
+  try {
+    return schema.parse(JSON.parse(data));
+  } catch {
+    return null;
+  }
+}
+
+/** Returns null when `data` is not a valid message from the app. */
+export function parseHostMessage(data: string): HostMessage | null {
+  return parseMessage(hostMessageSchema, data);
+}
+
+/** Returns null when `data` is not a valid message from the page. */
+export function parsePageMessage(data: string): PageMessage | null {
+  return parseMessage(pageMessageSchema, data);
+}
