@@ -15,9 +15,8 @@ import (
 )
 
 const (
-	directoryMode      = 0o700
-	stagingDirectory   = "staging"
-	usersDirectoryName = "users"
+	directoryMode    = 0o700
+	stagingDirectory = "staging"
 )
 
 var (
@@ -47,7 +46,7 @@ func New(rootDirectory string) (*Store, error) {
 
 // GetPath returns the absolute path of a user's file, which is always inside the user's directory.
 func (store *Store) GetPath(userID uuid.UUID, name string) string {
-	return filepath.Join(store.rootDirectory, usersDirectoryName, userID.String(), filepath.Clean("/"+name))
+	return filepath.Join(store.rootDirectory, userID.String(), filepath.Clean("/"+name))
 }
 
 // Open opens a user's file. A missing file gives an error that matches fs.ErrNotExist.
