@@ -1,0 +1,62 @@
+package reader
+
+import (
+	"bytes"
+	"context"
+	"strconv"
+	"strings"
+)
+
+// minLineConfidence drops what Tesseract imagines in the textures of a photograph.
+const minLineConfidence = 55
+
+// Columns and row levels of Tesseract's TSV output.
+const (
+	levelColumn      = 0
+	confidenceColumn = 10
+	textColumn       = 11
+	paragraphLevel   = "3"
+	lineLevel        = "4"
+	wordLevel        = "5"
+)
+
+// recognizeText returns the text in an encoded image.
+func recognizeText(ctx context.Context, page []byte) (string, error) {
+	table, err := runProgram(ctx, bytes.NewReader(page), "tesseract", "stdin", "stdout",
+		"--psm", "1", // Also turns a page that was photographed sideways.
+		"-c", "thresholding_method=2", // Sauvola's local threshold copes with shadows.
+		"tsv")
+	if err != nil {
+		return "", err
+	}
+	return UnwrapLines(joinConfidentLines(string(table))), nil
+}
+
+func joinConfidentLines(table string) string {
+	var text strings.Builder
+	var words []string
+	confidenceSum := 0.0
+	flushLine := func() {
+		if len(words) > 0 && confidenceSum/float64(len(words)) >= minLineConfidence {
+			text.WriteString(strings.Join(words, " ") + "\n")
+		}
+		words, confidenceSum = nil, 0
+	}
+	for row := range strings.Lines(table) {
+		columns := strings.Split(row, "\t")
+		switch columns[levelColumn] {
+		case paragraphLevel:
+			flushLine()
+			text.WriteString("\n")
+		case lineLevel:
+			flushLine()
+		case wordLevel:
+			word := strings.TrimSpace(columns[textColumn])
+			if confidence, err := strconv.ParseFloat(columns[confidenceColumn], 64); err == nil && word != "" {
+				words, confidenceSum = append(words, word), confidenceSum+confidence
+			}
+		}
+	}
+	flushLine()
+	return text.String()
+}
