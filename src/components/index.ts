@@ -1,3 +1,4 @@
+export * from './action';
 export * from './ActionMenu';
 export * from './Avatar';
 export * from './Badge';
@@ -9,6 +10,7 @@ export * from './Chip';
 export * from './ConfirmProvider';
 export * from './EdgeFade';
 export * from './EmptyState';
+export * from './ErrorBoundary';
 export * from './Header';
 export * from './Icon';
 export * from './IconButton';
@@ -36,4 +38,4 @@ export * from './Switch';
 export * from './Text';
 export * from './TextField';
 export * from './Toast';
-export * from './action';
+export * from './Wordmark';

@@ -1,0 +1,64 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+/* react-native-web's system font stack names Segoe UI before any font that Linux has. */
+@font-face {
+  font-family: 'Segoe UI';
+  font-weight: 300;
+  src: local('Inter Light'), local('Segoe UI Light');
+}
+@font-face {
+  font-family: 'Segoe UI';
+  font-weight: 400;
+  src: local('Inter Regular'), local('Inter'), local('Segoe UI');
+}
+@font-face {
+  font-family: 'Segoe UI';
+  font-weight: 600;
+  src: local('Inter Semi Bold'), local('Inter-SemiBold'),
+    local('Segoe UI Semibold');
+}
+@font-face {
+  font-family: 'Segoe UI';
+  font-weight: 700;
+  src: local('Inter Bold'), local('Segoe UI Bold');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* Inter runs wider than the phones' system fonts. */
+#root [dir='auto'],
+input,
+textarea {
+  letter-spacing: -0.012em;
+}
+
+/* A phone draws neither a focus ring on an input nor a permanent scroll bar. */
+input,
+textarea {
+  outline: none;
+  field-sizing: content;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* A covered screen keeps its size, as on a phone. Without one, FlashList mounts every row. */
+div[aria-hidden='true'][style*='display: none'],
+div[hidden][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,0 +1,7 @@
+// Screens import this file, so it exports nothing that imports a screen.
+export * from './destinations';
+export type * from './types';
+export * from './useOpenSource';
+export * from './useRouteAction';
+export * from './useSearchAction';
+export { useTabAction } from './useTabAction';

@@ -1,0 +1,30 @@
+import { useRoute } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useRef } from 'react';
+import type { IconAction } from '../components';
+
+export const SetTabActionContext = createContext<
+  ((routeKey: string, action: IconAction) => void) | null
+>(null);
+
+/** Sets the floating action button of the calling tab. Does nothing on a screen outside the tabs. */
+export function useTabAction({
+  icon,
+  label,
+  isDisabled,
+  onPress,
+}: IconAction): void {
+  const setTabAction = useContext(SetTabActionContext);
+  const { key } = useRoute();
+  const onPressRef = useRef(onPress);
+  useEffect(() => {
+    onPressRef.current = onPress;
+  });
+  useEffect(() => {
+    setTabAction?.(key, {
+      icon,
+      label,
+      isDisabled,
+      onPress: () => onPressRef.current(),
+    });
+  }, [icon, isDisabled, key, label, setTabAction]);
+}

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { Screen, Skeleton } from '../../components';
+
+export function DocumentDetailScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('destinations.Documents')} isInset>
+      <Skeleton />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function MeetingsBackground() {
+  return null;
+}

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { Screen, Skeleton } from '../../components';
+
+export function AccountSettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('destinations.Settings')} isInset>
+      <Skeleton />
+    </Screen>
+  );
+}
