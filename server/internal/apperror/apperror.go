@@ -11,18 +11,23 @@ import (
 // Code is the machine-readable class of an Error.
 type Code string
 
-// The codes that features return.
+// The values of ErrorCode in openapi.yaml.
 const (
-	CodeInvalid      Code = "invalid_request"
-	CodeUnauthorized Code = "unauthorized"
-	CodeLimitReached Code = "limit_reached"
-	CodeNotFound     Code = "not_found"
-	CodeConflict     Code = "conflict"
-	CodeTooLarge     Code = "too_large"
-	CodeUnsupported  Code = "unsupported_media_type"
-	CodeRateLimited  Code = "rate_limited"
-	CodeUnavailable  Code = "unavailable"
-	CodeStorageFull  Code = "storage_full"
+	CodeInvalid        Code = "invalid_request"
+	CodeUnauthorized   Code = "unauthorized"
+	CodeLimitReached   Code = "limit_reached"
+	CodeNotFound       Code = "not_found"
+	CodeConflict       Code = "conflict"
+	CodeTooLarge       Code = "too_large"
+	CodeUnsupported    Code = "unsupported_file"
+	CodeRateLimited    Code = "rate_limited"
+	CodeUnavailable    Code = "unavailable"
+	CodeInvalidCode    Code = "invalid_code"
+	CodeInvalidReceipt Code = "invalid_receipt"
+	CodeCursorReset    Code = "cursor_reset"
+	CodeDeleted        Code = "deleted"
+	CodeInternal       Code = "internal"
+	CodeStorageFull    Code = "storage_full"
 )
 
 // Error is a failure whose Message is safe to send to the client.
@@ -63,6 +68,11 @@ func Unauthorized(format string, args ...any) error {
 // NotFound reports that the user has no such record.
 func NotFound(recordType string) error {
 	return New(CodeNotFound, "%s not found", recordType)
+}
+
+// Deleted reports a write to a record that has been deleted.
+func Deleted(recordType string) error {
+	return New(CodeDeleted, "%s has been deleted", recordType)
 }
 
 // Conflict reports a request that the record's current state does not allow.
