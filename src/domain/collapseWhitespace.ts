@@ -1,0 +1,4 @@
+/** Returns `text` as one trimmed line with single spaces. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}

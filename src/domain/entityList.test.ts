@@ -1,0 +1,26 @@
+import { buildEntity } from '../../test/builders';
+import { filterEntities, sortEntitiesByName } from './entityList';
+
+const entities = [
+  buildEntity({ name: 'Zoë Park' }),
+  buildEntity({ name: 'Émile Roux', aliases: ['Milo'] }),
+  buildEntity({ name: 'ana ruiz' }),
+];
+
+test('sorting ignores case and accents', () => {
+  expect(sortEntitiesByName(entities).map(entity => entity.name)).toEqual([
+    'ana ruiz',
+    'Émile Roux',
+    'Zoë Park',
+  ]);
+});
+
+test.each([
+  ['ZOE', 'Zoë Park'],
+  ['milo', 'Émile Roux'],
+  [' ruiz  an', 'ana ruiz'],
+])('the query %j finds %s', (query, expectedName) => {
+  expect(filterEntities(entities, query).map(entity => entity.name)).toEqual([
+    expectedName,
+  ]);
+});
