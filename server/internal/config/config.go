@@ -4,12 +4,17 @@ package config
 import (
 	"fmt"
 	"log/slog"
+	"net"
+	"net/mail"
+	"reflect"
+	"strconv"
 
 	"github.com/caarlos0/env/v11"
 )
 
 // Config holds every setting. docs/operations.md describes the variables.
 type Config struct {
+	Host           string     `env:"HOST"`
 	Port           int        `env:"PORT" envDefault:"8080"`
 	PublicURL      string     `env:"PUBLIC_URL,notEmpty"`
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
@@ -27,6 +32,11 @@ type Config struct {
 	Speech     Speech
 	Apple      Apple
 	Google     Google
+}
+
+// GetListenAddress returns the API's address. An empty Host means every interface.
+func (c Config) GetListenAddress() string {
+	return net.JoinHostPort(c.Host, strconv.Itoa(c.Port))
 }
 
 // Database holds the PostgreSQL settings.
@@ -51,11 +61,11 @@ type Worker struct {
 
 // SMTP holds the outgoing mail settings.
 type SMTP struct {
-	Host     string `env:"SMTP_HOST,notEmpty"`
-	Port     int    `env:"SMTP_PORT" envDefault:"587"`
-	Username string `env:"SMTP_USERNAME"`
-	Password string `env:"SMTP_PASSWORD"`
-	From     string `env:"SMTP_FROM,notEmpty"`
+	Host     string       `env:"SMTP_HOST,notEmpty"`
+	Port     int          `env:"SMTP_PORT" envDefault:"587"`
+	Username string       `env:"SMTP_USERNAME"`
+	Password string       `env:"SMTP_PASSWORD"`
+	From     mail.Address `env:"SMTP_FROM,notEmpty"`
 }
 
 // Speech names the transcription library and model.
@@ -98,9 +108,20 @@ func LoadDatabase(environment map[string]string) (Database, error) {
 }
 
 func parse[T any](environment map[string]string) (T, error) {
-	settings, err := env.ParseAsWithOptions[T](env.Options{Environment: environment})
+	settings, err := env.ParseAsWithOptions[T](env.Options{
+		Environment: environment,
+		FuncMap:     map[reflect.Type]env.ParserFunc{reflect.TypeFor[mail.Address](): parseMailAddress},
+	})
 	if err != nil {
 		return settings, fmt.Errorf("invalid configuration: %w", nameVariables[T](err))
 	}
 	return settings, nil
+}
+
+func parseMailAddress(value string) (any, error) {
+	address, err := mail.ParseAddress(value)
+	if err != nil {
+		return nil, err
+	}
+	return *address, nil
 }

@@ -3,7 +3,6 @@ package config
 import (
 	"errors"
 	"fmt"
-	"net/mail"
 	"net/url"
 	"reflect"
 	"slices"
@@ -35,9 +34,6 @@ func (c Config) validate() error {
 	}
 	if c.Apple.TeamID != "" && c.Apple.BundleID == "" {
 		failures = append(failures, errors.New("APPLE_BUNDLE_ID is required with APPLE_TEAM_ID"))
-	}
-	if _, err := mail.ParseAddress(c.SMTP.From); err != nil {
-		failures = append(failures, fmt.Errorf("SMTP_FROM is not a mail address: %w", err))
 	}
 	return errors.Join(failures...)
 }
@@ -91,10 +87,10 @@ func nameVariables[T any](err error) error {
 func findVariables(structType reflect.Type, fieldName string) []string {
 	var names []string
 	for field := range structType.Fields() {
-		if field.Type.Kind() == reflect.Struct {
+		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+		if name == "" {
 			names = append(names, findVariables(field.Type, fieldName)...)
 		} else if field.Name == fieldName {
-			name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
 			names = append(names, name)
 		}
 	}

@@ -28,9 +28,11 @@ const (
 
 // DB is the connection pool, and the bus on which its commits are announced.
 type DB struct {
-	orm    *gorm.DB
-	pool   *sql.DB
-	events *events.Bus
+	orm  *gorm.DB
+	pool *sql.DB
+	// lockPool is separate, so that holding a lock never starves the work done under it.
+	lockPool *sql.DB
+	events   *events.Bus
 }
 
 // OpenPool connects to PostgreSQL with no statement timeout, as migrations need.
@@ -55,7 +57,13 @@ func Open(ctx context.Context, settings config.Database, bus *events.Bus) (*DB, 
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("open GORM: %w", err), pool.Close())
 	}
-	return &DB{orm: orm, pool: pool, events: bus}, nil
+	lockPool, err := openPool(ctx, settings, nil)
+	if err != nil {
+		return nil, errors.Join(err, pool.Close())
+	}
+	lockPool.SetMaxOpenConns(0)
+	lockPool.SetMaxIdleConns(1)
+	return &DB{orm: orm, pool: pool, lockPool: lockPool, events: bus}, nil
 }
 
 func openPool(ctx context.Context, settings config.Database, parameters map[string]string) (*sql.DB, error) {
@@ -103,5 +111,5 @@ func (db *DB) Ping(ctx context.Context) error {
 
 // Close closes the pool.
 func (db *DB) Close() error {
-	return db.pool.Close()
+	return errors.Join(db.pool.Close(), db.lockPool.Close())
 }

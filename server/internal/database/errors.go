@@ -22,6 +22,11 @@ func IsUniqueViolation(err error) bool {
 	return getSQLState(err) == "23505"
 }
 
+// IsInvalidValue reports whether PostgreSQL rejected a value, such as a date out of its range.
+func IsInvalidValue(err error) bool {
+	return strings.HasPrefix(getSQLState(err), "22")
+}
+
 // IsUnavailable reports whether err is a connection failure, a shutdown or a lack of resources.
 func IsUnavailable(err error) bool {
 	if state := getSQLState(err); state != "" {

@@ -27,6 +27,11 @@ type Change struct {
 	ID   uuid.UUID `json:"id"`
 }
 
+// NewUserChange returns the Change for the account's own record.
+func NewUserChange(userID uuid.UUID) Change {
+	return Change{Type: "user", ID: userID}
+}
+
 // Event is a notification about one user. Exactly one of its optional fields is set.
 type Event struct {
 	UserID uuid.UUID `json:"userId"`

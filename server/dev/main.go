@@ -1,0 +1,68 @@
+// Command dev runs the API and the worker in one process, with a mail catcher and test sign-in.
+// It needs no configuration. cmd/daymark links none of it.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"golang.org/x/sync/errgroup"
+
+	"daymark/server/dev/mailcatcher"
+	"daymark/server/internal/app"
+	"daymark/server/internal/deps"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	if err := runServer(ctx); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+	stop()
+}
+
+func runServer(ctx context.Context) (err error) {
+	catcher, err := mailcatcher.Start()
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, catcher.Close()) }()
+	settings, err := loadConfig(ctx, catcher)
+	if err != nil {
+		return err
+	}
+	if err := migrateDatabase(ctx, settings.Database); err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	dependencies, err := deps.Open(ctx, settings, logger)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, dependencies.Close()) }()
+	if err := dependencies.Redis.Ping(ctx).Err(); err != nil {
+		return fmt.Errorf("cannot reach Redis at %s: start it, or set REDIS_URL: %w", dependencies.Redis.Options().Addr, err)
+	}
+	listener, err := net.Listen("tcp", settings.GetListenAddress())
+	if err != nil {
+		return fmt.Errorf("cannot listen on port %d: free it, or set PORT: %w", settings.Port, err)
+	}
+	fmt.Printf("API:   %s\nInbox: %[1]s/dev/inbox\n", settings.PublicURL)
+
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return app.RunWorker(ctx, dependencies) })
+	group.Go(func() error {
+		return app.ServeAPI(ctx, dependencies, listener, app.Options{
+			WrapHandler: func(api http.Handler) http.Handler { return newRouter(dependencies, catcher, api) },
+		})
+	})
+	return group.Wait()
+}
