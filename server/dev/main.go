@@ -18,15 +18,24 @@ import (
 	"daymark/server/dev/mailcatcher"
 	"daymark/server/internal/app"
 	"daymark/server/internal/deps"
+	"daymark/server/internal/speech"
 )
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	if err := runServer(ctx); err != nil {
+	if err := runCommand(ctx, os.Args[1:]); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}
 	stop()
+}
+
+// runCommand handles the transcribe subcommand, as which the worker starts its own executable.
+func runCommand(ctx context.Context, args []string) error {
+	if len(args) > 0 && args[0] == speech.CommandName {
+		return speech.RunCommand(ctx, args[1:], os.Stdin, os.Stdout)
+	}
+	return runServer(ctx)
 }
 
 func runServer(ctx context.Context) (err error) {
@@ -50,6 +59,9 @@ func runServer(ctx context.Context) (err error) {
 	defer func() { err = errors.Join(err, dependencies.Close()) }()
 	if err := dependencies.Redis.Ping(ctx).Err(); err != nil {
 		return fmt.Errorf("cannot reach Redis at %s: start it, or set REDIS_URL: %w", dependencies.Redis.Options().Addr, err)
+	}
+	if err := app.CheckWorkerPrerequisites(settings); err != nil {
+		logger.Warn("some recordings or documents will fail to process", "error", err)
 	}
 	listener, err := net.Listen("tcp", settings.GetListenAddress())
 	if err != nil {

@@ -57,6 +57,9 @@ func serveAPI(ctx context.Context, dependencies deps.Dependencies) error {
 }
 
 func runWorker(ctx context.Context, dependencies deps.Dependencies) error {
+	if err := app.CheckWorkerPrerequisites(dependencies.Config); err != nil {
+		return err
+	}
 	return app.RunWorker(ctx, dependencies)
 }
 

@@ -8,6 +8,8 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+
+	"daymark/server/internal/speech"
 )
 
 const usage = `usage: daymark COMMAND
@@ -29,8 +31,8 @@ func main() {
 }
 
 func runCommand(ctx context.Context, args []string) error {
-	if len(args) > 0 && args[0] == "transcribe" {
-		return runTranscribe(ctx, args[1:])
+	if len(args) > 0 && args[0] == speech.CommandName {
+		return speech.RunCommand(ctx, args[1:], os.Stdin, os.Stdout)
 	}
 	if len(args) != 1 {
 		return errors.New(usage)

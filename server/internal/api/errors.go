@@ -5,13 +5,13 @@ import (
 	"math"
 	"net/http"
 	"strconv"
-	"syscall"
 
 	"github.com/gin-gonic/gin"
 
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/database"
+	"daymark/server/internal/storage"
 )
 
 var statusByCode = map[apperror.Code]int{
@@ -65,7 +65,9 @@ func classifyError(err error) *apperror.Error {
 	switch {
 	case errors.Is(err, database.ErrUserNotFound):
 		return &apperror.Error{Code: apperror.CodeUnauthorized, Message: "the account has been deleted"}
-	case errors.Is(err, syscall.ENOSPC):
+	case errors.Is(err, storage.ErrTooLarge):
+		return &apperror.Error{Code: apperror.CodeTooLarge, Message: "the file is larger than the limit"}
+	case errors.Is(err, storage.ErrFull):
 		return classifyError(apperror.StorageFull())
 	case database.IsUnavailable(err):
 		return &apperror.Error{Code: apperror.CodeUnavailable, Message: "the server is temporarily unavailable"}

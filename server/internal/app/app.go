@@ -13,7 +13,9 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"daymark/server/internal/api"
+	"daymark/server/internal/config"
 	"daymark/server/internal/deps"
+	"daymark/server/internal/document/reader"
 	"daymark/server/internal/jobs"
 )
 
@@ -66,6 +68,11 @@ func ServeAPI(ctx context.Context, dependencies deps.Dependencies, listener net.
 	})
 	dependencies.Logger.Info("serving API", "address", listener.Addr().String())
 	return group.Wait()
+}
+
+// CheckWorkerPrerequisites names each program or model file that jobs need and the host lacks.
+func CheckWorkerPrerequisites(settings config.Config) error {
+	return errors.Join(settings.Speech.CheckPrerequisites(), reader.CheckPrerequisites())
 }
 
 // RunWorker runs jobs and periodic tasks until ctx ends.

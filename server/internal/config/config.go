@@ -10,6 +10,8 @@ import (
 	"strconv"
 
 	"github.com/caarlos0/env/v11"
+
+	"daymark/server/internal/speech"
 )
 
 // Config holds every setting. docs/operations.md describes the variables.
@@ -29,7 +31,7 @@ type Config struct {
 	RateLimits RateLimits
 	Worker     Worker
 	SMTP       SMTP
-	Speech     Speech
+	Speech     speech.Config
 	Apple      Apple
 	Google     Google
 }
@@ -66,13 +68,6 @@ type SMTP struct {
 	Username string       `env:"SMTP_USERNAME"`
 	Password string       `env:"SMTP_PASSWORD"`
 	From     mail.Address `env:"SMTP_FROM,notEmpty"`
-}
-
-// Speech names the transcription library and model.
-type Speech struct {
-	LibraryPath       string `env:"SPEECH_LIBRARY_PATH"`
-	ModelDirectory    string `env:"SPEECH_MODEL_DIRECTORY"`
-	ModelArchitecture string `env:"SPEECH_MODEL_ARCHITECTURE"`
 }
 
 // Apple holds the settings of Sign in with Apple and of App Store purchases.
