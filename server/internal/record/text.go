@@ -1,0 +1,17 @@
+package record
+
+import (
+	"strings"
+
+	"daymark/server/internal/apperror"
+)
+
+// CleanLine returns a title or a name with single spaces, and without NUL, which PostgreSQL rejects.
+// It returns a CodeInvalid error that names field if no text remains.
+func CleanLine(field, text string) (string, error) {
+	cleaned := strings.Join(strings.Fields(strings.ReplaceAll(text, "\x00", "")), " ")
+	if cleaned == "" {
+		return "", apperror.Invalid("%s must not be blank", field)
+	}
+	return cleaned, nil
+}
