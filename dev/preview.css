@@ -36,6 +36,27 @@ body,
 
 #root {
   display: flex;
+  flex-direction: column;
+}
+
+#test-logins {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 0 16px;
+  background: #fef3c7;
+  color: #78350f;
+  font: 600 13px 'Segoe UI', system-ui, sans-serif;
+}
+
+#test-logins > * {
+  padding: 14px 4px;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+  text-decoration: underline;
+  cursor: pointer;
 }
 
 /* Inter runs wider than the phones' system fonts. */

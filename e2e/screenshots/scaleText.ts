@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+
+type Fiber = {
+  return: Fiber | null;
+  memoizedProps?: {
+    allowFontScaling?: boolean;
+    maxFontSizeMultiplier?: number;
+  } | null;
+};
+
+/**
+ * Imitates the system font scale, which react-native-web ignores. Each text's
+ * limit is read from its React props. Returns a function that undoes the scaling.
+ */
+export async function scaleText(
+  page: Page,
+  fontScale: number,
+): Promise<() => Promise<void>> {
+  const styleSheet = await page.evaluateHandle(scale => {
+    const texts = [
+      ...document.querySelectorAll<HTMLElement>(
+        '#root [dir="auto"], #root [dir="auto"] span, input, textarea',
+      ),
+    ];
+    const rules = texts.map((element, index) => {
+      let fiber: Fiber | null = Object.entries(element).find(([key]) =>
+        key.startsWith('__reactFiber'),
+      )?.[1];
+      while (
+        fiber &&
+        fiber.memoizedProps?.allowFontScaling !== false &&
+        !fiber.memoizedProps?.maxFontSizeMultiplier
+      ) {
+        fiber = fiber.return;
+      }
+      const props = fiber?.memoizedProps;
+      const factor =
+        props?.allowFontScaling === false
+          ? 1
+          : Math.min(scale, props?.maxFontSizeMultiplier ?? scale);
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.dataset.scaled = String(index);
+      return `[data-scaled="${index}"] { font-size: calc(${fontSize} * ${factor}) !important; line-height: calc(${lineHeight} * ${factor}) !important }`;
+    });
+    return document.head.appendChild(
+      Object.assign(document.createElement('style'), {
+        textContent: rules.join('\n'),
+      }),
+    );
+  }, fontScale);
+  return () => styleSheet.evaluate(element => element.remove());
+}
