@@ -1,0 +1,5 @@
+export * from './ApiError';
+export * from './client';
+export type { ApiRequest, ApiResponse, Route } from './routes';
+export type * from './schema.gen';
+export * from './serverClock';

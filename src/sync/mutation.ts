@@ -1,0 +1,38 @@
+import type { ApiErrorCode, ApiRequest } from '../api';
+import type { Effect, RecordKey } from '../store/recordTypes';
+
+export interface NewMutation {
+  request: ApiRequest;
+  /** The record that the request is about. */
+  target: RecordKey;
+  effects: Effect[];
+}
+
+export interface Mutation extends NewMutation {
+  /** Unique and increasing within one outbox. */
+  sequence: number;
+  /**
+   * `sent`: the server may have applied it, so it must not change.
+   * `acknowledged`: applied; its effects last until the result is pulled.
+   */
+  status: 'queued' | 'sent' | 'acknowledged' | 'rejected';
+  rejectionCode?: ApiErrorCode;
+}
+
+export function isUnsent({ status }: Mutation): boolean {
+  return status === 'queued' || status === 'sent';
+}
+
+export function getRichTextEdit({ request }: NewMutation) {
+  return request.route === 'PUT /notes/{id}' ||
+    request.route === 'PUT /meetings/{id}/notes'
+    ? request.body
+    : null;
+}
+
+/** Rejected rich text stays visible, so that the user can correct it in place. */
+export function getActiveEffects(mutation: Mutation): Effect[] {
+  return mutation.status === 'rejected' && !getRichTextEdit(mutation)
+    ? []
+    : mutation.effects;
+}
