@@ -59,6 +59,20 @@ export function IframeHost({
     };
   }, [onExternalLink, onMessage, onProcessTerminated]);
 
+  // On a phone, pressing a view that takes no text leaves the focus in the WebView.
+  useEffect(() => {
+    function keepFocus(event: MouseEvent) {
+      const isTextField =
+        event.target instanceof Element &&
+        event.target.matches('input, textarea');
+      if (document.activeElement === iframeRef.current && !isTextField) {
+        event.preventDefault();
+      }
+    }
+    document.addEventListener('mousedown', keepFocus, true);
+    return () => document.removeEventListener('mousedown', keepFocus, true);
+  }, []);
+
   return (
     <iframe
       key={loadCount}

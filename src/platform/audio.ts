@@ -7,7 +7,7 @@ export const RECORDING_MIME_TYPE = 'audio/aac';
 export interface RecorderStatus {
   /**
    * `interrupted`: a call or another app took the microphone. Recording
-   * resumes by itself when the app is next active, or through `resume`.
+   * resumes by itself when that ends or the app is next active.
    */
   state: 'idle' | 'recording' | 'paused' | 'interrupted';
   /** Recorded audio, excluding pauses. */
@@ -47,7 +47,7 @@ export interface PlayerStatus {
 }
 
 export interface Player {
-  /** Replaces the current source. Rejects when `source` cannot be played. */
+  /** Replaces the current source. Rejects during a recording, or when `source` cannot be played. */
   play(source: AudioSource, positionMs: number): Promise<void>;
   pause(): Promise<void>;
   resume(): Promise<void>;

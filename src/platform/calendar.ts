@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 interface CalendarEventBase {
   /** Unique per occurrence of a recurring event. */
   id: string;
@@ -29,4 +31,15 @@ export interface DeviceCalendar {
    * inclusive). Rejects without the `calendar` permission.
    */
   listEvents(from: string, to: string): Promise<CalendarEvent[]>;
+}
+
+export function isEventInRange(event: CalendarEvent, from: string, to: string) {
+  if (event.isAllDay) {
+    return event.startDate <= to && event.endDate >= from;
+  }
+  const start = dayjs(from);
+  return (
+    dayjs(event.startsAt).isBefore(dayjs(to).add(1, 'day')) &&
+    (dayjs(event.endsAt).isAfter(start) || start.isSame(event.startsAt))
+  );
 }

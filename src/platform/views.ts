@@ -30,7 +30,7 @@ export interface WebViewHandle {
   requestFocus(): void;
 }
 
-/** The view fills its parent and has a transparent background. */
+/** The view fills its parent and is transparent. The page does its own scrolling and font scaling. */
 export interface WebViewHostProps {
   ref?: Ref<WebViewHandle>;
   /** A self-contained page. It cannot navigate. */

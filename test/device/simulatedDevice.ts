@@ -1,5 +1,4 @@
-import dayjs from 'dayjs';
-import type { CalendarEvent } from '../../src/platform/calendar';
+import { isEventInRange } from '../../src/platform/calendar';
 import type { AppLifecycle, AppStatus } from '../../src/platform/lifecycle';
 import type { PermissionName } from '../../src/platform/permissions';
 import type { Platform } from '../../src/platform/Platform';
@@ -13,13 +12,6 @@ import type { DeviceStore } from './deviceState';
 import { createSimulatedBilling } from './simulatedBilling';
 import { createSimulatedNotifications } from './simulatedNotifications';
 import { createSimulatedRecorder, type AudioInput } from './simulatedRecorder';
-
-function isOverlapping(event: CalendarEvent, from: string, to: string) {
-  return event.isAllDay
-    ? event.startDate <= to && event.endDate >= from
-    : dayjs(event.startsAt).isBefore(dayjs(to).add(1, 'day')) &&
-        dayjs(event.endsAt).isAfter(dayjs(from));
-}
 
 /** The capabilities that the jest fake and the browser preview simulate alike. */
 export function createSimulatedDevice(
@@ -101,7 +93,7 @@ export function createSimulatedDevice(
           throw new Error('The calendar permission is not granted');
         }
         return getState().calendarEvents.filter(event =>
-          isOverlapping(event, from, to),
+          isEventInRange(event, from, to),
         );
       },
     },

@@ -1,0 +1,19 @@
+import { Platform } from 'react-native';
+import type { Configuration } from '../configuration';
+import NativeApp from './specs/NativeDaymarkApp';
+
+function getDeviceName() {
+  if (Platform.OS === 'android') {
+    return Platform.constants.Model;
+  }
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
+
+export function readConfiguration(): Configuration {
+  return {
+    serverUrl: NativeApp.getServerUrl().replace(/\/+$/, ''),
+    appVersion: NativeApp.getVersion(),
+    deviceName: getDeviceName(),
+    store: Platform.OS === 'android' ? 'google' : 'apple',
+  };
+}
