@@ -1,0 +1,6 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="48dp" android:height="48dp"
+  android:viewportWidth="48" android:viewportHeight="48">
+  <path android:fillColor="#0f172a" android:pathData="M24 2a22 22 0 1 0 .01 0z" />
+  <path android:strokeColor="#ffffff" android:strokeWidth="2" android:strokeLineCap="round" android:strokeLineJoin="round" android:pathData="M21 17a3 3 0 0 1 6 0v6a3 3 0 0 1-6 0zM17 23a7 7 0 0 0 14 0M24 30v4" />
+</vector>

@@ -1,0 +1,9 @@
+<TextView xmlns:android="http://schemas.android.com/apk/res/android"
+  android:id="@android:id/background"
+  android:layout_width="match_parent"
+  android:layout_height="match_parent"
+  android:background="@color/surface"
+  android:gravity="center"
+  android:padding="16dp"
+  android:text="@string/widget_placeholder"
+  android:textColor="@color/muted" />
