@@ -13,11 +13,11 @@ CREATE TABLE meetings (
     has_begun_under_limit  boolean     NOT NULL DEFAULT false,
     audio_content_type     text        NOT NULL DEFAULT '',
     has_speech             boolean     NOT NULL DEFAULT false,
-    summary                jsonb,
-    agreements             jsonb,
+    summary                jsonb       NOT NULL DEFAULT '[]',
+    agreements             jsonb       NOT NULL DEFAULT '[]',
     notes_html             text        NOT NULL DEFAULT '',
-    notes_block_times      jsonb,
-    notes_writer_sequences jsonb,
+    notes_block_times      jsonb       NOT NULL DEFAULT '{}',
+    notes_writer_sequences jsonb       NOT NULL DEFAULT '{}',
     PRIMARY KEY (user_id, id)
 );
 CREATE INDEX meetings_version ON meetings (user_id, version);
@@ -27,7 +27,7 @@ CREATE TABLE transcripts (
     user_id  uuid   NOT NULL REFERENCES users ON DELETE CASCADE,
     id       uuid   NOT NULL,
     version  bigint NOT NULL,
-    segments jsonb,
+    segments jsonb  NOT NULL,
     PRIMARY KEY (user_id, id)
 );
 CREATE INDEX transcripts_version ON transcripts (user_id, version);

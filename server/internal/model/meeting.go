@@ -21,9 +21,9 @@ type Meeting struct {
 	// AudioContentType is empty until the audio is stored and its minutes are counted.
 	AudioContentType string
 	HasSpeech        bool
-	Summary          []openapi.MeetingTopic `gorm:"serializer:json"`
-	Agreements       []openapi.MeetingPoint `gorm:"serializer:json"`
-	Notes            RichText               `gorm:"embedded;embeddedPrefix:notes_"`
+	Summary          List[openapi.MeetingTopic]
+	Agreements       List[openapi.MeetingPoint]
+	Notes            RichText `gorm:"embedded;embeddedPrefix:notes_"`
 }
 
 // HasAudio reports whether the recording is stored.
@@ -53,8 +53,8 @@ func (m Meeting) ToAPI() openapi.Meeting {
 		Progress:    m.Progress,
 		HasAudio:    m.HasAudio(),
 		HasSpeech:   m.HasSpeech,
-		Summary:     append([]openapi.MeetingTopic{}, m.Summary...),
-		Agreements:  append([]openapi.MeetingPoint{}, m.Agreements...),
+		Summary:     m.Summary.ToSlice(),
+		Agreements:  m.Agreements.ToSlice(),
 		NotesHTML:   m.Notes.HTML,
 	}
 }
@@ -63,10 +63,10 @@ func (m Meeting) ToAPI() openapi.Meeting {
 // change to the meeting does not send the transcript to every device again.
 type Transcript struct {
 	Record
-	Segments []openapi.TranscriptSegment `gorm:"serializer:json"`
+	Segments List[openapi.TranscriptSegment]
 }
 
 // ToAPI returns the transcript as devices receive it.
 func (t Transcript) ToAPI() openapi.Transcript {
-	return openapi.Transcript{ID: t.ID, Segments: append([]openapi.TranscriptSegment{}, t.Segments...)}
+	return openapi.Transcript{ID: t.ID, Segments: t.Segments.ToSlice()}
 }

@@ -102,3 +102,11 @@ func wrapWriteError(operation string, err error) error {
 	}
 	return fmt.Errorf("%s: %w", operation, err)
 }
+
+// Download is a stored file and how to present it to its owner.
+type Download struct {
+	Path        string
+	ContentType string
+	// FileName, if set, is the name that the user knows the file by.
+	FileName string
+}
