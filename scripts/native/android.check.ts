@@ -46,7 +46,7 @@ test('each resource named in XML, Kotlin or TypeScript exists', () => {
     ...findAll(readAll('android/*.xml'), /[">]@([a-z]+\/\w+)/),
     ...findAll(kotlin, /\bR\.(\w+\.\w+)/).map(name => name.replace('.', '/')),
     ...findAll(adapters, /'(ic_\w+)'/).map(name => `drawable/${name}`),
-  ].filter(name => !name.startsWith('drawable/abc_'));
+  ].filter(name => !name.includes('/abc_'));
 
   assert.deepEqual(
     references.filter(name => !resources.includes(name)),
