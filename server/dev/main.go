@@ -17,7 +17,9 @@ import (
 
 	"daymark/server/dev/mailcatcher"
 	"daymark/server/internal/app"
+	"daymark/server/internal/billing"
 	"daymark/server/internal/deps"
+	"daymark/server/internal/model"
 	"daymark/server/internal/speech"
 )
 
@@ -57,6 +59,8 @@ func runServer(ctx context.Context) (err error) {
 		return err
 	}
 	defer func() { err = errors.Join(err, dependencies.Close()) }()
+	dependencies.Providers.AppleSignIn = fakeAppleSignIn{}
+	dependencies.Providers.ReceiptVerifiers = billing.Verifiers{model.StoreApple: fakeStore{}, model.StoreGoogle: fakeStore{}}
 	if err := dependencies.Redis.Ping(ctx).Err(); err != nil {
 		return fmt.Errorf("cannot reach Redis at %s: start it, or set REDIS_URL: %w", dependencies.Redis.Options().Addr, err)
 	}

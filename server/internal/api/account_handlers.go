@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"log/slog"
 	"time"
 
 	"github.com/oapi-codegen/nullable"
@@ -9,6 +10,7 @@ import (
 	"daymark/server/internal/account"
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/auth"
+	"daymark/server/internal/billing"
 	"daymark/server/internal/deps"
 	"daymark/server/internal/model"
 )
@@ -17,6 +19,10 @@ type accountHandlers struct {
 	accounts    *account.Service
 	sessions    *auth.Sessions
 	signInCodes *auth.SignInCodes
+	deleter     *account.Deleter
+	billing     *billing.Service
+	providers   deps.Providers
+	logger      *slog.Logger
 	clock       func() time.Time
 }
 
@@ -25,6 +31,10 @@ func newAccountHandlers(dependencies deps.Dependencies, sessions *auth.Sessions)
 		accounts:    account.NewService(dependencies.DB, dependencies.Now),
 		sessions:    sessions,
 		signInCodes: auth.NewSignInCodes(dependencies.DB, dependencies.Config, dependencies.Now),
+		deleter:     account.NewDeleter(dependencies.DB, dependencies.Files, dependencies.Providers.AppleSignIn, dependencies.Now),
+		billing:     billing.NewService(dependencies.DB, dependencies.Providers.ReceiptVerifiers, dependencies.Now),
+		providers:   dependencies.Providers,
+		logger:      dependencies.Logger,
 		clock:       dependencies.Now,
 	}
 }
@@ -63,6 +73,19 @@ func (h *accountHandlers) UpdateUser(
 		return nil, err
 	}
 	return openapi.UpdateUser200JSONResponse(ToUser(user, h.clock())), nil
+}
+
+func (h *accountHandlers) DeleteUser(ctx context.Context, _ openapi.DeleteUserRequestObject) (openapi.DeleteUserResponseObject, error) {
+	userID := getUserID(ctx)
+	sessionIDs, err := h.deleter.DeleteRows(ctx, userID)
+	if err != nil {
+		return nil, err
+	}
+	h.sessions.AnnounceRevocation(userID, sessionIDs)
+	if err := h.deleter.RemoveExternalData(ctx, userID); err != nil {
+		h.logger.Warn("account cleanup left for the worker", "error", err)
+	}
+	return openapi.DeleteUser204Response{}, nil
 }
 
 func (h *accountHandlers) ListSessions(

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/netip"
+	"sync"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
@@ -14,14 +15,20 @@ import (
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/deps"
+	"daymark/server/internal/events"
 	"daymark/server/internal/ratelimit"
+	"daymark/server/internal/realtime"
 )
+
+// setGinMode runs once, because the mode is a global that running routers read.
+var setGinMode = sync.OnceFunc(func() { gin.SetMode(gin.ReleaseMode) })
 
 // API is the HTTP handler of one server instance.
 type API struct {
 	http.Handler
-	dependencies deps.Dependencies
-	sessions     *auth.Sessions
+	events   *events.Bus
+	sessions *auth.Sessions
+	hub      *realtime.Hub
 }
 
 type unimplemented struct{ openapi.StrictServerInterface }
@@ -39,8 +46,47 @@ type handlers struct {
 
 // New builds the handler. Call Run beside serving it.
 func New(dependencies deps.Dependencies) (*API, error) {
+	spec, err := openapi.GetSpec()
+	if err != nil {
+		return nil, fmt.Errorf("load OpenAPI document: %w", err)
+	}
 	settings := dependencies.Config
 	sessions := auth.NewSessions(dependencies.DB, dependencies.Events, settings.SessionSecret, dependencies.Now)
+	authenticator := authenticator{
+		sessions:       sessions,
+		userLimiter:    ratelimit.New[uuid.UUID](settings.RateLimits.UserRequestsPerMinute, dependencies.Now),
+		addressLimiter: ratelimit.New[netip.Prefix](settings.RateLimits.PublicRequestsPerMinute, dependencies.Now),
+	}
+	routeHandlers, err := newHandlers(dependencies, sessions)
+	if err != nil {
+		return nil, err
+	}
+	server := pomodoroBroadcaster{
+		StrictServerInterface: routeHandlers,
+		dependencies:          dependencies,
+		authenticator:         authenticator,
+		schema:                spec.Components.Schemas["Pomodoro"].Value,
+	}
+	hub := realtime.NewHub(sessions, server.handleEvent, dependencies.Logger)
+
+	router, err := newRouter(dependencies)
+	if err != nil {
+		return nil, err
+	}
+	router.GET("/socket.io/", serveSocket(hub, authenticator))
+	registerOperations(router.Group("", enforceContract(indexOperations(spec), authenticator)), server)
+	return &API{Handler: router, events: dependencies.Events, sessions: sessions, hub: hub}, nil
+}
+
+// Run receives the events of all instances until ctx ends, and then closes the sockets.
+func (a *API) Run(ctx context.Context) error {
+	var group sync.WaitGroup
+	defer group.Wait()
+	group.Go(func() { a.hub.Run(ctx) })
+	return a.events.Subscribe(ctx, a.sessions, a.hub)
+}
+
+func newHandlers(dependencies deps.Dependencies, sessions *auth.Sessions) (*handlers, error) {
 	workspace, err := newWorkspaceHandlers(dependencies)
 	if err != nil {
 		return nil, err
@@ -49,35 +95,16 @@ func New(dependencies deps.Dependencies) (*API, error) {
 	if err != nil {
 		return nil, err
 	}
-	router, err := newRouter(dependencies, authenticator{
-		sessions:       sessions,
-		userLimiter:    ratelimit.New[uuid.UUID](settings.RateLimits.UserRequestsPerMinute, dependencies.Now),
-		addressLimiter: ratelimit.New[netip.Prefix](settings.RateLimits.PublicRequestsPerMinute, dependencies.Now),
-	}, handlers{
+	return &handlers{
 		accountHandlers:   newAccountHandlers(dependencies, sessions),
 		healthHandlers:    &healthHandlers{db: dependencies.DB, redis: dependencies.Redis},
 		workspaceHandlers: workspace,
 		mediaHandlers:     media,
-	})
-	if err != nil {
-		return nil, err
-	}
-	return &API{Handler: router, dependencies: dependencies, sessions: sessions}, nil
+	}, nil
 }
 
-// Run receives the events of all instances until ctx ends.
-func (a *API) Run(ctx context.Context) error {
-	return a.dependencies.Events.Subscribe(ctx, a.sessions)
-}
-
-func newRouter(
-	dependencies deps.Dependencies, authenticator authenticator, server openapi.StrictServerInterface,
-) (*gin.Engine, error) {
-	spec, err := openapi.GetSpec()
-	if err != nil {
-		return nil, fmt.Errorf("load OpenAPI document: %w", err)
-	}
-	gin.SetMode(gin.ReleaseMode)
+func newRouter(dependencies deps.Dependencies) (*gin.Engine, error) {
+	setGinMode()
 	// ContextWithFallback stays off, so a handler's context is never cancelled. With it on, database/sql
 	// reads the pooled gin.Context from a goroutine after the request, and each disconnect costs a connection.
 	router := gin.New()
@@ -89,17 +116,18 @@ func newRouter(
 	router.Use(setResponseHeaders(dependencies.Now), logRequests(dependencies.Logger), recoverPanics)
 	router.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.NotFound("route")) })
 	router.NoMethod(respondWithMethodNotAllowed)
+	return router, nil
+}
 
+func registerOperations(router gin.IRouter, server openapi.StrictServerInterface) {
 	strictHandler := openapi.NewStrictHandlerWithOptions(server, nil, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  respondWithDecodeError,
 		HandlerErrorFunc:         respondWithError,
 		ResponseErrorHandlerFunc: respondWithError,
 	})
-	contract := router.Group("", enforceContract(indexOperations(spec), authenticator))
-	openapi.RegisterHandlersWithOptions(contract, strictHandler, openapi.GinServerOptions{
+	openapi.RegisterHandlersWithOptions(router, strictHandler, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { respondWithDecodeError(c, err) },
 	})
-	return router, nil
 }
 
 // enforceContract authenticates before it validates, because validation reads the whole body.

@@ -51,6 +51,25 @@ func (h *accountHandlers) redeemCredential(ctx context.Context, body openapi.Sig
 	}
 }
 
+func (h *accountHandlers) SignInWithApple(
+	ctx context.Context, request openapi.SignInWithAppleRequestObject,
+) (openapi.SignInWithAppleResponseObject, error) {
+	appleUser, err := h.providers.AppleSignIn.VerifyCredential(ctx, auth.AppleCredential{
+		IdentityToken:     request.Body.IdentityToken,
+		AuthorizationCode: request.Body.AuthorizationCode,
+		Nonce:             request.Body.Nonce,
+	})
+	if err != nil {
+		return nil, err
+	}
+	user, err := h.accounts.FindOrCreateAppleUser(ctx, appleUser, getOptionalString(request.Body.TimeZone))
+	if err != nil {
+		return nil, err
+	}
+	result, err := h.startSession(ctx, user, request.Body.DeviceName)
+	return openapi.SignInWithApple200JSONResponse(result), err
+}
+
 func (h *accountHandlers) startSession(ctx context.Context, user model.User, deviceName *string) (openapi.SignInResult, error) {
 	token, err := h.sessions.CreateSession(ctx, user.ID, getOptionalString(deviceName))
 	return openapi.SignInResult{Token: token, User: ToUser(user, h.clock())}, err

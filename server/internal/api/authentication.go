@@ -12,12 +12,25 @@ import (
 	"daymark/server/internal/ratelimit"
 )
 
-// identityKey is a string because gin.Context.Value looks up only string keys.
-const identityKey = "daymark.identity"
+type identityKey struct{}
+
+func withIdentity(ctx context.Context, identity auth.Identity) context.Context {
+	return context.WithValue(ctx, identityKey{}, identity)
+}
+
+// findIdentity reads the context of a socket event or the gin.Context of a request.
+func findIdentity(ctx context.Context) (auth.Identity, bool) {
+	value := ctx.Value(identityKey{})
+	if c, ok := ctx.Value(gin.ContextKey).(*gin.Context); ok {
+		value, _ = c.Get(identityKey{})
+	}
+	identity, ok := value.(auth.Identity)
+	return identity, ok
+}
 
 // getIdentity panics on a public route, where a zero identity would hide the mistake.
 func getIdentity(ctx context.Context) auth.Identity {
-	identity, ok := ctx.Value(identityKey).(auth.Identity)
+	identity, ok := findIdentity(ctx)
 	if !ok {
 		panic("getIdentity called for a request that was not authenticated")
 	}
@@ -47,7 +60,7 @@ func (a authenticator) admitRequest(c *gin.Context, operation operation) error {
 	if err != nil {
 		return err
 	}
-	c.Set(identityKey, identity)
+	c.Set(identityKey{}, identity)
 	return a.userLimiter.CountRequest(identity.UserID)
 }
 

@@ -70,8 +70,8 @@ func logRequest(logger *slog.Logger, c *gin.Context, startedAt time.Time) {
 		slog.Int("status", status),
 		slog.Int64("durationMs", time.Since(startedAt).Milliseconds()),
 	}
-	if _, isAuthenticated := c.Get(identityKey); isAuthenticated {
-		attributes = append(attributes, slog.String("userId", getUserID(c).String()))
+	if identity, isAuthenticated := findIdentity(c); isAuthenticated {
+		attributes = append(attributes, slog.String("userId", identity.UserID.String()))
 	}
 	if isServerFault {
 		attributes = append(attributes, slog.String("error", failure.Error()))

@@ -33,15 +33,9 @@ func NewServer(t testing.TB) *Server {
 // StartAPI runs an API instance, without a worker, until the test ends.
 func StartAPI(t testing.TB, dependencies deps.Dependencies) *Server {
 	t.Helper()
-	return StartAPIWithOptions(t, dependencies, app.Options{})
-}
-
-// StartAPIWithOptions is StartAPI with stand-ins passed in.
-func StartAPIWithOptions(t testing.TB, dependencies deps.Dependencies, options app.Options) *Server {
-	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	RunInBackground(t, func(ctx context.Context) error { return app.ServeAPI(ctx, dependencies, listener, options) })
+	RunInBackground(t, func(ctx context.Context) error { return app.ServeAPI(ctx, dependencies, listener, app.Options{}) })
 	return &Server{URL: "http://" + listener.Addr().String(), Dependencies: dependencies}
 }
 

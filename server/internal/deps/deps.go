@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"os"
 	"time"
 
 	"github.com/redis/go-redis/v9"
@@ -15,23 +14,31 @@ import (
 	"daymark/server/internal/database"
 	"daymark/server/internal/events"
 	"daymark/server/internal/queue"
+	"daymark/server/internal/storage"
 )
 
 // Dependencies is what handlers and jobs build their services from.
 type Dependencies struct {
-	Config config.Config
-	DB     *database.DB
-	Redis  *redis.Client
-	Events *events.Bus
-	Queue  *queue.Client
-	Logger *slog.Logger
-	Now    func() time.Time
+	Config    config.Config
+	DB        *database.DB
+	Redis     *redis.Client
+	Events    *events.Bus
+	Queue     *queue.Client
+	Files     *storage.Store
+	Providers Providers
+	Logger    *slog.Logger
+	Now       func() time.Time
 }
 
 // Open requires PostgreSQL to be reachable. Redis may be down; its client connects on use.
 func Open(ctx context.Context, settings config.Config, logger *slog.Logger) (Dependencies, error) {
-	if err := os.MkdirAll(settings.StorageDirectory, 0o700); err != nil {
-		return Dependencies{}, fmt.Errorf("create STORAGE_DIRECTORY: %w", err)
+	files, err := storage.New(settings.StorageDirectory)
+	if err != nil {
+		return Dependencies{}, fmt.Errorf("open STORAGE_DIRECTORY: %w", err)
+	}
+	providers, err := newProviders(settings)
+	if err != nil {
+		return Dependencies{}, err
 	}
 	redisOptions, err := redis.ParseURL(settings.RedisURL)
 	if err != nil {
@@ -47,13 +54,15 @@ func Open(ctx context.Context, settings config.Config, logger *slog.Logger) (Dep
 		return Dependencies{}, errors.Join(err, redisClient.Close())
 	}
 	return Dependencies{
-		Config: settings,
-		DB:     db,
-		Redis:  redisClient,
-		Events: bus,
-		Queue:  queue.NewClient(redisClient, settings.RedisNamespace, logger),
-		Logger: logger,
-		Now:    time.Now,
+		Config:    settings,
+		DB:        db,
+		Redis:     redisClient,
+		Events:    bus,
+		Queue:     queue.NewClient(redisClient, settings.RedisNamespace, logger),
+		Files:     files,
+		Providers: providers,
+		Logger:    logger,
+		Now:       time.Now,
 	}, nil
 }
 

@@ -5,21 +5,11 @@ import (
 	"fmt"
 	"time"
 
-	"daymark/server/internal/auth"
 	"daymark/server/internal/deps"
 	"daymark/server/internal/queue"
 )
 
 const sweepInterval = 2 * time.Second
-
-func registerMaintenance(registry *Registry, dependencies deps.Dependencies) {
-	registry.Schedule("sweep_jobs", sweepInterval, func(ctx context.Context) error {
-		return sweepJobs(ctx, dependencies)
-	})
-	registry.Schedule("delete_expired_credentials", time.Hour, func(ctx context.Context) error {
-		return auth.DeleteExpiredCredentials(ctx, dependencies.DB, dependencies.Now())
-	})
-}
 
 // sweepJobs dispatches retries that are due, and jobs that Redis or a killed worker lost.
 func sweepJobs(ctx context.Context, dependencies deps.Dependencies) error {

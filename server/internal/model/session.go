@@ -25,3 +25,10 @@ type SignInCode struct {
 	IsUsed       bool
 	CreatedAt    time.Time
 }
+
+// AppleIdentity links an Apple ID to an account.
+type AppleIdentity struct {
+	Subject      string `gorm:"primaryKey"`
+	UserID       uuid.UUID
+	RefreshToken string
+}
