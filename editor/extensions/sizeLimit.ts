@@ -1,0 +1,36 @@
+import { Extension } from '@tiptap/core';
+import { Plugin } from '@tiptap/pm/state';
+import { MAX_NOTE_HTML_LENGTH } from '../../src/domain/noteHtml';
+import { serializeDocument } from '../noteDocument';
+import { BLOCK_ID_META } from './blockIds';
+
+/** Marks a transaction that applies HTML from the app and is not a local change. */
+export const REMOTE_META = 'remote';
+
+/** Refuses a local change that grows the note past the limit, so that what is shown can always be saved. */
+export function createSizeLimit(onLimitReached: () => void) {
+  return Extension.create({
+    name: 'sizeLimit',
+    addProseMirrorPlugins: () => [
+      new Plugin({
+        filterTransaction(transaction, state) {
+          if (
+            !transaction.docChanged ||
+            transaction.getMeta(REMOTE_META) ||
+            transaction.getMeta(BLOCK_ID_META)
+          ) {
+            return true;
+          }
+          const { length } = serializeDocument(transaction.doc);
+          const isAllowed =
+            length <= MAX_NOTE_HTML_LENGTH ||
+            length <= serializeDocument(state.doc).length;
+          if (!isAllowed) {
+            onLimitReached();
+          }
+          return isAllowed;
+        },
+      }),
+    ],
+  });
+}
