@@ -14,7 +14,7 @@ import {
   setAnnotations,
 } from './extensions/annotations';
 import { addPointerHandlers } from './pointerHandling';
-import { getCompletionText, getFormatState } from './selectionState';
+import { getEditorStatus } from './selectionState';
 
 /** ProseMirror reads the committed text 20 ms after `compositionend`. */
 const COMPOSITION_SETTLE_MS = 40;
@@ -24,7 +24,6 @@ export class EditorPage {
   readonly editor: Editor;
   private readonly sync: DocumentSync;
   private readonly placeholder = document.createElement('div');
-  private readonly lastReports = new Map<PageMessage['type'], string>();
   private labels: PageConfiguration['labels'] | null = null;
   private deferredAnnotations: Annotations | null = null;
 
@@ -43,7 +42,7 @@ export class EditorPage {
     });
     this.sync = new DocumentSync(this.editor, send);
 
-    this.editor.on('transaction', () => this.reportState());
+    this.editor.on('transaction', () => this.reportStatus());
     this.editor.on('update', () => this.updatePlaceholder());
     this.editor.view.dom.addEventListener('compositionend', () =>
       setTimeout(() => this.finishComposition(), COMPOSITION_SETTLE_MS),
@@ -60,7 +59,7 @@ export class EditorPage {
         this.sync.load(message);
         this.scroller.scrollTop = 0;
         this.updatePlaceholder();
-        return this.reportState();
+        return this.reportStatus();
       case 'replace':
         this.sync.replace(message);
         return this.updatePlaceholder();
@@ -138,21 +137,7 @@ export class EditorPage {
     this.placeholder.hidden = !this.sync.isEmpty;
   }
 
-  private reportState() {
-    const { editor } = this;
-    this.sendIfChanged({ type: 'focus', isFocused: editor.isFocused });
-    this.sendIfChanged({ type: 'format', format: getFormatState(editor) });
-    this.sendIfChanged({
-      type: 'cursor',
-      textBeforeCursor: editor.isFocused ? getCompletionText(editor.state) : '',
-    });
-  }
-
-  private sendIfChanged(message: PageMessage) {
-    const serialized = JSON.stringify(message);
-    if (this.lastReports.get(message.type) !== serialized) {
-      this.lastReports.set(message.type, serialized);
-      this.send(message);
-    }
+  private reportStatus() {
+    this.send({ type: 'status', status: getEditorStatus(this.editor) });
   }
 }

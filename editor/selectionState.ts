@@ -1,7 +1,7 @@
 import type { Editor } from '@tiptap/core';
 import { redoDepth, undoDepth } from '@tiptap/pm/history';
 import type { EditorState } from '@tiptap/pm/state';
-import type { FormatState } from '../src/components/richText/bridgeProtocol';
+import type { EditorStatus } from '../src/components/richText/bridgeProtocol';
 import { isAllowedLink } from '../src/domain/linkAddress';
 import { getEntityIdAtCursor } from './extensions/annotations';
 import { getOffsetText } from './extensions/blockDecorations';
@@ -32,16 +32,18 @@ export function getTextBeforeCursor(state: EditorState): string {
 }
 
 /** Returns the text for autocomplete, which stays closed while the cursor is inside a word. */
-export function getCompletionText(state: EditorState): string {
+function getCompletionText(state: EditorState): string {
   const isInsideWord = /^[\p{L}\p{N}]/u.test(
     state.selection.$from.nodeAfter?.text ?? '',
   );
   return isInsideWord ? '' : getTextBeforeCursor(state);
 }
 
-export function getFormatState(editor: Editor): FormatState {
+export function getEditorStatus(editor: Editor): EditorStatus {
   const href: string = editor.getAttributes('link').href ?? '';
   return {
+    isFocused: editor.isFocused,
+    textBeforeCursor: getCompletionText(editor.state),
     activeCommands: TOGGLE_COMMANDS.filter(name => editor.isActive(name)),
     canUndo: undoDepth(editor.state) > 0,
     canRedo: redoDepth(editor.state) > 0,

@@ -105,7 +105,7 @@ function splitMixedList(list: HTMLElement) {
   let run: HTMLElement | null = null;
   for (const item of [...list.children]) {
     const isCheckbox = item.getAttribute('data-type') === 'taskItem';
-    const startsRun =
+    const startsRun: boolean =
       item.matches('li') && isCheckbox !== (run?.dataset.type === 'taskList');
     if (!run || startsRun) {
       run = isCheckbox

@@ -67,7 +67,10 @@ const annotationsSchema = z.object({
   elapsedMinute: z.number().nullable(),
 });
 
-const formatStateSchema = z.object({
+const statusSchema = z.object({
+  isFocused: z.boolean(),
+  /** The input of autocomplete. */
+  textBeforeCursor: z.string(),
   activeCommands: z.array(commandSchema),
   canUndo: z.boolean(),
   canRedo: z.boolean(),
@@ -111,9 +114,7 @@ const pageMessageSchema = z.discriminatedUnion('type', [
     revision,
     html: z.string(),
   }),
-  z.object({ type: z.literal('focus'), isFocused: z.boolean() }),
-  z.object({ type: z.literal('format'), format: formatStateSchema }),
-  z.object({ type: z.literal('cursor'), textBeforeCursor: z.string() }),
+  z.object({ type: z.literal('status'), status: statusSchema }),
   z.object({ type: z.literal('openEntity'), entityId: z.string() }),
   z.object({ type: z.literal('openLink'), href: linkSchema }),
   z.object({ type: z.literal('sizeLimitReached') }),
@@ -122,7 +123,7 @@ const pageMessageSchema = z.discriminatedUnion('type', [
 export type EditorCommand = z.infer<typeof commandSchema>;
 export type PageConfiguration = z.infer<typeof configurationSchema>;
 export type Annotations = z.infer<typeof annotationsSchema>;
-export type FormatState = z.infer<typeof formatStateSchema>;
+export type EditorStatus = z.infer<typeof statusSchema>;
 export type HostMessage = z.infer<typeof hostMessageSchema>;
 export type PageMessage = z.infer<typeof pageMessageSchema>;
 
