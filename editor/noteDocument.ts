@@ -101,6 +101,16 @@ export function serializeDocument(root: Node): string {
 
 export function parseDocument(schema: Schema, html: string): Node {
   const { body } = new DOMParser().parseFromString(html, 'text/html');
+  // Imported notes can have several paragraphs in a list item or a cell; the schema has lines instead.
+  for (const paragraph of body.querySelectorAll(
+    'li > p + p, td > p + p, th > p + p',
+  )) {
+    paragraph.previousElementSibling?.append(
+      document.createElement('br'),
+      ...paragraph.childNodes,
+    );
+    paragraph.remove();
+  }
   const transform = new Transform(
     DocumentParser.fromSchema(schema).parse(body, { preserveWhitespace: true }),
   );

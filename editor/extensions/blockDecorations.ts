@@ -5,6 +5,7 @@ import type {
   PageConfiguration,
 } from '../../src/components/richText/bridgeProtocol';
 import {
+  formatMinuteOfDay,
   parseReminderLines,
   type ReminderLine,
 } from '../../src/domain/reminderSyntax';
@@ -18,11 +19,6 @@ export interface DecorationSource extends Omit<Annotations, 'underlines'> {
 
 /** Scripts without spaces have no word boundary to require. */
 const WORD_CHARACTER_PATTERN = /[\p{Lu}\p{Ll}\p{N}\p{M}]/u;
-const timeFormat = new Intl.DateTimeFormat(undefined, {
-  hour: 'numeric',
-  minute: '2-digit',
-  timeZone: 'UTC',
-});
 
 /** Returns text whose indexes are document offsets: an entity link is U+FFFC and a line break "\n". */
 export function getOffsetText(
@@ -93,7 +89,7 @@ function describeReminder(
   if (line.minuteOfDay <= elapsedMinute) {
     return { state: 'warning', label: labels.reminderPast };
   }
-  const time = timeFormat.format(line.minuteOfDay * 60_000);
+  const time = formatMinuteOfDay(line.minuteOfDay);
   return {
     state: 'scheduled',
     label: labels.reminderSet.replace('{time}', time),

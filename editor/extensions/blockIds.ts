@@ -107,6 +107,13 @@ function isInlineStep(step: Step, documentBefore: Node): boolean {
   );
 }
 
+/** Whether `transforms` only edit text inside textblocks, as typing does. */
+export function isInlineChange(transforms: readonly Transform[]): boolean {
+  return transforms.every(({ steps, docs }) =>
+    steps.every((step, index) => isInlineStep(step, docs[index])),
+  );
+}
+
 function parseBlockId(element: HTMLElement): string | null {
   const parent = element.parentElement;
   if (parent?.matches('td, th')) {
@@ -139,10 +146,7 @@ export const BlockIds = Extension.create({
   addProseMirrorPlugins: () => [
     new Plugin({
       appendTransaction(transactions, previousState, state) {
-        const isInlineChange = transactions.every(({ steps, docs }) =>
-          steps.every((step, index) => isInlineStep(step, docs[index])),
-        );
-        if (isInlineChange) {
+        if (isInlineChange(transactions)) {
           return null;
         }
         const mapping = new Mapping(

@@ -119,11 +119,33 @@ function splitMixedList(list: HTMLElement) {
   list.remove();
 }
 
-export function normalizePastedHtml(html: string): string {
-  const { body } = new DOMParser().parseFromString(html, 'text/html');
-  if (body.querySelector('[data-pm-slice]')) {
-    return html;
+/** Lines pasted into a list item become items of its list, and lines pasted into a cell stay in that cell. */
+function fitToContainer(body: HTMLElement, containerType: string) {
+  const lines = [...body.children].filter(child => !child.matches('meta'));
+  if (containerType === 'tableCell' || containerType === 'tableHeader') {
+    if (
+      !body.querySelector('table') &&
+      body.querySelectorAll(LINE_SELECTOR).length > 1
+    ) {
+      collapseToParagraph(body);
+    }
+  } else if (
+    containerType.endsWith('Item') &&
+    lines.length > 1 &&
+    lines.every(line => line.matches('p'))
+  ) {
+    const list = body.appendChild(body.ownerDocument.createElement('ul'));
+    list.dataset.type = containerType === 'taskItem' ? 'taskList' : '';
+    for (const line of lines) {
+      const item = list.appendChild(body.ownerDocument.createElement('li'));
+      item.dataset.type = containerType;
+      line.removeAttribute('data-pm-slice');
+      item.append(line);
+    }
   }
+}
+
+function normalizeStructure(body: HTMLElement) {
   body.querySelectorAll(IGNORED_SELECTOR).forEach(element => element.remove());
   for (const table of body.querySelectorAll('table')) {
     (isLayoutTable(table) ? unwrapTable : normalizeTable)(table);
@@ -133,5 +155,18 @@ export function normalizePastedHtml(html: string): string {
   body
     .querySelectorAll('h4, h5, h6')
     .forEach(heading => renameElement(heading, 'h3'));
+}
+
+/** `containerType` is the node type that holds the textblock at the cursor. */
+export function normalizePastedHtml(
+  html: string,
+  containerType: string,
+): string {
+  const { body } = new DOMParser().parseFromString(html, 'text/html');
+  const isFromEditor = body.querySelector('[data-pm-slice]') !== null;
+  if (!isFromEditor) {
+    normalizeStructure(body);
+  }
+  fitToContainer(body, containerType);
   return body.innerHTML;
 }

@@ -34,6 +34,7 @@ export function parseNoteBlocks(html: string): NoteBlock[] {
   const blocks: NoteBlock[] = [];
   const openBlocks: { tag: string; block: NoteBlock }[] = [];
   let cellIndex = 0;
+  let lastClosedTag = '';
 
   function appendText(text: string) {
     const current = openBlocks[openBlocks.length - 1];
@@ -56,15 +57,17 @@ export function parseNoteBlocks(html: string): NoteBlock[] {
         blocks.push(block);
         openBlocks.push({ tag, block });
         cellIndex = 0;
-      } else if (tag === 'br') {
+      } else if (tag === 'br' || (tag === 'p' && lastClosedTag === 'p')) {
         appendText('\n');
       } else if (tag === 'td' || tag === 'th') {
         appendText(cellIndex > 0 ? '\t' : '');
         cellIndex += 1;
       }
+      lastClosedTag = '';
     },
     ontext: appendText,
     onclosetag(tag) {
+      lastClosedTag = tag;
       if (openBlocks[openBlocks.length - 1]?.tag === tag) {
         openBlocks.pop();
       }

@@ -47,3 +47,10 @@ export function parseReminderLine(line: string): ReminderLine | null {
 export function parseReminderLines(text: string): ReminderLine[] {
   return text.split('\n').flatMap(line => parseReminderLine(line) ?? []);
 }
+
+/** Formats `minuteOfDay` as HH:MM. */
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+}
