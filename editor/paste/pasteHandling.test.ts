@@ -84,6 +84,11 @@ test.each([
     createTable(['a', '', 'b'], ['c<br>d', 'e', '']),
   ],
   [
+    'a page with line breaks between tags',
+    '<h2>Plan</h2>\r\n<ul>\r\n  <li>One</li>\r\n</ul>\r\n<p>End</p>\r\n',
+    `<h2>Plan</h2><ul>${createItems('One')}</ul><p>End</p>`,
+  ],
+  [
     'links',
     '<p><a href="file:///etc/hosts">a</a> <a href="tel:123" target="_blank">b</a></p>',
     '<p>a <a href="tel:123">b</a></p>',

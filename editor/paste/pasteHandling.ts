@@ -28,7 +28,9 @@ function parseText(text: string, context: ResolvedPos): Slice {
       convertLinesToHtml(lines),
       getContainerType(context),
     );
-    return DocumentParser.fromSchema(schema).parseSlice(container.content);
+    return Slice.maxOpen(
+      DocumentParser.fromSchema(schema).parse(container.content).content,
+    );
   }
   const line = schema.text(lines[0] ?? ' ', context.marks());
   return new Slice(Fragment.from(line), 0, 0);

@@ -29,6 +29,8 @@ const INITIAL_STATUS: EditorStatus = {
 export class EditorBridge {
   /** A store of its own, so that a keystroke renders only the controls that depend on it. */
   readonly status = createStore(() => INITIAL_STATUS);
+  /** Epoch milliseconds of the latest local change. */
+  lastInputAt = 0;
   private isPageReady = false;
   private configuration: PageConfiguration | null = null;
   private annotations: Annotations | null = null;
@@ -100,6 +102,7 @@ export class EditorBridge {
         this.findSession(message.sessionId)?.handleApplied(message.html);
         return null;
       case 'change':
+        this.lastInputAt = Date.now();
         this.findSession(message.sessionId)?.handleChange(
           message.revision,
           message.html,

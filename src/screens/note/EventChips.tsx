@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { Chip, SpringPressable, Text } from '../../components';
+import type { CalendarDate } from '../../domain/calendarDate';
+import { getDayEvents } from '../../domain/calendarEvents';
+import { usePushScreen } from '../../navigation';
+import { createStyleHook, sizes as sizeTokens } from '../../theme';
+import { noteSizes } from '../../theme/noteTokens';
+import { describeDayEvents } from '../calendar/describeEvents';
+import { EventBar } from '../calendar/EventRow';
+import { useCalendarEvents } from '../calendar/useCalendarEvents';
+
+const HIT_SLOP = (sizeTokens.touchTarget - sizeTokens.chipHeight) / 2;
+
+/** The day's events as chips for a horizontal row; each opens the calendar. */
+export function EventChips({ date }: { date: CalendarDate }) {
+  const styles = useStyles();
+  const { t } = useTranslation('calendar');
+  const pushScreen = usePushScreen();
+  const { status, events } = useCalendarEvents(date, date);
+  const openCalendar = () => pushScreen('Calendar', { date });
+
+  if (status === 'undetermined') {
+    return (
+      <Chip
+        icon="calendar-blank-outline"
+        label={t('showEvents')}
+        onPress={openCalendar}
+      />
+    );
+  }
+  return describeDayEvents(getDayEvents(events, date)).map(event => (
+    <SpringPressable
+      key={event.id}
+      aria-label={event.accessibilityLabel}
+      hitSlop={HIT_SLOP}
+      onPress={openCalendar}
+      style={styles.chip}
+    >
+      <EventBar color={event.color} />
+      <Text variant="metadata" color="muted" isFixedSize>
+        {event.shortTime}
+      </Text>
+      <Text
+        variant="metadataStrong"
+        numberOfLines={1}
+        isFixedSize
+        style={styles.title}
+      >
+        {event.title}
+      </Text>
+    </SpringPressable>
+  ));
+}
+
+const useStyles = createStyleHook(({ colors, radii, shadows, spacing }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: noteSizes.eventChipMaxWidth,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  title: { flexShrink: 1 },
+}));
