@@ -1,5 +1,6 @@
 /** @jest-environment jsdom */
 import { Transform } from '@tiptap/pm/transform';
+import { createSeededRandom } from '../test/seededRandom';
 import { EditorHarness } from './EditorHarness';
 import { parseDocument, serializeDocument } from './noteDocument';
 import { patchDocument } from './patchDocument';
@@ -8,11 +9,7 @@ const SEED_COUNT = 300;
 
 /** Returns note HTML whose ids and words come from small pools, so that two notes partly match. */
 function createRandomNote(seed: number): string {
-  let state = seed * 7919;
-  const getRandom = (limit: number) => {
-    state = (state * 48271) % 2147483647;
-    return state % limit;
-  };
+  const getRandom = createSeededRandom(seed).getIndex;
   const repeat = (limit: number, create: () => string) =>
     Array.from({ length: 1 + getRandom(limit) }, create).join('');
   let idCount = 0;

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from './collapseWhitespace';
 import { foldText } from './foldText';
 
 export interface NamedEntity {
@@ -82,7 +83,7 @@ export class Autocompleter<Entity extends NamedEntity> {
   }
 
   private completeExplicit(query: string): Completion<Entity> | null {
-    const name = query.trim().replace(/\s+/g, ' ');
+    const name = collapseWhitespace(query);
     if (name.split(' ').length > MAX_QUERY_WORD_COUNT) {
       return null;
     }

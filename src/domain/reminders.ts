@@ -1,4 +1,5 @@
 import type { CalendarDate } from './calendarDate';
+import { collapseWhitespace } from './collapseWhitespace';
 import { parseNoteBlocks } from './noteHtml';
 import { parseReminderLines, REMINDER_MARKER } from './reminderSyntax';
 
@@ -32,7 +33,7 @@ export function findReminders(date: CalendarDate, html: string): Reminder[] {
               id: `reminder:${date}:${block.id ?? blockIndex}:${lineIndex}`,
               date,
               minuteOfDay: line.minuteOfDay,
-              text: line.text.replace(/\s+/g, ' '),
+              text: collapseWhitespace(line.text),
             }
           : [],
       ),

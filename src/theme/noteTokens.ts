@@ -3,7 +3,7 @@ export const noteSizes = {
   sidePanelWidth: 324,
   dateTitleWidth: 136,
   taskCardWidth: 292,
-  eventChipMaxWidth: 220,
+  chipMaxWidth: 220,
   eventBarWidth: 3,
   eventTimeWidth: 52,
   hourHeight: 56,

@@ -42,10 +42,10 @@ export class EditorBridge {
 
   constructor(private readonly postMessage: (data: string) => void) {}
 
-  /** Sends `message` now, or after the document when the page is still loading. */
+  /** Sends `message` now, or after the document when that is still loading. */
   send(message: HostMessage) {
-    if (this.isPageReady) {
-      this.postMessage(JSON.stringify(message));
+    if (this.isPageReady && this.document) {
+      this.post(message);
     } else {
       this.queuedMessages.push(message);
     }
@@ -63,14 +63,15 @@ export class EditorBridge {
     }
   }
 
-  setDocument(document: RichTextDocument) {
-    const isSameDocument = document.id === this.document?.id;
+  /** `document` is null while the next one is read from storage. */
+  setDocument(document: RichTextDocument | null) {
+    const previousId = this.document?.id;
     this.document = document;
-    if (isSameDocument) {
+    if (document && document.id === previousId) {
       this.currentSession?.updateDocument(document);
-    } else if (this.isPageReady) {
+    } else {
       this.currentSession?.close();
-      this.startSession(document);
+      this.startSession();
     }
   }
 
@@ -83,7 +84,7 @@ export class EditorBridge {
     this.isPageReady = false;
     const session = this.currentSession;
     this.sessions = [];
-    this.document = session?.close() ?? this.document;
+    this.document = this.document && (session?.close() ?? this.document);
     this.status.setState(INITIAL_STATUS);
   }
 
@@ -128,31 +129,38 @@ export class EditorBridge {
     this.handlePageLoss();
     this.isPageReady = true;
     this.sendConfiguration();
-    if (this.document) {
-      this.startSession(this.document);
-    }
-    this.queuedMessages.splice(0).forEach(message => this.send(message));
+    this.startSession();
   }
 
-  private startSession(document: RichTextDocument) {
+  private startSession() {
+    if (!this.isPageReady || !this.document) {
+      return;
+    }
     this.sessionCount += 1;
     this.sessions.push(
-      new EditSession(this.sessionCount, document, message =>
-        this.send(message),
+      new EditSession(this.sessionCount, this.document, message =>
+        this.post(message),
       ),
     );
     this.sendAnnotations();
+    this.queuedMessages.splice(0).forEach(message => this.post(message));
   }
 
   private sendConfiguration() {
-    if (this.isPageReady && this.configuration) {
-      this.send({ type: 'configure', configuration: this.configuration });
+    if (this.configuration) {
+      this.post({ type: 'configure', configuration: this.configuration });
     }
   }
 
   private sendAnnotations() {
-    if (this.isPageReady && this.annotations) {
-      this.send({ type: 'annotate', annotations: this.annotations });
+    if (this.annotations) {
+      this.post({ type: 'annotate', annotations: this.annotations });
+    }
+  }
+
+  private post(message: HostMessage) {
+    if (this.isPageReady) {
+      this.postMessage(JSON.stringify(message));
     }
   }
 }

@@ -7,7 +7,7 @@ import { EditorBridge } from './EditorBridge';
 import type { RichTextDocument } from './EditSession';
 
 type Options = {
-  document: RichTextDocument;
+  document: RichTextDocument | null;
   label: string;
   placeholder: string;
 };

@@ -57,7 +57,7 @@ const useStyles = createStyleHook(({ colors, radii, shadows, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: noteSizes.eventChipMaxWidth,
+    maxWidth: noteSizes.chipMaxWidth,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,

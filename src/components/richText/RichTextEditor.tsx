@@ -1,0 +1,162 @@
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  useCallback,
+  useImperativeHandle,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+import type { CalendarDate } from '../../domain/calendarDate';
+import { isAllowedLink } from '../../domain/linkAddress';
+import { usePlatform } from '../../platform';
+import { useWorkspace } from '../../store';
+import { createStyleHook, spacing as spacingTokens } from '../../theme';
+import { EdgeFade } from '../EdgeFade';
+import { editorPageHtml } from './editorPage.gen';
+import { EditorToolbar } from './EditorToolbar';
+import type { RichTextDocument } from './EditSession';
+import { createEntityCompletion } from './entityCompletion';
+import { LinkSheet } from './LinkSheet';
+import { SuggestionBar } from './SuggestionBar';
+import { useAnnotations } from './useAnnotations';
+import { useEditorBridge } from './useEditorBridge';
+import { usePageRequests } from './usePageRequests';
+
+export interface RichTextEditorHandle {
+  focus(): void;
+  /** Saves at once and closes the keyboard. */
+  finishEditing(): void;
+  /** Scrolls to the block and highlights it, once the document has loaded. */
+  revealBlock(blockId: string): void;
+  /** Epoch milliseconds of the latest input; 0 before any. */
+  getLastInputAt(): number;
+}
+
+type Props = {
+  ref?: Ref<RichTextEditorHandle>;
+  /** Null while it is read from storage. Its id is the `sourceId` of the mentions to underline. */
+  document: RichTextDocument | null;
+  label: string;
+  placeholder: string;
+  /** The day on which ⏰ lines ring. Without it they are plain text. */
+  reminderDate?: CalendarDate;
+  /** Shown below the text, except while the toolbar is. */
+  footer?: ReactNode;
+};
+
+/** Fills its parent. Keep it mounted and change `document`: starting the page is the slow part. */
+export function RichTextEditor({
+  ref,
+  document,
+  label,
+  placeholder,
+  reminderDate,
+  footer,
+}: Props) {
+  const styles = useStyles();
+  const { WebViewHost } = usePlatform();
+  const { tables } = useWorkspace();
+  const { bridge, webViewRef } = useEditorBridge({
+    document,
+    label,
+    placeholder,
+  });
+  const isFocused = useStore(bridge.status, status => status.isFocused);
+  const href = useStore(bridge.status, status => status.href);
+  const [entityCompletion] = useState(() => createEntityCompletion(tables));
+  const [insertedEntityIds, setInsertedEntityIds] = useState<string[]>([]);
+  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+  const handleRequest = usePageRequests();
+  useAnnotations(bridge, { document, insertedEntityIds, reminderDate });
+
+  const finishEditing = useCallback(() => {
+    bridge.save();
+    bridge.send({ type: 'command', command: 'blur' });
+  }, [bridge]);
+  useFocusEffect(useCallback(() => finishEditing, [finishEditing]));
+
+  useImperativeHandle(ref, () => ({
+    focus() {
+      webViewRef.current?.requestFocus();
+      bridge.send({ type: 'command', command: 'focus' });
+    },
+    finishEditing,
+    revealBlock: blockId => bridge.send({ type: 'reveal', blockId }),
+    getLastInputAt: () => bridge.lastInputAt,
+  }));
+
+  const handleMessage = (data: string) => {
+    const request = bridge.handleMessage(data);
+    if (request) {
+      handleRequest(request);
+    }
+  };
+
+  const submitLink = (newHref: string | null) => {
+    setIsLinkSheetOpen(false);
+    webViewRef.current?.requestFocus();
+    bridge.send({ type: 'setLink', href: newHref });
+  };
+
+  return (
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      style={styles.fill}
+    >
+      <View style={styles.fill}>
+        <WebViewHost
+          ref={webViewRef}
+          html={editorPageHtml}
+          accessibilityLabel={label}
+          onMessage={handleMessage}
+          onProcessTerminated={() => bridge.handlePageLoss()}
+          onExternalLink={url =>
+            isAllowedLink(url) && handleRequest({ type: 'openLink', href: url })
+          }
+        />
+        {!document && (
+          <View aria-busy style={[StyleSheet.absoluteFill, styles.cover]} />
+        )}
+        <EdgeFade edge="top" height={spacingTokens.md} solidHeight={0} />
+        <EdgeFade edge="bottom" height={spacingTokens.xl} solidHeight={0} />
+        {isFocused && (
+          <SuggestionBar
+            bridge={bridge}
+            entityCompletion={entityCompletion}
+            onInsert={entityId =>
+              setInsertedEntityIds(ids => [...ids, entityId])
+            }
+            onOpen={handleRequest}
+          />
+        )}
+      </View>
+      {isFocused ? (
+        <View style={styles.toolbar}>
+          <EditorToolbar
+            bridge={bridge}
+            hasReminders={reminderDate !== undefined}
+            onEditLink={() => setIsLinkSheetOpen(true)}
+          />
+        </View>
+      ) : (
+        footer
+      )}
+      <LinkSheet
+        isOpen={isLinkSheetOpen}
+        href={href}
+        onSubmit={submitLink}
+        onClose={() => setIsLinkSheetOpen(false)}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, spacing }) => ({
+  fill: { flex: 1 },
+  cover: { backgroundColor: colors.canvas },
+  toolbar: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,58 @@
+import type {
+  NotificationChannel,
+  Notifications,
+  ScheduledNotification,
+} from './notifications';
+
+/** Makes one channel's scheduled triggers match a list, with one native call for each difference. */
+export class TriggerScheduler {
+  /** Empty at launch, so everything is scheduled again: Android drops alarms when an app is force-stopped. */
+  private readonly signaturesById = new Map<string, string>();
+  private queue: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly notifications: Notifications,
+    private readonly channel: NotificationChannel,
+  ) {}
+
+  /** Runs after earlier calls have finished, and calls `listTriggers` only then. Past triggers are skipped. */
+  reconcile(listTriggers: () => ScheduledNotification[]): Promise<void> {
+    const result = this.queue.then(() => this.applyTriggers(listTriggers));
+    // The caller handles the failure; it must not stop later calls.
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+
+  private async applyTriggers(listTriggers: () => ScheduledNotification[]) {
+    const { notifications, signaturesById } = this;
+    const [scheduled, isExact] = await Promise.all([
+      notifications.listScheduled(),
+      notifications.canScheduleExactAlarms(),
+    ]);
+    const triggers = listTriggers();
+    const expectedIds = new Set(triggers.map(trigger => trigger.id));
+    const scheduledIds = new Set(scheduled.map(trigger => trigger.id));
+
+    for (const { id, channel, timestamp } of scheduled) {
+      // An inexact trigger can still be pending after its time, and is left to ring.
+      if (
+        channel === this.channel &&
+        !expectedIds.has(id) &&
+        timestamp > Date.now()
+      ) {
+        await notifications.cancel(id);
+        signaturesById.delete(id);
+      }
+    }
+    for (const trigger of triggers) {
+      const signature = JSON.stringify({ trigger, isExact });
+      const isCurrent =
+        scheduledIds.has(trigger.id) &&
+        signaturesById.get(trigger.id) === signature;
+      if (!isCurrent && trigger.timestamp > Date.now()) {
+        await notifications.schedule(trigger);
+        signaturesById.set(trigger.id, signature);
+      }
+    }
+  }
+}
