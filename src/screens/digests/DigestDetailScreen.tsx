@@ -1,11 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '../../components';
+import type { StackScreenProps } from '../../navigation';
+import { DigestDetail } from './DigestDetail';
 
-export function DigestDetailScreen() {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('destinations.Digests')} isInset>
-      <Skeleton />
-    </Screen>
-  );
+export function DigestDetailScreen({
+  route,
+}: StackScreenProps<'DigestDetail'>) {
+  return <DigestDetail digestId={route.params.digestId} />;
 }

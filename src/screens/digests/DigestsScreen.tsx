@@ -1,11 +1,121 @@
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '../../components';
+import {
+  EmptyState,
+  List,
+  Screen,
+  Sheet,
+  Skeleton,
+  SplitView,
+  Text,
+} from '../../components';
+import type { DateRange } from '../../domain/digestRange';
+import { useSelection } from '../../hooks/useSelection';
+import type { StackScreenProps } from '../../navigation';
+import {
+  useActions,
+  useIsHydrated,
+  useIsLimitReached,
+  useRecords,
+  useUsage,
+} from '../../store';
+import { createStyleHook } from '../../theme';
+import { DigestDetail } from './DigestDetail';
+import { DigestRow } from './DigestRow';
+import { NewDigestForm } from './NewDigestForm';
 
-export function DigestsScreen() {
-  const { t } = useTranslation();
+export function DigestsScreen({ navigation }: StackScreenProps<'Digests'>) {
+  const styles = useStyles();
+  const { t } = useTranslation('digests');
+  const actions = useActions();
+  const digests = useRecords('digests');
+  const isHydrated = useIsHydrated('digests');
+  const usage = useUsage();
+  const isLimitReached = useIsLimitReached('digests');
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  const selection = useSelection(digestId =>
+    navigation.navigate('DigestDetail', { digestId }),
+  );
+  const sortedDigests = useMemo(
+    () =>
+      [...digests].sort(
+        (left, right) =>
+          Date.parse(right.createdAt) - Date.parse(left.createdAt),
+      ),
+    [digests],
+  );
+
+  const newDigestAction = {
+    label: t('newDigest'),
+    onPress: () =>
+      isLimitReached
+        ? navigation.navigate('Paywall', { limit: 'digests' })
+        : setIsFormOpen(true),
+  };
+  const generateDigest = (range: DateRange) => {
+    setIsFormOpen(false);
+    selection.open(actions.createDigest(range));
+  };
+
   return (
-    <Screen title={t('destinations.Digests')} isInset>
-      <Skeleton />
-    </Screen>
+    <SplitView
+      selection={selection}
+      renderDetail={digestId => <DigestDetail digestId={digestId} />}
+      placeholder={
+        <EmptyState
+          icon="chart-box-outline"
+          title={t('placeholderTitle')}
+          help={t('placeholderHelp')}
+        />
+      }
+    >
+      <Screen
+        title={t('title')}
+        actions={[{ icon: 'plus', ...newDigestAction }]}
+      >
+        <List
+          data={sortedDigests}
+          keyExtractor={digest => digest.id}
+          renderItem={({ item }) => (
+            <DigestRow
+              digest={item}
+              isSelected={item.id === selection.selectedId}
+              onPress={() => selection.open(item.id)}
+            />
+          )}
+          ListEmptyComponent={
+            isHydrated ? (
+              <EmptyState
+                icon="chart-box-outline"
+                title={t('emptyTitle')}
+                help={t('emptyHelp')}
+                action={newDigestAction}
+              />
+            ) : (
+              <Skeleton />
+            )
+          }
+          ListFooterComponent={
+            usage?.digestLimit && usage.digests > 0 ? (
+              <Text
+                variant="metadata"
+                color="muted"
+                align="center"
+                style={styles.usage}
+              >
+                {t('usage', { used: usage.digests, limit: usage.digestLimit })}
+              </Text>
+            ) : null
+          }
+        />
+        <Sheet isOpen={isFormOpen} onClose={() => setIsFormOpen(false)}>
+          <NewDigestForm onGenerate={generateDigest} />
+        </Sheet>
+      </Screen>
+    </SplitView>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  usage: { padding: spacing.lg },
+}));

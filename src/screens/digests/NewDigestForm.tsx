@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Chip,
+  ChipGroup,
+  MonthCalendar,
+  SheetHeader,
+  Text,
+} from '../../components';
+import type { CalendarDate } from '../../domain/calendarDate';
+import {
+  countRangeDays,
+  createRange,
+  DIGEST_PRESETS,
+  getPresetRange,
+  isValidDigestRange,
+  MAX_DIGEST_DAY_COUNT,
+  type DateRange,
+  type DigestPreset,
+} from '../../domain/digestRange';
+import { useToday } from '../../hooks/useToday';
+import { formatRange } from './formatDigest';
+
+type Props = { onGenerate: (range: DateRange) => void };
+
+/** Picks a preset, or any range with two taps on the calendar. */
+export function NewDigestForm({ onGenerate }: Props) {
+  const { t } = useTranslation('digests');
+  const today = useToday();
+  const [preset, setPreset] = useState<DigestPreset | null>('lastWeek');
+  const [range, setRange] = useState(() => getPresetRange('lastWeek', today));
+  const [isPickingEnd, setIsPickingEnd] = useState(false);
+  const isValid = isValidDigestRange(range);
+  const dayCount = countRangeDays(range);
+
+  const selectPreset = (selectedPreset: DigestPreset) => {
+    setPreset(selectedPreset);
+    setRange(getPresetRange(selectedPreset, today));
+    setIsPickingEnd(false);
+  };
+  const selectDate = (date: CalendarDate) => {
+    setPreset(null);
+    setRange(createRange(isPickingEnd ? range.from : date, date));
+    setIsPickingEnd(!isPickingEnd);
+  };
+
+  return (
+    <>
+      <SheetHeader
+        title={t('newDigest')}
+        doneLabel={t('generate')}
+        isDoneDisabled={!isValid}
+        onDone={() => onGenerate(range)}
+      />
+      <ChipGroup>
+        {DIGEST_PRESETS.map(option => (
+          <Chip
+            key={option}
+            label={t(`presets.${option}`)}
+            isSelected={option === preset}
+            onPress={() => selectPreset(option)}
+          />
+        ))}
+      </ChipGroup>
+      <MonthCalendar
+        selectedDate={range.from}
+        rangeEnd={range.to}
+        maxDate={today}
+        onSelect={selectDate}
+      />
+      {isValid ? (
+        <Text
+          variant="callout"
+          color="secondary"
+          align="center"
+          aria-live="polite"
+        >
+          {formatRange(range)} ·{' '}
+          {isPickingEnd ? t('pickEnd') : t('dayCount', { count: dayCount })}
+        </Text>
+      ) : (
+        <Banner
+          tone="danger"
+          message={t('rangeTooLong', {
+            maximum: MAX_DIGEST_DAY_COUNT,
+            count: dayCount,
+          })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export const focusSizes = { ringDiameter: 288, ringStroke: 10 } as const;
