@@ -14,7 +14,6 @@ const nativeOnlyLibraries = [
   'react-native-nitro-sound',
   'react-native-permissions',
   'react-native-quick-actions',
-  'react-native-share-menu',
   'react-native-webview',
 ];
 
