@@ -1,10 +1,11 @@
 import type { Changes, Pomodoro, RecordType, Usage, User } from '../src/api';
-import { createAppStore, type AppStore } from '../src/store/appStore';
+import { createAppStore } from '../src/store/appStore';
 import type { Runtime } from '../src/store/environment';
 import { RECORD_TYPES, SINGLETON_ID } from '../src/store/recordTypes';
 import { buildUsage, buildUser } from './accountBuilders';
 import type { DeviceState } from './device/deviceState';
 import { createFakePlatform } from './fakePlatform';
+import { getWorkspace } from './headlessDevice';
 
 export interface TestStoreOptions {
   records?: Partial<Pick<Changes, RecordType>>;
@@ -13,20 +14,16 @@ export interface TestStoreOptions {
   pomodoro?: Pomodoro;
   device?: Partial<DeviceState>;
   runtime?: Partial<Runtime>;
+  /** Puts the device online, against this server. */
+  serverUrl?: string;
 }
 
-export function getWorkspace(store: AppStore) {
-  const session = store.session.store.getState();
-  if (session.status !== 'signedIn') {
-    throw new Error(`Expected a signed-in session, got ${session.status}`);
-  }
-  return session.workspace;
-}
-
-/** A signed-in, offline and fully synced store on a fake platform. */
+/** A signed-in store on a fake platform, offline unless `options.serverUrl` is set. */
 export async function createTestStore(options: TestStoreOptions = {}) {
   const { platform, controls } = createFakePlatform(options.device);
-  controls.setOnline(false);
+  controls.setOnline(!!options.serverUrl);
+  platform.configuration.serverUrl =
+    options.serverUrl ?? platform.configuration.serverUrl;
   const store = createAppStore(platform, options.runtime);
   await store.session.adopt({ token: 'test', user: buildUser(options.user) });
   const workspace = getWorkspace(store);

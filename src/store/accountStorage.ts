@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '../platform/storage';
 import { createRetryLoop } from '../sync/retryLoop';
+import { createSegmentedStorage } from './segmentedStorage';
 
 export const ACCOUNT_KEY_PREFIX = 'account/';
 
@@ -17,7 +18,8 @@ interface Options {
  * transaction; a failed transaction stays in memory and is retried.
  */
 export function createAccountStorage(options: Options) {
-  const { storage, userId, onFailureChange } = options;
+  const { userId, onFailureChange } = options;
+  const storage = createSegmentedStorage(options.storage);
   const prefix = `${ACCOUNT_KEY_PREFIX}${userId}/`;
   const unsavedValues = new Map<string, string>();
   let isClosed = false;
@@ -86,7 +88,10 @@ export function createAccountStorage(options: Options) {
     },
 
     async removeAll() {
-      await storage.removeMany((await listKeys()).map(key => prefix + key));
+      const keys = await options.storage.getAllKeys();
+      await options.storage.removeMany(
+        keys.filter(key => key.startsWith(prefix)),
+      );
     },
   };
 }

@@ -1,0 +1,149 @@
+import { HttpFailure, MEMORY_SIGN_IN_CODE } from '../../dev/memoryServer';
+import {
+  createSyncFixture,
+  type SyncFixture,
+} from '../../dev/memoryServer/syncFixture';
+import { waitUntil } from '../../test/waitUntil';
+import { buildDailyNote, buildUser } from '../../test/accountBuilders';
+import { buildTask } from '../../test/builders';
+import { getToday } from '../domain/calendarDate';
+
+const OTHER_USER = buildUser({ id: '0c9d2a41-6b7e-4c1f-8d3a-5e4f6a7b8c9d' });
+
+let fixture: SyncFixture;
+beforeEach(async () => {
+  fixture = await createSyncFixture({ pageSize: 2 });
+});
+afterEach(() => fixture.close());
+
+async function expireSessionWithUnsentTask() {
+  const device = await fixture.addDevice();
+  fixture.server.failOnce(
+    'PUT /tasks/{id}',
+    new HttpFailure(401, 'unauthorized'),
+  );
+  const taskId = device.workspace.actions.createTask({ title: 'Unsent' });
+  await waitUntil(() => device.session.store.getState().status === 'signedOut');
+  return { device, taskId };
+}
+
+test('a 401 returns to sign-in, and the unsent edit goes out after it', async () => {
+  const { device, taskId } = await expireSessionWithUnsentTask();
+  const expiredState = device.session.store.getState();
+
+  await device.session.verifyCode('sam@example.com', MEMORY_SIGN_IN_CODE);
+  await device.sync();
+
+  expect(expiredState).toEqual({
+    status: 'signedOut',
+    expiredEmail: 'sam@example.com',
+  });
+  expect(fixture.server.database.get('tasks', taskId).title).toBe('Unsent');
+});
+
+test("another account neither sees nor sends the first account's edits", async () => {
+  const { device } = await expireSessionWithUnsentTask();
+  device.controls.setOnline(false);
+
+  await device.signIn({ token: 'other', user: OTHER_USER });
+
+  expect(device.workspace.tables.tasks.getAll()).toEqual([]);
+  expect(device.workspace.sync.outbox.getMutations()).toEqual([]);
+});
+
+test('a wrong code rejects with its error code', async () => {
+  const { session } = await fixture.addOfflineDevice();
+
+  await expect(
+    session.verifyCode('sam@example.com', '0'),
+  ).rejects.toMatchObject({ code: 'invalid_code' });
+});
+
+test('an unreachable server keeps the session', async () => {
+  const device = await fixture.addDevice();
+  await fixture.server.close();
+
+  await device.restart();
+  await device.sync();
+
+  expect(device.workspace.status.getState().isConnected).toBe(false);
+});
+
+test('signing out removes the token, the records and the files', async () => {
+  fixture.server.database.put('tasks', buildTask());
+  const { session, platform, controls, workspace } = await fixture.addDevice();
+  await platform.files.writeText('recordings/1.aac', 'audio');
+
+  await session.signOut();
+  workspace.actions.createTask({ title: 'Written while unmounting' });
+  await new Promise(resolve => setTimeout(resolve));
+
+  const keys = await platform.storage.getAllKeys();
+  expect(keys.filter(key => key !== 'clockOffsetMs')).toEqual([]);
+  expect(controls.getState().secrets).toEqual({});
+  expect(await platform.files.list('recordings')).toEqual([]);
+  expect(fixture.server.listRequests('POST /auth/sign-out')).toHaveLength(1);
+});
+
+test('a failed storage write is reported and stored once storage recovers', async () => {
+  const device = await fixture.addOfflineDevice();
+  const { actions, status } = device.workspace;
+  device.controls.setState({ isStorageFailing: true });
+  const id = actions.createTask({ title: 'Kept' });
+  await waitUntil(() => status.getState().hasStorageFailure);
+
+  device.controls.setState({ isStorageFailing: false });
+  await waitUntil(() => !status.getState().hasStorageFailure);
+  await device.restart();
+
+  expect(device.workspace.tables.tasks.get(id)?.title).toBe('Kept');
+});
+
+test("a cold start reads today's note and none of the history", async () => {
+  const { database } = fixture.server;
+  const note = database.put('notes', buildDailyNote(getToday()));
+  database.put('notes', buildDailyNote('2020-01-01'));
+  database.put('tasks', buildTask());
+  const device = await fixture.addDevice();
+
+  await device.restart();
+
+  expect(device.workspace.tables.notes.getAll()).toEqual([note]);
+  expect(device.workspace.tables.tasks.getAll()).toEqual([]);
+});
+
+test('a note above the size of one storage value survives a restart', async () => {
+  const device = await fixture.addOfflineDevice();
+  const setMany = jest.spyOn(device.platform.storage, 'setMany');
+  const contentHtml = '漢😀'.repeat(160_000);
+
+  device.workspace.actions.saveNote(getToday(), {
+    baseHtml: contentHtml.slice(1),
+    contentHtml,
+  });
+  await device.restart();
+
+  const values = setMany.mock.calls.flatMap(([entries]) =>
+    Object.values(entries),
+  );
+  expect(
+    values.filter(value => Buffer.byteLength(value) > 2_000_000),
+  ).toHaveLength(0);
+  expect(
+    values.filter(value => Buffer.from(value).toString() !== value),
+  ).toHaveLength(0);
+  expect(
+    device.workspace.tables.notes.getAll()[0].contentHtml === contentHtml,
+  ).toBe(true);
+});
+
+test('a new time zone is sent when the app returns to the foreground', async () => {
+  let timeZone = 'Europe/Madrid';
+  const device = await fixture.addDevice({ getTimeZone: () => timeZone });
+
+  timeZone = 'America/Lima';
+  device.controls.setAppStatus('active');
+  await device.sync();
+
+  expect(fixture.server.database.account.user.timeZone).toBe('America/Lima');
+});
