@@ -1,0 +1,145 @@
+package workspace
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"daymark/server/internal/api/openapi"
+	"daymark/server/internal/apperror"
+	"daymark/server/internal/database"
+	"daymark/server/internal/model"
+	"daymark/server/internal/record"
+)
+
+// The keys of an entity's FieldTimes.
+const (
+	fieldKind        = "kind"
+	fieldName        = "name"
+	fieldAliases     = "aliases"
+	fieldDistinctIDs = "distinctIds"
+)
+
+// ListEntities returns one page of entities in id order.
+func (s *Service) ListEntities(ctx context.Context, userID uuid.UUID, params openapi.ListEntitiesParams) ([]model.Entity, error) {
+	return record.ListPage[model.Entity](s.db.Read(ctx), userID, params.Limit, params.After)
+}
+
+// ListMentions returns one page of an entity's mentions in id order.
+func (s *Service) ListMentions(ctx context.Context, userID, entityID uuid.UUID, params openapi.ListMentionsParams) ([]model.Mention, error) {
+	if _, err := record.Find[model.Entity](s.db.Read(ctx), openapi.RecordTypeEntities, userID, entityID); err != nil {
+		return nil, err
+	}
+	return record.ListPage[model.Mention](s.db.Read(ctx).Where("entity_id = ?", entityID), userID, params.Limit, params.After)
+}
+
+// CreateEntity adds an entity. If one of that kind has the name, id becomes one of its merged ids.
+func (s *Service) CreateEntity(ctx context.Context, userID, id uuid.UUID, input openapi.NewEntity) (entity model.Entity, err error) {
+	name, err := record.CleanLine(fieldName, input.Name)
+	if err != nil {
+		return entity, err
+	}
+	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
+		if entity, err = findSurvivor(tx, id); err == nil {
+			return database.ErrNoChange
+		} else if !apperror.HasCode(err, apperror.CodeNotFound) {
+			return err
+		}
+		created := model.Entity{Record: model.Record{ID: id}}
+		writer := model.NewFieldWriter(&created.FieldTimes, input.UpdatedAt, s.now())
+		model.SetField(writer, fieldKind, &created.Kind, &input.Kind)
+		model.SetField(writer, fieldName, &created.Name, &name)
+		created.CreatedAt = writer.EditTime
+
+		candidates, err := listEntitiesByWords(tx, []string{name})
+		if err != nil {
+			return err
+		}
+		index := slices.IndexFunc(candidates, func(candidate model.Entity) bool {
+			return !candidate.DeletedAt.Valid && candidate.Kind == input.Kind && hasName(candidate, name)
+		})
+		if index < 0 {
+			entity = created
+			return saveEntities(tx, &entity)
+		}
+		entity = candidates[index]
+		return mergeEntities(tx, &created, &entity, s.now())
+	})
+	return entity, err
+}
+
+// UpdateEntity applies patch. A rename keeps the old name as an alias.
+func (s *Service) UpdateEntity(ctx context.Context, userID, id uuid.UUID, patch openapi.EntityPatch) (entity model.Entity, err error) {
+	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
+		if entity, err = record.Find[model.Entity](tx.DB, openapi.RecordTypeEntities, userID, id); err != nil {
+			return err
+		}
+		writer := model.NewFieldWriter(&entity.FieldTimes, patch.UpdatedAt, s.now())
+		if err := applyNames(&entity, patch, writer); err != nil {
+			return err
+		}
+		if patch.DistinctIds != nil && writer.ClaimField(fieldDistinctIDs) {
+			distinctIDs, err := resolveEntityIDs(tx, *patch.DistinctIds)
+			if err != nil {
+				return err
+			}
+			entity.DistinctIDs = removeIDs(distinctIDs, id)
+		}
+		previousKind := entity.Kind
+		if model.SetField(writer, fieldKind, &entity.Kind, patch.Kind) && entity.Kind != previousKind {
+			if err := relinkTasks(tx, id, &entity); err != nil {
+				return err
+			}
+		}
+		return saveEntities(tx, &entity)
+	})
+	return entity, err
+}
+
+func applyNames(entity *model.Entity, patch openapi.EntityPatch, writer model.FieldWriter) error {
+	aliases := entity.Aliases
+	if patch.Aliases != nil && writer.ClaimField(fieldAliases) {
+		aliases = nil
+		for _, alias := range *patch.Aliases {
+			cleaned, err := record.CleanLine(fieldAliases, alias)
+			if err != nil {
+				return err
+			}
+			aliases = append(aliases, cleaned)
+		}
+	}
+	// addAliases drops the previous name again unless it has changed.
+	aliases = append(aliases, entity.Name)
+	if patch.Name != nil {
+		name, err := record.CleanLine(fieldName, *patch.Name)
+		if err != nil {
+			return err
+		}
+		model.SetField(writer, fieldName, &entity.Name, &name)
+	}
+	entity.Aliases = nil
+	addAliases(entity, aliases...)
+	return nil
+}
+
+// DeleteEntity deletes an entity and its mentions, and unlinks it from tasks.
+func (s *Service) DeleteEntity(ctx context.Context, userID, id uuid.UUID) error {
+	return s.db.Write(ctx, userID, newChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
+		entity, err := record.Find[model.Entity](tx.DB, openapi.RecordTypeEntities, userID, id)
+		if apperror.HasCode(err, apperror.CodeDeleted) {
+			return database.ErrNoChange
+		}
+		if err != nil {
+			return err
+		}
+		entity.DeletedAt = newDeletedAt(s.now())
+		if err := record.Save(tx, &entity); err != nil {
+			return err
+		}
+		if err := record.DeleteWhere(tx, openapi.RecordTypeMentions, "entity_id = ?", id); err != nil {
+			return err
+		}
+		return replaceEntity(tx, id, nil)
+	})
+}

@@ -1,0 +1,94 @@
+package workspace
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"daymark/server/internal/api/openapi"
+	"daymark/server/internal/apperror"
+	"daymark/server/internal/database"
+	"daymark/server/internal/model"
+	"daymark/server/internal/record"
+)
+
+// GetNote returns one note.
+func (s *Service) GetNote(ctx context.Context, userID, id uuid.UUID) (model.Note, error) {
+	return record.Find[model.Note](s.db.Read(ctx), openapi.RecordTypeNotes, userID, id)
+}
+
+// ListNotes returns one page of notes, newest first, without their merge state.
+func (s *Service) ListNotes(ctx context.Context, userID uuid.UUID, params openapi.ListNotesParams) ([]model.Note, error) {
+	query := s.db.Read(ctx).Select("id, date, content_html, updated_at, processed_at, process_state").
+		Where("user_id = ?", userID).Order("date DESC").Limit(record.GetPageSize(params.Limit))
+	if params.Before != nil {
+		query = query.Where("date < ?", params.Before.Time)
+	}
+	var notes []model.Note
+	if err := query.Find(&notes).Error; err != nil {
+		return nil, fmt.Errorf("list notes: %w", err)
+	}
+	return notes, nil
+}
+
+// SaveNote creates the note or merges edit into it.
+func (s *Service) SaveNote(ctx context.Context, userID, id uuid.UUID, edit openapi.NoteEdit) (note model.Note, err error) {
+	if id != model.GetNoteID(userID, edit.Date.Time) {
+		return note, apperror.Invalid("id must be the version 5 UUID of date %s in the namespace of the user's id", edit.Date)
+	}
+	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeNotes, id), func(tx *database.Tx) error {
+		var exists bool
+		if note, exists, err = record.FindOptional[model.Note](tx.DB, openapi.RecordTypeNotes, userID, id); err != nil {
+			return err
+		}
+		if !exists {
+			note = model.Note{Record: model.Record{ID: id}, Date: edit.Date.Time, ProcessState: openapi.ProcessStateIdle}
+		}
+		return s.editNote(tx, &note, edit)
+	})
+	return note, err
+}
+
+func (s *Service) editNote(tx *database.Tx, note *model.Note, edit openapi.NoteEdit) error {
+	now, previousHTML := s.now(), note.Content.HTML
+	err := EditRichText(tx, openapi.SourceTypeNote, note.ID, &note.Content, openapi.RichTextEdit{
+		BaseHTML: edit.BaseHTML, ContentHTML: edit.ContentHTML,
+		UpdatedAt: edit.UpdatedAt, WriterID: edit.WriterID, Sequence: edit.Sequence,
+	}, now)
+	if err != nil {
+		return err
+	}
+	editTime := model.ClampEditTime(edit.UpdatedAt, now)
+	if editTime.After(note.UpdatedAt) {
+		note.UpdatedAt = editTime
+	}
+	if note.Content.HTML != previousHTML && note.ProcessState != openapi.ProcessStatePending {
+		// The job missed an edit that was made before it ended, so it runs again.
+		if note.ProcessedAt != nil && editTime.Before(note.ProcessedAt.Truncate(time.Millisecond)) {
+			return s.enqueueNote(tx, note)
+		}
+		note.ProcessState = openapi.ProcessStateIdle
+	}
+	return record.Save(tx, note)
+}
+
+// RequestProcessing queues the extraction of a note.
+func (s *Service) RequestProcessing(ctx context.Context, userID, id uuid.UUID) (note model.Note, err error) {
+	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeNotes, id), func(tx *database.Tx) error {
+		if note, err = record.Find[model.Note](tx.DB, openapi.RecordTypeNotes, userID, id); err != nil {
+			return err
+		}
+		return s.enqueueNote(tx, &note)
+	})
+	return note, err
+}
+
+func (s *Service) enqueueNote(tx *database.Tx, note *model.Note) error {
+	note.ProcessState = openapi.ProcessStatePending
+	if err := record.Save(tx, note); err != nil {
+		return err
+	}
+	return s.queue.Enqueue(tx, ProcessNoteJob, note.ID)
+}

@@ -1,0 +1,29 @@
+package workspace
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"daymark/server/internal/api/openapi"
+	"daymark/server/internal/database"
+	"daymark/server/internal/deps"
+	"daymark/server/internal/events"
+	"daymark/server/internal/queue"
+)
+
+// Service applies a user's requests to notes, tasks and entities.
+type Service struct {
+	db    *database.DB
+	queue *queue.Client
+	now   func() time.Time
+}
+
+// NewService returns a Service.
+func NewService(dependencies deps.Dependencies) *Service {
+	return &Service{db: dependencies.DB, queue: dependencies.Queue, now: dependencies.Now}
+}
+
+func newChange(recordType openapi.RecordType, id uuid.UUID) events.Change {
+	return events.Change{Type: string(recordType), ID: id}
+}

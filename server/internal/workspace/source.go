@@ -1,0 +1,85 @@
+// Package workspace holds the rules of notes, tasks, entities and mentions.
+package workspace
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"daymark/server/internal/api/openapi"
+	"daymark/server/internal/database"
+	"daymark/server/internal/extract"
+	"daymark/server/internal/model"
+	"daymark/server/internal/record"
+)
+
+// Source is a note, a meeting or a document, as extraction reads it.
+type Source struct {
+	Type openapi.SourceType
+	ID   uuid.UUID
+	// Date is the calendar date of the source, from which relative dates resolve.
+	Date time.Time
+	// OccurredAt is the position of new mentions in an entity's timeline.
+	OccurredAt time.Time
+	Blocks     []extract.Block
+	// OffsetsMs maps the id of a speech block to its offset in the audio.
+	OffsetsMs map[string]int
+	// MinDueDate, unless zero, omits the tasks that have no due date or an earlier one.
+	MinDueDate time.Time
+}
+
+// GetEvidence returns the audio offset of a speech block, or the id of any other block.
+func (s Source) GetEvidence(blockID string) (sourceBlockID *string, offsetMs *int) {
+	if offset, isSpeech := s.OffsetsMs[blockID]; isSpeech {
+		return nil, &offset
+	}
+	return &blockID, nil
+}
+
+// ProcessSource runs extractor on source, and brings its entities, mentions and tasks up to date.
+// It runs under the row lock of tx, so concurrent jobs that meet one new name create one entity.
+func ProcessSource(tx *database.Tx, extractor *extract.Extractor, source Source, now time.Time) (extract.Result, error) {
+	atlas, blocks, err := loadAtlas(tx, source)
+	if err != nil {
+		return extract.Result{}, err
+	}
+	result := extractor.Extract(extract.Input{
+		Date:          source.Date,
+		KnownEntities: atlas.listKnownEntities(),
+		Blocks:        blocks,
+		IsMeeting:     source.Type == openapi.SourceTypeMeeting,
+	})
+	return result, storeResult(tx, atlas, source, result, now)
+}
+
+func storeResult(tx *database.Tx, atlas *atlas, source Source, result extract.Result, now time.Time) error {
+	if err := atlas.createEntities(tx, result.Mentions, now); err != nil {
+		return err
+	}
+	if err := storeMentions(tx, atlas, source, result.Mentions); err != nil {
+		return err
+	}
+	return storeTasks(tx, atlas, source, result.Tasks, now)
+}
+
+// RemoveSource deletes the mentions of a deleted source. Its tasks keep their quotation and lose their link.
+func RemoveSource(tx *database.Tx, sourceType openapi.SourceType, sourceID uuid.UUID) error {
+	err := record.DeleteWhere(tx, openapi.RecordTypeMentions, "source_id = ? AND source_type = ?", sourceID, sourceType)
+	if err != nil {
+		return err
+	}
+	err = selectBySource(tx, sourceType, sourceID).Model(&model.Task{}).Updates(map[string]any{
+		"source_id": nil, "source_block_id": nil, "source_offset_ms": nil, "is_checkbox": false, "version": tx.Version,
+	}).Error
+	if err != nil {
+		return fmt.Errorf("unlink tasks of %s %s: %w", sourceType, sourceID, err)
+	}
+	return nil
+}
+
+// selectBySource selects the tasks or the mentions of a source, deleted ones included.
+func selectBySource(tx *database.Tx, sourceType openapi.SourceType, sourceID uuid.UUID) *gorm.DB {
+	return tx.Unscoped().Where("user_id = ? AND source_id = ? AND source_type = ?", tx.User.ID, sourceID, sourceType)
+}
