@@ -1,7 +1,36 @@
 package jobs
 
-import "daymark/server/internal/deps"
+import (
+	"context"
+	"fmt"
+	"time"
 
-func registerWorkspaceJobs(_ *Registry, _ deps.Dependencies) error {
+	"github.com/google/uuid"
+
+	"daymark/server/internal/deps"
+	"daymark/server/internal/digest"
+	"daymark/server/internal/extract"
+	"daymark/server/internal/workspace"
+)
+
+func registerWorkspaceJobs(registry *Registry, dependencies deps.Dependencies) error {
+	extractor, err := extract.New()
+	if err != nil {
+		return fmt.Errorf("load the extractor: %w", err)
+	}
+	notes := workspace.NewService(dependencies)
+	registry.Handle(workspace.ProcessNoteJob, Handler{
+		Timeout: time.Minute, MaxAttempts: 3,
+		Run: func(ctx context.Context, userID, noteID uuid.UUID) error {
+			return notes.ProcessNote(ctx, extractor, userID, noteID)
+		},
+		Fail: notes.MarkNoteFailed,
+	})
+	registry.Schedule("close_of_day", time.Minute, notes.CloseDays)
+
+	digests := digest.NewService(dependencies)
+	registry.Handle(digest.BuildJob, Handler{
+		Timeout: time.Minute, MaxAttempts: 3, Run: digests.BuildDigest, Fail: digests.MarkDigestFailed,
+	})
 	return nil
 }
