@@ -1,11 +1,136 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '../../components';
+import { ScrollView, View } from 'react-native';
+import { Screen, SectionHeader, useContentInsets } from '../../components';
+import { getWeekDates, type CalendarDate } from '../../domain/calendarDate';
+import { getDayEvents } from '../../domain/calendarEvents';
+import { useToday } from '../../hooks/useToday';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { formatDate } from '../../i18n/formatDate';
+import type { StackScreenProps } from '../../navigation';
+import { createStyleHook, spacing as spacingTokens } from '../../theme';
+import { useHasNote } from '../note/useHasNote';
+import { AgendaDay } from './AgendaDay';
+import { CalendarAccessBanner } from './CalendarAccessBanner';
+import { DueTasks } from './DueTasks';
+import { NotePreview } from './NotePreview';
+import { SectionHint } from './SectionHint';
+import { SidePanel } from './SidePanel';
+import { Timeline } from './Timeline';
+import { useCalendarEvents } from './useCalendarEvents';
+import { WeekStrip, type CalendarView } from './WeekStrip';
 
-export function CalendarScreen() {
-  const { t } = useTranslation();
+export function CalendarScreen({ route }: StackScreenProps<'Calendar'>) {
+  const styles = useStyles();
+  const { t } = useTranslation(['calendar', 'common']);
+  const { isSplit } = useWindowLayout();
+  const insets = useContentInsets();
+  const today = useToday();
+  const hasNote = useHasNote();
+  const [date, setDate] = useState(route.params?.date ?? today);
+  const [view, setView] = useState<CalendarView>('day');
+  const weekDates = getWeekDates(date);
+  const calendar = useCalendarEvents(
+    weekDates[0],
+    weekDates[weekDates.length - 1],
+  );
+  const isAgenda = view === 'week' && !isSplit;
+
+  const hasEvents = (day: CalendarDate) => {
+    const { allDay, timed } = getDayEvents(calendar.events, day);
+    return allDay.length + timed.length > 0;
+  };
+
+  const selectDate = (newDate: CalendarDate) => {
+    // The agenda has no selected day, so a day of the visible week opens on its own.
+    if (isAgenda && weekDates.includes(newDate)) {
+      setView('day');
+    }
+    setDate(newDate);
+  };
+
+  const renderBody = () => {
+    if (isAgenda) {
+      return weekDates.map(day => (
+        <AgendaDay
+          key={day}
+          date={day}
+          isToday={day === today}
+          hasNote={hasNote(day)}
+          events={calendar.events}
+        />
+      ));
+    }
+    if (isSplit) {
+      return (
+        <Timeline
+          dates={view === 'week' ? weekDates : [date]}
+          events={calendar.events}
+        />
+      );
+    }
+    return (
+      <>
+        <NotePreview date={date} lineCount={2} />
+        <DueTasks date={date} />
+        {calendar.status === 'ready' && <SectionHeader title={t('events')} />}
+        {hasEvents(date) ? (
+          <Timeline dates={[date]} events={calendar.events} />
+        ) : (
+          calendar.status === 'ready' && <SectionHint text={t('noEvents')} />
+        )}
+      </>
+    );
+  };
+
   return (
-    <Screen title={t('destinations.Calendar')} isInset>
-      <Skeleton />
-    </Screen>
+    <View style={styles.columns}>
+      <Screen
+        title={t('common:destinations.Calendar')}
+        subtitle={formatDate(date, 'monthYear')}
+        actions={[
+          {
+            icon: 'calendar-today-outline',
+            label: t('goToToday'),
+            isDisabled: date === today,
+            onPress: () => setDate(today),
+          },
+        ]}
+      >
+        <View style={{ paddingTop: insets.top }}>
+          <WeekStrip
+            date={date}
+            today={today}
+            view={view}
+            hasTimeGutter={isSplit}
+            hasActivity={day => hasNote(day) || hasEvents(day)}
+            onSelectDate={selectDate}
+            onSelectView={setView}
+          />
+        </View>
+        <ScrollView
+          key={view === 'week' ? weekDates[0] + view : date}
+          contentContainerStyle={[
+            !isAgenda && styles.content,
+            { paddingBottom: insets.bottom + spacingTokens.xxl },
+          ]}
+        >
+          <CalendarAccessBanner calendar={calendar} />
+          {renderBody()}
+        </ScrollView>
+      </Screen>
+      {isSplit && (
+        <SidePanel>
+          <SectionHeader title={formatDate(date, 'long')} />
+          <NotePreview date={date} lineCount={12} />
+          <DueTasks date={date} />
+        </SidePanel>
+      )}
+    </View>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  columns: { flex: 1, flexDirection: 'row' },
+  content: { paddingTop: spacing.sm },
+}));

@@ -1,11 +1,166 @@
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '../../components';
+import { View } from 'react-native';
+import { Banner, Chip, Screen, Sheet, showToast } from '../../components';
+import type { RichTextDocument } from '../../components/richText/EditSession';
+import {
+  RichTextEditor,
+  type RichTextEditorHandle,
+} from '../../components/richText/RichTextEditor';
+import type { CalendarDate } from '../../domain/calendarDate';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { useSearchAction, useTabAction } from '../../navigation';
+import { useActions, useNote, useWorkspace } from '../../store';
+import { createStyleHook } from '../../theme';
+import { CarryOverBar } from './CarryOverBar';
+import { DateHeader } from './DateHeader';
+import { EventChips } from './EventChips';
+import { NoteBar } from './NoteBar';
+import { NoteCalendar } from './NoteCalendar';
+import { NoteSidePanel } from './NoteSidePanel';
+import { NoteTaskStrip } from './NoteTaskStrip';
+import { ProcessButton } from './ProcessButton';
+import { ReminderBanner } from './ReminderBanner';
+import { useNoteDate } from './useNoteDate';
+import { useNoteTasks } from './useNoteTasks';
+import { usePlaceholder } from './usePlaceholder';
 
 export function DailyNoteScreen() {
-  const { t } = useTranslation();
+  const styles = useStyles();
+  const { t } = useTranslation(['note', 'common']);
+  const { isSplit } = useWindowLayout();
+  const actions = useActions();
+  const { tables } = useWorkspace();
+  const editorRef = useRef<RichTextEditorHandle>(null);
+  const { date, today, setDate } = useNoteDate(editorRef);
+  const { id: noteId, note, isLoaded } = useNote(date);
+  const html = note?.contentHtml ?? '';
+  const tasks = useNoteTasks(noteId, html);
+  const placeholder = usePlaceholder(date, today);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const [isStripExpanded, setIsStripExpanded] = useState(true);
+  useTabAction({
+    icon: 'pencil-outline',
+    label: t('write'),
+    onPress: () => editorRef.current?.focus(),
+  });
+
+  const document = useMemo<RichTextDocument>(
+    () => ({
+      id: noteId,
+      html,
+      onSave: change => actions.saveNote(date, change),
+    }),
+    [actions, date, html, noteId],
+  );
+
+  const selectDate = (newDate: CalendarDate) => {
+    editorRef.current?.finishEditing();
+    setIsCalendarOpen(false);
+    setDate(newDate);
+  };
+
+  const openCalendar = () => {
+    editorRef.current?.finishEditing();
+    setIsCalendarOpen(true);
+  };
+
+  const processNote = () => {
+    editorRef.current?.finishEditing();
+    // Read after the save above, which may have created the note.
+    if (tables.notes.get(noteId)) {
+      actions.processNote(date);
+      setIsStripExpanded(true);
+    } else {
+      showToast({ message: t('process.empty') });
+    }
+  };
+
+  const footer = (
+    <>
+      <CarryOverBar date={date} today={today} />
+      {tasks.length > 0 && (
+        <NoteTaskStrip
+          key={noteId}
+          tasks={tasks}
+          today={today}
+          isExpanded={isStripExpanded}
+          onToggle={() => setIsStripExpanded(!isStripExpanded)}
+        />
+      )}
+    </>
+  );
+
+  // The editor has one position in this tree for every layout, so rotation keeps its text and cursor.
   return (
-    <Screen title={t('destinations.Today')} isInset>
-      <Skeleton />
-    </Screen>
+    <View style={styles.columns}>
+      <Screen
+        title=""
+        isInset
+        titleContent={
+          <DateHeader
+            date={date}
+            today={today}
+            onChange={selectDate}
+            onOpenCalendar={openCalendar}
+          />
+        }
+        actions={[useSearchAction()]}
+      >
+        <NoteBar
+          action={
+            <ProcessButton noteId={noteId} note={note} onPress={processNote} />
+          }
+        >
+          {date !== today && (
+            <Chip
+              tone="info"
+              icon="calendar-today-outline"
+              label={t('backToToday')}
+              onPress={() => selectDate(today)}
+            />
+          )}
+          {!isSplit && <EventChips date={date} />}
+        </NoteBar>
+        {note?.processState === 'failed' && (
+          <Banner
+            tone="danger"
+            message={t('process.failed')}
+            action={{ label: t('common:retry'), onPress: processNote }}
+            style={styles.banner}
+          />
+        )}
+        {note && <ReminderBanner note={note} style={styles.banner} />}
+        <RichTextEditor
+          ref={editorRef}
+          document={isLoaded ? document : null}
+          label={t('editorLabel')}
+          placeholder={placeholder}
+          reminderDate={date}
+          footer={!isSplit && footer}
+        />
+      </Screen>
+      {isSplit && (
+        <NoteSidePanel
+          date={date}
+          today={today}
+          noteId={noteId}
+          noteTasks={tasks}
+          onSelectDate={selectDate}
+        />
+      )}
+      <Sheet
+        isOpen={isCalendarOpen}
+        onClose={() => setIsCalendarOpen(false)}
+        title={t('chooseDay')}
+      >
+        <NoteCalendar date={date} onSelect={selectDate} />
+      </Sheet>
+    </View>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  columns: { flex: 1, flexDirection: 'row' },
+  banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+}));

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { createStyleHook } from '../../theme';
+
+type Props = { children: ReactNode; action: ReactNode };
+
+/** The row above the note: chips that scroll, then one action. Its height is fixed, so the text never shifts. */
+export function NoteBar({ children, action }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
+        {children}
+      </ScrollView>
+      {action}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ sizes, spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    height: sizes.headerButton,
+    paddingRight: spacing.gutter,
+  },
+  scroller: { flex: 1, alignSelf: 'stretch' },
+  chips: { alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.gutter },
+}));

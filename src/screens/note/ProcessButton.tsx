@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import type { Note } from '../../api';
+import { Icon, SpringPressable, Text } from '../../components';
+import { hasNoteText } from '../../domain/noteHtml';
+import { useIsWaiting } from '../../store';
+import { createStyleHook, sizes as sizeTokens, useTheme } from '../../theme';
+
+const HIT_SLOP = (sizeTokens.touchTarget - sizeTokens.chipHeight) / 2;
+
+const APPEARANCES = {
+  empty: {
+    label: 'process.action',
+    icon: 'creation-outline',
+    color: 'secondary',
+    fill: 'activeTab',
+  },
+  ready: {
+    label: 'process.action',
+    icon: 'creation-outline',
+    color: 'onPrimary',
+    fill: 'primary',
+  },
+  pending: {
+    label: 'process.pending',
+    icon: null,
+    color: 'secondary',
+    fill: 'activeTab',
+  },
+  waiting: {
+    label: 'common:waitingForConnection',
+    icon: 'cloud-off-outline',
+    color: 'secondary',
+    fill: 'activeTab',
+  },
+  done: {
+    label: 'process.done',
+    icon: 'check',
+    color: 'success',
+    fill: 'successFill',
+  },
+} as const;
+
+function getButtonState(
+  note: Note | undefined,
+  isWaiting: boolean,
+): keyof typeof APPEARANCES {
+  if (note?.processState === 'pending') {
+    return isWaiting ? 'waiting' : 'pending';
+  }
+  if (!note || !hasNoteText(note.contentHtml)) {
+    return 'empty';
+  }
+  return note.processState === 'done' ? 'done' : 'ready';
+}
+
+type Props = { noteId: string; note: Note | undefined; onPress: () => void };
+
+/** Starts extraction and shows its state. It stays enabled, since the latest input may not be saved yet. */
+export function ProcessButton({ noteId, note, onPress }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation(['note', 'common']);
+  const { label, icon, color, fill } =
+    APPEARANCES[getButtonState(note, useIsWaiting('notes', noteId))];
+  return (
+    <SpringPressable
+      aria-label={t(label)}
+      aria-live="polite"
+      hitSlop={HIT_SLOP}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: colors[fill] }]}
+    >
+      {icon ? (
+        <Icon name={icon} size="sm" color={color} />
+      ) : (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      )}
+      <Text variant="section" color={color} isFixedSize>
+        {t(label)}
+      </Text>
+    </SpringPressable>
+  );
+}
+
+const useStyles = createStyleHook(({ radii, sizes, spacing }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + spacing.xxs,
+    minHeight: sizes.chipHeight + spacing.xxs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
+    borderRadius: radii.full,
+  },
+}));

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import type { CalendarDate } from '../../domain/calendarDate';
+import { useTableSelector } from '../../store';
+
+/** The text of an empty note. While the Atlas is empty, it explains the app. */
+export function usePlaceholder(
+  date: CalendarDate,
+  today: CalendarDate,
+): string {
+  const { t } = useTranslation('note');
+  const isFirstRun = useTableSelector(
+    'entities',
+    entities => entities.isHydrated() && entities.getAll().length === 0,
+  );
+  if (date === today) {
+    return t(isFirstRun ? 'placeholder.firstRun' : 'placeholder.today');
+  }
+  return t(date < today ? 'placeholder.past' : 'placeholder.future');
+}
