@@ -101,19 +101,13 @@ func (s *Service) MarkDigestFailed(ctx context.Context, userID, id uuid.UUID) er
 }
 
 func (s *Service) updatePendingDigest(ctx context.Context, userID, id uuid.UUID, update func(*database.Tx, *model.Digest) error) error {
-	return s.write(ctx, userID, id, func(tx *database.Tx) error {
-		digest, err := record.Find[model.Digest](tx.DB, openapi.RecordTypeDigests, userID, id)
-		if record.IsMissing(err) || err == nil && digest.ProcessState != openapi.ProcessStatePending {
+	_, err := record.Modify(ctx, s.db, openapi.RecordTypeDigests, userID, id, func(tx *database.Tx, digest *model.Digest) error {
+		if digest.ProcessState != openapi.ProcessStatePending {
 			return database.ErrNoChange
 		}
-		if err != nil {
-			return err
-		}
-		if err := update(tx, &digest); err != nil {
-			return err
-		}
-		return record.Save(tx, &digest)
+		return update(tx, digest)
 	})
+	return record.IgnoreMissing(err)
 }
 
 func (s *Service) write(ctx context.Context, userID, id uuid.UUID, write func(*database.Tx) error) error {

@@ -3,7 +3,6 @@ package pomodoro
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -19,11 +18,8 @@ import (
 	"daymark/server/internal/model"
 )
 
-const (
-	maxRemainingSec = 25 * 60
-	// maxEndDelay leaves room for a device that has not yet measured its clock offset.
-	maxEndDelay = 48 * time.Hour
-)
+// maxEndDelay leaves room for a device that has not yet measured its clock offset.
+const maxEndDelay = 48 * time.Hour
 
 // Get returns the user's timer. One that was never set is idle since the Unix epoch.
 func Get(db *gorm.DB, userID uuid.UUID) (openapi.Pomodoro, error) {
@@ -34,7 +30,7 @@ func Get(db *gorm.DB, userID uuid.UUID) (openapi.Pomodoro, error) {
 	return session.ToAPI(), nil
 }
 
-// Set stores state unless the stored timer is more recent, then broadcasts and returns the stored timer.
+// Set stores state unless the stored timer is more recent, and returns the stored timer.
 func Set(ctx context.Context, dependencies deps.Dependencies, userID uuid.UUID, state openapi.Pomodoro) (openapi.Pomodoro, error) {
 	session, err := newSession(userID, state, dependencies.Now())
 	if err != nil {
@@ -49,33 +45,17 @@ func Set(ctx context.Context, dependencies deps.Dependencies, userID uuid.UUID, 
 		stored, err = Get(tx.DB, userID)
 		return err
 	})
-	if err != nil {
-		return openapi.Pomodoro{}, err
-	}
-	payload, err := json.Marshal(stored)
-	if err != nil {
-		return openapi.Pomodoro{}, fmt.Errorf("encode pomodoro of user %s: %w", userID, err)
-	}
-	dependencies.Events.Publish(events.Event{UserID: userID, Pomodoro: payload})
-	return stored, nil
+	return stored, err
 }
 
-// newSession validates every field, because a socket event is not checked against the API schema.
 func newSession(userID uuid.UUID, state openapi.Pomodoro, now time.Time) (model.PomodoroSession, error) {
-	if state.UpdatedAt.IsZero() {
-		state.UpdatedAt = now
-	}
 	session := model.PomodoroSession{UserID: userID, Phase: state.Phase, UpdatedAt: model.ClampEditTime(state.UpdatedAt, now)}
 	endsAt, remainingSec := model.FromNullable(state.EndsAt), model.FromNullable(state.PausedRemainingSec)
 	switch {
-	case !state.Phase.Valid():
-		return session, apperror.Invalid("phase must be work, break or idle")
 	case state.Phase == openapi.PomodoroPhaseIdle:
 		return session, nil
 	case (endsAt == nil) == (remainingSec == nil):
 		return session, apperror.Invalid("phase %s needs exactly one of endsAt and pausedRemainingSec", state.Phase)
-	case remainingSec != nil && (*remainingSec < 0 || *remainingSec > maxRemainingSec):
-		return session, apperror.Invalid("pausedRemainingSec must be from 0 to %d", maxRemainingSec)
 	case endsAt != nil && (endsAt.Unix() < 0 || endsAt.After(now.Add(maxEndDelay))):
 		return session, apperror.Invalid("endsAt must be after 1970 and at most %s from now", maxEndDelay)
 	}

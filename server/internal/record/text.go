@@ -6,10 +6,10 @@ import (
 	"daymark/server/internal/apperror"
 )
 
-// CleanLine returns a title or a name with single spaces, and without NUL, which PostgreSQL rejects.
+// CleanLine returns a title or a name with single spaces.
 // It returns a CodeInvalid error that names field if no text remains.
 func CleanLine(field, text string) (string, error) {
-	cleaned := strings.Join(strings.Fields(strings.ReplaceAll(text, "\x00", "")), " ")
+	cleaned := strings.Join(strings.Fields(text), " ")
 	if cleaned == "" {
 		return "", apperror.Invalid("%s must not be blank", field)
 	}

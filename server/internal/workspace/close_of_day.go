@@ -12,6 +12,7 @@ import (
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/database"
 	"daymark/server/internal/model"
+	"daymark/server/internal/record"
 )
 
 // minIdleDuration keeps close of day from processing a sentence that is still being typed.
@@ -52,7 +53,7 @@ func (s *Service) enqueueChangedNotes(ctx context.Context, userID uuid.UUID, tod
 	// The rest wait for the next run, so that one user's backlog does not fill the queue.
 	const maxNoteCount = 200
 	return s.db.Write(ctx, userID, newChange(openapi.RecordTypeNotes, uuid.Nil), func(tx *database.Tx) error {
-		var notes []model.Note
+		var notes []*model.Note
 		err := selectChangedNotes(tx.DB, today, now).Where("user_id = ?", userID).Order("date").Limit(maxNoteCount).Find(&notes).Error
 		if err != nil {
 			return fmt.Errorf("list changed notes of user %s: %w", userID, err)
@@ -60,12 +61,12 @@ func (s *Service) enqueueChangedNotes(ctx context.Context, userID uuid.UUID, tod
 		if len(notes) == 0 {
 			return database.ErrNoChange
 		}
-		for index := range notes {
-			if err := s.enqueueNote(tx, &notes[index]); err != nil {
+		for _, note := range notes {
+			if err := s.enqueueNote(tx, note); err != nil {
 				return err
 			}
 		}
-		return nil
+		return record.Save(tx, notes...)
 	})
 }
 

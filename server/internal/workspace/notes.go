@@ -46,7 +46,10 @@ func (s *Service) SaveNote(ctx context.Context, userID, id uuid.UUID, edit opena
 		if !exists {
 			note = model.Note{Record: model.Record{ID: id}, Date: edit.Date.Time, ProcessState: openapi.ProcessStateIdle}
 		}
-		return s.editNote(tx, &note, edit)
+		if err := s.editNote(tx, &note, edit); err != nil {
+			return err
+		}
+		return record.Save(tx, &note)
 	})
 	return note, err
 }
@@ -71,24 +74,16 @@ func (s *Service) editNote(tx *database.Tx, note *model.Note, edit openapi.NoteE
 		}
 		note.ProcessState = openapi.ProcessStateIdle
 	}
-	return record.Save(tx, note)
+	return nil
 }
 
 // RequestProcessing queues the extraction of a note.
-func (s *Service) RequestProcessing(ctx context.Context, userID, id uuid.UUID) (note model.Note, err error) {
-	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeNotes, id), func(tx *database.Tx) error {
-		if note, err = record.Find[model.Note](tx.DB, openapi.RecordTypeNotes, userID, id); err != nil {
-			return err
-		}
-		return s.enqueueNote(tx, &note)
-	})
-	return note, err
+func (s *Service) RequestProcessing(ctx context.Context, userID, id uuid.UUID) (model.Note, error) {
+	return record.Modify(ctx, s.db, openapi.RecordTypeNotes, userID, id, s.enqueueNote)
 }
 
+// enqueueNote leaves saving note to the caller.
 func (s *Service) enqueueNote(tx *database.Tx, note *model.Note) error {
 	note.ProcessState = openapi.ProcessStatePending
-	if err := record.Save(tx, note); err != nil {
-		return err
-	}
 	return s.queue.Enqueue(tx, ProcessNoteJob, note.ID)
 }

@@ -41,19 +41,13 @@ func (s *Service) MarkNoteFailed(ctx context.Context, userID, id uuid.UUID) erro
 }
 
 func (s *Service) updatePendingNote(ctx context.Context, userID, id uuid.UUID, update func(*database.Tx, *model.Note) error) error {
-	return s.db.Write(ctx, userID, newChange(openapi.RecordTypeNotes, id), func(tx *database.Tx) error {
-		note, err := record.Find[model.Note](tx.DB, openapi.RecordTypeNotes, userID, id)
-		if err != nil {
-			return err
-		}
+	_, err := record.Modify(ctx, s.db, openapi.RecordTypeNotes, userID, id, func(tx *database.Tx, note *model.Note) error {
 		if note.ProcessState != openapi.ProcessStatePending {
 			return database.ErrNoChange
 		}
-		if err := update(tx, &note); err != nil {
-			return err
-		}
-		return record.Save(tx, &note)
+		return update(tx, note)
 	})
+	return err
 }
 
 // NewNoteSource returns note as the input of ProcessSource. A note has no time of day, so its
