@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/tasks"
 )
 
 // The input types are declared in package document, which every stage imports.
@@ -37,13 +38,13 @@ const (
 )
 
 // Urgency is the priority that a task's wording states.
-type Urgency string
+type Urgency = tasks.Urgency
 
 // The levels of urgency.
 const (
-	UrgencyLow    Urgency = "low"
-	UrgencyNormal Urgency = "normal"
-	UrgencyHigh   Urgency = "high"
+	UrgencyLow    = tasks.UrgencyLow
+	UrgencyNormal = tasks.UrgencyNormal
+	UrgencyHigh   = tasks.UrgencyHigh
 )
 
 // Input is one note, document or meeting.

@@ -65,3 +65,13 @@ func Capitalize(text string) string {
 	}
 	return string(unicode.ToTitle(first)) + text[size:]
 }
+
+// FoldLeadingWord returns the folded letters and digits that text starts with, or its first character.
+func FoldLeadingWord(text string) string {
+	for offset, character := range text {
+		if offset > 0 && !isWordRune(character) && !unicode.IsMark(character) {
+			return Fold(text[:offset])
+		}
+	}
+	return Fold(text)
+}

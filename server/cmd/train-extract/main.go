@@ -1,0 +1,117 @@
+// Command train-extract rebuilds the extractor's weights, or cross-validates them.
+// Its arguments are corpus files (.txt) and general name corpora (.iob2).
+package main
+
+import (
+	"errors"
+	"flag"
+	"fmt"
+	"log"
+	"maps"
+	"path/filepath"
+	"slices"
+
+	"daymark/server/internal/extract"
+	"daymark/server/internal/extract/corpus"
+	"daymark/server/internal/extract/training"
+)
+
+type job struct {
+	trainer                    *training.Trainer
+	examples, generalSentences []corpus.Example
+	keepsNames                 bool
+}
+
+func main() {
+	outputDirectory := flag.String("output", "internal/extract/weights", "directory of the weight files")
+	foldCount := flag.Int("folds", 0, "print the errors and scores of a cross-validation with this many folds, and write nothing")
+	keepsNames := flag.Bool("keep-names", false, "keep the embedded name tagger, and train only the classifiers")
+	flag.Parse()
+	if err := run(flag.Args(), *outputDirectory, *foldCount, *keepsNames); err != nil {
+		log.Fatal(err)
+	}
+}
+
+func run(paths []string, outputDirectory string, foldCount int, keepsNames bool) error {
+	trainer, err := training.NewTrainer()
+	if err != nil {
+		return err
+	}
+	current := job{trainer: trainer, keepsNames: keepsNames}
+	if err := current.readFiles(paths); err != nil {
+		return err
+	}
+	if foldCount > 0 {
+		return current.crossValidate(foldCount)
+	}
+	models, err := current.train(current.examples)
+	if err != nil {
+		return err
+	}
+	return models.Save(outputDirectory)
+}
+
+func (j *job) readFiles(paths []string) (err error) {
+	var corpusPaths []string
+	for _, path := range paths {
+		if filepath.Ext(path) != ".iob2" {
+			corpusPaths = append(corpusPaths, path)
+			continue
+		}
+		sentences, err := training.ReadIOB2(path)
+		if err != nil {
+			return err
+		}
+		j.generalSentences = append(j.generalSentences, sentences...)
+	}
+	if len(corpusPaths) == 0 {
+		return errors.New("usage: train-extract [flags] CORPUS.txt... [GENERAL.iob2...]")
+	}
+	j.examples, err = corpus.ReadFiles(corpusPaths)
+	return err
+}
+
+func (j *job) train(examples []corpus.Example) (models extract.Models, err error) {
+	if j.keepsNames {
+		models, err = extract.LoadModels()
+	} else {
+		models.Names, err = j.trainer.TrainNames(examples, j.generalSentences)
+	}
+	if err != nil {
+		return extract.Models{}, err
+	}
+	models.Tasks, models.Agreements, err = j.trainer.TrainClassifiers(examples)
+	return models, err
+}
+
+func (j *job) crossValidate(foldCount int) error {
+	var score corpus.Score
+	for fold := range foldCount {
+		var heldOut, rest []corpus.Example
+		for index, example := range j.examples {
+			if index%foldCount == fold {
+				heldOut = append(heldOut, example)
+			} else {
+				rest = append(rest, example)
+			}
+		}
+		models, err := j.train(rest)
+		if err != nil {
+			return err
+		}
+		extractor := extract.NewWithModels(j.trainer.Parser, models)
+		for _, example := range heldOut {
+			if err := score.Add(extractor, example); err != nil {
+				return err
+			}
+		}
+	}
+	for _, description := range score.Errors {
+		fmt.Println(description)
+	}
+	metrics := score.ComputeMetrics()
+	for _, name := range slices.Sorted(maps.Keys(metrics)) {
+		fmt.Printf("%s = %.3f\n", name, metrics[name])
+	}
+	return nil
+}

@@ -1,0 +1,135 @@
+package document
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+
+	"github.com/jdkato/prose/v3/segment"
+	"github.com/jdkato/prose/v3/tag"
+
+	"daymark/server/internal/extract/lexicon"
+)
+
+// maxSentenceLength bounds the stages whose cost is quadratic in a sentence's token count.
+const maxSentenceLength = 150
+
+// Parser splits blocks into tagged sentences. It is safe for concurrent use.
+type Parser struct {
+	dictionary *lexicon.Dictionary
+	segmenter  *segment.Segmenter
+	tagger     *tag.Tagger
+}
+
+// NewParser loads prose's English models.
+func NewParser(dictionary *lexicon.Dictionary) (*Parser, error) {
+	segmenter, err := segment.New()
+	if err != nil {
+		return nil, fmt.Errorf("load sentence segmenter: %w", err)
+	}
+	tagger, err := tag.New()
+	if err != nil {
+		return nil, fmt.Errorf("load part-of-speech tagger: %w", err)
+	}
+	return &Parser{dictionary: dictionary, segmenter: segmenter, tagger: tagger}, nil
+}
+
+// Parse returns the sentences of blocks.
+func (p *Parser) Parse(blocks []Block) *Document {
+	parsed := &Document{Blocks: blocks}
+	for blockIndex := range blocks {
+		block := &blocks[blockIndex]
+		sources := []string{block.Text}
+		if block.Kind == BlockTableRow {
+			sources = block.Cells
+		}
+		for cellIndex, source := range sources {
+			for _, sentence := range p.splitSentences(source) {
+				sentence.Block, sentence.BlockIndex, sentence.CellIndex = block, blockIndex, cellIndex
+				sentence.Index = len(parsed.Sentences)
+				p.tagSentence(sentence)
+				parsed.Sentences = append(parsed.Sentences, sentence)
+			}
+		}
+	}
+	markEnglish(parsed.Sentences)
+	return parsed
+}
+
+func (p *Parser) splitSentences(source string) []*Sentence {
+	tokens := p.expandBeforeVerbs(Tokenize(source))
+	var sentences []*Sentence
+	start, startsLine := 0, true
+	for end := 1; end <= len(tokens); end++ {
+		endsLine := end == len(tokens) || strings.Contains(source[tokens[end-1].Start:tokens[end].Start], "\n")
+		if endsLine || end-start >= maxSentenceLength || p.isBoundary(source, tokens[start:end], tokens[end]) {
+			sentences = append(sentences, &Sentence{Source: source, Tokens: tokens[start:end:end], StartsLine: startsLine})
+			start, startsLine = end, endsLine
+		}
+	}
+	return sentences
+}
+
+// isBoundary reports whether a sentence ends between tokens and next. The segmenter expects
+// capitals after a period, which phone typing lacks, so it decides only after an abbreviation.
+func (p *Parser) isBoundary(source string, tokens []Token, next Token) bool {
+	last := tokens[len(tokens)-1]
+	if !next.HasSpaceBefore && !next.IsWord() {
+		return false
+	}
+	if len(tokens) > 1 && !last.HasSpaceBefore && strings.Contains(`"”’)`, last.Text) {
+		last = tokens[len(tokens)-2]
+	}
+	if !last.IsWord() {
+		return strings.ContainsAny(last.Text, ".!?。！？") && (next.IsCapitalized() || !strings.HasPrefix(last.Text, ".."))
+	}
+	if !strings.HasSuffix(last.Text, ".") || titles.Has(last.Word) || !next.IsCapitalized() {
+		return false
+	}
+	return p.dictionary.Lookup(next.Word).IsCommonWord() && !isInitial(strings.TrimSuffix(last.Text, ".")) ||
+		len(p.segmenter.Segment(source[tokens[0].Start:next.End])) > 1
+}
+
+// expandBeforeVerbs expands the contractions that are also words without their apostrophe, such as "ill".
+func (p *Parser) expandBeforeVerbs(tokens []Token) []Token {
+	isAmbiguous := func(token Token) bool { return shorthandBeforeVerb[token.Word] != "" && token.Text != "ID" }
+	if !slices.ContainsFunc(tokens, isAmbiguous) {
+		return tokens
+	}
+	expanded := make([]Token, 0, len(tokens)+1)
+	for index, token := range tokens {
+		if isAmbiguous(token) && index+1 < len(tokens) && p.dictionary.Lookup(tokens[index+1].Word).VerbUsage > lexicon.VerbRarely {
+			expanded = appendExpansion(expanded, token, shorthandBeforeVerb[token.Word])
+		} else {
+			expanded = append(expanded, token)
+		}
+	}
+	return expanded
+}
+
+func (p *Parser) tagSentence(sentence *Sentence) {
+	tagged := make([]tag.Token, len(sentence.Tokens))
+	sentence.Words = make([]string, len(sentence.Tokens))
+	for index := range sentence.Tokens {
+		token := &sentence.Tokens[index]
+		token.Entry, token.BaseVerb = p.dictionary.Lookup(token.Word), p.dictionary.FindBaseVerb(token.Word)
+		sentence.Words[index], tagged[index].Text = token.Word, spellForTagger(*token, index)
+	}
+	p.tagger.TagTokens(tagged)
+	for index := range tagged {
+		sentence.Tokens[index].Tag = tagged[index].Tag
+	}
+}
+
+// spellForTagger removes the capitals that would make the tagger take a common word for a name.
+func spellForTagger(token Token, index int) string {
+	switch {
+	case token.Word == "i":
+		return "I"
+	case !token.IsCapitalized() && token.Word != "":
+		return token.Word
+	case token.Entry.IsCommonWord() && (index == 0 || token.Text == strings.ToUpper(token.Text)):
+		return token.Word
+	}
+	return token.Text
+}

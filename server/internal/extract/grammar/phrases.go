@@ -1,0 +1,45 @@
+package grammar
+
+import (
+	"daymark/server/internal/extract/document"
+)
+
+// isNoun trusts the dictionary where the tagger takes a noun for a verb, as in "the draft".
+func isNoun(sentence *document.Sentence, index int) bool {
+	token, previous := sentence.Tokens[index], sentence.TokenAt(index-1)
+	if sentence.NameAt(index) != nil {
+		return true
+	}
+	if !token.IsWord() || IsFunctionWord(token.Word) || Fillers.Has(token.Word) || Openers.Has(token.Word) {
+		return false
+	}
+	followsDeterminer := previous.Word == "the" || previous.Word == "a" || previous.Word == "my" || previous.Word == "our"
+	return token.HasTag("NN") || (token.Entry.NounCategory > 0 && followsDeterminer && !token.HasTag("JJ"))
+}
+
+func isModifier(sentence *document.Sentence, index int) bool {
+	token := sentence.Tokens[index]
+	isParticiple := (token.Tag == "VBN" || token.Tag == "VBG" || token.Tag == "VBD") && Determiners.Has(sentence.WordAt(index-1))
+	return token.IsWord() && (token.HasTag("JJ") || token.Tag == "CD" || token.Word == "'s" || isParticiple)
+}
+
+// FindNounPhrases returns the simple noun phrases in span, without their determiners.
+func FindNounPhrases(sentence *document.Sentence, span document.Span) []document.Span {
+	var phrases []document.Span
+	for start := span.Start; start < span.End; start++ {
+		end, nounEnd := start, start
+		for ; end < span.End && (isNoun(sentence, end) || isModifier(sentence, end)); end++ {
+			if isNoun(sentence, end) && !(nounEnd > start && IsAbstractNoun(sentence.Words[end])) {
+				nounEnd = end + 1
+			}
+		}
+		if nounEnd > start {
+			phrases = append(phrases, document.Span{Start: start, End: nounEnd})
+		}
+		start = max(start, end-1)
+	}
+	return phrases
+}
+
+// IsAbstractNoun reports whether word is a noun of time or one as vague as "thing".
+func IsAbstractNoun(word string) bool { return abstractNouns.Has(word) }

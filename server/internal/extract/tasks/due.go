@@ -1,0 +1,136 @@
+package tasks
+
+import (
+	"slices"
+	"time"
+
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/duedate"
+	"daymark/server/internal/extract/grammar"
+)
+
+// scope divides a sentence among its tasks.
+type scope struct {
+	// title is the action itself; before and after are the words up to the neighbouring tasks.
+	before, title, after document.Span
+}
+
+// datesObject reports whether date says when a booking is for, rather than when to make it.
+func (p *passage) datesObject(date duedate.Expression) bool {
+	if date.Role != duedate.RoleFor {
+		return false
+	}
+	hasDeadline := slices.ContainsFunc(p.dates, func(other duedate.Expression) bool {
+		return other.Role == duedate.RoleDeadline || other.Role == duedate.RoleOn
+	})
+	return hasDeadline || slices.ContainsFunc(p.Words[grammar.FindClauseStart(p.Sentence, date.Start):date.Start], bookingVerbs.Has)
+}
+
+// findDate returns the date in span that most clearly dates an action, among those that isEligible accepts.
+func (p *passage) findDate(span document.Span, isEligible func(duedate.Expression) bool) *duedate.Expression {
+	for _, role := range []duedate.Role{duedate.RoleDeadline, duedate.RoleOn, duedate.RoleFor} {
+		for index, date := range p.dates {
+			if date.Role == role && date.Overlaps(span) && !p.datesObject(date) && isEligible(date) {
+				return &p.dates[index]
+			}
+		}
+	}
+	return nil
+}
+
+func acceptAnyDate(duedate.Expression) bool { return true }
+
+// isDeadline reports whether date is worded as a deadline, or stands alone as in "…, Friday".
+func (p *passage) isDeadline(date duedate.Expression) bool {
+	clause := document.Span{Start: grammar.FindClauseStart(p.Sentence, date.Start), End: p.findSeparator(date.End)}
+	isAlone := !slices.ContainsFunc(p.tokenIndexes, func(index int) bool { return clause.Contains(index) && !grammar.IsFunctionWord(p.Words[index]) })
+	isAlone = isAlone && !slices.Contains(p.Words[clause.Start:clause.End], "not")
+	return isAlone || deadlineWords.Find(p.Words[clause.Start:date.End]).Exists() || (date.Role == duedate.RoleDeadline && p.Words[date.Start] != "until")
+}
+
+// findDueDate looks in the task's own words first, then further and further around them.
+func (c *candidate) findDueDate(area scope, today time.Time) *duedate.Expression {
+	leadStart := c.getLeadStart()
+	introduces := func(date duedate.Expression) bool {
+		isAdjacent := !slices.ContainsFunc(c.tokenIndexes, func(index int) bool { return index >= date.End && index < leadStart && c.Tokens[index].IsWord() })
+		startsClause := date.Start <= grammar.FindClauseStart(c.Sentence, date.Start)+1 || date.Start >= leadStart
+		return isAdjacent && startsClause && c.frame != "request" && c.frame != "promise"
+	}
+	if date := c.findDate(area.title, acceptAnyDate); date != nil {
+		return date
+	}
+	if date := c.findDate(area.before, introduces); date != nil {
+		return date
+	}
+	if date := c.findDate(area.after, c.isDeadline); date != nil {
+		return date
+	}
+	if date := c.findDate(area.before, c.isDeadline); date != nil {
+		return date
+	}
+	if first := c.listTasks()[0]; first != c && (c.frame == frameAnd || c.frame == frameComma || c.frame == frameStart) {
+		if date := c.findDate(document.Span{End: first.head}, c.isDeadline); date != nil {
+			return date
+		}
+		if date := c.findDate(document.Span{End: min(first.head, 2)}, acceptAnyDate); date != nil {
+			return date
+		}
+	}
+	if date := c.findNeighborDate(); date != nil {
+		return date
+	}
+	return c.findSectionDate(today)
+}
+
+// findNeighborDate reads a deadline from an adjacent sentence that has no task, a reply, or another cell of the row.
+func (c *candidate) findNeighborDate() *duedate.Expression {
+	for _, neighbor := range c.listNeighbors() {
+		isEligible := neighbor.isDeadline
+		if neighbor.Block.Kind == document.BlockTableRow || (neighbor.IsSpeech() && neighbor.Index > c.Index && neighbor.classifyReply() != "" && neighbor.classifyReply() != "refuse") {
+			isEligible = acceptAnyDate
+		}
+		if date := neighbor.findDate(document.Span{End: len(neighbor.Words)}, isEligible); date != nil {
+			return date
+		}
+	}
+	return nil
+}
+
+// listNeighbors returns the sentences without a task of their own that may add details to c.
+func (c *candidate) listNeighbors() []*passage {
+	var neighbors []*passage
+	isRow := c.Block.Kind == document.BlockTableRow
+	tasks := c.listTasks()
+	for next := c.next; next != nil && len(next.listTasks()) == 0 && (tasks[len(tasks)-1] == c || isRow); next = next.next {
+		isContinuation := c.isSameBlock(next) && (isRow || next == c.next && !next.StartsLine)
+		if !isContinuation && !(c.IsSpeech() && next.IsSpeech() && len(neighbors) < replyWindow && next.BlockIndex <= c.BlockIndex+2) {
+			break
+		}
+		neighbors = append(neighbors, next)
+	}
+	for previous := c.previous; c.isSameBlock(previous) && len(previous.listTasks()) == 0; previous = previous.previous {
+		if !isRow && (previous != c.previous || c.StartsLine || tasks[0] != c) {
+			break
+		}
+		neighbors = append(neighbors, previous)
+	}
+	return neighbors
+}
+
+// findSectionDate reads "Tomorrow:" above a list. A heading that gives the note's own date is only a title.
+func (c *candidate) findSectionDate(today time.Time) *duedate.Expression {
+	const maxOtherWordCount = 4
+	for _, label := range []*passage{c.introduction, c.heading} {
+		if label == nil || len(label.skeleton) > maxOtherWordCount && !label.endsWithColon() {
+			continue
+		}
+		date := label.findDate(document.Span{End: len(label.Words)}, func(date duedate.Expression) bool {
+			isTitle := date.Date.YearDay() == today.YearDay() && !slices.Contains(label.Words, "today") && !slices.Contains(label.Words, "tonight")
+			return !isTitle && (date.Role != duedate.RoleOn || date.Start == 0 || date.End >= len(label.Words)-1) && !label.hasFiniteVerb(document.Span{Start: date.Start, End: len(label.Words)})
+		})
+		if date != nil {
+			return date
+		}
+	}
+	return nil
+}

@@ -1,0 +1,253 @@
+package tasks
+
+import (
+	"slices"
+	"strconv"
+	"strings"
+
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/duedate"
+	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/lexicon"
+	"daymark/server/internal/extract/linear"
+)
+
+// featureSet adds each feature alone, for the kind of source, and for the kind of construction.
+type featureSet struct {
+	linear.Features
+	source, construction string
+}
+
+func (s *featureSet) add(name string, values ...string) {
+	value := strings.Join(values, "|")
+	s.Add(name, value)
+	s.Add(name, value, s.source, s.construction)
+}
+
+func (s *featureSet) addIf(condition bool, name string, values ...string) {
+	if condition {
+		s.add(name, values...)
+	}
+}
+
+// getConstruction groups the frames that the same evidence bears on.
+func (c *candidate) getConstruction() string {
+	switch {
+	case c.form == formFragment || c.form == formNoun:
+		return string(c.form)
+	case c.frame == frameStart || c.frame == frameComma || c.frame == frameBare:
+		return "imperative"
+	case c.frame == frameAnd || c.frame == frameInfinitive:
+		return c.frame
+	}
+	return "framed"
+}
+
+// buildFeatures describes c. Earlier candidates must be decided.
+func (c *candidate) buildFeatures() linear.Features {
+	set := &featureSet{source: strconv.FormatBool(c.IsSpeech()), construction: c.getConstruction()}
+	set.add("bias")
+	c.addFrameFeatures(set)
+	c.addHeadFeatures(set)
+	c.addClauseFeatures(set)
+	if c.IsSpeech() {
+		c.addDialogueFeatures(set)
+	} else {
+		c.addLayoutFeatures(set)
+	}
+	return set.Features
+}
+
+func (c *candidate) addFrameFeatures(set *featureSet) {
+	frame, subjectClass := string(c.form)+c.frame, c.subject.class
+	isWriter := strconv.FormatBool(subjectClass == "i" || subjectClass == "we" || subjectClass == subjectNone)
+	set.add("frame", frame)
+	set.add("frame subject", frame, subjectClass)
+	set.add("frame writer", frame, isWriter)
+	set.add("subject", subjectClass, strconv.FormatBool(c.subject.isInherited))
+	set.Add("frame text", c.frameText, isWriter, set.source)
+	leadStart := c.getLeadStart()
+	set.Add("before lead", c.WordAt(leadStart-1), set.construction)
+	for _, word := range c.Words[max(0, leadStart-1):c.head] {
+		set.AddIf(adverbs.Has(word), "adverb", word)
+	}
+
+	earlier := c.findEarlierVerb()
+	state := "none"
+	switch {
+	case earlier != nil && earlier.isTask:
+		state = "task"
+	case earlier != nil && slices.ContainsFunc(c.candidates, func(other *candidate) bool { return other.isTask }):
+		state = "embedded"
+	case earlier != nil:
+		state = "rejected"
+	case c.hasFiniteVerb(document.Span{End: leadStart}):
+		state = "clause"
+	}
+	set.add("earlier verb", frame, state)
+	set.addIf(c.frame == frameAnd || c.frame == frameComma, "earlier verb reading", state, c.describeReading())
+}
+
+// findEarlierVerb returns the closest candidate before c in its sentence that is clearly a verb.
+func (c *candidate) findEarlierVerb() *candidate {
+	var earlier *candidate
+	for _, other := range c.candidates {
+		isClearVerb := other.form != formFragment && other.frame != frameBare && other.describeReading() == "verb"
+		if other.head < c.head && (other.isTask || isClearVerb) {
+			earlier = other
+		}
+	}
+	return earlier
+}
+
+// describeNext returns the class of the word after the head.
+func (c *candidate) describeNext() string {
+	index := c.head + 1
+	token := c.TokenAt(index)
+	switch {
+	case c.NameAt(index) != nil:
+		return "name"
+	case c.findDateAt(index) != nil && c.findDateAt(index).Role != duedate.RoleReference:
+		return "date"
+	case !token.IsWord():
+		return "end"
+	case grammar.Determiners.Has(token.Word) || grammar.ObjectPronouns.Has(token.Word):
+		return "object"
+	case grammar.Auxiliaries.Has(token.Word) || token.Word == "'s":
+		return "auxiliary"
+	case grammar.IsFunctionWord(token.Word) || grammar.Particles.Has(token.Word):
+		return token.Word
+	case token.IsNumber():
+		return "number"
+	case grammar.IsPastForm(token):
+		return "past " + strconv.FormatBool(c.TokenAt(index+1).HasTag("NN"))
+	}
+	return token.Tag[:min(len(token.Tag), 2)]
+}
+
+// describeReading tells whether the head reads as a verb, or as a noun as in "Call went well".
+func (c *candidate) describeReading() string {
+	next, isAction := c.describeNext(), lexicon.IsActionVerb(c.getVerb())
+	usage := c.Tokens[c.head].Entry.VerbUsage
+	switch {
+	case next == "object" || (next == "name" && isAction):
+		return "verb"
+	case next == "auxiliary" || next == "of" || next == "past false" || c.hasOwnPredicate():
+		return "noun"
+	case next == "end" || next == "date":
+		return "alone"
+	case isAction && (usage == lexicon.VerbMostly || grammar.Particles.Has(next)):
+		return "verb"
+	case isAction || usage == lexicon.VerbMostly:
+		return "likely verb"
+	}
+	return "likely noun"
+}
+
+// hasOwnPredicate reports whether a tensed verb follows the head before any other clause starts.
+func (c *candidate) hasOwnPredicate() bool {
+	for index := c.head + 1; index < c.findSeparator(c.head); index++ {
+		word := c.Words[index]
+		if grammar.SubjectPronouns.Has(word) || grammar.Subordinators.Has(word) || clauseOpeners.Has(word) || word == "and" {
+			return false
+		}
+		isPlural := c.Tokens[index].Tag == "VBZ" && c.Tokens[index].Entry.NounCategory > 0
+		isAdjective := grammar.IsPastForm(c.Tokens[index]) && c.TokenAt(index+1).HasTag("NN")
+		isInDate := c.findDateAt(index) != nil
+		if grammar.IsFiniteVerb(c.Sentence, index) && (grammar.Auxiliaries.Has(word) || !isPlural && !isAdjective && !isInDate) {
+			return true
+		}
+	}
+	return false
+}
+
+func (c *candidate) addHeadFeatures(set *featureSet) {
+	token, verb := c.Tokens[c.head], c.getVerb()
+	if c.form == formFragment {
+		set.Add("fragment head", token.Tag, c.frame)
+		set.Add("fragment name", strconv.FormatBool(c.NameAt(c.head) != nil))
+		set.AddIf(grammar.IsPastForm(token) || grammar.IsGerund(token), "fragment inflected")
+		return
+	}
+	isAction, next := strconv.FormatBool(lexicon.IsActionVerb(verb)), c.describeNext()
+	set.Add("verb", verb)
+	set.Add("verb next", verb, c.WordAt(c.head+1))
+	set.add("action", isAction)
+	set.add("verb class", verbClasses.GetClass(verb))
+	set.add("reading", c.describeReading())
+	set.Add("reading frame", c.describeReading(), c.frame)
+	set.Add("usage", strconv.Itoa(int(token.Entry.VerbUsage)), isAction, set.construction)
+	set.Add("next", next, set.construction)
+	set.Add("tag", token.Tag, set.construction)
+	set.addIf(token.BaseVerb != "" && c.form == formVerb, "inflected")
+	set.addIf(token.IsCapitalized() && c.head > 0, "capitalized")
+}
+
+func (c *candidate) addClauseFeatures(set *featureSet) {
+	end := c.findTitleEnd(len(c.Words))
+	before, clause, after := c.Words[:c.head], c.Words[c.head:end], c.Words[end:]
+	set.addIf(c.isQuestion(), "question", strconv.FormatBool(c.frame == "ask"))
+	set.addIf(hedges.Find(before).Exists(), "hedge before")
+	set.addIf(hedges.Find(c.Words[c.head:]).Exists(), "hedge after")
+	set.addIf(conditions.Find(before).Exists() && len(c.urgencyCues) == 0, "condition before")
+	set.addIf(conditions.Find(after).Exists() && len(c.urgencyCues) == 0, "condition after")
+	set.addIf(habits.Find(c.Words[c.getLeadStart():end]).Exists(), "habit")
+	set.addIf(withdrawals.Find(after).Exists() || withdrawals.MatchBefore(c.Words, end).Exists(), "withdrawn")
+	set.addIf(slices.Contains(after, "but"), "but after")
+	set.addIf(slices.ContainsFunc(before, func(word string) bool { return word == "\"" || word == "“" }), "quoted")
+	set.addIf(slices.Contains(c.Words[grammar.FindClauseStart(c.Sentence, c.head):c.head], "not") && c.frame != frameReminder, "not before")
+	set.addIf(len(c.urgencyCues) > 0, "urgency")
+	set.add("length", strconv.Itoa(min(len(clause), 4)+min(len(clause)/9, 1)))
+	set.addIf(slices.ContainsFunc(c.Names, func(name document.Name) bool { return name.Start > c.head && name.Start < end }), "name")
+	for _, date := range c.dates {
+		isClose := date.Start <= end+1 && date.End >= c.getLeadStart()-1
+		set.add("date", string(date.Role), strconv.FormatBool(isClose))
+	}
+	if next := c.next; c.isSameBlock(next) && !next.StartsLine {
+		cue := withdrawals.Find(next.Words)
+		set.addIf(cue.Exists(), "withdrawn next", strconv.FormatBool(len(next.Words) <= maxLabelLength))
+	}
+	if c.form == formNoun || c.form == formFragment {
+		set.AddIf(slices.Contains(c.Words, "my") || slices.Contains(c.Words, "me") || slices.Contains(c.Words, "i"), "first person", c.frame)
+		set.AddIf(len(c.dates) > 0, "dated", c.frame, c.subject.class)
+		set.AddIf(c.hasLaterVerb(), "verb later", c.frame)
+	}
+}
+
+// hasLaterVerb reports whether a verb after c, in this sentence or the next, may state the task instead.
+func (c *candidate) hasLaterVerb() bool {
+	isExplicit := func(other *candidate) bool {
+		return other != c && other.form == formVerb && other.frame != frameBare && other.frame != frameInfinitive && other.describeReading() == "verb"
+	}
+	return slices.ContainsFunc(c.candidates, isExplicit) || (c.isSameBlock(c.next) && slices.ContainsFunc(c.next.candidates, isExplicit))
+}
+
+func (c *candidate) addLayoutFeatures(set *featureSet) {
+	section := c.getSection(c.head)
+	set.add("section", section)
+	set.add("block", string(c.Block.Kind), strconv.FormatBool(c.StartsLine && c.framePosition == 0))
+	if c.previous != nil && (c.isSameBlock(c.previous) || c.previous.Block.Kind == c.Block.Kind) {
+		set.add("previous line", c.previous.describeOpening(), strconv.FormatBool(len(c.previous.listTasks()) > 0))
+	}
+	if c.next != nil && (c.isSameBlock(c.next) || c.next.Block.Kind == c.Block.Kind) {
+		set.add("next line", c.next.describeOpening())
+	}
+	if verbClasses.GetClass(c.getVerb()) == "same past" {
+		isAmongPast := c.previous != nil && c.previous.describeOpening() == "past" || c.next != nil && c.next.describeOpening() == "past"
+		set.add("same past", strconv.FormatBool(isAmongPast), strconv.FormatBool(len(c.dates) > 0))
+	}
+}
+
+// describeOpening tells whether the sentence opens with a past verb or an imperative.
+func (p *passage) describeOpening() string {
+	if len(p.skeleton) == 0 {
+		return ""
+	}
+	if grammar.IsPastForm(p.Tokens[p.tokenIndexes[0]]) {
+		return "past"
+	}
+	if lexicon.IsActionVerb(p.skeleton[0]) {
+		return "action"
+	}
+	return "other"
+}

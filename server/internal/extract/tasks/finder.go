@@ -1,0 +1,126 @@
+// Package tasks finds the actions still to be done in a document. Rules propose candidates,
+// a trained classifier accepts some, and rules word each title and fill its fields.
+package tasks
+
+import (
+	"slices"
+	"time"
+
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/linear"
+)
+
+// minTaskProbability is above one half because a false task costs more than a missed one.
+const minTaskProbability = 0.55
+
+// Task is an action that is still to be done.
+type Task struct {
+	Title string
+	// DueDate is a YYYY-MM-DD date, or empty.
+	DueDate    string
+	Urgency    Urgency
+	People     []*document.Entity
+	Project    *document.Entity
+	Sentence   *document.Sentence
+	IsCheckbox bool
+}
+
+// Find returns the tasks of parsed, whose names must be annotated. model is the candidate classifier.
+func Find(parsed *document.Document, today time.Time, model *linear.Model) []Task {
+	passages := buildPassages(parsed, today)
+	for _, current := range passages {
+		for _, c := range current.candidates {
+			c.isTask = !c.isRedundant() && model.Predict(c.buildFeatures()) >= minTaskProbability
+		}
+	}
+	var tasks []Task
+	for _, current := range passages {
+		isCheckbox := current.acceptCheckbox()
+		for _, accepted := range current.listTasks() {
+			if task, isValid := accepted.buildTask(today, isCheckbox); isValid {
+				tasks, isCheckbox = addTask(tasks, task), false
+			}
+		}
+	}
+	return tasks
+}
+
+// isRedundant reports whether another task covers c: the second verb of "print and sign the form",
+// a fragment whose sentence has a verb, or a bare "I'll do that".
+func (c *candidate) isRedundant() bool {
+	if c.IsSpeech() && c.isVolunteering() {
+		return true
+	}
+	return slices.ContainsFunc(c.candidates, func(other *candidate) bool {
+		return other.isTask && (c.form == formFragment || (c.frame == frameAnd && other.head == c.head-2))
+	})
+}
+
+// acceptCheckbox makes the first sentence of an open checkbox a task, and reports whether p is one.
+func (p *passage) acceptCheckbox() bool {
+	if p.Block.Kind != document.BlockCheckbox || p.Block.IsChecked || p.isSameBlock(p.previous) {
+		return false
+	}
+	if len(p.candidates) > 0 && p.candidates[0].form == formVerb && p.candidates[0].framePosition == 0 && p.candidates[0].frame == frameStart {
+		p.candidates[0].isTask = true
+	}
+	if len(p.listTasks()) == 0 {
+		if len(p.tokenIndexes) == 0 {
+			p.skeleton, p.tokenIndexes = p.Words[:1], []int{0}
+		}
+		p.candidates = []*candidate{{passage: p, form: formFragment, frame: frameStart, isTask: true}}
+	}
+	return true
+}
+
+// findScope returns the parts of the sentence that belong to c, which must be a task.
+func (c *candidate) findScope() scope {
+	tasks := c.listTasks()
+	position, limit, start := slices.Index(tasks, c), len(c.Words), 0
+	if position+1 < len(tasks) {
+		limit = max(c.head+1, tasks[position+1].getLeadStart())
+	}
+	if position > 0 {
+		start = tasks[position-1].findScope().title.End
+	}
+	end := c.findTitleEnd(limit)
+	if c.form == formFragment && c.Block.Kind == document.BlockCheckbox {
+		end = limit
+	}
+	afterEnd := limit
+	// A date or a cue directly before the next task belongs to that task.
+	for afterEnd > end && limit < len(c.Words) && !slices.Contains(c.tokenIndexes, afterEnd-1) {
+		afterEnd--
+	}
+	return scope{before: document.Span{Start: start, End: c.head}, title: document.Span{Start: c.head, End: end}, after: document.Span{Start: end, End: afterEnd}}
+}
+
+// buildTask reports false when the wording leaves nothing to act on.
+func (c *candidate) buildTask(today time.Time, isCheckbox bool) (Task, bool) {
+	area := c.findScope()
+	title := c.buildTitle(area.title.End)
+	task := Task{Title: title.String(), Urgency: c.findTaskUrgency(area), Project: c.findProject(area), Sentence: c.Sentence, IsCheckbox: isCheckbox}
+	if isCheckbox && (task.Title == "" || !c.IsEnglish) {
+		task.Title = document.Capitalize(c.GetText(document.Span{End: len(c.Words)}))
+	}
+	if date := c.findDueDate(area, today); date != nil {
+		task.DueDate = date.Date.Format(time.DateOnly)
+	}
+	if assignee := c.findAssignee(); assignee != nil && c.IsSpeech() {
+		task.People = append(task.People, assignee)
+	}
+	for _, piece := range title {
+		if piece.Entity != nil && piece.Entity.Kind == document.KindPerson && !slices.Contains(task.People, piece.Entity) {
+			task.People = append(task.People, piece.Entity)
+		}
+	}
+	return task, isCheckbox || hasObject(title) || (len(title) == 1 && c.isListItem())
+}
+
+// hasObject reports whether title says more than "do it".
+func hasObject(title grammar.Text) bool {
+	return len(title) > 1 && slices.ContainsFunc(title[1:], func(piece grammar.Piece) bool {
+		return piece.IsWord() && !grammar.IsFunctionWord(piece.Word) && !grammar.Particles.Has(piece.Word) && piece.Word != "one"
+	})
+}

@@ -1,0 +1,48 @@
+package tasks
+
+import (
+	"slices"
+
+	"daymark/server/internal/extract/document"
+)
+
+const (
+	// mergeWindow is the number of earlier tasks that a new one is compared with.
+	mergeWindow = 40
+	// minSpokenSimilarity is the title similarity from which a meeting repeats a task, as in a recap.
+	minSpokenSimilarity = 0.65
+)
+
+// addTask appends task, or completes the earlier task that it repeats.
+func addTask(tasks []Task, task Task) []Task {
+	for index := len(tasks) - 1; index >= max(0, len(tasks)-mergeWindow) && !task.IsCheckbox; index-- {
+		earlier := &tasks[index]
+		if !isRepeat(*earlier, task) {
+			continue
+		}
+		if task.DueDate != "" {
+			earlier.DueDate = task.DueDate
+		}
+		if task.Urgency != UrgencyNormal {
+			earlier.Urgency = task.Urgency
+		}
+		if earlier.Project == nil {
+			earlier.Project = task.Project
+		}
+		if len(earlier.People) == 0 {
+			earlier.People = task.People
+		}
+		return tasks
+	}
+	return append(tasks, task)
+}
+
+func isRepeat(earlier, task Task) bool {
+	if !earlier.Sentence.IsSpeech() {
+		return earlier.Title == task.Title && earlier.Project == task.Project && (earlier.DueDate == task.DueDate || task.DueDate == "")
+	}
+	hasOtherPeople := len(earlier.People) > 0 && len(task.People) > 0 && !slices.ContainsFunc(task.People, func(person *document.Entity) bool {
+		return slices.Contains(earlier.People, person)
+	})
+	return !hasOtherPeople && document.CompareStems(document.CollectStems(earlier.Title), document.CollectStems(task.Title)) >= minSpokenSimilarity
+}

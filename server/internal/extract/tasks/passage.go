@@ -1,0 +1,183 @@
+package tasks
+
+import (
+	_ "embed"
+	"slices"
+	"strings"
+	"time"
+
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/duedate"
+	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/lexicon"
+)
+
+var (
+	//go:embed frames.txt
+	framesFile string
+	//go:embed titles.txt
+	titlesFile string
+
+	frameLists       = lexicon.ParseLists(framesFile)
+	verbFrames       = frameLists.Group("frame")
+	gerundFrames     = frameLists.Group("gerund frame")
+	participleFrames = frameLists.Group("participle frame")
+	nounFrames       = frameLists.Group("noun frame")
+	adverbs          = frameLists.Set("adverbs")
+	hedges           = frameLists.Set("hedges")
+	conditions       = frameLists.Set("conditions")
+	habits           = frameLists.Set("habits")
+	withdrawals      = frameLists.Set("withdrawals")
+	replies          = frameLists.Group("reply")
+	volunteering     = frameLists.Set("volunteering")
+	sectionCues      = frameLists.Group("section")
+	verbClasses      = frameLists.Group("verb class")
+	meetingProcedure = frameLists.Set("meeting procedure")
+
+	titleLists      = lexicon.ParseLists(titlesFile)
+	urgencyCues     = titleLists.Group("urgency")
+	trailingFillers = titleLists.Set("trailing fillers")
+	danglingWords   = titleLists.Set("dangling words")
+	recipientVerbs  = titleLists.Group("recipient verbs")
+	clauseVerbs     = titleLists.Set("clause verbs")
+	nonCues         = titleLists.Set("non-cues")
+	bookingVerbs    = titleLists.Set("booking verbs")
+	deadlineWords   = titleLists.Set("deadline words")
+	contactVerbs    = titleLists.Set("contact verbs")
+	roles           = titleLists.Set("roles")
+	clauseOpeners   = titleLists.Set("clause openers")
+	impliedVerbs    = titleLists.Group("implied verb")
+)
+
+// namePlaceholder stands for a name or an object pronoun in a skeleton.
+const namePlaceholder = "NAME"
+
+// passage is a sentence with the analysis that task detection needs.
+type passage struct {
+	*document.Sentence
+	previous, next *passage
+	dates          []duedate.Expression
+	urgencyCues    []lexicon.Match
+	// skeleton holds the words without adverbs, fillers and dates; tokenIndexes maps it back to tokens.
+	skeleton     []string
+	tokenIndexes []int
+	// introduction is the line that introduces the list, or the column title; heading is the one above.
+	introduction, heading *passage
+	candidates            []*candidate
+}
+
+func buildPassages(parsed *document.Document, today time.Time) []*passage {
+	passages := make([]*passage, len(parsed.Sentences))
+	for index, sentence := range parsed.Sentences {
+		current := &passage{Sentence: sentence}
+		if sentence.IsEnglish {
+			current.dates, current.urgencyCues = duedate.Find(sentence, today), findUrgencyCues(sentence)
+		}
+		current.buildSkeleton()
+		if index > 0 {
+			current.previous, passages[index-1].next = passages[index-1], current
+		}
+		passages[index] = current
+	}
+	linkSections(passages)
+	for _, current := range passages {
+		current.findCandidates()
+	}
+	return passages
+}
+
+func (p *passage) buildSkeleton() {
+	for index := 0; index < len(p.Words); index++ {
+		word, start := p.Words[index], index
+		if name := p.NameAt(index); name != nil {
+			word, index = namePlaceholder, name.End-1
+		} else if end := p.skipAdverbial(index); end > index {
+			index = end - 1
+			continue
+		} else if p.isHesitation(word) {
+			continue
+		} else if word == "him" || word == "her" || word == "them" {
+			word = namePlaceholder
+		}
+		p.skeleton, p.tokenIndexes = append(p.skeleton, word), append(p.tokenIndexes, start)
+	}
+}
+
+// skipAdverbial returns the index after the adverb, filler, date or urgency cue at index.
+func (p *passage) skipAdverbial(index int) int {
+	end := max(index, adverbs.MatchAt(p.Words, index).End, grammar.Fillers.MatchAt(p.Words, index).End)
+	if date := p.findDateAt(index); date != nil && date.Role != duedate.RoleReference {
+		end = max(end, date.End)
+	}
+	if cue := p.findUrgencyAt(index); cue.Exists() {
+		end = max(end, cue.End)
+	}
+	return end
+}
+
+// isHesitation reports whether word interrupts a frame, as the commas do in "I'll, um, call".
+func (p *passage) isHesitation(word string) bool {
+	if len(p.skeleton) == 0 {
+		return word == "," || word == "*" || word == "\"" && p.IsSpeech()
+	}
+	switch p.skeleton[len(p.skeleton)-1] {
+	case "to", "will", "must", "should", "can", "could", "you":
+		return word == "," || word == "like" && p.IsSpeech() || word == ":" || word == "..."
+	}
+	return false
+}
+
+func (p *passage) findDateAt(index int) *duedate.Expression {
+	for position := range p.dates {
+		if p.dates[position].Contains(index) {
+			return &p.dates[position]
+		}
+	}
+	return nil
+}
+
+func (p *passage) findUrgencyAt(index int) lexicon.Match {
+	for _, cue := range p.urgencyCues {
+		if cue.Start <= index && index < cue.End {
+			return cue
+		}
+	}
+	return lexicon.Match{}
+}
+
+func (p *passage) isQuestion() bool {
+	return slices.ContainsFunc(p.Words[max(0, len(p.Words)-2):], func(word string) bool { return strings.Contains(word, "?") })
+}
+
+func (p *passage) isListItem() bool {
+	return p.Block.Kind == document.BlockListItem || p.Block.Kind == document.BlockCheckbox
+}
+
+// isSameBlock reports whether other, which may be nil, is in the block of p.
+func (p *passage) isSameBlock(other *passage) bool {
+	return other != nil && other.BlockIndex == p.BlockIndex
+}
+
+func (p *passage) hasFiniteVerb(span document.Span) bool {
+	for index := span.Start; index < span.End; index++ {
+		if grammar.IsFiniteVerb(p.Sentence, index) {
+			return true
+		}
+	}
+	return false
+}
+
+// findSeparator returns the index of the first separator from start, or the sentence's length.
+func (p *passage) findSeparator(start int) int {
+	for index := start; index < len(p.Tokens); index++ {
+		if grammar.IsSeparator(p.Tokens[index]) && p.findDateAt(index) == nil {
+			return index
+		}
+	}
+	return len(p.Tokens)
+}
+
+// listTasks returns the accepted candidates.
+func (p *passage) listTasks() []*candidate {
+	return slices.DeleteFunc(slices.Clone(p.candidates), func(c *candidate) bool { return !c.isTask })
+}

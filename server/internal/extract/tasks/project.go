@@ -1,0 +1,47 @@
+package tasks
+
+import "daymark/server/internal/extract/document"
+
+func (p *passage) findProjectIn(span document.Span) *document.Entity {
+	var project *document.Entity
+	for _, name := range p.Names {
+		if name.Entity.Kind == document.KindProject && name.Overlaps(span) {
+			project = name.Entity
+		}
+	}
+	return project
+}
+
+func (p *passage) findAnyProject() *document.Entity {
+	return p.findProjectIn(document.Span{End: len(p.Words)})
+}
+
+// findProject returns the project named in the task, else in its sentence, its block, or a label above it.
+func (c *candidate) findProject(area scope) *document.Entity {
+	for _, span := range []document.Span{area.title, {End: c.head}, {End: len(c.Words)}} {
+		if project := c.findProjectIn(span); project != nil {
+			return project
+		}
+	}
+	for previous := c.previous; c.isSameBlock(previous); previous = previous.previous {
+		if project := previous.findAnyProject(); project != nil {
+			return project
+		}
+	}
+	for next := c.next; c.isSameBlock(next); next = next.next {
+		if project := next.findAnyProject(); project != nil {
+			return project
+		}
+	}
+	for label := c.introduction; label != nil; label = label.introduction {
+		if project := label.findAnyProject(); project != nil {
+			return project
+		}
+	}
+	for label := c.heading; label != nil; label = label.heading {
+		if project := label.findAnyProject(); project != nil {
+			return project
+		}
+	}
+	return nil
+}

@@ -1,0 +1,141 @@
+package tasks
+
+import (
+	"slices"
+
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/grammar"
+)
+
+// referenceWindow is the number of sentences that a pronoun may reach back.
+const referenceWindow = 4
+
+// walkBack calls visit with the text before the head, nearest sentence first, until visit returns true.
+func (c *candidate) walkBack(visit func(p *passage, span document.Span) bool) {
+	current, end := c.passage, c.head
+	for distance := 0; distance < referenceWindow; distance++ {
+		if visit(current, document.Span{End: end}) || current.previous == nil {
+			return
+		}
+		current, end = current.previous, len(current.previous.Words)
+	}
+}
+
+// findReferent returns the name or the role, such as "the plumber", that a personal pronoun stands for.
+func (c *candidate) findReferent(kind document.EntityKind) grammar.Text {
+	var referent grammar.Text
+	addressee := c.findAddressee()
+	c.walkBack(func(p *passage, span document.Span) bool {
+		for _, name := range p.Names {
+			isPossessor := p.WordAt(name.End) == "'s" && referent != nil
+			isAddressee := c.IsSpeech() && name.Entity == addressee
+			// In an earlier sentence the first name is usually its topic; in this one the nearest is.
+			if name.End <= span.End && name.Entity.Kind == kind && !isPossessor && !isAddressee && (referent == nil || p == c.passage) {
+				referent = grammar.Text{grammar.NewName(name.Entity)}
+			}
+		}
+		if referent == nil && kind == document.KindPerson {
+			referent = p.findRole(span)
+		}
+		return referent != nil
+	})
+	return referent
+}
+
+// findRole returns a noun for a person that is the subject or the object of span's first verb.
+func (p *passage) findRole(span document.Span) grammar.Text {
+	const maxRoleEnd = 4
+	for _, phrase := range grammar.FindNounPhrases(p.Sentence, span) {
+		if token := p.Tokens[phrase.End-1]; token.Entry.IsPersonNoun() && phrase.End <= maxRoleEnd && roles.Has(token.Word) {
+			return p.copyText(phrase)
+		}
+	}
+	return nil
+}
+
+// findAntecedent returns the noun phrase that "it", "them" or a missing object stands for.
+func (c *candidate) findAntecedent(isPlural bool) grammar.Text {
+	var antecedent grammar.Text
+	c.walkBack(func(p *passage, span document.Span) bool {
+		for end := span.End; end > 0 && antecedent == nil; {
+			start := grammar.FindClauseStart(p.Sentence, end)
+			if earlier := p.findTaskBefore(end); earlier != nil && earlier.form != formFragment {
+				start = earlier.head + 1
+			}
+			antecedent = p.findThing(document.Span{Start: start, End: end}, isPlural)
+			end = min(start, end) - 1
+		}
+		return antecedent != nil
+	})
+	return antecedent
+}
+
+func (p *passage) findTaskBefore(end int) *candidate {
+	for _, other := range slices.Backward(p.candidates) {
+		if other.isTask && other.head+1 < end {
+			return other
+		}
+	}
+	return nil
+}
+
+// findThing returns the first noun phrase of span that is no person and no time.
+func (p *passage) findThing(span document.Span, isPlural bool) grammar.Text {
+	var fallback grammar.Text
+	for _, phrase := range grammar.FindNounPhrases(p.Sentence, span) {
+		last := phrase.End - 1
+		token, name := p.Tokens[last], p.NameAt(last)
+		isAgent := grammar.IsPerson(p.Sentence, last) || roles.Has(token.Word) || (name != nil && name.Entity.Kind == document.KindOrganization && !isPlural)
+		isCandidateVerb := slices.ContainsFunc(p.candidates, func(other *candidate) bool {
+			return other.head == last && other.form != formFragment && other.frame != frameBare && other.frame != frameStart
+		})
+		if isAgent || isCandidateVerb || grammar.IsAbstractNoun(token.Word) || p.skipAdverbial(last) > last || (isPlural && token.Tag != "NNS" && name == nil) {
+			continue
+		}
+		if name != nil && name.Start == phrase.Start {
+			fallback = p.copyText(phrase)
+			continue
+		}
+		// "Abstract for Tidepool" keeps its complement.
+		if link := p.WordAt(phrase.End); link == "for" || link == "of" {
+			complements := grammar.FindNounPhrases(p.Sentence, document.Span{Start: phrase.End + 1, End: span.End})
+			if len(complements) > 0 && complements[0].Start <= phrase.End+2 && p.findDateAt(complements[0].Start) == nil {
+				phrase.End = complements[0].End
+			}
+		}
+		return p.copyText(phrase)
+	}
+	return fallback
+}
+
+// resolvePronouns replaces the object and possessive pronouns of text, which starts with its verb.
+func (c *candidate) resolvePronouns(text grammar.Text) grammar.Text {
+	var resolved grammar.Text
+	hasPerson := false
+	for index, piece := range text {
+		var replacement grammar.Text
+		next := text.WordAt(index + 1)
+		endsPhrase := next == "" || grammar.Prepositions.Has(next) || grammar.Particles.Has(next) || grammar.Determiners.Has(next) || grammar.Subordinators.Has(next)
+		isObject := index == 1 || (index > 1 && index <= 3 && endsPhrase && (grammar.Prepositions.Has(text[index-1].Word) || grammar.Particles.Has(text[index-1].Word)))
+		switch word := piece.Word; {
+		case (word == "him" || word == "her" || word == "his") && !hasPerson:
+			replacement = c.findReferent(document.KindPerson)
+			isPossessive := word == "his" || (word == "her" && !endsPhrase && !c.isRecipient(text, index) && next != "know" && next != "that")
+			if replacement != nil && isPossessive {
+				replacement = append(replacement, grammar.Piece{Token: document.Token{Text: "'s", Word: "'s"}})
+			}
+		case word == "them" && (index > 1 || contactVerbs.Has(text[0].Word) || c.isRecipient(text, index)):
+			replacement = c.findReferent(document.KindOrganization)
+		case isObject && (word == "them" || endsPhrase && (word == "those" || word == "these")):
+			replacement = c.findAntecedent(true)
+		case isObject && (word == "it" || endsPhrase && (word == "that" || word == "this" || word == "one")):
+			replacement = c.findAntecedent(false)
+		}
+		if replacement == nil {
+			replacement = grammar.Text{piece}
+		}
+		hasPerson = hasPerson || (replacement[0].Entity != nil && replacement[0].Entity.Kind == document.KindPerson)
+		resolved = append(resolved, replacement...)
+	}
+	return resolved
+}

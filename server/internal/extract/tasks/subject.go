@@ -1,0 +1,88 @@
+package tasks
+
+import (
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/grammar"
+)
+
+// The classes of subject, besides the pronouns "i", "we" and "you".
+const (
+	subjectNone  = "none"
+	subjectOther = "other"
+	subjectThing = "thing"
+)
+
+// subject is who a frame is about.
+type subject struct {
+	class string
+	// position is the skeleton position of the subject, or of the frame when it has none.
+	position int
+	// isInherited is true when the subject belongs to an earlier clause: "Ana called and will send it".
+	isInherited bool
+	person      *document.Entity
+}
+
+// findSubject returns the subject of the frame that starts at framePosition.
+func (p *passage) findSubject(framePosition int) subject {
+	position := framePosition - 1
+	for position >= 0 && (grammar.Auxiliaries.Has(p.skeleton[position]) || p.skeleton[position] == "do" || p.skeleton[position] == "been") {
+		position--
+	}
+	if position < 0 {
+		return subject{class: subjectNone}
+	}
+	word := p.skeleton[position]
+	if word == "and" || word == "but" || word == "&" || word == "+" || word == "," {
+		inherited := p.findEarlierSubject(position)
+		inherited.position, inherited.isInherited = position+1, true
+		return inherited
+	}
+	found := p.classifySubject(position)
+	if found.class == subjectNone {
+		found.position = position + 1
+	}
+	return found
+}
+
+func (p *passage) classifySubject(position int) subject {
+	index := p.tokenIndexes[position]
+	token, found := p.Tokens[index], subject{position: position}
+	switch name := p.NameAt(index); {
+	case name != nil && name.Entity.Kind == document.KindProject:
+		found.class = subjectThing
+	case name != nil:
+		found.class = subjectOther
+		if name.Entity.Kind == document.KindPerson {
+			found.person = name.Entity
+		}
+	case token.Word == "i" || token.Word == "me":
+		found.class = "i"
+	case token.Word == "we" || token.Word == "you":
+		found.class = token.Word
+	case token.Word == "he" || token.Word == "she" || token.Word == "they" || token.Word == "who" || p.skeleton[position] == namePlaceholder:
+		found.class = subjectOther
+	case token.Word == "it" || token.Word == "that" || token.Word == "this" || token.Word == "which" || token.Word == "there":
+		found.class = subjectThing
+	case !token.IsWord() || grammar.IsFunctionWord(token.Word):
+		found.class = subjectNone
+	case token.Entry.IsPersonNoun():
+		found.class = subjectOther
+	case token.HasTag("NN"):
+		found.class = subjectThing
+	default:
+		found.class = "word"
+	}
+	return found
+}
+
+// findEarlierSubject returns the subject of the last tensed verb before the skeleton position end.
+func (p *passage) findEarlierSubject(end int) subject {
+	for position := end - 1; position > 0; position-- {
+		if grammar.IsFiniteVerb(p.Sentence, p.tokenIndexes[position]) && !grammar.Auxiliaries.Has(p.skeleton[position-1]) {
+			if found := p.classifySubject(position - 1); found.class != subjectNone && found.class != "word" {
+				return found
+			}
+		}
+	}
+	return subject{class: subjectNone}
+}

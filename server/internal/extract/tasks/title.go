@@ -1,0 +1,203 @@
+package tasks
+
+import (
+	"slices"
+
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/duedate"
+	"daymark/server/internal/extract/grammar"
+)
+
+// copyText returns span without its due dates, urgency cues and fillers.
+func (p *passage) copyText(span document.Span) grammar.Text {
+	text := grammar.CopySpan(p.Sentence, span, func(index int) bool {
+		date, cue := p.findDateAt(index), p.findUrgencyAt(index)
+		isPause := p.IsSpeech() && p.Words[index] == "," && (grammar.Fillers.Has(p.WordAt(index-1)) || grammar.Fillers.Has(p.WordAt(index+1)))
+		return (date != nil && date.Role != duedate.RoleReference && date.Role != duedate.RolePast && !p.datesObject(*date)) ||
+			(cue.Exists() && !p.isUrgencyModifier(cue)) || grammar.Fillers.Has(p.Words[index]) && p.Tokens[index].Text != "ER" || isPause
+	})
+	if p.IsSpeech() {
+		return text.RemoveRepetitions()
+	}
+	return text
+}
+
+// buildTitle returns the imperative wording of the task that ends at end.
+func (c *candidate) buildTitle(end int) grammar.Text {
+	var text grammar.Text
+	switch {
+	case c.form == formFragment:
+		return c.buildFragmentTitle(end)
+	case c.form == formNoun:
+		text = c.buildNounTitle(end)
+	default:
+		text = trimTitle(c.copyText(document.Span{Start: c.head, End: end}))
+		if len(text) == 0 {
+			return nil
+		}
+		if c.form != formVerb {
+			text[0] = grammar.NewWord(c.getVerb())
+		}
+		text = c.fillObject(text)
+	}
+	if len(text) == 0 {
+		return nil
+	}
+	return polishTitle(c.moveRecipient(c.resolvePronouns(text), text))
+}
+
+// trimTitle drops the fillers and the dangling words at the end of text.
+func trimTitle(text grammar.Text) grammar.Text {
+	for {
+		text = text.Trim()
+		words := make([]string, len(text))
+		for index, piece := range text {
+			words[index] = piece.Word
+		}
+		switch filler := trailingFillers.MatchBefore(words, len(words)); {
+		case filler.Exists() && filler.Start > 0:
+			text = text[:filler.Start]
+		case len(text) > 1 && danglingWords.Has(words[len(words)-1]) && !(len(text) == 2 && words[1] == "that"):
+			text = text[:len(text)-1]
+		default:
+			return text
+		}
+	}
+}
+
+// fillObject supplies the object that precedes the verb: "the gutters need cleaning", "forms to sign".
+func (c *candidate) fillObject(text grammar.Text) grammar.Text {
+	objectIndex := 1
+	if grammar.Particles.Has(text.WordAt(1)) && (len(text) == 2 || c.frame == frameNeeded) {
+		objectIndex = 2
+	}
+	lacksObject := len(text) == objectIndex || c.frame == frameNeeded || (c.frame == frameInfinitive && grammar.Prepositions.Has(text.WordAt(1)) && c.subject.class == subjectThing)
+	if !lacksObject {
+		return text
+	}
+	return slices.Insert(text, objectIndex, c.findAntecedent(false)...)
+}
+
+// buildNounTitle words "owe Ana the deck" and "Ana needs the deck" as sending it, and "need a deck" as getting it.
+func (c *candidate) buildNounTitle(end int) grammar.Text {
+	if c.frame == frameDue {
+		return addImpliedVerb(c.findAntecedent(false), "Finish")
+	}
+	object := trimTitle(c.copyText(document.Span{Start: c.head + 1, End: end}))
+	if len(object) == 0 {
+		return nil
+	}
+	if c.frame != frameRequested {
+		if slices.ContainsFunc(object, func(piece grammar.Piece) bool { return piece.Word == "$" || piece.Word == "£" || piece.Word == "€" }) {
+			return slices.Insert(object, 0, grammar.NewWord("pay"))
+		}
+		return slices.Insert(object, 0, grammar.NewWord("send"))
+	}
+	if c.subject.class != subjectOther {
+		return slices.Insert(object, 0, grammar.NewWord("get"))
+	}
+	if from := slices.IndexFunc(object, func(piece grammar.Piece) bool { return piece.Word == "from" }); from > 0 {
+		object = object[:from]
+	}
+	recipient := c.findReferent(document.KindPerson)
+	if name := c.NameAt(c.tokenIndexes[c.subject.position]); name != nil {
+		recipient = grammar.Text{grammar.NewName(name.Entity)}
+	}
+	if recipient != nil {
+		object = slices.Concat(dropArticle(object), grammar.Text{grammar.NewWord("to")}, recipient)
+	}
+	return slices.Insert(object, 0, grammar.NewWord("send"))
+}
+
+func (c *candidate) buildFragmentTitle(end int) grammar.Text {
+	text := trimTitle(c.copyText(document.Span{Start: c.head, End: end}))
+	switch {
+	case c.Block.Kind == document.BlockCheckbox && c.getSection(c.head) != "shopping":
+		return text
+	case c.frame == frameDue:
+		return addImpliedVerb(dropArticle(text), "Finish")
+	case c.getSection(c.head) == "shopping":
+		return addImpliedVerb(text, "Buy")
+	}
+	return text
+}
+
+// addImpliedVerb puts the verb that suits object before it, or defaultVerb.
+func addImpliedVerb(object grammar.Text, defaultVerb string) grammar.Text {
+	if len(object) == 0 {
+		return nil
+	}
+	verb := defaultVerb
+	if implied := impliedVerbs.GetClass(object[len(object)-1].Word); implied != "" && defaultVerb != "Buy" {
+		verb = implied
+	}
+	object = slices.Clone(object)
+	if first := &object[0]; first.Entity == nil && first.Entry.IsWord() && first.Text == document.Capitalize(first.Word) {
+		first.Text = first.Word
+	}
+	return slices.Insert(object, 0, grammar.NewWord(verb))
+}
+
+// isRecipient reports whether text[index] receives the object that follows it.
+func (c *candidate) isRecipient(text grammar.Text, index int) bool {
+	if index != 1 || len(text) < 3 || !recipientVerbs.Has(text[0].Word) {
+		return false
+	}
+	piece, next := text[1], text[2]
+	isPronoun := grammar.ObjectPronouns.Has(piece.Word) && piece.Word != "it"
+	if !isPronoun && (piece.Entity == nil || piece.Entity.Kind == document.KindProject) {
+		return false
+	}
+	if grammar.Determiners.Has(next.Word) {
+		return next.Word != "that" && next.Word != "this" || len(text) > 3 && !grammar.SubjectPronouns.Has(text[3].Word)
+	}
+	isNoun := next.IsWord() && !grammar.IsFunctionWord(next.Word) && !grammar.Particles.Has(next.Word) && next.Word != "'s" && !grammar.IsGerund(next.Token)
+	isTransfer := text[0].Word == "send" || text[0].Word == "give" || (piece.Word != "her" && recipientVerbs.GetClass(text[0].Word) == "to")
+	return isNoun && isTransfer && (isPronoun || piece.Entity.Kind == document.KindPerson)
+}
+
+// moveRecipient rewrites "send Ana the budget" as "send budget to Ana". unresolved is text with its pronouns.
+func (c *candidate) moveRecipient(text, unresolved grammar.Text) grammar.Text {
+	if !c.isRecipient(unresolved, 1) {
+		return text
+	}
+	verb, recipient, object := text[0], text[1], text[2:]
+	if verb.Word == "get" || verb.Word == "shoot" || verb.Word == "drop" {
+		verb = grammar.NewWord("send")
+	}
+	switch {
+	case recipient.Word == "me" || recipient.Word == "us" || recipient.Word == "you":
+		return slices.Concat(grammar.Text{verb}, object)
+	case recipient.Entity == nil:
+		return text
+	}
+	return slices.Concat(grammar.Text{verb}, dropArticle(object), grammar.Text{grammar.NewWord(recipientVerbs.GetClass(verb.Word)), recipient})
+}
+
+func dropArticle(text grammar.Text) grammar.Text {
+	first, second := text.WordAt(0), text.WordAt(1)
+	isQuantity := second == "few" || second == "couple" || second == "bit" || second == "lot"
+	if len(text) > 1 && !isQuantity && (first == "the" || first == "a" || first == "an" || first == "my" || first == "our") {
+		return text[1:]
+	}
+	return text
+}
+
+// polishTitle spells out "re" and "@".
+func polishTitle(text grammar.Text) grammar.Text {
+	var polished grammar.Text
+	for index, piece := range text {
+		switch {
+		case piece.Word == "re":
+			piece = grammar.NewWord("about")
+		case piece.Word == ":" && text.WordAt(index-1) == "re":
+			continue
+		case piece.Word == "@" && index+1 < len(text) && text[index+1].HasSpaceBefore:
+			piece = grammar.NewWord("at")
+		case index == 0 && piece.Entity == nil && len(piece.Word) > 4:
+			piece.Text = piece.Word
+		}
+		polished = append(polished, piece)
+	}
+	return polished
+}

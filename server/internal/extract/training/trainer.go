@@ -1,0 +1,116 @@
+// Package training fits the extractor's models to labelled examples.
+package training
+
+import (
+	"strings"
+
+	"daymark/server/internal/extract/corpus"
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/lexicon"
+	"daymark/server/internal/extract/linear"
+	"daymark/server/internal/extract/minutes"
+	"daymark/server/internal/extract/names"
+	"daymark/server/internal/extract/tasks"
+)
+
+const (
+	// variantCount is the number of augmented copies of each corpus example.
+	variantCount = 10
+	// lowercaseInterval selects every nth general sentence for a copy in lower case.
+	lowercaseInterval = 4
+)
+
+var (
+	taggerOptions     = linear.Options{EpochCount: 4, LearningRate: 0.1, Dropout: 0.25}
+	classifierOptions = linear.Options{EpochCount: 15, LearningRate: 0.12, Dropout: 0.25}
+)
+
+// Trainer fits models. Equal examples give equal weights.
+type Trainer struct {
+	Parser     *document.Parser
+	dictionary *lexicon.Dictionary
+}
+
+// NewTrainer loads the dictionary and the parser.
+func NewTrainer() (*Trainer, error) {
+	dictionary, err := lexicon.LoadDictionary()
+	if err != nil {
+		return nil, err
+	}
+	parser, err := document.NewParser(dictionary)
+	if err != nil {
+		return nil, err
+	}
+	return &Trainer{Parser: parser, dictionary: dictionary}, nil
+}
+
+// parse returns the sentences of example with its labelled names.
+func (t *Trainer) parse(example corpus.Example) (*document.Document, error) {
+	input, marks, err := example.BuildInput()
+	if err != nil {
+		return nil, err
+	}
+	parsed := t.Parser.Parse(input.Blocks)
+	corpus.ApplyMarks(parsed, marks)
+	return parsed, nil
+}
+
+func convertToLowercase(example corpus.Example) corpus.Example {
+	return example.Rewrite(func(mark corpus.Mark) corpus.Mark {
+		mark.Text = strings.ToLower(mark.Text)
+		return mark
+	}, strings.ToLower)
+}
+
+// TrainNames fits the name tagger to notes and meetings, their variants, and general sentences from ReadIOB2.
+func (t *Trainer) TrainNames(examples, generalSentences []corpus.Example) (*linear.Model, error) {
+	var augmented []corpus.Example
+	variants := newAugmenter(t.dictionary)
+	for _, example := range examples {
+		augmented = append(augmented, example, example)
+		for range variantCount {
+			augmented = append(augmented, variants.makeVariant(example))
+		}
+	}
+	generalStart := len(augmented)
+	for index, sentence := range generalSentences {
+		augmented = append(augmented, sentence)
+		if index%lowercaseInterval == 0 {
+			augmented = append(augmented, convertToLowercase(sentence))
+		}
+	}
+	var sequences []linear.Sequence
+	for index, example := range augmented {
+		parsed, err := t.parse(example)
+		if err != nil {
+			return nil, err
+		}
+		if index >= generalStart {
+			parsed.Blocks[0].Kind = document.BlockParagraph
+		}
+		sequences = append(sequences, names.BuildSequences(parsed, example.Known)...)
+	}
+	return linear.TrainTagger(sequences, names.LabelCount, taggerOptions), nil
+}
+
+// TrainClassifiers fits the task and agreement classifiers to examples, as written and in lower case.
+func (t *Trainer) TrainClassifiers(examples []corpus.Example) (taskModel, agreementModel *linear.Model, err error) {
+	var taskExamples, agreementExamples []linear.Example
+	for _, example := range examples {
+		titles := make([]string, len(example.Tasks))
+		for index, task := range example.Tasks {
+			titles[index] = task.Title
+		}
+		for _, variant := range []corpus.Example{example, convertToLowercase(example)} {
+			parsed, err := t.parse(variant)
+			if err != nil {
+				return nil, nil, err
+			}
+			taskExamples = append(taskExamples, tasks.BuildExamples(parsed, example.Date, titles)...)
+			if example.IsMeeting {
+				agreementExamples = append(agreementExamples, minutes.BuildExamples(parsed, example.Agreements)...)
+			}
+		}
+	}
+	return linear.TrainClassifier(taskExamples, classifierOptions), linear.TrainClassifier(agreementExamples, classifierOptions), nil
+}
