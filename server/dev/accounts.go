@@ -11,9 +11,10 @@ import (
 	"daymark/server/internal/deps"
 	"daymark/server/internal/events"
 	"daymark/server/internal/model"
+	"daymark/server/internal/usage"
 )
 
-// testAccounts signs in as any address and changes its plan, with no credential.
+// testAccounts signs in as any address and changes its plan and usage, with no credential.
 type testAccounts struct {
 	deps.Dependencies
 	accounts *account.Service
@@ -29,6 +30,12 @@ type signInRequest struct {
 type planRequest struct {
 	Email string     `json:"email"`
 	Plan  model.Plan `json:"plan" binding:"oneof=free pro unlimited"`
+}
+
+type usageRequest struct {
+	Email          string `json:"email"`
+	MeetingMinutes int    `json:"meetingMinutes"`
+	Digests        int    `json:"digests"`
 }
 
 func newTestAccounts(dependencies deps.Dependencies) testAccounts {
@@ -66,4 +73,25 @@ func (a testAccounts) setPlan(c *gin.Context, request planRequest) (openapi.User
 		return tx.Select("plan", "plan_expires_at").Updates(&user).Error
 	})
 	return api.ToUser(user, a.Now()), err
+}
+
+func (a testAccounts) setUsage(c *gin.Context, request usageRequest) (openapi.Usage, error) {
+	user, err := a.findUser(c, request.Email, "")
+	if err != nil {
+		return openapi.Usage{}, err
+	}
+	err = a.DB.Write(c, user.ID, events.NewUserChange(user.ID), func(tx *database.Tx) error {
+		current, err := usage.Get(tx.DB, tx.User, a.Now())
+		if err != nil {
+			return err
+		}
+		return usage.Add(tx, a.Now(), usage.Amount{
+			MeetingMinutes: request.MeetingMinutes - current.MeetingMinutes,
+			Digests:        request.Digests - current.Digests,
+		})
+	})
+	if err != nil {
+		return openapi.Usage{}, err
+	}
+	return usage.Get(a.DB.Read(c), user, a.Now())
 }

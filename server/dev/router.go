@@ -40,6 +40,7 @@ func newRouter(dependencies deps.Dependencies, catcher *mailcatcher.Catcher, api
 	accounts := newTestAccounts(dependencies)
 	router.POST("/dev/sign-in", handleJSON(accounts.signIn))
 	router.POST("/dev/plan", handleJSON(accounts.setPlan))
+	router.POST("/dev/usage", handleJSON(accounts.setUsage))
 	router.NoRoute(func(c *gin.Context) {
 		c.Status(http.StatusOK) // Gin presets 404 for an unmatched route.
 		api.ServeHTTP(c.Writer, c.Request)

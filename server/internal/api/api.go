@@ -61,20 +61,14 @@ func New(dependencies deps.Dependencies) (*API, error) {
 	if err != nil {
 		return nil, err
 	}
-	server := pomodoroBroadcaster{
-		StrictServerInterface: routeHandlers,
-		dependencies:          dependencies,
-		authenticator:         authenticator,
-		schema:                spec.Components.Schemas["Pomodoro"].Value,
-	}
-	hub := realtime.NewHub(sessions, server.handleEvent, dependencies.Logger)
+	hub := realtime.NewHub(sessions, newPomodoroHandler(dependencies, authenticator), dependencies.Logger)
 
 	router, err := newRouter(dependencies)
 	if err != nil {
 		return nil, err
 	}
 	router.GET("/socket.io/", serveSocket(hub, authenticator))
-	registerOperations(router.Group("", enforceContract(indexOperations(spec), authenticator)), server)
+	registerOperations(router.Group("", enforceContract(indexOperations(spec), authenticator)), routeHandlers)
 	return &API{Handler: router, events: dependencies.Events, sessions: sessions, hub: hub}, nil
 }
 

@@ -12,19 +12,11 @@ import (
 	"daymark/server/internal/ratelimit"
 )
 
-type identityKey struct{}
+// identityKey is a string because gin.Context.Value looks up only string keys.
+const identityKey = "daymark.identity"
 
-func withIdentity(ctx context.Context, identity auth.Identity) context.Context {
-	return context.WithValue(ctx, identityKey{}, identity)
-}
-
-// findIdentity reads the context of a socket event or the gin.Context of a request.
 func findIdentity(ctx context.Context) (auth.Identity, bool) {
-	value := ctx.Value(identityKey{})
-	if c, ok := ctx.Value(gin.ContextKey).(*gin.Context); ok {
-		value, _ = c.Get(identityKey{})
-	}
-	identity, ok := value.(auth.Identity)
+	identity, ok := ctx.Value(identityKey).(auth.Identity)
 	return identity, ok
 }
 
@@ -60,7 +52,7 @@ func (a authenticator) admitRequest(c *gin.Context, operation operation) error {
 	if err != nil {
 		return err
 	}
-	c.Set(identityKey{}, identity)
+	c.Set(identityKey, identity)
 	return a.userLimiter.CountRequest(identity.UserID)
 }
 

@@ -69,6 +69,8 @@ func classifyError(err error) *apperror.Error {
 		return &apperror.Error{Code: apperror.CodeTooLarge, Message: "the file is larger than the limit"}
 	case errors.Is(err, storage.ErrFull):
 		return classifyError(apperror.StorageFull())
+	case database.IsInvalidValue(err):
+		return &apperror.Error{Code: apperror.CodeInvalid, Message: "a value is outside the range that can be stored"}
 	case database.IsUnavailable(err):
 		return &apperror.Error{Code: apperror.CodeUnavailable, Message: "the server is temporarily unavailable"}
 	default:
