@@ -1,7 +1,59 @@
 package jobs
 
-import "daymark/server/internal/deps"
+import (
+	"context"
+	"time"
 
-func registerMediaJobs(_ *Registry, _ deps.Dependencies) error {
+	"github.com/google/uuid"
+
+	"daymark/server/internal/deps"
+	"daymark/server/internal/document"
+	"daymark/server/internal/extract"
+	"daymark/server/internal/meeting"
+	"daymark/server/internal/storage"
+)
+
+const (
+	mediaAttemptCount = 3
+	// stagedFileLifetime is far above the idle timeout of an upload, which touches its file as it arrives.
+	stagedFileLifetime = time.Hour
+)
+
+func registerMediaJobs(registry *Registry, dependencies deps.Dependencies) error {
+	files, err := storage.New(dependencies.Config.StorageDirectory)
+	if err != nil {
+		return err
+	}
+	extractor, err := extract.New()
+	if err != nil {
+		return err
+	}
+	meetings, documents := meeting.NewService(dependencies, files), document.NewService(dependencies, files)
+
+	registry.Handle(meeting.TranscribeJob, Handler{
+		Timeout:     meeting.MaxAudioDuration,
+		MaxAttempts: mediaAttemptCount,
+		Run:         meetings.Transcribe,
+		Fail:        meetings.MarkFailed,
+	})
+	registry.Handle(meeting.SummarizeJob, Handler{
+		Timeout:     2 * time.Minute,
+		MaxAttempts: mediaAttemptCount,
+		Run: func(ctx context.Context, userID, id uuid.UUID) error {
+			return meetings.Summarize(ctx, extractor, userID, id)
+		},
+		Fail: meetings.MarkFailed,
+	})
+	registry.Handle(document.ProcessJob, Handler{
+		Timeout:     15 * time.Minute,
+		MaxAttempts: mediaAttemptCount,
+		Run: func(ctx context.Context, userID, id uuid.UUID) error {
+			return documents.Process(ctx, extractor, userID, id)
+		},
+		Fail: documents.MarkFailed,
+	})
+	registry.Schedule("remove_staged_files", stagedFileLifetime, func(context.Context) error {
+		return files.RemoveStagedBefore(time.Now().Add(-stagedFileLifetime))
+	})
 	return nil
 }

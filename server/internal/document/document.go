@@ -1,0 +1,108 @@
+// Package document stores photos, shared items and canvases, and passes their text to extraction.
+package document
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"daymark/server/internal/api/openapi"
+	"daymark/server/internal/database"
+	"daymark/server/internal/deps"
+	"daymark/server/internal/events"
+	"daymark/server/internal/model"
+	"daymark/server/internal/record"
+	"daymark/server/internal/storage"
+	"daymark/server/internal/workspace"
+)
+
+const recordType = openapi.RecordTypeDocuments
+
+// Service applies users' requests to their documents.
+type Service struct {
+	deps.Dependencies
+	files *storage.Store
+}
+
+// NewService returns a Service that keeps uploads and thumbnails in files.
+func NewService(dependencies deps.Dependencies, files *storage.Store) *Service {
+	return &Service{Dependencies: dependencies, files: files}
+}
+
+// Create stores a document; an existing id changes nothing.
+func (s *Service) Create(ctx context.Context, userID, id uuid.UUID, input openapi.NewDocument) (model.Document, error) {
+	var document model.Document
+	err := s.DB.Write(ctx, userID, describeChange(id), func(tx *database.Tx) error {
+		stored, exists, err := record.FindOptional[model.Document](tx.DB, recordType, userID, id)
+		if err != nil {
+			return err
+		}
+		if exists {
+			document = stored
+			return database.ErrNoChange
+		}
+		document.ID, document.Kind, document.ProcessState = id, input.Kind, openapi.ProcessStateIdle
+		document.CreatedAt = model.ClampEditTime(input.UpdatedAt, s.Now())
+		patch := openapi.DocumentPatch{Title: &input.Title, Text: input.Text, UpdatedAt: input.UpdatedAt}
+		if err := s.applyPatch(tx, &document, patch); err != nil {
+			return err
+		}
+		return record.Save(tx, &document)
+	})
+	return document, err
+}
+
+// Update changes the title or the text. Changed text goes through extraction again.
+func (s *Service) Update(ctx context.Context, userID, id uuid.UUID, patch openapi.DocumentPatch) (model.Document, error) {
+	return s.modify(ctx, userID, id, func(tx *database.Tx, document *model.Document) error {
+		return s.applyPatch(tx, document, patch)
+	})
+}
+
+// Delete removes a document with its file, strokes and mentions.
+func (s *Service) Delete(ctx context.Context, userID, id uuid.UUID) error {
+	err := s.DB.Write(ctx, userID, describeChange(id), func(tx *database.Tx) error {
+		if err := record.Delete(tx, recordType, id); err != nil {
+			return err
+		}
+		if err := record.DeleteWhere(tx, openapi.RecordTypeStrokes, "document_id = ?", id); err != nil {
+			return err
+		}
+		return workspace.RemoveSource(tx, openapi.SourceTypeDocument, id)
+	})
+	if err != nil {
+		return err
+	}
+	// A replay also gets here, so a failed removal is repeated.
+	return s.files.Remove(userID, model.Document{Record: model.Record{ID: id}}.GetDirectoryName())
+}
+
+func (s *Service) applyPatch(tx *database.Tx, document *model.Document, patch openapi.DocumentPatch) error {
+	title, err := record.CleanOptionalLine("title", patch.Title)
+	if err != nil {
+		return err
+	}
+	writer := model.NewFieldWriter(&document.FieldTimes, patch.UpdatedAt, s.Now())
+	previousText := document.Text
+	model.SetField(writer, "title", &document.Title, title)
+	model.SetField(writer, "text", &document.Text, patch.Text)
+	if document.Text == previousText {
+		return nil
+	}
+	return s.queueProcessing(tx, document)
+}
+
+func (s *Service) find(ctx context.Context, userID, id uuid.UUID) (model.Document, error) {
+	return record.Find[model.Document](s.DB.Read(ctx), recordType, userID, id)
+}
+
+// modify saves the document as change leaves it, unless change returns an error.
+func (s *Service) modify(
+	ctx context.Context, userID, id uuid.UUID, change func(*database.Tx, *model.Document) error,
+) (model.Document, error) {
+	return record.Modify(ctx, s.DB, recordType, userID, id, change)
+}
+
+func describeChange(id uuid.UUID) events.Change {
+	return events.Change{Type: string(recordType), ID: id}
+}

@@ -1,0 +1,114 @@
+// Package meeting stores recordings and turns them into transcripts and minutes.
+package meeting
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"daymark/server/internal/api/openapi"
+	"daymark/server/internal/database"
+	"daymark/server/internal/deps"
+	"daymark/server/internal/events"
+	"daymark/server/internal/model"
+	"daymark/server/internal/record"
+	"daymark/server/internal/storage"
+	"daymark/server/internal/workspace"
+)
+
+const recordType = openapi.RecordTypeMeetings
+
+// Service applies users' requests to their meetings.
+type Service struct {
+	deps.Dependencies
+	files *storage.Store
+}
+
+// NewService returns a Service that keeps audio in files.
+func NewService(dependencies deps.Dependencies, files *storage.Store) *Service {
+	return &Service{Dependencies: dependencies, files: files}
+}
+
+// Create stores a meeting that has just begun; an existing id changes nothing.
+// It succeeds past the plan's limit too, so that typed notes are never refused.
+func (s *Service) Create(ctx context.Context, userID, id uuid.UUID, input openapi.NewMeeting) (model.Meeting, error) {
+	title, err := record.CleanLine("title", input.Title)
+	if err != nil {
+		return model.Meeting{}, err
+	}
+	var meeting model.Meeting
+	err = s.DB.Write(ctx, userID, describeChange(id), func(tx *database.Tx) error {
+		stored, exists, err := record.FindOptional[model.Meeting](tx.DB, recordType, userID, id)
+		if err != nil {
+			return err
+		}
+		if exists {
+			meeting = stored
+			return database.ErrNoChange
+		}
+		meeting.ID, meeting.Status = id, openapi.MeetingStatusRecording
+		meeting.StartedAt = model.ClampEditTime(input.StartedAt, s.Now())
+		model.SetField(model.NewFieldWriter(&meeting.FieldTimes, input.UpdatedAt, s.Now()), "title", &meeting.Title, &title)
+		if meeting.HasBegunUnderLimit, err = hasMinutesLeft(tx, s.Now(), 0); err != nil {
+			return err
+		}
+		return record.Save(tx, &meeting)
+	})
+	return meeting, err
+}
+
+// Update renames a meeting or reports the end of its recording.
+func (s *Service) Update(ctx context.Context, userID, id uuid.UUID, patch openapi.MeetingPatch) (model.Meeting, error) {
+	title, err := record.CleanOptionalLine("title", patch.Title)
+	if err != nil {
+		return model.Meeting{}, err
+	}
+	return s.modify(ctx, userID, id, func(_ *database.Tx, meeting *model.Meeting) error {
+		writer := model.NewFieldWriter(&meeting.FieldTimes, patch.UpdatedAt, s.Now())
+		model.SetField(writer, "title", &meeting.Title, title)
+		if patch.DurationSec != nil && meeting.Status == openapi.MeetingStatusRecording {
+			meeting.DurationSec, meeting.Status = *patch.DurationSec, openapi.MeetingStatusUploading
+		}
+		return nil
+	})
+}
+
+// SaveNotes merges edit into the meeting's notes.
+func (s *Service) SaveNotes(ctx context.Context, userID, id uuid.UUID, edit openapi.RichTextEdit) (model.Meeting, error) {
+	return s.modify(ctx, userID, id, func(tx *database.Tx, meeting *model.Meeting) error {
+		return workspace.EditRichText(tx, openapi.SourceTypeMeeting, id, &meeting.Notes, edit, s.Now())
+	})
+}
+
+// Delete removes a meeting with its audio, transcript and mentions. Its minutes stay counted.
+func (s *Service) Delete(ctx context.Context, userID, id uuid.UUID) error {
+	err := s.DB.Write(ctx, userID, describeChange(id), func(tx *database.Tx) error {
+		if err := record.Delete(tx, recordType, id); err != nil {
+			return err
+		}
+		if err := record.DeleteWhere(tx, openapi.RecordTypeTranscripts, "id = ?", id); err != nil {
+			return err
+		}
+		return workspace.RemoveSource(tx, openapi.SourceTypeMeeting, id)
+	})
+	if err != nil {
+		return err
+	}
+	// A replay also gets here, so a failed removal is repeated.
+	return s.files.Remove(userID, model.Meeting{Record: model.Record{ID: id}}.GetDirectoryName())
+}
+
+func (s *Service) find(ctx context.Context, userID, id uuid.UUID) (model.Meeting, error) {
+	return record.Find[model.Meeting](s.DB.Read(ctx), recordType, userID, id)
+}
+
+// modify saves the meeting as change leaves it, unless change returns an error.
+func (s *Service) modify(
+	ctx context.Context, userID, id uuid.UUID, change func(*database.Tx, *model.Meeting) error,
+) (model.Meeting, error) {
+	return record.Modify(ctx, s.DB, recordType, userID, id, change)
+}
+
+func describeChange(id uuid.UUID) events.Change {
+	return events.Change{Type: string(recordType), ID: id}
+}
