@@ -1,53 +1,82 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { SystemBars } from 'react-native-edge-to-edge';
 import { AppProviders } from './AppProviders';
-import { ConfirmProvider, ErrorBoundary, ToastHost } from './components';
+import { ErrorBoundary, ErrorState } from './components';
 import { useDeepLinks } from './navigation/useDeepLinks';
-import { WorkspaceNavigation } from './navigation/WorkspaceNavigation';
 import type { Platform } from './platform';
-import { DeviceIntegrations } from './screens/documents/DeviceIntegrations';
-import { FocusBackground } from './screens/focus/FocusBackground';
-import { LockGate } from './screens/lock/LockGate';
-import { useIsLocked } from './screens/lock/useIsLocked';
-import { MeetingsBackground } from './screens/meetings/MeetingsBackground';
-import { RemindersBackground } from './screens/note/RemindersBackground';
-import { AccountBackground } from './screens/settings/AccountBackground';
-import { ThemeProvider, useTheme } from './theme';
+import { SignInScreen } from './screens/signIn/SignInScreen';
+import { SignedInApp } from './SignedInApp';
+import {
+  createAppStore,
+  StoreProvider,
+  useAppStore,
+  usePreferences,
+  useSession,
+} from './store';
+import { createStyleHook, ThemeProvider, useTheme } from './theme';
 
 export function App({ platform }: { platform: Platform }) {
+  const store = useMemo(() => createAppStore(platform), [platform]);
   return (
     <AppProviders platform={platform}>
-      <ThemeProvider appearance="system">
-        <ErrorBoundary>
-          <AppContent />
-        </ErrorBoundary>
-      </ThemeProvider>
+      <StoreProvider store={store}>
+        <AppContent />
+      </StoreProvider>
     </AppProviders>
   );
 }
 
-function AppContent() {
-  const { scheme } = useTheme();
-  const isLocked = useIsLocked();
-  const { linkAction, clearLinkAction } = useDeepLinks();
+export function AppContent() {
   return (
-    <>
-      <SystemBars style={scheme === 'dark' ? 'light' : 'dark'} />
-      <LockGate>
-        <ConfirmProvider>
-          <WorkspaceNavigation
-            email=""
-            linkAction={isLocked ? null : linkAction}
-            onLinkHandled={clearLinkAction}
-          >
-            <AccountBackground />
-            <DeviceIntegrations />
-            <FocusBackground />
-            <MeetingsBackground />
-            <RemindersBackground />
-          </WorkspaceNavigation>
-          <ToastHost />
-        </ConfirmProvider>
-      </LockGate>
-    </>
+    <ThemeProvider appearance={usePreferences().appearance}>
+      <AppWindow />
+    </ThemeProvider>
   );
 }
+
+function AppWindow() {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  return (
+    <View style={styles.window}>
+      <SystemBars style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ErrorBoundary>
+        <SessionSwitch />
+      </ErrorBoundary>
+    </View>
+  );
+}
+
+function SessionSwitch() {
+  const { t } = useTranslation('signIn');
+  const store = useAppStore();
+  const session = useSession();
+  const links = useDeepLinks();
+  switch (session.status) {
+    case 'loading':
+      return null;
+    case 'failed':
+      return (
+        <ErrorState
+          help={t('storageFailure')}
+          onRetry={store.session.restore}
+        />
+      );
+    case 'signedOut':
+      return (
+        <SignInScreen
+          expiredEmail={session.expiredEmail}
+          linkToken={links.signInToken}
+          onLinkHandled={links.clearSignInToken}
+        />
+      );
+    case 'signedIn':
+      return <SignedInApp key={session.workspace.userId} links={links} />;
+  }
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  window: { flex: 1, backgroundColor: colors.canvas },
+}));

@@ -47,9 +47,11 @@ export function Header({
         height={height + spacingTokens.xs}
         solidHeight={height - sizeTokens.headerFade}
       />
-      <View style={titleContent ? styles.side : [styles.side, sideStyle]}>
-        {leading && <IconButton {...leading} variant="circle" />}
-      </View>
+      {(leading || !titleContent) && (
+        <View style={!titleContent && sideStyle}>
+          {leading && <IconButton {...leading} variant="circle" />}
+        </View>
+      )}
       <View style={styles.title}>
         {titleContent ?? (
           <>
@@ -77,11 +79,13 @@ export function Header({
           </>
         )}
       </View>
-      <View style={[sideStyle, actions.length > 0 && styles.capsule]}>
-        {actions.map(action => (
-          <IconButton key={action.label} {...action} />
-        ))}
-      </View>
+      {(actions.length > 0 || !titleContent) && (
+        <View style={[sideStyle, actions.length > 0 && styles.capsule]}>
+          {actions.map(action => (
+            <IconButton key={action.label} {...action} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -99,7 +103,7 @@ const useStyles = createStyleHook(
       gap: spacing.sm,
       paddingHorizontal: spacing.gutter,
     },
-    side: { minWidth: sizes.headerButton },
+
     title: { flex: 1, alignItems: 'center' },
     capsule: {
       flexDirection: 'row',

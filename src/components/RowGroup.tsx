@@ -54,8 +54,19 @@ export function SettingsGroup(props: Props) {
 }
 
 /** Padding for free-form content in a DetailCard or SettingsGroup. */
-export function CardSection({ children }: { children: ReactNode }) {
-  return <View style={useStyles().section}>{children}</View>;
+export function CardSection({
+  isAttached,
+  children,
+}: {
+  /** Continues the row above it. */ isAttached?: boolean;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.section, isAttached && styles.attached]}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createStyleHook(({ colors, radii, shadows, spacing }) => ({
@@ -73,5 +84,6 @@ const useStyles = createStyleHook(({ colors, radii, shadows, spacing }) => ({
     marginHorizontal: spacing.lg,
     backgroundColor: colors.hairline,
   },
+  attached: { paddingTop: 0 },
   section: { gap: spacing.sm, padding: spacing.lg },
 }));

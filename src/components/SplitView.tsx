@@ -39,13 +39,18 @@ export function SplitView({
   useBackButton(useIsFocused() && isListCovered, clear);
   const detailFrame = useMemo<ScreenFrame>(
     () => ({
-      leadingAction: isSplit
-        ? null
-        : { icon: 'chevron-left', label: t('back'), onPress: clear },
+      leadingAction:
+        selectedId === null
+          ? null
+          : {
+              icon: isSplit ? 'close' : 'chevron-left',
+              label: t(isSplit ? 'close' : 'back'),
+              onPress: clear,
+            },
       close: clear,
       floatingControlsHeight,
     }),
-    [clear, floatingControlsHeight, isSplit, t],
+    [clear, floatingControlsHeight, isSplit, selectedId, t],
   );
 
   return (

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import {
   EdgeFade,
   Icon,
@@ -10,20 +10,20 @@ import {
   type IconAction,
 } from '../components';
 import { useWindowLayout } from '../hooks/useWindowLayout';
-import {
-  createStyleHook,
-  sizes as sizeTokens,
-  spacing as spacingTokens,
-} from '../theme';
+import { createStyleHook, spacing as spacingTokens } from '../theme';
 import { destinationIcons, TAB_NAMES } from './destinations';
-
-/** The height that the tab bar covers above the bottom safe area. */
-export const TAB_BAR_RESERVE = sizeTokens.tabBarHeight + spacingTokens.md;
+import { TAB_BAR_RESERVE } from './tabBarReserve';
 
 type Props = BottomTabBarProps & { action: IconAction | undefined };
 
 /** The floating tabs and action button. Beside a sidebar, only the action button remains. */
-export function TabBar({ state, navigation, insets, action }: Props) {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+  action,
+}: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { hasSidebar } = useWindowLayout();
@@ -37,6 +37,14 @@ export function TabBar({ state, navigation, insets, action }: Props) {
     });
     navigation.navigate(route.name, route.params);
   };
+
+  // A screen hides the bar with the standard option, as the note does for its toolbar.
+  const { tabBarStyle } = descriptors[state.routes[state.index].key].options;
+  if (
+    StyleSheet.flatten(tabBarStyle as ViewStyle | undefined)?.display === 'none'
+  ) {
+    return null;
+  }
 
   return (
     <View

@@ -12,6 +12,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWindowLayout } from '../hooks/useWindowLayout';
+import { TaskSheetsProvider } from '../screens/tasks/TaskSheetsProvider';
 import { createStyleHook, useTheme } from '../theme';
 import {
   isDestination,
@@ -22,7 +23,7 @@ import {
 import { RootStack } from './RootStack';
 import { Sidebar } from './Sidebar';
 import { StatusPills, StatusPillsHeightContext } from './StatusPills';
-import { TAB_BAR_RESERVE } from './TabBar';
+import { TAB_BAR_RESERVE } from './tabBarReserve';
 import type { StackParamList } from './types';
 
 type Props = {
@@ -101,7 +102,9 @@ export function WorkspaceNavigation({
           )}
           <View style={styles.content}>
             <StatusPillsHeightContext value={pillsHeight}>
-              <RootStack />
+              <TaskSheetsProvider>
+                <RootStack />
+              </TaskSheetsProvider>
             </StatusPillsHeightContext>
             <StatusPills
               routeName={routeName}

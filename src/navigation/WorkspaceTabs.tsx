@@ -16,7 +16,8 @@ import { MeetingsScreen } from '../screens/meetings/MeetingsScreen';
 import { DailyNoteScreen } from '../screens/note/DailyNoteScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { MenuSheet } from './MenuSheet';
-import { TAB_BAR_RESERVE, TabBar } from './TabBar';
+import { TabBar } from './TabBar';
+import { TAB_BAR_RESERVE } from './tabBarReserve';
 import type { StackScreenProps, TabParamList } from './types';
 import { SetTabActionContext } from './useTabAction';
 

@@ -32,3 +32,5 @@ export function useDeepLinks() {
     clearLinkAction: useCallback(() => setLinkAction(null), []),
   };
 }
+
+export type DeepLinks = ReturnType<typeof useDeepLinks>;

@@ -1,11 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '../../components';
+import type { StackScreenProps } from '../../navigation';
+import { EntityPage } from './EntityPage';
 
-export function EntityScreen() {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('destinations.Atlas')} isInset>
-      <Skeleton />
-    </Screen>
-  );
+export function EntityScreen({ route }: StackScreenProps<'Entity'>) {
+  return <EntityPage entityId={route.params.entityId} />;
 }

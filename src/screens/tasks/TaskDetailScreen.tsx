@@ -1,11 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '../../components';
+import type { StackScreenProps } from '../../navigation';
+import { TaskDetail } from './TaskDetail';
 
-export function TaskDetailScreen() {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('destinations.Tasks')} isInset>
-      <Skeleton />
-    </Screen>
-  );
+export function TaskDetailScreen({ route }: StackScreenProps<'TaskDetail'>) {
+  return <TaskDetail taskId={route.params.taskId} />;
 }

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { Chip, ChipGroup, entityIcons, Text } from '../../components';
+import { usePushScreen } from '../../navigation';
+import { useEntities } from '../../store';
+import { createStyleHook } from '../../theme';
+
+/** A captioned row of chips that open their entities; nothing when no id resolves. */
+export function EntityChips({
+  caption,
+  entityIds,
+}: {
+  caption: string;
+  entityIds: readonly string[];
+}) {
+  const styles = useStyles();
+  const pushScreen = usePushScreen();
+  const entities = useEntities(entityIds);
+  if (entities.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="metadataStrong" color="muted">
+        {caption}
+      </Text>
+      <ChipGroup>
+        {entities.map(({ id, kind, name }) => (
+          <Chip
+            key={id}
+            tone={kind}
+            icon={entityIcons[kind]}
+            label={name}
+            accessibilityLabel={name}
+            onPress={() => pushScreen('Entity', { entityId: id })}
+          />
+        ))}
+      </ChipGroup>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  section: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+}));

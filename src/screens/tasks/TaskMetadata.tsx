@@ -1,0 +1,90 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Task } from '../../api';
+import { Icon, Text } from '../../components';
+import { getToday } from '../../domain/calendarDate';
+import { formatDate, formatRelativeDay } from '../../i18n/formatDate';
+import { sourceIcons } from '../../navigation';
+import { useEntities, useEntity } from '../../store';
+import { createStyleHook, type ColorName } from '../../theme';
+
+export type TaskMetadataProps = {
+  task: Task;
+  /** Each of these omits what the surrounding screen or heading already says. */
+  isDateHidden?: boolean;
+  isOriginHidden?: boolean;
+  hiddenEntityId?: string;
+};
+
+/** One line of origin icon, date, project and people; nothing when the task has none. */
+export function TaskMetadata({
+  task,
+  isDateHidden,
+  isOriginHidden,
+  hiddenEntityId,
+}: TaskMetadataProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('tasks');
+  const project = useEntity(task.projectId);
+  const people = useEntities(task.personIds).filter(
+    person => person.id !== hiddenEntityId,
+  );
+  const today = getToday();
+
+  const parts: { text: string; color: ColorName }[] = [];
+  if (task.dueDate && !isDateHidden) {
+    const isOverdue = task.status === 'open' && task.dueDate < today;
+    parts.push({
+      text: formatRelativeDay(task.dueDate, today),
+      color: isOverdue ? 'danger' : 'muted',
+    });
+  }
+  if (project && project.id !== hiddenEntityId) {
+    parts.push({ text: project.name, color: 'project' });
+  }
+  if (people.length > 0) {
+    parts.push({
+      text: people.map(person => person.name).join(', '),
+      color: 'muted',
+    });
+  }
+  const hasOrigin = task.sourceType !== 'manual' && !isOriginHidden;
+  if (parts.length === 0 && hasOrigin && task.sourceDate) {
+    parts.push({
+      text: t('fromDate', { date: formatDate(task.sourceDate, 'dayMonth') }),
+      color: 'muted',
+    });
+  }
+  if (parts.length === 0) {
+    return null;
+  }
+
+  return (
+    <View style={styles.line}>
+      {hasOrigin && (
+        <Icon name={sourceIcons[task.sourceType]} size="xs" color="muted" />
+      )}
+      <Text
+        variant="metadata"
+        color="muted"
+        numberOfLines={1}
+        style={styles.text}
+      >
+        {parts.map(({ text, color }, index) => (
+          <Fragment key={index}>
+            {index > 0 && ' · '}
+            <Text variant="metadata" color={color}>
+              {text}
+            </Text>
+          </Fragment>
+        ))}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexShrink: 1 },
+}));
