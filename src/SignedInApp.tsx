@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmProvider, showToast, ToastHost } from './components';
 import type { DeepLinks } from './navigation/useDeepLinks';
 import { WorkspaceNavigation } from './navigation/WorkspaceNavigation';
+import { DigestsBackground } from './screens/digests/DigestsBackground';
 import { DeviceIntegrations } from './screens/documents/DeviceIntegrations';
 import { FocusBackground } from './screens/focus/FocusBackground';
 import { LockGate } from './screens/lock/LockGate';
@@ -46,6 +47,7 @@ function GatedContent({
       >
         <AccountBackground />
         <DeviceIntegrations />
+        <DigestsBackground />
         <FocusBackground />
         <MeetingsBackground />
         <RemindersBackground />

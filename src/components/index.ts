@@ -4,6 +4,7 @@ export * from './Avatar';
 export * from './Badge';
 export * from './Banner';
 export * from './BareTextInput';
+export * from './BrandMark';
 export * from './Button';
 export * from './CalendarDay';
 export * from './Chip';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, Icon, Text, Wordmark } from '../components';
+import { Avatar, BrandMark, Icon, Text, Wordmark } from '../components';
 import { createStyleHook } from '../theme';
 import {
   destinationIcons,
@@ -48,6 +48,7 @@ export function Sidebar({ email, activeDestination, onSelect }: Props) {
       ]}
     >
       <View style={styles.header}>
+        <BrandMark size="sm" />
         <Wordmark />
       </View>
       <ScrollView role="tablist" contentContainerStyle={styles.sections}>
@@ -99,7 +100,9 @@ export function Sidebar({ email, activeDestination, onSelect }: Props) {
 const useStyles = createStyleHook(({ colors, radii, sizes, spacing }) => ({
   sidebar: { width: sizes.sidebarWidth, backgroundColor: colors.sidebar },
   header: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     height: sizes.headerHeight,
     paddingHorizontal: spacing.xxl,
   },

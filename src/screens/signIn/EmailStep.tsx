@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Text, TextField, Wordmark } from '../../components';
+import {
+  Banner,
+  BrandMark,
+  Button,
+  Text,
+  TextField,
+  Wordmark,
+} from '../../components';
 import { parseEmail } from '../../domain/signInInput';
 import { usePlatform } from '../../platform';
 import { useAppStore } from '../../store';
@@ -52,6 +59,7 @@ export function EmailStep({
   return (
     <>
       <View style={styles.introduction}>
+        <BrandMark size="lg" />
         <Wordmark />
         <Text variant="callout" color="muted" align="center">
           {t('tagline')}

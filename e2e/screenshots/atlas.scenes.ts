@@ -1,0 +1,37 @@
+import { expect, getButton, openDestination, signIn, test } from '../support';
+import { openDemoAccount } from './demoAccount';
+import { captureScene } from './scene';
+
+test('atlas: list and entity', async ({ page }) => {
+  await signIn(page, await openDemoAccount());
+  await openDestination(page, 'Atlas');
+  const row = page.getByTestId('entity-row').filter({ hasText: 'Ana Ruiz' });
+  await expect(row).toBeVisible();
+  await captureScene(page, 'atlas-list');
+  await row.click();
+  await captureScene(page, 'atlas-entity');
+  await page.getByRole('heading', { name: 'Ana Ruiz' }).hover();
+  await page.mouse.wheel(0, 500);
+  await captureScene(page, 'atlas-timeline');
+  await getButton(page, 'More').click();
+  await captureScene(page, 'atlas-menu');
+  await getButton(page, 'Edit details').click();
+  await captureScene(page, 'atlas-edit');
+});
+
+test('atlas: empty, and a likely duplicate', async ({ page, account }) => {
+  await signIn(page, account);
+  await openDestination(page, 'Atlas');
+  await expect(page.getByText('Your Atlas is empty')).toBeVisible();
+  await captureScene(page, 'atlas-empty');
+  await account.createEntity('person', 'Ann');
+  await account.createEntity('person', 'Anna Featherstonehaugh-Cholmondeley');
+  await account.createEntity(
+    'organization',
+    'International Association of Ports and Harbors',
+  );
+  await expect(page.getByTestId('entity-row')).toHaveCount(3);
+  await captureScene(page, 'atlas-duplicate');
+  await getButton(page, 'Merge').click();
+  await captureScene(page, 'atlas-merge');
+});

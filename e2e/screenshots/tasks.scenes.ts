@@ -1,0 +1,86 @@
+import {
+  addDays,
+  dragRow,
+  expect,
+  getButton,
+  getToday,
+  openDestination,
+  signIn,
+  test,
+} from '../support';
+import { openDemoAccount } from './demoAccount';
+import { captureScene, isTablet } from './scene';
+
+test('tasks: views', async ({ page }) => {
+  await signIn(page, await openDemoAccount());
+  await openDestination(page, 'Tasks');
+  await expect(page.getByTestId('task-row').last()).toBeVisible();
+  await captureScene(page, 'tasks-day');
+  await page.getByRole('tab', { name: 'Urgency' }).click();
+  await captureScene(page, 'tasks-urgency');
+  await page.getByRole('tab', { name: 'Project' }).click();
+  await captureScene(page, 'tasks-project');
+  await getButton(page, 'Show completed').click();
+  await captureScene(page, 'tasks-completed');
+  await getButton(page, 'Show open tasks').click();
+  await page.getByTestId('task-row').getByRole('button').first().click();
+  await captureScene(page, 'tasks-detail');
+  await getButton(page, /^People/).click();
+  await captureScene(page, 'tasks-people');
+});
+
+test('tasks: empty, and a new task', async ({ page, account }) => {
+  await signIn(page, account);
+  await openDestination(page, 'Tasks');
+  await expect(page.getByText('No tasks yet')).toBeVisible();
+  await captureScene(page, 'tasks-empty');
+  await getButton(page, 'New task').click();
+  await page.getByLabel('Task title').fill('Book the venue');
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await captureScene(page, 'tasks-new');
+});
+
+test('tasks: long names and swipes', async ({ page, account }) => {
+  const project = await account.createEntity(
+    'project',
+    'Harbor passenger terminal redevelopment, phase two',
+  );
+  const person = await account.createEntity(
+    'person',
+    'Maximiliane Featherstonehaugh-Cholmondeley',
+  );
+  await account.createTask({
+    title:
+      'Collect every outstanding signature for the terminal lease and send the scanned copies to the port authority',
+    dueDate: addDays(getToday(), -2),
+    urgency: 'high',
+    projectId: project.id,
+    personIds: [person.id],
+  });
+  await account.createTask({
+    title: 'Water the plants',
+    dueDate: getToday(),
+    urgency: 'low',
+  });
+  await signIn(page, account);
+  await openDestination(page, 'Tasks');
+  const row = page
+    .getByTestId('task-row')
+    .filter({ hasText: 'Water the plants' });
+  await dragRow(row, 0.5, { isReleased: false });
+  await captureScene(page, 'tasks-swipe');
+  await page.mouse.move(0, 0);
+  await page.mouse.up();
+  await captureScene(page, 'tasks-reschedule');
+  await getButton(page, 'Tomorrow').click();
+  await page.getByTestId('task-row').getByRole('button').first().click();
+  await captureScene(page, 'tasks-detail-long');
+});
+
+test('menu', async ({ page, account }) => {
+  await signIn(page, account);
+  if (!isTablet()) {
+    await getButton(page, 'Menu').click();
+    await captureScene(page, 'menu');
+  }
+});
