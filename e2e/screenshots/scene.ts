@@ -54,6 +54,8 @@ export function isTablet(): boolean {
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // A web view's page treats every message as the app's, so axe must not message it.
+    .options({ iframes: false })
     // Both rules concern a browser's keyboard focus, which the phone app does not have.
     .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
     .setLegacyMode()

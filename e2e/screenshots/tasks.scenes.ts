@@ -67,9 +67,8 @@ test('tasks: long names and swipes', async ({ page, account }) => {
   const row = page
     .getByTestId('task-row')
     .filter({ hasText: 'Water the plants' });
-  await dragRow(row, 0.5, { isReleased: false });
+  await dragRow(row, -0.5, { isReleased: false });
   await captureScene(page, 'tasks-swipe');
-  await page.mouse.move(0, 0);
   await page.mouse.up();
   await captureScene(page, 'tasks-reschedule');
   await getButton(page, 'Tomorrow').click();

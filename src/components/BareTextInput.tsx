@@ -7,7 +7,7 @@ import {
   useTheme,
   type TextVariant,
 } from '../theme';
-import { InsideSheetContext } from './Sheet';
+import { SheetContext } from './SheetContext';
 
 export type BareTextInputProps = TextInputProps & {
   variant?: TextVariant;
@@ -22,7 +22,8 @@ export function BareTextInput({
 }: BareTextInputProps) {
   const styles = useStyles();
   const { colors, scheme, typography } = useTheme();
-  const Input = useContext(InsideSheetContext)
+  // A sheet moves clear of the keyboard only for its own input component.
+  const Input = useContext(SheetContext)
     ? (BottomSheetTextInput as unknown as typeof TextInput)
     : TextInput;
   // A line height misaligns the text of a single-line input on iOS.

@@ -5,8 +5,9 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {
-  createContext,
   useEffect,
+  useId,
+  useMemo,
   useRef,
   useState,
   type ReactNode,
@@ -21,10 +22,8 @@ import {
   sizes as sizeTokens,
   spacing as spacingTokens,
 } from '../theme';
+import { SheetContext } from './SheetContext';
 import { SheetHeader } from './SheetHeader';
-
-/** True below a Sheet, where text inputs must report their focus to it. */
-export const InsideSheetContext = createContext(false);
 
 type Props = {
   isOpen: boolean;
@@ -59,6 +58,8 @@ function MountedSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const safeArea = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const titleId = useId();
+  const context = useMemo(() => ({ titleId }), [titleId]);
   useBackButton(isOpen, onClose);
   useEffect(() => {
     Keyboard.dismiss();
@@ -98,18 +99,18 @@ function MountedSheet({
         <View
           aria-modal
           role="dialog"
-          aria-label={title}
+          aria-labelledby={titleId}
           style={[
             styles.content,
             { paddingBottom: safeArea.bottom + spacingTokens.lg },
           ]}
         >
-          <InsideSheetContext value>
+          <SheetContext value={context}>
             {title !== undefined && (
               <SheetHeader title={title} onDone={onClose} />
             )}
             {children}
-          </InsideSheetContext>
+          </SheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

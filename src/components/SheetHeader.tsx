@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyleHook } from '../theme';
 import { Button } from './Button';
+import { SheetContext } from './SheetContext';
 import { Text } from './Text';
 
 type Props = {
@@ -18,10 +20,12 @@ export function SheetHeader({
   isDoneDisabled,
 }: Props) {
   const styles = useStyles();
+  const sheet = useContext(SheetContext);
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
       <Text
+        id={sheet?.titleId}
         role="heading"
         variant="bodyStrong"
         color="heading"
