@@ -39,6 +39,17 @@ func StartAPI(t testing.TB, dependencies deps.Dependencies) *Server {
 	return &Server{URL: "http://" + listener.Addr().String(), Dependencies: dependencies}
 }
 
+// WaitForSubscribers waits until count API instances receive the events of this server's namespace.
+func (s *Server) WaitForSubscribers(t testing.TB, count int64) {
+	t.Helper()
+	channel := s.Dependencies.Events.GetChannel()
+	testutil.WaitUntil(t, "the instances have subscribed", func() bool {
+		counts, err := s.Dependencies.Redis.PubSubNumSub(t.Context(), channel).Result()
+		require.NoError(t, err)
+		return counts[channel] == count
+	})
+}
+
 // StartWorker runs a worker until the test ends.
 func StartWorker(t testing.TB, dependencies deps.Dependencies) {
 	t.Helper()

@@ -67,6 +67,11 @@ func NewBus(client *redis.Client, namespace string, logger *slog.Logger) *Bus {
 	return bus
 }
 
+// GetChannel returns the name of the Redis channel.
+func (b *Bus) GetChannel() string {
+	return b.channel
+}
+
 // Publish never blocks. It drops the event when the buffer is full.
 func (b *Bus) Publish(event Event) {
 	select {
