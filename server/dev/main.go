@@ -54,6 +54,7 @@ func runServer(ctx context.Context) (err error) {
 		return err
 	}
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	deps.SetLibraryLogger(logger)
 	dependencies, err := deps.Open(ctx, settings, logger)
 	if err != nil {
 		return err

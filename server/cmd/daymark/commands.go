@@ -25,7 +25,7 @@ func runWithDependencies(ctx context.Context, run func(context.Context, deps.Dep
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
-	slog.SetDefault(logger)
+	deps.SetLibraryLogger(logger)
 	if err := runWithDatabase(ctx, migrations.RequireApplied); err != nil {
 		return err
 	}
