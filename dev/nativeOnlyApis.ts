@@ -1,8 +1,13 @@
 import { BackHandler, TextInput } from 'react-native';
 
-/** Adds the React Native APIs that the app uses and react-native-web lacks. */
+/** Adds the native APIs and behaviour that the app relies on and react-native-web lacks. */
 export function addNativeOnlyApis(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+  // A browser would scroll the whole window to an input in a sheet that is still sliding in.
+  HTMLInputElement.prototype.focus = function focusWithoutScrolling() {
+    HTMLElement.prototype.focus.call(this, { preventScroll: true });
+  };
 
   // The Escape key acts as Android's back button.
   const handlers: Parameters<BackHandler['addEventListener']>[1][] = [];

@@ -14,7 +14,7 @@ test('sign-in', async ({ page, account, context }) => {
 
   await context.setOffline(false);
   await getButton(page, 'Continue with email').click();
-  await page.getByLabel('Code').fill('123');
+  await page.getByRole('textbox', { name: 'Code' }).fill('123');
   await getButton(page, 'Sign in').click();
   await captureScene(page, 'signIn-code');
 });

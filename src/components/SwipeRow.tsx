@@ -34,7 +34,8 @@ type Props = {
   rightSwipe: SwipeAction;
   leftSwipe: SwipeAction;
   testID: string;
-  children: ReactNode;
+  /** The content must ignore presses while `isSwiping`. */
+  children: (isSwiping: boolean) => ReactNode;
 };
 
 /** Runs an action when its row is swiped far or fast enough. The row offers the same as accessibility actions. */
@@ -103,8 +104,8 @@ export function SwipeRow({ rightSwipe, leftSwipe, testID, children }: Props) {
             <SwipeTile action={leftSwipe} offset={offset} direction={-1} />
           </>
         )}
-        <Animated.View style={[contentStyle, isSwiping && styles.inert]}>
-          {children}
+        <Animated.View style={contentStyle}>
+          {children(isSwiping)}
         </Animated.View>
       </View>
     </GestureDetector>
@@ -145,7 +146,7 @@ function SwipeTile({ action, offset, direction }: TileProps) {
 
 const useStyles = createStyleHook(({ radii, sizes, spacing }) => ({
   row: { overflow: 'hidden' },
-  inert: { pointerEvents: 'none' },
+
   tile: {
     position: 'absolute',
     top: spacing.xxs,

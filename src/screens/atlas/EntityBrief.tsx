@@ -94,7 +94,7 @@ export function EntityBrief({
           </View>
         ))}
       </View>
-      <MergeSuggestion entityId={entity.id} />
+      <MergeSuggestion entityIds={[entity.id]} />
       <EntityChips caption={t('brief.related')} entityIds={relatedIds} />
     </View>
   );

@@ -26,14 +26,20 @@ function useDuplicatePairs(): DuplicatePair[] {
   return pairs;
 }
 
-/** Offers the first likely duplicate, of `entityId` when given. */
-export function MergeSuggestion({ entityId }: { entityId?: string }) {
+/** Offers the first likely duplicate, among those that involve `entityIds` when given. */
+export function MergeSuggestion({
+  entityIds,
+}: {
+  entityIds?: readonly string[];
+}) {
   const styles = useStyles();
   const { t } = useTranslation('atlas');
   const { mergeEntities, markDistinct } = useEntityCommands();
   const pairs = useDuplicatePairs().filter(
     ({ duplicate, survivor }) =>
-      !entityId || duplicate.id === entityId || survivor.id === entityId,
+      !entityIds ||
+      entityIds.includes(duplicate.id) ||
+      entityIds.includes(survivor.id),
   );
   const pair = pairs.at(0);
   if (!pair) {

@@ -51,52 +51,56 @@ export const TaskRow = memo(function TaskRowView({
         onPress: reschedule,
       }}
     >
-      <View style={styles.row}>
-        <RowPressable
-          isSelected={isSelected}
-          accessibilityActions={[
-            { name: 'toggle', label: t(isOpen ? 'complete' : 'reopen') },
-            { name: 'reschedule', label: t('reschedule') },
-          ]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'toggle' ? toggleTask() : reschedule()
-          }
-          onPress={() =>
-            onOpen
-              ? onOpen(task.id)
-              : pushScreen('TaskDetail', { taskId: task.id })
-          }
-          style={styles.body}
-        >
-          <Text
-            numberOfLines={2}
-            color={isDone ? 'muted' : 'text'}
-            style={isDone && styles.doneTitle}
+      {isSwiping => (
+        <View style={styles.row}>
+          {' '}
+          <RowPressable
+            disabled={isSwiping}
+            isSelected={isSelected}
+            accessibilityActions={[
+              { name: 'toggle', label: t(isOpen ? 'complete' : 'reopen') },
+              { name: 'reschedule', label: t('reschedule') },
+            ]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === 'toggle' ? toggleTask() : reschedule()
+            }
+            onPress={() =>
+              onOpen
+                ? onOpen(task.id)
+                : pushScreen('TaskDetail', { taskId: task.id })
+            }
+            style={styles.body}
           >
-            {task.title}
-          </Text>
-          <TaskMetadata {...metadata} />
-          {excerpt ? (
             <Text
-              variant="metadata"
-              color="muted"
               numberOfLines={2}
-              style={styles.excerpt}
+              color={isDone ? 'muted' : 'text'}
+              style={isDone && styles.doneTitle}
             >
-              {excerpt}
+              {task.title}
             </Text>
-          ) : null}
-        </RowPressable>
-        <View style={styles.ring}>
-          <TaskRing
-            title={task.title}
-            urgency={task.urgency}
-            isDone={isDone}
-            onPress={toggleTask}
-          />
+            <TaskMetadata {...metadata} />
+            {excerpt ? (
+              <Text
+                variant="metadata"
+                color="muted"
+                numberOfLines={2}
+                style={styles.excerpt}
+              >
+                {excerpt}
+              </Text>
+            ) : null}
+          </RowPressable>
+          <View style={styles.ring}>
+            <TaskRing
+              title={task.title}
+              urgency={task.urgency}
+              isDone={isDone}
+              onPress={toggleTask}
+            />
+          </View>
+          {trailing}
         </View>
-        {trailing}
-      </View>
+      )}
     </SwipeRow>
   );
 });
