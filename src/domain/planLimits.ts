@@ -1,5 +1,14 @@
-import type { LimitKind, Usage } from '../api/schema.gen';
+import type { LimitKind, Plan, Usage } from '../api/schema.gen';
 import type { CalendarDate } from './calendarDate';
+
+export const LIMIT_KINDS: LimitKind[] = ['meetingMinutes', 'digests'];
+
+/** Monthly caps, for describing a plan that the user does not have. Null means no cap. */
+export const PLAN_LIMITS: Record<Plan, Record<LimitKind, number | null>> = {
+  free: { meetingMinutes: 120, digests: 2 },
+  pro: { meetingMinutes: 1200, digests: null },
+  unlimited: { meetingMinutes: null, digests: null },
+};
 
 export interface Allowance {
   used: number;

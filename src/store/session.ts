@@ -75,7 +75,10 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
     await notifications.cancelAll();
   }
 
-  async function startSession({ token, user }: SignInResult) {
+  async function startSession(
+    { token, user }: SignInResult,
+    isRestored: boolean,
+  ) {
     const api = createApiClient({
       ...clientOptions,
       token,
@@ -87,7 +90,14 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
           }
         }),
     });
-    workspace = await openWorkspace({ platform, runtime, api, clock, user });
+    workspace = await openWorkspace({
+      platform,
+      runtime,
+      api,
+      clock,
+      user,
+      isRestored,
+    });
     workspace.start();
     setState({ status: 'signedIn', workspace });
   }
@@ -102,7 +112,7 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
     clock.setOffsetMs(offsetMs ?? 0);
     // The keychain outlives a reinstall, so a token alone is no session.
     if (token && user) {
-      await startSession({ token, user });
+      await startSession({ token, user }, true);
     } else {
       setState({ status: 'signedOut', expiredEmail: user?.email ?? null });
     }
@@ -115,7 +125,7 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
       await secureStore.removeItem(TOKEN_KEY);
       await storedUser.write(result.user);
       await secureStore.setItem(TOKEN_KEY, result.token);
-      await startSession(result);
+      await startSession(result, false);
     });
   }
 
@@ -167,6 +177,13 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
       await wipeDevice();
       await Promise.allSettled([api?.send({ route: 'POST /auth/sign-out' })]);
     },
+    /** Returns to sign-in and keeps the account's data, for a user who cannot pass the lock. */
+    requireSignIn: () =>
+      runTransition(async () => {
+        if (workspace) {
+          await endSession(workspace, workspace.getUser().email);
+        }
+      }),
     async deleteAccount() {
       await workspace?.api.send({ route: 'DELETE /me' });
       await wipeDevice();

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { usePlatform } from '../platform/PlatformProvider';
 import type { DownloadKind } from '../sync/downloads';
 import type { SyncStatus } from '../sync/syncStatus';
@@ -14,6 +15,19 @@ export function useUpload(id: string | null | undefined) {
   const { uploads } = useWorkspace().sync;
   return useStore(uploads.store, () =>
     id ? uploads.getUpload(id) : undefined,
+  );
+}
+
+export function useUploads() {
+  return useStore(useWorkspace().sync.uploads.store, state => state.uploads);
+}
+
+export function useRejectedMutations() {
+  return useStore(
+    useWorkspace().sync.outbox.store,
+    useShallow(state =>
+      state.mutations.filter(item => item.status === 'rejected'),
+    ),
   );
 }
 

@@ -1,4 +1,5 @@
 import { v5 as createNamedUuid } from 'uuid';
+import { createStore } from 'zustand/vanilla';
 import type { ApiClient, ServerClock, User } from '../api';
 import { toCalendarDate, type CalendarDate } from '../domain/calendarDate';
 import { createDownloads } from '../sync/downloads';
@@ -20,6 +21,8 @@ interface Options {
   clock: ServerClock;
   /** The account as of sign-in; the stored record supersedes it. */
   user: User;
+  /** False right after a sign-in, which has already proved the user's identity. */
+  isRestored: boolean;
 }
 
 export function createNoteId(userId: string, date: CalendarDate): string {
@@ -91,6 +94,9 @@ export async function openWorkspace(options: Options) {
     sync,
     actions,
     downloads,
+    lock: createStore(() => ({
+      isLocked: options.isRestored && getUser().biometricLock,
+    })),
     getUser,
     getNoteId,
     resolveEntity: (id: string) => resolveEntity(tables.entities, id),

@@ -77,10 +77,10 @@ export function createDownloads(options: Options) {
     },
 
     /** Resolves to the `Files` path of a new zip, which the caller removes. */
-    async downloadExport(onProgress: (fraction: number) => void) {
+    async downloadExport() {
       const path = `${directory}/export.zip`;
       await api.transferFile({ route: 'GET /export' }, endpoint =>
-        files.download({ ...endpoint, path, onProgress }),
+        files.download({ ...endpoint, path }),
       );
       return path;
     },

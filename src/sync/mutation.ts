@@ -1,5 +1,8 @@
 import type { ApiErrorCode, ApiRequest } from '../api';
+import { convertNoteToText } from '../domain/noteHtml';
 import type { Effect, RecordKey } from '../store/recordTypes';
+
+const TEXT_FIELD_NAMES = ['title', 'name', 'text'];
 
 export interface NewMutation {
   request: ApiRequest;
@@ -28,6 +31,19 @@ export function getRichTextEdit({ request }: NewMutation) {
     request.route === 'PUT /meetings/{id}/notes'
     ? request.body
     : null;
+}
+
+/** What the user typed into the mutation, as plain text. */
+export function getTypedText(mutation: Mutation): string {
+  const edit = getRichTextEdit(mutation);
+  if (edit) {
+    return convertNoteToText(edit.contentHtml);
+  }
+  return Object.entries(mutation.request.body ?? {})
+    .filter(([name]) => TEXT_FIELD_NAMES.includes(name))
+    .map(([, value]) => value)
+    .join('\n')
+    .trim();
 }
 
 /** Rejected rich text stays visible, so that the user can correct it in place. */

@@ -183,6 +183,16 @@ export async function openOutbox(
       }
     },
 
+    /** Queues a rejected mutation again, behind the others. */
+    retry(mutation: Mutation) {
+      const sequence = createSequence();
+      const edit = getRichTextEdit(mutation);
+      if (edit) {
+        edit.sequence = sequence;
+      }
+      commit([{ ...mutation, sequence, status: 'queued' }], [mutation]);
+    },
+
     discard: (mutation: Mutation) => commit([], [mutation]),
 
     /** Replaces the effects of `settled` with `updates`, which contain their results. */

@@ -125,6 +125,14 @@ export async function openSyncEngine(options: Options) {
     }
   }
 
+  records.tables.user.subscribe(([{ previous, current }]) => {
+    if (previous && previous.plan !== current?.plan) {
+      uploads
+        .getUploads()
+        .filter(upload => upload.failure === 'limit_reached')
+        .forEach(upload => uploads.retry(upload.id));
+    }
+  });
   outbox.store.subscribe(updateUnsentCount);
   uploads.store.subscribe(updateUnsentCount);
   updateUnsentCount();

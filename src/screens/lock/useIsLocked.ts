@@ -1,3 +1,6 @@
+import { useStore } from 'zustand';
+import { useWorkspace } from '../../store';
+
 export function useIsLocked(): boolean {
-  return false;
+  return useStore(useWorkspace().lock, state => state.isLocked);
 }

@@ -1,11 +1,39 @@
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '../../components';
+import {
+  ChoiceRow,
+  Screen,
+  ScrollContent,
+  SettingsGroup,
+} from '../../components';
+import { usePreferences } from '../../store';
+import { useUpdatePreferences } from './useUpdatePreferences';
+
+const CHOICES = [
+  { value: 'system', icon: 'theme-light-dark' },
+  { value: 'light', icon: 'white-balance-sunny' },
+  { value: 'dark', icon: 'weather-night' },
+] as const;
 
 export function AppearanceSettingsScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('account');
+  const { appearance } = usePreferences();
+  const updatePreferences = useUpdatePreferences();
+
   return (
-    <Screen title={t('destinations.Settings')} isInset>
-      <Skeleton />
+    <Screen title={t('settings.appearance')}>
+      <ScrollContent>
+        <SettingsGroup footer={t('appearance.footer')}>
+          {CHOICES.map(({ value, icon }) => (
+            <ChoiceRow
+              key={value}
+              icon={icon}
+              label={t(`appearance.${value}`)}
+              isChecked={value === appearance}
+              onPress={() => updatePreferences({ appearance: value })}
+            />
+          ))}
+        </SettingsGroup>
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '../../components';
+import { Screen, ScrollContent } from '../../components';
+import { ExportGroup } from './ExportGroup';
+import { ImportGroup } from './ImportGroup';
 
 export function DataSettingsScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('account');
   return (
-    <Screen title={t('destinations.Settings')} isInset>
-      <Skeleton />
+    <Screen title={t('settings.data')}>
+      <ScrollContent>
+        <ExportGroup />
+        <ImportGroup />
+      </ScrollContent>
     </Screen>
   );
 }

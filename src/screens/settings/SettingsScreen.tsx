@@ -1,11 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '../../components';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Screen,
+  ScrollContent,
+  SettingsGroup,
+  SettingsRow,
+  Text,
+} from '../../components';
+import { usePlatform } from '../../platform';
+import { usePreferences, useUser } from '../../store';
+import { createStyleHook } from '../../theme';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const styles = useStyles();
+  const { t } = useTranslation(['account', 'common']);
+  const { navigate } = useNavigation();
+  const { appVersion } = usePlatform().configuration;
+  const { email, plan } = useUser();
+  const { appearance } = usePreferences();
+
   return (
-    <Screen title={t('destinations.Settings')} isInset>
-      <Skeleton />
+    <Screen title={t('common:destinations.Settings')}>
+      <ScrollContent>
+        <SettingsGroup>
+          <View style={styles.identity}>
+            <Avatar name={email} size="lg" />
+            <View style={styles.names}>
+              <Text variant="bodyStrong" color="heading" numberOfLines={2}>
+                {email}
+              </Text>
+              <Text variant="callout" color="muted">
+                {t('planName', { plan: t(`plans.${plan}`) })}
+              </Text>
+            </View>
+          </View>
+          {plan === 'free' && (
+            <SettingsRow
+              icon="arrow-up-circle-outline"
+              label={t('settings.upgrade')}
+              description={t('settings.upgradeHint')}
+              onPress={() => navigate('Paywall')}
+            />
+          )}
+        </SettingsGroup>
+        <SettingsGroup>
+          <SettingsRow
+            icon="shield-account-outline"
+            label={t('settings.account')}
+            onPress={() => navigate('AccountSettings')}
+          />
+          <SettingsRow
+            icon="bell-outline"
+            label={t('settings.notifications')}
+            onPress={() => navigate('NotificationSettings')}
+          />
+          <SettingsRow
+            icon="theme-light-dark"
+            label={t('settings.appearance')}
+            value={t(`appearance.${appearance}`)}
+            onPress={() => navigate('AppearanceSettings')}
+          />
+          <SettingsRow
+            icon="folder-zip-outline"
+            label={t('settings.data')}
+            onPress={() => navigate('DataSettings')}
+          />
+        </SettingsGroup>
+        <Text variant="metadata" color="muted" align="center">
+          {t('settings.version', { version: appVersion })}
+        </Text>
+      </ScrollContent>
     </Screen>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+  },
+  names: { flex: 1, gap: spacing.xxs },
+}));

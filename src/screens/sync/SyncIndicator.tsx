@@ -1,3 +1,86 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet, StatusPill, type IconName } from '../../components';
+import { useRejectedMutations, useSyncStatus, useUploads } from '../../store';
+import type { ColorName } from '../../theme';
+import { SyncDetails } from './SyncDetails';
+
+/** Work that ends sooner than this shows no pill. */
+export const QUIET_PERIOD_MS = 2000;
+
+interface PillContent {
+  icon: IconName;
+  iconColor?: ColorName;
+  label: string;
+}
+
+function useIsTrueFor(value: boolean, durationMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    if (!value) {
+      return;
+    }
+    const timer = setTimeout(() => setHasElapsed(true), durationMs);
+    return () => {
+      clearTimeout(timer);
+      setHasElapsed(false);
+    };
+  }, [durationMs, value]);
+  return value && hasElapsed;
+}
+
+function usePillContent(): PillContent | null {
+  const { t } = useTranslation('sync');
+  const { hasStorageFailure, firstSyncProgress, isConnected, unsentCount } =
+    useSyncStatus(status => status);
+  const rejectedCount =
+    useRejectedMutations().length +
+    useUploads().filter(upload => upload.failure).length;
+  const isSlow = useIsTrueFor(
+    unsentCount > 0 || firstSyncProgress !== null,
+    QUIET_PERIOD_MS,
+  );
+
+  if (hasStorageFailure) {
+    const label = t('pill.storageFailure');
+    return { icon: 'alert-circle-outline', iconColor: 'danger', label };
+  }
+  if (rejectedCount > 0) {
+    const label = t('pill.rejected', { count: rejectedCount });
+    return { icon: 'cloud-alert-outline', iconColor: 'warning', label };
+  }
+  if (unsentCount > 0 && !isConnected) {
+    const label = t('pill.waiting', { count: unsentCount });
+    return { icon: 'cloud-off-outline', label };
+  }
+  if (!isSlow) {
+    return null;
+  }
+  if (firstSyncProgress === null) {
+    return { icon: 'cloud-upload-outline', label: t('pill.sending') };
+  }
+  return {
+    icon: isConnected ? 'cloud-download-outline' : 'cloud-off-outline',
+    label: t('pill.firstSync', {
+      percent: Math.floor(firstSyncProgress * 100),
+    }),
+  };
+}
+
 export function SyncIndicator() {
-  return null;
+  const { t } = useTranslation('sync');
+  const content = usePillContent();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      {content && <StatusPill {...content} onPress={() => setIsOpen(true)} />}
+      <Sheet
+        title={t('title')}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
+        <SyncDetails />
+      </Sheet>
+    </>
+  );
 }
