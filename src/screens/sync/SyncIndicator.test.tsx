@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderWithStore } from '../../../test/renderWithStore';
+import { SyncDetails } from './SyncDetails';
+import { QUIET_PERIOD_MS, SyncIndicator } from './SyncIndicator';
+
+afterEach(() => jest.useRealTimers());
+
+async function renderRejectedNote() {
+  const rendered = await renderWithStore(<SyncDetails />);
+  const { actions, sync } = rendered.workspace;
+  act(() => {
+    actions.saveNote('2027-01-11', {
+      baseHtml: '',
+      contentHtml: '<p data-id="a">Keep me</p>',
+    });
+    sync.outbox.reject(sync.outbox.getMutations()[0], 'too_large');
+  });
+  return rendered;
+}
+
+test('being offline shows nothing until there is an unsent change', async () => {
+  const { workspace } = await renderWithStore(<SyncIndicator />);
+  expect(screen.queryByRole('button')).toBeNull();
+
+  act(() => workspace.actions.deleteTask('id'));
+
+  expect(screen.getByText('1 unsent change')).toBeTruthy();
+});
+
+test('first sync shows its progress after the quiet period', async () => {
+  const { workspace } = await renderWithStore(<SyncIndicator />);
+  jest.useFakeTimers();
+  act(() => workspace.status.setState({ firstSyncProgress: 0.42 }));
+  expect(screen.queryByRole('button')).toBeNull();
+
+  act(() => jest.advanceTimersByTime(QUIET_PERIOD_MS));
+
+  expect(screen.getByText('Loading history 42%')).toBeTruthy();
+});
+
+test('a failed storage write is shown', async () => {
+  const { workspace, controls, store } = await renderWithStore(
+    <SyncIndicator />,
+  );
+  controls.setState({ isStorageFailing: true });
+
+  await act(async () => workspace.actions.deleteTask('id'));
+
+  expect(screen.getByText('Can’t save on this device')).toBeTruthy();
+  await act(store.session.close);
+});
+
+test('the text of a rejected note can be shared', async () => {
+  const { controls } = await renderRejectedNote();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Share text' }));
+
+  expect(controls.getState().sharedTexts).toMatchObject([{ text: 'Keep me' }]);
+});
+
+test('a rejected note can be queued again', async () => {
+  const { workspace } = await renderRejectedNote();
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[1]);
+
+  expect(workspace.sync.outbox.getMutations()).toMatchObject([
+    { status: 'queued' },
+  ]);
+});
