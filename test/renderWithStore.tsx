@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { AppProviders } from '../src/AppProviders';
 import { ConfirmProvider, ToastHost } from '../src/components';
@@ -23,5 +23,8 @@ export async function renderWithStore(
     );
   }
 
-  return { ...testStore, ...render(element, { wrapper: Wrapper }) };
+  const rendered = render(element, { wrapper: Wrapper });
+  // Applies the state updates of promises that mount effects started.
+  await act(async () => {});
+  return { ...testStore, ...rendered };
 }
