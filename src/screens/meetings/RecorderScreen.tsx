@@ -1,11 +1,147 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { SystemBars } from 'react-native-edge-to-edge';
+import { Screen, showToast, useConfirm } from '../../components';
+import type { RichTextEditorHandle } from '../../components/richText/RichTextEditor';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import type { StackScreenProps } from '../../navigation';
+import { usePlatform } from '../../platform';
+import { useRecord } from '../../store';
+import { createStyleHook, ThemeProvider } from '../../theme';
+import { MeetingNotes } from './MeetingNotes';
+import { RecorderBar, RecorderPanel } from './RecorderControls';
+import { RenameSheet } from './RenameSheet';
+import { useRecordingController, useRecordingMeetingId } from './useRecording';
 
-export function RecorderScreen() {
-  const { t } = useTranslation();
+export function RecorderScreen(props: StackScreenProps<'Recorder'>) {
+  const isFocused = useIsFocused();
   return (
-    <Screen title={t('destinations.Meetings')} isInset>
-      <Skeleton />
+    <ThemeProvider appearance="dark">
+      {isFocused && <SystemBars style="light" />}
+      <Recorder {...props} />
+    </ThemeProvider>
+  );
+}
+
+function Recorder({ navigation }: StackScreenProps<'Recorder'>) {
+  const styles = useStyles();
+  const { t } = useTranslation(['meetings', 'common']);
+  const confirm = useConfirm();
+  const { haptics } = usePlatform();
+  const { isSplit } = useWindowLayout();
+  const controller = useRecordingController();
+  const activeId = useRecordingMeetingId();
+  const [meetingId] = useState(activeId);
+  const meeting = useRecord('meetings', meetingId);
+  const editorRef = useRef<RichTextEditorHandle>(null);
+  const [areNotesOpen, setAreNotesOpen] = useState(isSplit);
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  const isFocused = useIsFocused();
+  const isFinished = isFocused && (!meetingId || activeId !== meetingId);
+  const keptId = meeting?.id;
+  useEffect(() => {
+    if (isFinished && keptId) {
+      navigation.replace('MeetingDetail', { meetingId: keptId });
+    } else if (isFinished) {
+      navigation.goBack();
+    }
+  }, [isFinished, keptId, navigation]);
+
+  const showFailure = () =>
+    showToast({ message: t('recorder.controlFailed'), isError: true });
+
+  function stopRecording() {
+    editorRef.current?.finishEditing();
+    haptics.trigger('medium');
+    controller.stop().catch(showFailure);
+  }
+
+  async function discardRecording() {
+    editorRef.current?.finishEditing();
+    const isConfirmed = await confirm({
+      title: t('recorder.discardTitle'),
+      message: t('recorder.discardMessage'),
+      confirmLabel: t('recorder.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      controller.discard().catch(showFailure);
+    }
+  }
+
+  function toggleNotes() {
+    editorRef.current?.finishEditing();
+    setAreNotesOpen(!areNotesOpen);
+  }
+
+  const isCompact = areNotesOpen && !isSplit;
+  const Controls = isCompact ? RecorderBar : RecorderPanel;
+  return (
+    <Screen
+      isInset
+      title={meeting?.title ?? ''}
+      leadingAction={{
+        icon: 'chevron-down',
+        label: t('recorder.minimize'),
+        onPress: navigation.goBack,
+      }}
+      actions={[
+        {
+          icon: 'pencil-outline',
+          label: t('common:rename'),
+          isDisabled: !meeting,
+          onPress: () => setIsRenaming(true),
+        },
+        {
+          icon: 'trash-can-outline',
+          label: t('recorder.discard'),
+          onPress: discardRecording,
+        },
+      ]}
+    >
+      <View style={[styles.fill, isSplit && styles.columns]}>
+        <View style={!isCompact && styles.fill}>
+          <Controls
+            onStop={stopRecording}
+            notesAction={{
+              icon: areNotesOpen ? 'arrow-expand' : 'note-edit-outline',
+              label: t(
+                areNotesOpen ? 'recorder.hideNotes' : 'recorder.showNotes',
+              ),
+              onPress: toggleNotes,
+            }}
+          />
+        </View>
+        <View
+          style={[
+            styles.fill,
+            isSplit && styles.divided,
+            !areNotesOpen && styles.hidden,
+          ]}
+        >
+          {meeting && <MeetingNotes ref={editorRef} meeting={meeting} />}
+        </View>
+      </View>
+      {meeting && (
+        <RenameSheet
+          meeting={meeting}
+          isOpen={isRenaming}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
     </Screen>
   );
 }
+
+const useStyles = createStyleHook(({ colors }) => ({
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  divided: {
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderLeftColor: colors.hairline,
+  },
+  hidden: { display: 'none' },
+}));

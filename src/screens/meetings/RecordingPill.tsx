@@ -1,3 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StatusPill } from '../../components';
+import { formatDuration } from '../../domain/formatDuration';
+import {
+  useRecordedMs,
+  useRecorderState,
+  useRecordingMeetingId,
+} from './useRecording';
+
 export function RecordingPill() {
-  return null;
+  const { t } = useTranslation('meetings');
+  const navigation = useNavigation();
+  const state = useRecorderState();
+  const duration = formatDuration(useRecordedMs());
+  if (useRecordingMeetingId() === null) {
+    return null;
+  }
+  return (
+    <StatusPill
+      icon={state === 'recording' ? 'record-circle' : 'pause-circle-outline'}
+      iconColor={state === 'recording' ? 'danger' : 'warning'}
+      label={duration}
+      accessibilityLabel={t('recorder.pill', {
+        state: t(`recorder.states.${state}`),
+        duration,
+      })}
+      onPress={() => navigation.navigate('Recorder')}
+    />
+  );
 }

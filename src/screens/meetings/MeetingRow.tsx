@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Meeting } from '../../api';
+import { IconDisc, ListRow, Text } from '../../components';
+import { tones } from '../../theme';
+import { formatState, formatTiming } from './formatMeeting';
+import { STATE_APPEARANCE } from './stateAppearance';
+import { useMeetingState } from './useMeetingState';
+
+export const MeetingRow = memo(({ meeting }: { meeting: Meeting }) => {
+  const { t } = useTranslation('meetings');
+  const navigation = useNavigation();
+  const state = useMeetingState(meeting);
+  const { icon, tone } = STATE_APPEARANCE[state.kind];
+  const excerpt =
+    state.kind === 'failed'
+      ? t(`problems.${state.problem}.title`)
+      : meeting.summary.map(topic => topic.title).join(' · ');
+  return (
+    <ListRow
+      leading={<IconDisc icon={icon} tone={tone} />}
+      title={meeting.title}
+      subtitle={
+        <>
+          {`${formatTiming(meeting)} · `}
+          <Text
+            variant={tone === 'neutral' ? 'metadata' : 'metadataStrong'}
+            color={tone === 'neutral' ? 'muted' : tones[tone].foreground}
+          >
+            {formatState(state)}
+          </Text>
+        </>
+      }
+      excerpt={excerpt}
+      onPress={() =>
+        state.kind === 'recording'
+          ? navigation.navigate('Recorder')
+          : navigation.navigate('MeetingDetail', { meetingId: meeting.id })
+      }
+    />
+  );
+});

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import type { Task } from '../../api';
+import { useIndexedRecords } from '../../store';
+
+const getOrder = (task: Task) => task.sourceOffsetMs ?? Number.MAX_SAFE_INTEGER;
+
+/** In the order in which they were said; tasks from the notes come last. */
+export function useMeetingTasks(meetingId: string): Task[] {
+  const tasks = useIndexedRecords('tasks', 'sourceId', meetingId);
+  return useMemo(
+    () =>
+      [...tasks].sort(
+        (left, right) =>
+          getOrder(left) - getOrder(right) ||
+          left.title.localeCompare(right.title),
+      ),
+    [tasks],
+  );
+}
