@@ -7,6 +7,7 @@ import (
 
 	"daymark/server/internal/account"
 	"daymark/server/internal/api/openapi"
+	"daymark/server/internal/archive"
 	"daymark/server/internal/changes"
 	"daymark/server/internal/deps"
 	"daymark/server/internal/digest"
@@ -20,6 +21,7 @@ type workspaceHandlers struct {
 	users        *account.Service
 	workspace    *workspace.Service
 	digests      *digest.Service
+	archives     *archive.Service
 }
 
 func newWorkspaceHandlers(dependencies deps.Dependencies) (*workspaceHandlers, error) {
@@ -28,6 +30,7 @@ func newWorkspaceHandlers(dependencies deps.Dependencies) (*workspaceHandlers, e
 		users:        account.NewService(dependencies.DB, dependencies.Now),
 		workspace:    workspace.NewService(dependencies),
 		digests:      digest.NewService(dependencies),
+		archives:     archive.NewService(dependencies),
 	}, nil
 }
 

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"daymark/server/internal/archive"
 	"daymark/server/internal/deps"
 	"daymark/server/internal/digest"
 	"daymark/server/internal/extract"
@@ -31,6 +32,15 @@ func registerWorkspaceJobs(registry *Registry, dependencies deps.Dependencies) e
 	digests := digest.NewService(dependencies)
 	registry.Handle(digest.BuildJob, Handler{
 		Timeout: time.Minute, MaxAttempts: 3, Run: digests.BuildDigest, Fail: digests.MarkDigestFailed,
+	})
+
+	archives := archive.NewService(dependencies)
+	registry.Handle(archive.ImportJob, Handler{
+		Timeout: 15 * time.Minute, MaxAttempts: 3,
+		Run: func(ctx context.Context, userID, importID uuid.UUID) error {
+			return archives.RunImport(ctx, extractor, userID, importID)
+		},
+		Fail: archives.MarkImportFailed,
 	})
 	return nil
 }

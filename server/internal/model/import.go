@@ -17,6 +17,11 @@ type Import struct {
 	CreatedAt     time.Time
 }
 
+// GetHandledCount returns the number of files that have been imported or skipped.
+func (i Import) GetHandledCount() int {
+	return i.ImportedCount + i.SkippedCount
+}
+
 // ToAPI returns the import as the API represents it.
 func (i Import) ToAPI() openapi.Import {
 	return openapi.Import{

@@ -23,6 +23,11 @@ func (r *Record) GetRecord() *Record {
 	return r
 }
 
+// GetID returns ID, which generic code cannot read as a field.
+func (r Record) GetID() uuid.UUID {
+	return r.ID
+}
+
 // Tombstone tells devices that a record was deleted.
 type Tombstone struct {
 	Record

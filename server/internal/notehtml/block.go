@@ -57,13 +57,11 @@ func (b Block) isEqual(other Block) bool {
 	return b.Layout == other.Layout && b.IsChecked == other.IsChecked && b.hasSameText(other)
 }
 
-func (b Block) isEmpty() bool {
-	for _, cell := range b.Cells {
-		if slices.ContainsFunc(cell.Paragraphs, func(paragraph string) bool { return paragraph != "" }) {
-			return false
-		}
-	}
-	return true
+// HasText reports whether any cell has content.
+func (b Block) HasText() bool {
+	return slices.ContainsFunc(b.Cells, func(cell Cell) bool {
+		return slices.ContainsFunc(cell.Paragraphs, func(paragraph string) bool { return paragraph != "" })
+	})
 }
 
 func (b Block) isHeaderRow() bool {

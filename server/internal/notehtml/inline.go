@@ -10,6 +10,9 @@ import (
 
 const htmlWhitespace = " \t\r\n"
 
+// textEscaper leaves quotation marks alone, as a browser's serialiser does.
+var textEscaper = strings.NewReplacer("&", "&amp;", "<", "&lt;", ">", "&gt;", "\r", "&#13;")
+
 // markTags maps each formatting element to the tag that the editor writes for it.
 var markTags = map[atom.Atom]string{
 	atom.Strong: "strong", atom.B: "strong",
@@ -92,7 +95,7 @@ func renderTextNode(node *html.Node) string {
 	} else if previous != nil && previous.DataAtom == atom.Input {
 		text = strings.TrimPrefix(text, " ")
 	}
-	return html.EscapeString(strings.ReplaceAll(text, "\n", " "))
+	return textEscaper.Replace(strings.ReplaceAll(text, "\n", " "))
 }
 
 func listChildren(node *html.Node) []*html.Node {

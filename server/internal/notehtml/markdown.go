@@ -4,22 +4,68 @@ import (
 	"fmt"
 	"strings"
 
+	"github.com/JohannesKaufmann/html-to-markdown/v2/converter"
+	"github.com/JohannesKaufmann/html-to-markdown/v2/plugin/base"
+	"github.com/JohannesKaufmann/html-to-markdown/v2/plugin/commonmark"
+	"github.com/JohannesKaufmann/html-to-markdown/v2/plugin/strikethrough"
+	"github.com/JohannesKaufmann/html-to-markdown/v2/plugin/table"
 	"github.com/yuin/goldmark"
 	"github.com/yuin/goldmark/extension"
-	"github.com/yuin/goldmark/renderer/html"
+	"github.com/yuin/goldmark/parser"
+	"github.com/yuin/goldmark/renderer"
+	markdownhtml "github.com/yuin/goldmark/renderer/html"
+	"github.com/yuin/goldmark/util"
+	"golang.org/x/net/html"
 )
 
-// markdownConverter passes raw HTML through, because Parse sanitises its output.
-var markdownConverter = goldmark.New(
-	goldmark.WithExtensions(extension.Table, extension.Strikethrough, extension.TaskList),
-	goldmark.WithRendererOptions(html.WithHardWraps(), html.WithUnsafe()),
+// checkboxInserter gives each checkbox an element that renderCheckbox turns into its marker.
+var checkboxInserter = strings.NewReplacer(
+	`data-checked="true"><p>`, `><p><check-box state="x">-</check-box>`,
+	`data-checked="false"><p>`, `><p><check-box state=" ">-</check-box>`,
 )
 
 // ParseMarkdown returns the blocks of GitHub-flavoured Markdown. A single newline is a line break.
+// What a note cannot hold, such as an image or a link definition, stays as literal text.
 func ParseMarkdown(source string) ([]Block, error) {
+	literals := newLiteralRenderer(source)
+	markdown := goldmark.New(
+		// Without paragraph transformers, "[label]: text" is not consumed as a link definition.
+		goldmark.WithParser(parser.NewParser(
+			parser.WithBlockParsers(literals.listBlockParsers()...),
+			parser.WithInlineParsers(parser.DefaultInlineParsers()...),
+		)),
+		goldmark.WithExtensions(extension.Table, extension.Strikethrough, extension.TaskList),
+		goldmark.WithRendererOptions(markdownhtml.WithHardWraps(), renderer.WithNodeRenderers(util.Prioritized(literals, 0))),
+	)
 	var output strings.Builder
-	if err := markdownConverter.Convert([]byte(source), &output); err != nil {
+	if err := markdown.Convert([]byte(source), &output); err != nil {
 		return nil, fmt.Errorf("convert Markdown: %w", err)
 	}
 	return Parse(output.String())
+}
+
+// RenderMarkdown converts the output of Render to GitHub-flavoured Markdown. Block ids, entity
+// links, empty paragraphs and repeated spaces have no Markdown form and are left out.
+func RenderMarkdown(storedHTML string) (string, error) {
+	markdown := converter.NewConverter(converter.WithPlugins(
+		base.NewBasePlugin(),
+		commonmark.NewCommonmarkPlugin(commonmark.WithListEndComment(false)),
+		strikethrough.NewStrikethroughPlugin(),
+		table.NewTablePlugin(
+			table.WithHeaderPromotion(true),
+			table.WithNewlineBehavior(table.NewlineBehaviorPreserve),
+			table.WithCellPaddingBehavior(table.CellPaddingBehaviorMinimal),
+		),
+	))
+	markdown.Register.RendererFor("check-box", converter.TagTypeInline, renderCheckbox, converter.PriorityStandard)
+	output, err := markdown.ConvertString(checkboxInserter.Replace(storedHTML))
+	if err != nil {
+		return "", fmt.Errorf("render Markdown: %w", err)
+	}
+	return output + "\n", nil
+}
+
+func renderCheckbox(_ converter.Context, writer converter.Writer, node *html.Node) converter.RenderStatus {
+	_, _ = writer.WriteString("[" + getAttribute(node, "state") + "] ") // The writer is an in-memory buffer.
+	return converter.RenderSuccess
 }

@@ -87,9 +87,9 @@ func (m *merger) changeBlock(base, edited Block) {
 	switch {
 	case edited.hasSameText(base) || edited.hasSameText(current):
 		m.setBlock(mergeAttributes(base, current, edited, current), storedTime)
-	case current.hasSameText(base) || current.isEmpty():
+	case current.hasSameText(base) || !current.HasText():
 		m.setBlock(mergeAttributes(base, current, edited, edited), m.edit.EditTime)
-	case m.edit.EditTime >= storedTime && !edited.isEmpty():
+	case m.edit.EditTime >= storedTime && edited.HasText():
 		m.setBlock(mergeAttributes(base, current, edited, edited), m.edit.EditTime)
 		m.addCopy(current, storedTime)
 	default:
@@ -124,7 +124,7 @@ func (m *merger) setBlock(block Block, editTime int64) {
 }
 
 func (m *merger) addCopy(block Block, editTime int64) {
-	if block.isEmpty() {
+	if !block.HasText() {
 		return
 	}
 	originalID := block.ID

@@ -52,7 +52,7 @@ func readElement(node *html.Node, parent Layout) []Block {
 	case atom.H4, atom.H5, atom.H6:
 		return []Block{newBlock(node, "h3", parent, renderInline(listChildren(node)))}
 	case atom.Pre:
-		return []Block{newBlock(node, "pre", parent, html.EscapeString(getText(node)))}
+		return []Block{newBlock(node, "pre", parent, textEscaper.Replace(getText(node)))}
 	case atom.Ul, atom.Ol:
 		return readList(node, parent)
 	case atom.Tr:

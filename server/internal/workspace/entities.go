@@ -1,8 +1,9 @@
 package workspace
 
 import (
+	"cmp"
 	"context"
-	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -36,37 +37,40 @@ func (s *Service) ListMentions(ctx context.Context, userID, entityID uuid.UUID, 
 
 // CreateEntity adds an entity. If one of that kind has the name, id becomes one of its merged ids.
 func (s *Service) CreateEntity(ctx context.Context, userID, id uuid.UUID, input openapi.NewEntity) (entity model.Entity, err error) {
-	name, err := record.CleanLine(fieldName, input.Name)
-	if err != nil {
-		return entity, err
-	}
 	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
-		if entity, err = findSurvivor(tx, id); err == nil {
-			return database.ErrNoChange
-		} else if !apperror.HasCode(err, apperror.CodeNotFound) {
-			return err
-		}
-		created := model.Entity{Record: model.Record{ID: id}}
-		writer := model.NewFieldWriter(&created.FieldTimes, input.UpdatedAt, s.now())
-		model.SetField(writer, fieldKind, &created.Kind, &input.Kind)
-		model.SetField(writer, fieldName, &created.Name, &name)
-		created.CreatedAt = writer.EditTime
-
-		candidates, err := listEntitiesByWords(tx, []string{name})
-		if err != nil {
-			return err
-		}
-		index := slices.IndexFunc(candidates, func(candidate model.Entity) bool {
-			return !candidate.DeletedAt.Valid && candidate.Kind == input.Kind && hasName(candidate, name)
-		})
-		if index < 0 {
-			entity = created
-			return saveEntities(tx, &entity)
-		}
-		entity = candidates[index]
-		return mergeEntities(tx, &created, &entity, s.now())
+		entity, err = AddEntity(tx, id, input, s.now())
+		return err
 	})
 	return entity, err
+}
+
+// AddEntity is CreateEntity inside a transaction. It returns database.ErrNoChange if id is known.
+func AddEntity(tx *database.Tx, id uuid.UUID, input openapi.NewEntity, now time.Time) (model.Entity, error) {
+	if existing, err := findSurvivor(tx, id); !apperror.HasCode(err, apperror.CodeNotFound) {
+		return existing, cmp.Or(err, database.ErrNoChange)
+	}
+	created := model.Entity{Record: model.Record{ID: id}}
+	name, err := record.CleanLine(fieldName, input.Name)
+	if err != nil {
+		return created, err
+	}
+	writer := model.NewFieldWriter(&created.FieldTimes, input.UpdatedAt, now)
+	model.SetField(writer, fieldKind, &created.Kind, &input.Kind)
+	model.SetField(writer, fieldName, &created.Name, &name)
+	created.CreatedAt = writer.EditTime
+
+	candidates, err := listEntitiesByWords(tx, []string{name})
+	if err != nil {
+		return created, err
+	}
+	for _, candidate := range candidates {
+		if !candidate.DeletedAt.Valid && candidate.Kind == input.Kind && hasName(candidate, name) {
+			err := mergeEntities(tx, &created, &candidate, now)
+			return candidate, err
+		}
+	}
+	err = saveEntities(tx, &created)
+	return created, err
 }
 
 // UpdateEntity applies patch. A rename keeps the old name as an alias.

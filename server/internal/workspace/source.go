@@ -41,27 +41,40 @@ func (s Source) GetEvidence(blockID string) (sourceBlockID *string, offsetMs *in
 // ProcessSource runs extractor on source, and brings its entities, mentions and tasks up to date.
 // It runs under the row lock of tx, so concurrent jobs that meet one new name create one entity.
 func ProcessSource(tx *database.Tx, extractor *extract.Extractor, source Source, now time.Time) (extract.Result, error) {
-	atlas, blocks, err := loadAtlas(tx, source)
+	atlas, err := loadAtlas(tx, source)
 	if err != nil {
 		return extract.Result{}, err
 	}
-	result := extractor.Extract(extract.Input{
-		Date:          source.Date,
-		KnownEntities: atlas.listKnownEntities(),
-		Blocks:        blocks,
-		IsMeeting:     source.Type == openapi.SourceTypeMeeting,
-	})
-	return result, storeResult(tx, atlas, source, result, now)
+	result := atlas.extractSource(extractor, source, now)
+	if err := saveEntities(tx, atlas.unsaved...); err != nil {
+		return result, err
+	}
+	if err := storeMentions(tx, source, convertMentions(atlas, source, result.Mentions)); err != nil {
+		return result, err
+	}
+	return result, storeTasks(tx, source, convertTasks(atlas, source, result.Tasks, now), now)
 }
 
-func storeResult(tx *database.Tx, atlas *atlas, source Source, result extract.Result, now time.Time) error {
-	if err := atlas.createEntities(tx, result.Mentions, now); err != nil {
+// ProcessNewSources is ProcessSource for sources that were never processed, in a fixed number of statements.
+func ProcessNewSources(tx *database.Tx, extractor *extract.Extractor, sources []Source, now time.Time) error {
+	atlas, err := loadAtlas(tx, sources...)
+	if err != nil {
 		return err
 	}
-	if err := storeMentions(tx, atlas, source, result.Mentions); err != nil {
+	var mentions []*model.Mention
+	var tasks []*model.Task
+	for _, source := range sources {
+		result := atlas.extractSource(extractor, source, now)
+		mentions = append(mentions, convertMentions(atlas, source, result.Mentions)...)
+		tasks = append(tasks, convertTasks(atlas, source, result.Tasks, now)...)
+	}
+	if err := saveEntities(tx, atlas.unsaved...); err != nil {
 		return err
 	}
-	return storeTasks(tx, atlas, source, result.Tasks, now)
+	if err := record.Save(tx, mentions...); err != nil {
+		return err
+	}
+	return record.Save(tx, tasks...)
 }
 
 // RemoveSource deletes the mentions of a deleted source. Its tasks keep their quotation and lose their link.

@@ -35,8 +35,8 @@ func getMentionKey(mention *model.Mention) mentionKey {
 	return key
 }
 
-// storeMentions writes only the difference between the stored mentions of source and found.
-func storeMentions(tx *database.Tx, atlas *atlas, source Source, found []extract.Mention) error {
+// storeMentions writes only the difference between the stored mentions of source and extracted.
+func storeMentions(tx *database.Tx, source Source, extracted []*model.Mention) error {
 	var stored, changed []*model.Mention
 	if err := selectBySource(tx, source.Type, source.ID).Find(&stored).Error; err != nil {
 		return fmt.Errorf("list mentions of %s %s: %w", source.Type, source.ID, err)
@@ -45,26 +45,19 @@ func storeMentions(tx *database.Tx, atlas *atlas, source Source, found []extract
 	for _, mention := range stored {
 		storedByKey[getMentionKey(mention)] = mention
 	}
-	keptIDsByKey := map[mentionKey]uuid.UUID{}
-	for _, occurrence := range found {
-		entity, isLive := atlas.findEntity(occurrence.Entity)
-		mention := newMention(source, entity.ID, occurrence)
-		key := getMentionKey(mention)
-		if _, isRepeated := keptIDsByKey[key]; isRepeated || !isLive {
-			continue
-		}
-		previous := storedByKey[key]
+	isKept := map[uuid.UUID]bool{}
+	for _, mention := range extracted {
+		previous := storedByKey[getMentionKey(mention)]
 		if previous != nil {
-			mention.ID, mention.OccurredAt = previous.ID, previous.OccurredAt
+			mention.ID, mention.OccurredAt, isKept[previous.ID] = previous.ID, previous.OccurredAt, true
 		}
 		if previous == nil || previous.Snippet != mention.Snippet {
 			changed = append(changed, mention)
 		}
-		keptIDsByKey[key] = mention.ID
 	}
 	var removedIDs []uuid.UUID
 	for _, mention := range stored {
-		if keptIDsByKey[getMentionKey(mention)] != mention.ID {
+		if !isKept[mention.ID] {
 			removedIDs = append(removedIDs, mention.ID)
 		}
 	}
@@ -72,6 +65,20 @@ func storeMentions(tx *database.Tx, atlas *atlas, source Source, found []extract
 		return err
 	}
 	return record.DeleteWhere(tx, openapi.RecordTypeMentions, "id = ANY(?)", record.NewIDArray(removedIDs))
+}
+
+// convertMentions returns one unsaved mention for each distinct occurrence of a live entity.
+func convertMentions(atlas *atlas, source Source, found []extract.Mention) []*model.Mention {
+	var mentions []*model.Mention
+	isPresent := map[mentionKey]bool{}
+	for _, occurrence := range found {
+		entity, isLive := atlas.findEntity(occurrence.Entity)
+		mention := newMention(source, entity.ID, occurrence)
+		if key := getMentionKey(mention); isLive && !isPresent[key] {
+			mentions, isPresent[key] = append(mentions, mention), true
+		}
+	}
+	return mentions
 }
 
 func newMention(source Source, entityID uuid.UUID, occurrence extract.Mention) *model.Mention {

@@ -16,14 +16,13 @@ import (
 	"daymark/server/internal/record"
 )
 
-// storeTasks updates the stored tasks of source that found matches, adds the others, and removes
+// storeTasks updates the stored tasks of source that extracted matches, adds the others, and removes
 // each stored task that has lost its sentence unless the user has touched it.
-func storeTasks(tx *database.Tx, atlas *atlas, source Source, found []extract.Task, now time.Time) error {
+func storeTasks(tx *database.Tx, source Source, extracted []*model.Task, now time.Time) error {
 	stored, err := listMatchableTasks(tx, source)
 	if err != nil {
 		return err
 	}
-	extracted := convertTasks(atlas, source, found, now)
 	matches, unmatched := matchTasks(stored, extracted)
 
 	var changed []*model.Task
