@@ -62,7 +62,8 @@ func RenderMarkdown(storedHTML string) (string, error) {
 	if err != nil {
 		return "", fmt.Errorf("render Markdown: %w", err)
 	}
-	return output + "\n", nil
+	// In a table cell, the converter keeps the spaces of a hard break before its br element.
+	return strings.ReplaceAll(output, "  <br />", "<br>") + "\n", nil
 }
 
 func renderCheckbox(_ converter.Context, writer converter.Writer, node *html.Node) converter.RenderStatus {

@@ -3,6 +3,7 @@ package pomodoro
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"time"
 
@@ -30,7 +31,7 @@ func Get(db *gorm.DB, userID uuid.UUID) (openapi.Pomodoro, error) {
 	return session.ToAPI(), nil
 }
 
-// Set stores state unless the stored timer is more recent, and returns the stored timer.
+// Set stores state unless the stored timer is more recent, then broadcasts and returns the stored timer.
 func Set(ctx context.Context, dependencies deps.Dependencies, userID uuid.UUID, state openapi.Pomodoro) (openapi.Pomodoro, error) {
 	session, err := newSession(userID, state, dependencies.Now())
 	if err != nil {
@@ -45,7 +46,15 @@ func Set(ctx context.Context, dependencies deps.Dependencies, userID uuid.UUID, 
 		stored, err = Get(tx.DB, userID)
 		return err
 	})
-	return stored, err
+	if err != nil {
+		return stored, err
+	}
+	payload, err := json.Marshal(stored)
+	if err != nil {
+		return stored, fmt.Errorf("encode pomodoro of user %s: %w", userID, err)
+	}
+	dependencies.Events.Publish(events.Event{UserID: userID, Pomodoro: payload})
+	return stored, nil
 }
 
 func newSession(userID uuid.UUID, state openapi.Pomodoro, now time.Time) (model.PomodoroSession, error) {
