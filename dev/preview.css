@@ -1,29 +1,8 @@
+@import './systemFont.css';
+
 @font-face {
   font-family: MaterialDesignIcons;
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
-
-/* react-native-web's system font stack names Segoe UI before any font that Linux has. */
-@font-face {
-  font-family: 'Segoe UI';
-  font-weight: 300;
-  src: local('Inter Light'), local('Segoe UI Light');
-}
-@font-face {
-  font-family: 'Segoe UI';
-  font-weight: 400;
-  src: local('Inter Regular'), local('Inter'), local('Segoe UI');
-}
-@font-face {
-  font-family: 'Segoe UI';
-  font-weight: 600;
-  src: local('Inter Semi Bold'), local('Inter-SemiBold'),
-    local('Segoe UI Semibold');
-}
-@font-face {
-  font-family: 'Segoe UI';
-  font-weight: 700;
-  src: local('Inter Bold'), local('Segoe UI Bold');
 }
 
 html,
@@ -46,7 +25,7 @@ body,
   gap: 0 16px;
   background: #fef3c7;
   color: #78350f;
-  font: 600 13px 'Segoe UI', system-ui, sans-serif;
+  font: 600 13px Roboto, system-ui, sans-serif;
 }
 
 #test-logins > * {

@@ -9,6 +9,7 @@ import {
   signIn,
   test,
 } from './support';
+import { getEditor } from './support/note';
 
 const MAX_MOUNTED_ROW_COUNT = 60;
 
@@ -63,9 +64,7 @@ test('search finds a person despite a typo, and the timeline opens the note', as
   await openSearchResult(page, 'tomas fereira');
   await getButton(page, /likes the new plan/).click();
 
-  await expect(
-    page.locator('iframe').last().contentFrame().getByRole('textbox'),
-  ).toContainText('likes the new plan');
+  await expect(getEditor(page)).toContainText('likes the new plan');
   await getButton(page, 'Back').click();
   await expect(
     page.getByRole('heading', { name: 'Tomás Ferreira' }),

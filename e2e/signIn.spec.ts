@@ -13,16 +13,13 @@ import {
   signIn,
   test,
 } from './support';
+import { getEditor } from './support/note';
 
 async function requestCode(page: Page, email: string) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await getButton(page, 'Continue with email').click();
   await expect(page.getByText('Check your email')).toBeVisible();
   return readSignInMail(serverUrl, email);
-}
-
-function getNoteText(page: Page) {
-  return page.frameLocator('iframe[title="Daily note"]').getByRole('textbox');
 }
 
 async function expectEmptyWorkspace(page: Page) {
@@ -35,7 +32,7 @@ async function expectEmptyWorkspace(page: Page) {
   await openDestination(page, 'Atlas');
   await expect(page.getByText('Your Atlas is empty')).toBeVisible();
   await openDestination(page, 'Today');
-  await expect(getNoteText(page)).toHaveText('');
+  await expect(getEditor(page)).toHaveText('');
 }
 
 test('Fresh account: the note, Tasks and Atlas are empty after sign-in with a code', async ({
