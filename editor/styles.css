@@ -187,8 +187,8 @@ li[data-type='taskItem'] > label input {
 }
 
 li[data-type='taskItem'] > label input:checked {
-  border-color: var(--color-primary);
-  background: var(--color-primary);
+  border-color: var(--color-success);
+  background: var(--color-success);
 }
 
 li[data-type='taskItem'] > label input:checked::before {

@@ -1,5 +1,9 @@
 import type { CalendarEvent } from '../platform/calendar';
-import { getDayEvents, positionSegments } from './calendarEvents';
+import {
+  getDayEvents,
+  listVisibleHours,
+  positionSegments,
+} from './calendarEvents';
 
 const DATE = '2027-01-11';
 
@@ -73,4 +77,15 @@ test('overlapping events share columns, and a later one has the full width', () 
     [1, 2],
     [0, 1],
   ]);
+});
+
+test('the visible hours reach the end of an overnight event and the start of a late one', () => {
+  const { timed } = getDayEvents(
+    [createEvent('10T22:00', '11T07:00'), createEvent('11T21:30', '12T01:00')],
+    DATE,
+  );
+
+  const hours = listVisibleHours(timed);
+
+  expect([hours[0], hours[hours.length - 1]]).toEqual([6, 22]);
 });

@@ -6,9 +6,11 @@ import type {
 } from '../platform/calendar';
 import { addDays, type CalendarDate } from './calendarDate';
 
-export const MINUTES_PER_DAY = 1440;
+const MINUTES_PER_DAY = 1440;
+const DEFAULT_FIRST_HOUR = 8;
+const DEFAULT_END_HOUR = 19;
 /** A shorter event is laid out with this length, so that its title fits and it can be read. */
-export const MIN_EVENT_MINUTES = 30;
+const MIN_EVENT_MINUTES = 30;
 
 /** The part of a timed event that falls on one day, in wall-clock minutes. */
 export interface EventSegment {
@@ -101,5 +103,25 @@ export function positionSegments(
   }
   return groups.flatMap(({ columnEnds, members }) =>
     members.map(member => ({ ...member, columnCount: columnEnds.length })),
+  );
+}
+
+/** Returns the working hours, widened to every start and end. The night of an overnight event is left out. */
+export function listVisibleHours(segments: EventSegment[]): number[] {
+  let firstHour = DEFAULT_FIRST_HOUR;
+  let endHour = DEFAULT_END_HOUR;
+  for (const { startMinute, endMinute, startsEarlier, endsLater } of segments) {
+    const firstMinute = startsEarlier
+      ? Math.max(0, endMinute - 60)
+      : startMinute;
+    const lastMinute = endsLater
+      ? Math.min(MINUTES_PER_DAY, startMinute + 60)
+      : endMinute;
+    firstHour = Math.min(firstHour, Math.floor(firstMinute / 60));
+    endHour = Math.max(endHour, Math.ceil(lastMinute / 60));
+  }
+  return Array.from(
+    { length: endHour - firstHour },
+    (_, index) => firstHour + index,
   );
 }

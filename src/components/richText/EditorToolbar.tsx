@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { createStyleHook } from '../../theme';
+import { FadingScrollRow } from '../FadingScrollRow';
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import type { EditorCommand, EditorStatus } from './bridgeProtocol';
@@ -93,12 +94,10 @@ export function EditorToolbar({ bridge, hasReminders, onEditLink }: Props) {
 
   return (
     <View role="toolbar" aria-label={t('toolbar.label')} style={styles.toolbar}>
-      <ScrollView
+      <FadingScrollRow
         // A new set of tools starts at its first one.
         key={tools[0]}
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
+        background="surface"
         style={styles.tools}
       >
         {tools.map(tool => (
@@ -113,7 +112,7 @@ export function EditorToolbar({ bridge, hasReminders, onEditLink }: Props) {
             onPress={tool === 'link' ? onEditLink : () => runCommand(tool)}
           />
         ))}
-      </ScrollView>
+      </FadingScrollRow>
       <View style={styles.divider} />
       <IconButton
         icon="keyboard-close-outline"
@@ -136,7 +135,12 @@ const useStyles = createStyleHook(
       backgroundColor: colors.surface,
       boxShadow: shadows.menu,
     },
-    tools: { flexGrow: 0, flexShrink: 1, borderRadius: radii.full },
+    tools: {
+      flexShrink: 1,
+      overflow: 'hidden',
+      borderTopLeftRadius: radii.full,
+      borderBottomLeftRadius: radii.full,
+    },
     divider: {
       width: sizes.border,
       height: spacing.xxl,

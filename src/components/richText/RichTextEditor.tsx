@@ -6,14 +6,17 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { isAllowedLink } from '../../domain/linkAddress';
+import { MAX_NOTE_HTML_LENGTH } from '../../domain/noteHtml';
 import { usePlatform } from '../../platform';
 import { useWorkspace } from '../../store';
 import { createStyleHook, spacing as spacingTokens } from '../../theme';
+import { Banner } from '../Banner';
 import { EdgeFade } from '../EdgeFade';
 import { editorPageHtml } from './editorPage.gen';
 import { EditorToolbar } from './EditorToolbar';
@@ -57,6 +60,7 @@ export function RichTextEditor({
   footer,
 }: Props) {
   const styles = useStyles();
+  const { t } = useTranslation(['note', 'common']);
   const { WebViewHost } = usePlatform();
   const { tables } = useWorkspace();
   const { bridge, webViewRef } = useEditorBridge({
@@ -69,7 +73,8 @@ export function RichTextEditor({
   const [entityCompletion] = useState(() => createEntityCompletion(tables));
   const [insertedEntityIds, setInsertedEntityIds] = useState<string[]>([]);
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
-  const handleRequest = usePageRequests();
+  const [fullDocumentId, setFullDocumentId] = useState<string>();
+  const handleRequest = usePageRequests(() => setFullDocumentId(document?.id));
   useAnnotations(bridge, { document, insertedEntityIds, reminderDate });
 
   const finishEditing = useCallback(() => {
@@ -134,6 +139,17 @@ export function RichTextEditor({
           />
         )}
       </View>
+      {document && document.id === fullDocumentId && (
+        <Banner
+          tone="danger"
+          message={t('sizeLimit', { limit: MAX_NOTE_HTML_LENGTH })}
+          action={{
+            label: t('common:dismiss'),
+            onPress: () => setFullDocumentId(undefined),
+          }}
+          style={styles.banner}
+        />
+      )}
       {isFocused ? (
         <View style={styles.toolbar}>
           <EditorToolbar
@@ -158,5 +174,6 @@ export function RichTextEditor({
 const useStyles = createStyleHook(({ colors, spacing }) => ({
   fill: { flex: 1 },
   cover: { backgroundColor: colors.canvas },
+  banner: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
   toolbar: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 }));

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { MAX_NOTE_HTML_LENGTH } from '../../domain/noteHtml';
 import { usePushScreen } from '../../navigation';
 import { usePlatform } from '../../platform';
 import { useWorkspace } from '../../store';
@@ -7,7 +6,9 @@ import { showToast } from '../Toast';
 import type { PageRequest } from './EditorBridge';
 
 /** Returns the function that carries out what the page asks of the app. */
-export function usePageRequests(): (request: PageRequest) => void {
+export function usePageRequests(
+  onSizeLimitReached: () => void,
+): (request: PageRequest) => void {
   const { t } = useTranslation('note');
   const { links } = usePlatform();
   const { resolveEntity } = useWorkspace();
@@ -21,10 +22,7 @@ export function usePageRequests(): (request: PageRequest) => void {
           showToast({ message: t('link.openFailed'), isError: true }),
         );
     } else if (request.type === 'sizeLimitReached') {
-      showToast({
-        message: t('sizeLimit', { limit: MAX_NOTE_HTML_LENGTH }),
-        isError: true,
-      });
+      onSizeLimitReached();
     } else {
       pushScreen('Entity', {
         entityId: resolveEntity(request.entityId)?.id ?? request.entityId,

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -12,6 +13,7 @@ import { createStyleHook, spacing as spacingTokens } from '../../theme';
 import { useHasNote } from '../note/useHasNote';
 import { AgendaDay } from './AgendaDay';
 import { CalendarAccessBanner } from './CalendarAccessBanner';
+import { DaySummary } from './DaySummary';
 import { DueTasks } from './DueTasks';
 import { NotePreview } from './NotePreview';
 import { SectionHint } from './SectionHint';
@@ -20,38 +22,47 @@ import { Timeline } from './Timeline';
 import { useCalendarEvents } from './useCalendarEvents';
 import { WeekStrip, type CalendarView } from './WeekStrip';
 
-export function CalendarScreen({ route }: StackScreenProps<'Calendar'>) {
+export function CalendarScreen() {
+  const { params } = useRoute<StackScreenProps<'Calendar'>['route']>();
   const styles = useStyles();
   const { t } = useTranslation(['calendar', 'common']);
   const { isSplit } = useWindowLayout();
   const insets = useContentInsets();
   const today = useToday();
   const hasNote = useHasNote();
-  const [date, setDate] = useState(route.params?.date ?? today);
+  const [date, setDate] = useState(params?.date ?? today);
   const [view, setView] = useState<CalendarView>('day');
   const weekDates = getWeekDates(date);
   const calendar = useCalendarEvents(
     weekDates[0],
     weekDates[weekDates.length - 1],
   );
-  const isAgenda = view === 'week' && !isSplit;
 
   const hasEvents = (day: CalendarDate) => {
     const { allDay, timed } = getDayEvents(calendar.events, day);
     return allDay.length + timed.length > 0;
   };
 
-  const selectDate = (newDate: CalendarDate) => {
-    // The agenda has no selected day, so a day of the visible week opens on its own.
-    if (isAgenda && weekDates.includes(newDate)) {
-      setView('day');
-    }
-    setDate(newDate);
+  const openDay = (day: CalendarDate) => {
+    setView('day');
+    setDate(day);
   };
 
-  const renderBody = () => {
-    if (isAgenda) {
-      return weekDates.map(day => (
+  const renderWeek = () =>
+    isSplit ? (
+      <Timeline
+        dates={weekDates}
+        events={calendar.events}
+        renderSummary={day => (
+          <DaySummary
+            date={day}
+            hasNote={hasNote(day)}
+            onOpenDay={() => openDay(day)}
+          />
+        )}
+      />
+    ) : (
+      weekDates.map(day => (
         <AgendaDay
           key={day}
           date={day}
@@ -59,15 +70,12 @@ export function CalendarScreen({ route }: StackScreenProps<'Calendar'>) {
           hasNote={hasNote(day)}
           events={calendar.events}
         />
-      ));
-    }
+      ))
+    );
+
+  const renderDay = () => {
     if (isSplit) {
-      return (
-        <Timeline
-          dates={view === 'week' ? weekDates : [date]}
-          events={calendar.events}
-        />
-      );
+      return <Timeline dates={[date]} events={calendar.events} />;
     }
     return (
       <>
@@ -104,22 +112,23 @@ export function CalendarScreen({ route }: StackScreenProps<'Calendar'>) {
             view={view}
             hasTimeGutter={isSplit}
             hasActivity={day => hasNote(day) || hasEvents(day)}
-            onSelectDate={selectDate}
+            onSelectDay={openDay}
+            onSelectWeek={setDate}
             onSelectView={setView}
           />
         </View>
         <ScrollView
           key={view === 'week' ? weekDates[0] + view : date}
           contentContainerStyle={[
-            !isAgenda && styles.content,
+            view === 'day' && styles.content,
             { paddingBottom: insets.bottom + spacingTokens.xxl },
           ]}
         >
           <CalendarAccessBanner calendar={calendar} />
-          {renderBody()}
+          {view === 'day' ? renderDay() : renderWeek()}
         </ScrollView>
       </Screen>
-      {isSplit && (
+      {isSplit && view === 'day' && (
         <SidePanel>
           <SectionHeader title={formatDate(date, 'long')} />
           <NotePreview date={date} lineCount={12} />

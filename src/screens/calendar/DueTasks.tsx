@@ -7,7 +7,7 @@ import type { CalendarDate } from '../../domain/calendarDate';
 import { compareOpenTasks } from '../../domain/taskGroups';
 import { useIndexedRecords } from '../../store';
 import { createStyleHook } from '../../theme';
-import { CompactTaskRow } from '../note/CompactTaskRow';
+import { TaskRow } from '../tasks/TaskRow';
 import { SectionHint } from './SectionHint';
 
 const COLLAPSED_TASK_COUNT = 4;
@@ -22,9 +22,9 @@ export function TaskRows({ tasks }: { tasks: readonly Task[] }) {
     .slice(0, isExpanded ? undefined : COLLAPSED_TASK_COUNT);
   const hiddenCount = tasks.length - visibleTasks.length;
   return (
-    <View style={styles.rows}>
+    <View>
       {visibleTasks.map(task => (
-        <CompactTaskRow key={task.id} task={task} />
+        <TaskRow key={task.id} task={task} isDateHidden />
       ))}
       {hiddenCount > 0 && (
         <Button
@@ -66,6 +66,5 @@ export function DueTasks({ date, excludedSourceId }: Props) {
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  rows: { paddingHorizontal: spacing.sm },
-  more: { alignSelf: 'flex-start', marginLeft: spacing.xxl + spacing.xs },
+  more: { alignSelf: 'flex-start', marginLeft: spacing.xxxl + spacing.xs },
 }));

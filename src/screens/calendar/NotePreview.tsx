@@ -48,11 +48,9 @@ const useStyles = createStyleHook(({ colors, radii, shadows, spacing }) => ({
   card: {
     flexDirection: 'row',
     gap: spacing.md,
-    marginHorizontal: spacing.md,
+    marginHorizontal: spacing.gutter,
     marginVertical: spacing.xs,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.md,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
     borderRadius: radii.group,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components';
@@ -5,6 +6,7 @@ import { toCalendarDate, type CalendarDate } from '../../domain/calendarDate';
 import {
   getDayEvents,
   getMinuteOfDay,
+  listVisibleHours,
   positionSegments,
 } from '../../domain/calendarEvents';
 import { formatMinuteOfDay } from '../../domain/reminderSyntax';
@@ -12,52 +14,39 @@ import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import type { CalendarEvent } from '../../platform';
 import { createStyleHook, fontScaleLimits } from '../../theme';
 import { noteSizes } from '../../theme/noteTokens';
-import { describeAllDayEvent, describeSegment } from './describeEvents';
+import { describeAllDayEvent } from './describeEvents';
+import { TimelineColumn } from './TimelineColumn';
 import { TimelineEvent } from './TimelineEvent';
 
-/** The hours that are always drawn; the range grows to hold every event. */
-const FIRST_HOUR = 8;
-const LAST_HOUR = 19;
-/** A shorter event has room for one line. */
-const TWO_LINE_MINUTES = 45;
-
-type Props = { dates: CalendarDate[]; events: CalendarEvent[] };
+type Props = {
+  dates: CalendarDate[];
+  events: CalendarEvent[];
+  /** Content below a day's all-day events. */
+  renderSummary?: (date: CalendarDate) => ReactNode;
+};
 
 /** An hour grid with one column for each of `dates`, below their all-day events. */
-export function Timeline({ dates, events }: Props) {
+export function Timeline({ dates, events, renderSummary }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('calendar');
   const now = useCurrentMinute();
-  const fontScale = Math.min(
-    useWindowDimensions().fontScale,
-    fontScaleLimits.fixed,
-  );
+  const { fontScale } = useWindowDimensions();
   const days = dates.map(date => {
     const { allDay, timed } = getDayEvents(events, date);
     return { date, allDay, segments: positionSegments(timed) };
   });
-  const segments = days.flatMap(day => day.segments);
-  const firstHour = Math.min(
-    FIRST_HOUR,
-    ...segments.map(segment => Math.floor(segment.startMinute / 60)),
-  );
-  const endHour = Math.max(
-    LAST_HOUR,
-    ...segments.map(segment => Math.ceil(segment.endMinute / 60)),
-  );
-  const hours = Array.from(
-    { length: endHour - firstHour },
-    (_, index) => firstHour + index,
-  );
-  const hourHeight = noteSizes.hourHeight * Math.max(1, fontScale);
-  const getOffset = (minute: number) => (minute / 60 - firstHour) * hourHeight;
+  const hours = listVisibleHours(days.flatMap(day => day.segments));
+  const hourHeight =
+    noteSizes.hourHeight *
+    Math.max(1, Math.min(fontScale, fontScaleLimits.fixed));
+  const getOffset = (minute: number) =>
+    Math.max(0, Math.min(minute / 60 - hours[0], hours.length)) * hourHeight;
   const currentMinute = getMinuteOfDay(now);
-  const isNowInRange = hours.includes(Math.floor(currentMinute / 60));
-  const isWeek = dates.length > 1;
+  const isNowVisible = hours.includes(Math.floor(currentMinute / 60));
 
   return (
     <View style={styles.timeline}>
-      {days.some(day => day.allDay.length > 0) && (
+      {(renderSummary || days.some(day => day.allDay.length > 0)) && (
         <View style={styles.row}>
           <Text
             aria-hidden
@@ -77,6 +66,7 @@ export function Timeline({ dates, events }: Props) {
                   layout="title"
                 />
               ))}
+              {renderSummary?.(date)}
             </View>
           ))}
         </View>
@@ -100,42 +90,18 @@ export function Timeline({ dates, events }: Props) {
           </View>
         ))}
         <View style={[StyleSheet.absoluteFill, styles.row, styles.columns]}>
-          {days.map(day => (
-            <View
-              key={day.date}
-              style={[styles.column, isWeek && styles.weekColumn]}
-            >
-              {day.segments.map(segment => {
-                const isShort =
-                  segment.endMinute - segment.startMinute < TWO_LINE_MINUTES;
-                const dayLayout = isShort ? 'inline' : 'stacked';
-                const weekLayout = isShort ? 'title' : 'wrapped';
-                return (
-                  <TimelineEvent
-                    key={segment.event.id}
-                    event={describeSegment(segment)}
-                    layout={isWeek ? weekLayout : dayLayout}
-                    frame={{
-                      top: getOffset(segment.startMinute),
-                      height:
-                        getOffset(segment.endMinute) -
-                        getOffset(segment.startMinute),
-                      left: `${
-                        (100 * segment.columnIndex) / segment.columnCount
-                      }%`,
-                      width: `${100 / segment.columnCount}%`,
-                    }}
-                  />
-                );
-              })}
-              {isNowInRange && day.date === toCalendarDate(now) && (
-                <View
-                  style={[styles.nowLine, { top: getOffset(currentMinute) }]}
-                >
-                  <View style={styles.nowDot} />
-                </View>
-              )}
-            </View>
+          {days.map(({ date, segments }) => (
+            <TimelineColumn
+              key={date}
+              segments={segments}
+              isNarrow={dates.length > 1}
+              currentMinute={
+                isNowVisible && date === toCalendarDate(now)
+                  ? currentMinute
+                  : null
+              }
+              getOffset={getOffset}
+            />
           ))}
         </View>
       </View>
@@ -143,42 +109,21 @@ export function Timeline({ dates, events }: Props) {
   );
 }
 
-const useStyles = createStyleHook(
-  ({ colors, radii, sizes, spacing, typography }) => ({
-    timeline: {
-      gap: spacing.lg,
-      paddingHorizontal: spacing.gutter,
-      paddingTop: spacing.md,
-    },
-    row: { flexDirection: 'row' },
-    label: { width: noteSizes.eventTimeWidth },
-    allDayLabel: { marginTop: spacing.sm },
-    hourLabel: { marginTop: -typography.badge.lineHeight / 2 },
-    hourLine: {
-      flex: 1,
-      borderTopWidth: StyleSheet.hairlineWidth,
-      borderTopColor: colors.hairline,
-    },
-    columns: { marginLeft: noteSizes.eventTimeWidth },
-    column: { flex: 1 },
-    weekColumn: {
-      borderLeftWidth: StyleSheet.hairlineWidth,
-      borderLeftColor: colors.hairline,
-    },
-    nowLine: {
-      position: 'absolute',
-      left: 0,
-      right: 0,
-      justifyContent: 'center',
-      height: sizes.border,
-      backgroundColor: colors.danger,
-    },
-    nowDot: {
-      width: sizes.dot,
-      height: sizes.dot,
-      marginLeft: -sizes.dot / 2,
-      borderRadius: radii.full,
-      backgroundColor: colors.danger,
-    },
-  }),
-);
+const useStyles = createStyleHook(({ colors, spacing, typography }) => ({
+  timeline: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+  },
+  row: { flexDirection: 'row' },
+  label: { width: noteSizes.eventTimeWidth },
+  allDayLabel: { marginTop: spacing.sm },
+  hourLabel: { marginTop: -typography.badge.lineHeight / 2 },
+  hourLine: {
+    flex: 1,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.hairline,
+  },
+  columns: { marginLeft: noteSizes.eventTimeWidth },
+  column: { flex: 1 },
+}));

@@ -24,7 +24,9 @@ type Props = {
   /** Aligns the days with the columns of a week's Timeline. */
   hasTimeGutter: boolean;
   hasActivity: (date: CalendarDate) => boolean;
-  onSelectDate: (date: CalendarDate) => void;
+  onSelectDay: (date: CalendarDate) => void;
+  /** Receives the same weekday of the previous or next week. */
+  onSelectWeek: (date: CalendarDate) => void;
   onSelectView: (view: CalendarView) => void;
 };
 
@@ -34,7 +36,8 @@ export function WeekStrip({
   view,
   hasTimeGutter,
   hasActivity,
-  onSelectDate,
+  onSelectDay,
+  onSelectWeek,
   onSelectView,
 }: Props) {
   const styles = useStyles();
@@ -45,7 +48,7 @@ export function WeekStrip({
         <IconButton
           icon="chevron-left"
           label={t('previousWeek')}
-          onPress={() => onSelectDate(addDays(date, -DAYS_PER_WEEK))}
+          onPress={() => onSelectWeek(addDays(date, -DAYS_PER_WEEK))}
         />
         <View style={styles.views}>
           <SegmentedControl
@@ -60,7 +63,7 @@ export function WeekStrip({
         <IconButton
           icon="chevron-right"
           label={t('nextWeek')}
-          onPress={() => onSelectDate(addDays(date, DAYS_PER_WEEK))}
+          onPress={() => onSelectWeek(addDays(date, DAYS_PER_WEEK))}
         />
       </View>
       <View style={hasTimeGutter && styles.timeGutter}>
@@ -70,10 +73,10 @@ export function WeekStrip({
             <CalendarDay
               key={day}
               date={day}
-              isSelected={day === date}
+              isSelected={view === 'day' && day === date}
               isToday={day === today}
               hasActivity={hasActivity(day)}
-              onSelect={onSelectDate}
+              onSelect={onSelectDay}
             />
           ))}
         </View>

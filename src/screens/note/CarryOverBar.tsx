@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -10,14 +10,16 @@ import {
   Text,
 } from '../../components';
 import type { CalendarDate } from '../../domain/calendarDate';
+import { listCarryOverTasks } from '../../domain/carryOver';
 import { compareOpenTasks } from '../../domain/taskGroups';
+import { useIndexedRecords } from '../../store';
 import { createStyleHook } from '../../theme';
+import { useTaskCommands } from '../tasks/useTaskCommands';
 import { CompactTaskRow } from './CompactTaskRow';
-import { useCarryOver } from './useCarryOver';
 
 const MAX_LISTED_TASK_COUNT = 30;
 
-/** Moves every earlier task to today with one press, or lists them to move one at a time. */
+/** On today's note, moves every earlier task to today with one press, or lists them to move one at a time. */
 export function CarryOverBar({
   date,
   today,
@@ -25,9 +27,18 @@ export function CarryOverBar({
   date: CalendarDate;
   today: CalendarDate;
 }) {
-  const { tasks, moveTasks } = useCarryOver(date, today);
   const styles = useStyles();
   const { t } = useTranslation('note');
+  const { rescheduleTasks } = useTaskCommands();
+  const openTasks = useIndexedRecords(
+    'tasks',
+    'status',
+    date === today ? 'open' : null,
+  );
+  const tasks = useMemo(
+    () => listCarryOverTasks(openTasks, today),
+    [openTasks, today],
+  );
   const [isListOpen, setIsListOpen] = useState(false);
   const hiddenCount = tasks.length - MAX_LISTED_TASK_COUNT;
   const closeList = () => setIsListOpen(false);
@@ -57,7 +68,7 @@ export function CarryOverBar({
           <Chip
             tone="info"
             label={t('carryOver.action')}
-            onPress={() => moveTasks(tasks)}
+            onPress={() => rescheduleTasks(tasks, today)}
           />
         </View>
       )}
@@ -80,7 +91,7 @@ export function CarryOverBar({
                   <IconButton
                     icon="calendar-arrow-right"
                     label={t('carryOver.moveOne', { title: task.title })}
-                    onPress={() => moveTasks([task])}
+                    onPress={() => rescheduleTasks([task], today)}
                   />
                 }
               />
@@ -101,7 +112,7 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: sizes.rowPaddingHorizontal,
+    paddingLeft: spacing.xl,
     paddingRight: spacing.gutter,
   },
   summary: {

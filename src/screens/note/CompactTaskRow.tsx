@@ -1,26 +1,26 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Task } from '../../api';
-import { IconButton, RowPressable, Text } from '../../components';
+import { RowPressable, Text } from '../../components';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { formatRelativeDay } from '../../i18n/formatDate';
 import { usePushScreen } from '../../navigation';
-import { useActions } from '../../store';
 import { createStyleHook } from '../../theme';
+import { TaskRing } from '../tasks/TaskRing';
+import { useTaskToggle } from '../tasks/useTaskToggle';
 
 type Props = {
   task: Task;
-  /** Shows the due date relative to this day. */
-  today?: CalendarDate;
+  today: CalendarDate;
   excerpt?: string;
-  /** Limits the title and the excerpt to one line each. */
+  /** Limits the title to one line. */
   isDense?: boolean;
   trailing?: ReactNode;
   /** Called before the task's screen opens. */
   onOpen?: () => void;
 };
 
-/** A task that stays in its list when completed, with an optional excerpt and action. */
+/** A task row without swipes, for a card or a sheet that has gestures of its own. */
 export function CompactTaskRow({
   task,
   today,
@@ -30,10 +30,8 @@ export function CompactTaskRow({
   onOpen,
 }: Props) {
   const styles = useStyles();
-  const actions = useActions();
   const pushScreen = usePushScreen();
-  const isDone = task.status === 'done';
-  const lineCount = isDense ? 1 : 2;
+  const { isDone, toggleTask } = useTaskToggle(task);
 
   const openTask = () => {
     onOpen?.();
@@ -42,25 +40,24 @@ export function CompactTaskRow({
 
   return (
     <View style={styles.row}>
-      <IconButton
-        icon={isDone ? 'check-circle' : 'circle-outline'}
-        label={task.title}
-        onPress={() =>
-          actions.updateTask(task.id, { status: isDone ? 'open' : 'done' })
-        }
+      <TaskRing
+        title={task.title}
+        urgency={task.urgency}
+        isDone={isDone}
+        onPress={toggleTask}
       />
       <RowPressable onPress={openTask} style={styles.body}>
         <Text
           variant="callout"
           color={isDone ? 'muted' : 'text'}
-          numberOfLines={lineCount}
+          numberOfLines={isDense ? 1 : 2}
           style={isDone && styles.done}
         >
           {task.title}
         </Text>
-        {(excerpt || (today && task.dueDate)) && (
+        {(excerpt || task.dueDate) && (
           <Text variant="metadata" color="muted" numberOfLines={2}>
-            {today && task.dueDate && (
+            {task.dueDate && (
               <Text
                 variant="metadataStrong"
                 color={!isDone && task.dueDate < today ? 'danger' : 'secondary'}

@@ -12,6 +12,7 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useSearchAction, useTabAction } from '../../navigation';
 import { useActions, useNote, useWorkspace } from '../../store';
 import { createStyleHook } from '../../theme';
+import { useCalendarEvents } from '../calendar/useCalendarEvents';
 import { CarryOverBar } from './CarryOverBar';
 import { DateHeader } from './DateHeader';
 import { EventChips } from './EventChips';
@@ -36,6 +37,7 @@ export function DailyNoteScreen() {
   const { id: noteId, note, isLoaded } = useNote(date);
   const html = note?.contentHtml ?? '';
   const tasks = useNoteTasks(noteId, html);
+  const calendar = useCalendarEvents(date, date);
   const placeholder = usePlaceholder(date, today);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [isStripExpanded, setIsStripExpanded] = useState(true);
@@ -120,7 +122,7 @@ export function DailyNoteScreen() {
               onPress={() => selectDate(today)}
             />
           )}
-          {!isSplit && <EventChips date={date} />}
+          <EventChips date={date} calendar={calendar} />
         </NoteBar>
         {note?.processState === 'failed' && (
           <Banner
@@ -144,6 +146,7 @@ export function DailyNoteScreen() {
         <NoteSidePanel
           date={date}
           today={today}
+          calendar={calendar}
           noteId={noteId}
           noteTasks={tasks}
           onSelectDate={selectDate}

@@ -7,16 +7,21 @@ import { createStyleHook, sizes as sizeTokens } from '../../theme';
 import { noteSizes } from '../../theme/noteTokens';
 import { describeDayEvents } from '../calendar/describeEvents';
 import { EventBar } from '../calendar/EventRow';
-import { useCalendarEvents } from '../calendar/useCalendarEvents';
+import type { CalendarEvents } from '../calendar/useCalendarEvents';
 
 const HIT_SLOP = (sizeTokens.touchTarget - sizeTokens.chipHeight) / 2;
 
 /** The day's events as chips for a horizontal row; each opens the calendar. */
-export function EventChips({ date }: { date: CalendarDate }) {
+export function EventChips({
+  date,
+  calendar: { status, events },
+}: {
+  date: CalendarDate;
+  calendar: CalendarEvents;
+}) {
   const styles = useStyles();
   const { t } = useTranslation('calendar');
   const pushScreen = usePushScreen();
-  const { status, events } = useCalendarEvents(date, date);
   const openCalendar = () => pushScreen('Calendar', { date });
 
   if (status === 'undetermined') {

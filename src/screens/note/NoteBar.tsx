@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { FadingScrollRow } from '../../components/FadingScrollRow';
 import { createStyleHook } from '../../theme';
 
 type Props = { children: ReactNode; action: ReactNode };
@@ -9,15 +10,13 @@ export function NoteBar({ children, action }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
+      <FadingScrollRow
+        background="canvas"
         style={styles.scroller}
-        contentContainerStyle={styles.chips}
+        contentStyle={styles.chips}
       >
         {children}
-      </ScrollView>
+      </FadingScrollRow>
       {action}
     </View>
   );
@@ -27,10 +26,9 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     height: sizes.headerButton,
     paddingRight: spacing.gutter,
   },
   scroller: { flex: 1, alignSelf: 'stretch' },
-  chips: { alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.gutter },
+  chips: { gap: spacing.sm, paddingLeft: spacing.gutter },
 }));

@@ -11,7 +11,7 @@ import { DueTasks } from '../calendar/DueTasks';
 import { EventRow } from '../calendar/EventRow';
 import { SectionHint } from '../calendar/SectionHint';
 import { SidePanel } from '../calendar/SidePanel';
-import { useCalendarEvents } from '../calendar/useCalendarEvents';
+import type { CalendarEvents } from '../calendar/useCalendarEvents';
 import { CarryOverBar } from './CarryOverBar';
 import { NoteCalendar } from './NoteCalendar';
 import { NoteTaskRow } from './NoteTaskRow';
@@ -19,6 +19,7 @@ import { NoteTaskRow } from './NoteTaskRow';
 type Props = {
   date: CalendarDate;
   today: CalendarDate;
+  calendar: CalendarEvents;
   noteId: string;
   noteTasks: Task[];
   onSelectDate: (date: CalendarDate) => void;
@@ -28,13 +29,13 @@ type Props = {
 export function NoteSidePanel({
   date,
   today,
+  calendar,
   noteId,
   noteTasks,
   onSelectDate,
 }: Props) {
   const styles = useStyles();
   const { t } = useTranslation(['note', 'calendar']);
-  const calendar = useCalendarEvents(date, date);
   const events = describeDayEvents(getDayEvents(calendar.events, date));
   return (
     <SidePanel>
@@ -53,6 +54,8 @@ export function NoteSidePanel({
         </View>
         {noteTasks.length === 0 && <SectionHint text={t('tasks.help')} />}
       </View>
+      <DueTasks date={date} excludedSourceId={noteId} />
+      <CarryOverBar date={date} today={today} />
       <SectionHeader title={t('calendar:events')} />
       <CalendarAccessBanner calendar={calendar} />
       {events.map(event => (
@@ -61,8 +64,6 @@ export function NoteSidePanel({
       {calendar.status === 'ready' && events.length === 0 && (
         <SectionHint text={t('calendar:noEvents')} />
       )}
-      <DueTasks date={date} excludedSourceId={noteId} />
-      <CarryOverBar date={date} today={today} />
     </SidePanel>
   );
 }

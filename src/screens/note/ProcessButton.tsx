@@ -51,7 +51,8 @@ function getButtonState(
   if (!note || !hasNoteText(note.contentHtml)) {
     return 'empty';
   }
-  return note.processState === 'done' ? 'done' : 'ready';
+  // Only the server resets `processState` after an edit, so an unsent edit counts as unprocessed.
+  return note.processState === 'done' && !isWaiting ? 'done' : 'ready';
 }
 
 type Props = { noteId: string; note: Note | undefined; onPress: () => void };

@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import type { PositionedSegment } from '../../domain/calendarEvents';
+import { createStyleHook } from '../../theme';
+import { describeSegment } from './describeEvents';
+import { TimelineEvent } from './TimelineEvent';
+
+/** A shorter event has room for one line. */
+const TWO_LINE_MINUTES = 45;
+
+type Props = {
+  segments: PositionedSegment[];
+  isNarrow: boolean;
+  /** Null unless the current time is in this column. */
+  currentMinute: number | null;
+  getOffset: (minute: number) => number;
+};
+
+function getEventLayout(
+  { startMinute, endMinute }: PositionedSegment,
+  isNarrow: boolean,
+) {
+  if (endMinute - startMinute < TWO_LINE_MINUTES) {
+    return isNarrow ? 'title' : 'inline';
+  }
+  return isNarrow ? 'wrapped' : 'stacked';
+}
+
+/** One day's timed events, and the line that marks the current time. */
+export function TimelineColumn({
+  segments,
+  isNarrow,
+  currentMinute,
+  getOffset,
+}: Props) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.column, isNarrow && styles.bordered]}>
+      {segments.map(segment => (
+        <TimelineEvent
+          key={segment.event.id}
+          event={describeSegment(segment)}
+          layout={getEventLayout(segment, isNarrow)}
+          frame={{
+            top: getOffset(segment.startMinute),
+            height:
+              getOffset(segment.endMinute) - getOffset(segment.startMinute),
+            left: `${(100 * segment.columnIndex) / segment.columnCount}%`,
+            width: `${100 / segment.columnCount}%`,
+          }}
+        />
+      ))}
+      {currentMinute !== null && (
+        <View style={[styles.nowLine, { top: getOffset(currentMinute) }]}>
+          <View style={styles.nowDot} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radii, sizes }) => ({
+  column: { flex: 1 },
+  bordered: {
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderLeftColor: colors.hairline,
+  },
+  nowLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    justifyContent: 'center',
+    height: sizes.border,
+    backgroundColor: colors.danger,
+  },
+  nowDot: {
+    width: sizes.dot,
+    height: sizes.dot,
+    marginLeft: -sizes.dot / 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.danger,
+  },
+}));

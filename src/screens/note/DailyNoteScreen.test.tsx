@@ -1,0 +1,161 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildDailyNote } from '../../../test/accountBuilders';
+import { buildTask } from '../../../test/builders';
+import { renderScreen } from '../../../test/renderScreen';
+import type { TestStoreOptions } from '../../../test/testStore';
+import type { HostMessage } from '../../components/richText/bridgeProtocol';
+import { DailyNoteScreen } from './DailyNoteScreen';
+
+const TODAY = '2027-01-11';
+const HTML = '<p data-id="a">Need to call Ana</p>';
+const NOTE = buildDailyNote(TODAY, { contentHtml: HTML, processState: 'idle' });
+
+function sendFromPage(message: unknown) {
+  fireEvent(screen.getByTestId('web-view'), 'message', JSON.stringify(message));
+}
+
+async function renderNote(
+  options: TestStoreOptions = { records: { notes: [NOTE] } },
+) {
+  const result = await renderScreen(<DailyNoteScreen />, options);
+  await act(async () => {});
+  sendFromPage({ type: 'ready' });
+  sendFromPage({ type: 'applied', sessionId: 1, html: HTML });
+  const getLoadedHtml = () =>
+    result.controls.webViewMessages
+      .map((data): HostMessage => JSON.parse(data))
+      .flatMap(message => (message.type === 'load' ? message.html : []));
+  return { ...result, getLoadedHtml, tables: result.workspace.tables };
+}
+
+const pressButton = (name: string) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const advanceTime = (durationMs: number) =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(`${TODAY}T23:58:00`) }));
+afterEach(() => jest.useRealTimers());
+
+test('today rolls over at midnight in the same editor', async () => {
+  const { getLoadedHtml } = await renderNote();
+
+  await advanceTime(121_000);
+
+  expect(screen.getByText('Tue 12 Jan')).toBeOnTheScreen();
+  expect(getLoadedHtml()).toEqual([HTML, '']);
+});
+
+test('midnight does not take the note away during typing', async () => {
+  const { getLoadedHtml } = await renderNote();
+  await advanceTime(119_000);
+  sendFromPage({
+    type: 'change',
+    sessionId: 1,
+    revision: 1,
+    html: '<p data-id="a">Late</p>',
+  });
+
+  await advanceTime(2000);
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+  expect(getLoadedHtml()).toEqual([HTML]);
+});
+
+test('leaving the app saves at once', async () => {
+  const { controls, tables } = await renderNote();
+  sendFromPage({
+    type: 'change',
+    sessionId: 1,
+    revision: 1,
+    html: '<p data-id="a">New</p>',
+  });
+
+  await act(async () => controls.setAppStatus('background'));
+
+  expect(tables.notes.get(NOTE.id)?.contentHtml).toBe('<p data-id="a">New</p>');
+});
+
+test.each([
+  { type: 'openLink', href: 'daymark://record' },
+  { type: 'change', sessionId: 1, revision: 1, html: null },
+  { type: 'change', sessionId: 7, revision: 1, html: '' },
+  'text',
+])('ignores the bridge message %j', async message => {
+  const { controls, tables } = await renderNote();
+
+  sendFromPage(message);
+  await advanceTime(2000);
+
+  expect(tables.notes.get(NOTE.id)?.contentHtml).toBe(HTML);
+  expect(controls.getState().openedUrls).toEqual([]);
+});
+
+test('names the size limit when the page refuses an edit', async () => {
+  await renderNote();
+
+  sendFromPage({ type: 'sizeLimitReached' });
+
+  expect(screen.getByText(/500,000 characters/)).toBeOnTheScreen();
+});
+
+test('a failed note can be processed again', async () => {
+  await renderNote({
+    records: { notes: [{ ...NOTE, processState: 'failed' }] },
+  });
+
+  await pressButton('Try again');
+
+  expect(
+    screen.getByRole('button', { name: 'Waiting for connection' }),
+  ).toBeOnTheScreen();
+});
+
+test('a task of the note shows its sentence, and can be dismissed', async () => {
+  const task = buildTask({
+    title: 'Call Ana',
+    sourceType: 'note',
+    sourceId: NOTE.id,
+    sourceText: 'Need to call Ana',
+  });
+  const { tables } = await renderNote({
+    records: { notes: [NOTE], tasks: [task] },
+  });
+  expect(screen.getByText(/Need to call Ana/)).toBeOnTheScreen();
+
+  await pressButton('Dismiss Call Ana');
+
+  expect(tables.tasks.get(task.id)).toBeUndefined();
+});
+
+test('one press carries over overdue tasks and recent undated ones', async () => {
+  const tasks = [
+    buildTask({ dueDate: '2026-12-01' }),
+    buildTask({ dueDate: null, sourceDate: '2027-01-10' }),
+    buildTask({ dueDate: null, sourceDate: '2026-12-01' }),
+    buildTask({ dueDate: '2027-01-15', sourceDate: '2027-01-10' }),
+    buildTask({ dueDate: '2027-01-10', status: 'done' }),
+  ];
+  const { tables } = await renderNote({ records: { tasks } });
+
+  await pressButton('Carry over');
+
+  expect(tasks.map(task => tables.tasks.get(task.id)?.dueDate)).toEqual([
+    TODAY,
+    TODAY,
+    null,
+    '2027-01-15',
+    '2027-01-10',
+  ]);
+});
+
+test('warns that a reminder will not ring while notifications are denied', async () => {
+  const note = { ...NOTE, contentHtml: '<p data-id="a">⏰ 23:59 sleep</p>' };
+  const { controls } = await renderNote({
+    records: { notes: [note] },
+    device: { permissions: { notifications: 'denied' } },
+  });
+
+  await pressButton('Open Settings');
+
+  expect(controls.getState().openedSettings).toEqual(['app']);
+});
