@@ -1,5 +1,6 @@
 import React, { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { WebViewHostProps } from '../../src/platform';
+import systemFontCss from '../systemFont.css?inline';
 
 export const TERMINATE_EVENT = 'daymark-terminate-web-views';
 
@@ -78,7 +79,10 @@ export function IframeHost({
       key={loadCount}
       ref={iframeRef}
       title={accessibilityLabel}
-      srcDoc={html.replace('<head>', `<head>${BRIDGE_SCRIPT}`)}
+      srcDoc={html.replace(
+        '<head>',
+        `<head>${BRIDGE_SCRIPT}<style>${systemFontCss}</style>`,
+      )}
       style={style}
     />
   );

@@ -9,7 +9,7 @@ import {
 } from '../audio';
 import { createStatusStore } from '../statusStore';
 import { getCacheDirectory, resolvePath } from './fileSystem';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../../domain/taskQueue';
 import { downloadTo } from './transfer';
 
 const PROGRESS_INTERVAL_SECONDS = 0.25;

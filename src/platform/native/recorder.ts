@@ -10,7 +10,7 @@ import { IDLE_RECORDER, type Recorder } from '../audio';
 import type { AppLifecycle } from '../lifecycle';
 import { createStatusStore } from '../statusStore';
 import { createParentDirectory, resolvePath } from './fileSystem';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../../domain/taskQueue';
 import RecordingSession from './specs/NativeDaymarkRecordingSession';
 
 /** Mono speech, 14 MB an hour. iOS picks ADTS framing from the path's extension. */
