@@ -4,7 +4,7 @@ import { basename } from 'node:path';
 import { before, test } from 'node:test';
 import { name as componentName } from '../../app.json';
 import { codegenConfig, dependencies, version } from '../../package.json';
-import { MAX_DOCUMENT_MEGABYTES } from '../../src/domain/documentLimits';
+import { MAX_DOCUMENT_MEGABYTES } from '../../src/domain/documents';
 import {
   ANDROID_MAIN,
   findAll,

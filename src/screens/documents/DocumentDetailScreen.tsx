@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton } from '../../components';
+import type { StackScreenProps } from '../../navigation';
+import { DocumentDetail } from './DocumentDetail';
 
-export function DocumentDetailScreen() {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('destinations.Documents')} isInset>
-      <Skeleton />
-    </Screen>
-  );
+export function DocumentDetailScreen({
+  route,
+}: StackScreenProps<'DocumentDetail'>) {
+  const { documentId } = route.params;
+  return <DocumentDetail key={documentId} documentId={documentId} />;
 }

@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import Svg from 'react-native-svg';
+import { getUnionBounds } from '../../domain/canvas/stroke';
+import { compareDrawingOrder, groupIntoTiles } from '../../domain/canvas/tiles';
+import { useIndexedRecords } from '../../store';
+import { StrokePath } from './StrokePath';
+
+const MARGIN = 40;
+
+interface Props {
+  documentId: string;
+  /** Bounds the cost: only this many strokes, from the top of the page, are drawn. */
+  maxStrokeCount: number;
+}
+
+/** The top of a canvas, cropped to its strokes and fitted to the parent. */
+export function CanvasPreview({ documentId, maxStrokeCount }: Props) {
+  const allStrokes = useIndexedRecords('strokes', 'documentId', documentId);
+  const strokes = useMemo(
+    () =>
+      [...new Set(groupIntoTiles(allStrokes).flat())]
+        .slice(0, maxStrokeCount)
+        .sort(compareDrawingOrder),
+    [allStrokes, maxStrokeCount],
+  );
+  if (strokes.length === 0) {
+    return null;
+  }
+  const { left, top, right, bottom } = getUnionBounds(strokes);
+  const viewBox = [
+    left - MARGIN,
+    top - MARGIN,
+    right - left + 2 * MARGIN,
+    bottom - top + 2 * MARGIN,
+  ];
+  return (
+    <Svg width="100%" height="100%" viewBox={viewBox.join(' ')}>
+      {strokes.map(stroke => (
+        <StrokePath key={stroke.id} stroke={stroke} />
+      ))}
+    </Svg>
+  );
+}

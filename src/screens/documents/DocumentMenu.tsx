@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import type { Document } from '../../api';
+import {
+  ActionMenu,
+  showToast,
+  useConfirm,
+  useScreenFrame,
+  type MenuAction,
+} from '../../components';
+import { usePlatform } from '../../platform';
+import { useWorkspace } from '../../store';
+import type { DocumentState } from './useDocumentState';
+
+interface Props {
+  record: Document;
+  file: DocumentState['file'];
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function DocumentMenu({ record, file, isOpen, onClose }: Props) {
+  const { t } = useTranslation(['documents', 'common']);
+  const { files, sharing } = usePlatform();
+  const { actions, downloads } = useWorkspace();
+  const { close } = useScreenFrame();
+  const confirm = useConfirm();
+  const { id, title, text } = record;
+
+  async function saveCopy(name: string, mimeType: string) {
+    try {
+      const path = await downloads.getPath('documentFile', id);
+      await files.saveCopy({ path, name, mimeType });
+    } catch (error) {
+      console.warn(`Saving a copy of document ${id} failed`, error);
+      showToast({ message: t('saveCopyFailed'), isError: true });
+    }
+  }
+
+  async function deleteDocument() {
+    const isConfirmed = await confirm({
+      title: t('deleteTitle'),
+      message: t('deleteMessage', { title }),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      close();
+      actions.deleteDocument(id);
+    }
+  }
+
+  const menuActions: MenuAction[] = [];
+  if (text) {
+    menuActions.push({
+      icon: 'export-variant',
+      label: t('shareText'),
+      onPress: () => sharing.shareText({ title, text }),
+    });
+  }
+  if (file) {
+    menuActions.push({
+      icon: 'tray-arrow-down',
+      label: t('saveCopy'),
+      onPress: () => saveCopy(file.name, file.mimeType),
+    });
+  }
+  menuActions.push({
+    icon: 'trash-can-outline',
+    label: t('delete'),
+    isDestructive: true,
+    onPress: deleteDocument,
+  });
+
+  return (
+    <ActionMenu
+      isOpen={isOpen}
+      onClose={onClose}
+      title={title}
+      actions={menuActions}
+    />
+  );
+}

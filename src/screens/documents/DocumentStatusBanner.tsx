@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import type { Document } from '../../api';
+import { Banner, ProgressBar } from '../../components';
+import { useActions } from '../../store';
+import type { DocumentState } from './useDocumentState';
+
+interface Props {
+  record: Document;
+  state: DocumentState;
+}
+
+export function DocumentStatusBanner({ record, state }: Props) {
+  const { t } = useTranslation(['documents', 'common']);
+  const actions = useActions();
+  const { status, upload } = state;
+  if (!status) {
+    return null;
+  }
+  const title = t(`statuses.${status}`);
+  const createRetry = (retry: (id: string) => void) => ({
+    label: t('common:retry'),
+    onPress: () => retry(record.id),
+  });
+
+  switch (status) {
+    case 'waiting':
+      return (
+        <Banner
+          icon="cloud-off-outline"
+          title={title}
+          message={t('waitingHelp')}
+        />
+      );
+    case 'uploading':
+      return <ProgressBar label={title} progress={upload?.progress ?? 0} />;
+    case 'reading':
+      return (
+        <Banner tone="info" icon="text-search" message={t('readingHelp')} />
+      );
+    case 'uploadFailed': {
+      const failure = upload?.failure;
+      const isFinal = failure === 'too_large' || failure === 'missing_file';
+      return (
+        <Banner
+          tone="danger"
+          title={title}
+          message={t(`uploadFailures.${isFinal ? failure : 'other'}`)}
+          action={isFinal ? undefined : createRetry(actions.retryUpload)}
+        />
+      );
+    }
+    case 'unread': {
+      const failure = record.failure ?? 'processing_error';
+      const canRetry = failure === 'processing_error';
+      return (
+        <Banner
+          tone="warning"
+          title={title}
+          message={t(`failures.${failure}`)}
+          action={canRetry ? createRetry(actions.processDocument) : undefined}
+        />
+      );
+    }
+  }
+}
