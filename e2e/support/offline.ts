@@ -3,6 +3,8 @@ import { previewUrl } from './environment';
 
 /** Cuts the device's network. The app's own files still load, as an installed app's do. */
 export async function goOffline(page: Page): Promise<void> {
+  // Chromium treats a fulfilled page as public, and would block its requests to loopback.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(`${previewUrl}/**`, async route =>
     route.fulfill({ response: await route.fetch() }),
   );
