@@ -77,7 +77,9 @@ async function importPhoto(response: ImagePickerResponse) {
   }
   // iOS reports JPEG as image/jpg.
   const mimeType = photo.type?.replace('/jpg', '/jpeg');
-  return importTemporaryFile(photo.uri, photo.fileName ?? 'photo', mimeType);
+  // Android converts HEIC to JPEG and keeps the original's name.
+  const name = (photo.fileName ?? 'photo').replace(/\.hei[cf]$/i, '.jpg');
+  return importTemporaryFile(photo.uri, name, mimeType);
 }
 
 export const pickers: Pickers = {
