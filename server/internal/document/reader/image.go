@@ -39,10 +39,10 @@ func readImage(ctx context.Context, path string) (Content, error) {
 		return Content{}, err
 	}
 	var page bytes.Buffer
-	if err := tiff.Encode(&page, convertToGray(upright), nil); err != nil {
+	if err := tiff.Encode(&page, convertToGray(straightenPage(upright)), nil); err != nil {
 		return Content{}, fmt.Errorf("encode page: %w", err)
 	}
-	text, err := recognizeText(ctx, page.Bytes())
+	text, err := recognizeText(ctx, page.Bytes(), globalThreshold, localThreshold)
 	return Content{Text: text, Thumbnail: thumbnail}, err
 }
 

@@ -20,16 +20,28 @@ const (
 	wordLevel        = "5"
 )
 
-// recognizeText returns the text in an encoded image.
-func recognizeText(ctx context.Context, page []byte) (string, error) {
-	table, err := runProgram(ctx, bytes.NewReader(page), "tesseract", "stdin", "stdout",
-		"--psm", "1", // Also turns a page that was photographed sideways.
-		"-c", "thresholding_method=2", // Sauvola's local threshold copes with shadows.
-		"tsv")
-	if err != nil {
-		return "", err
+// Tesseract's thresholding methods. A global threshold loses text in a shadow,
+// and a local one breaks up light text on a dark ground.
+const (
+	globalThreshold = "0"
+	localThreshold  = "2"
+)
+
+// recognizeText returns the text in an encoded image, by whichever threshold reads more of it.
+func recognizeText(ctx context.Context, page []byte, thresholds ...string) (string, error) {
+	best := ""
+	for _, threshold := range thresholds {
+		// Segmentation mode 1 also turns a page that lies on its side.
+		table, err := runProgram(ctx, bytes.NewReader(page), "tesseract", "stdin", "stdout",
+			"--psm", "1", "-c", "thresholding_method="+threshold, "tsv")
+		if err != nil {
+			return "", err
+		}
+		if text := joinConfidentLines(string(table)); len(strings.Fields(text)) > len(strings.Fields(best)) {
+			best = text
+		}
 	}
-	return UnwrapLines(joinConfidentLines(string(table))), nil
+	return UnwrapLines(best), nil
 }
 
 func joinConfidentLines(table string) string {

@@ -64,7 +64,7 @@ func readPage(ctx context.Context, path string, pageNumber int, textLayer string
 	if err != nil {
 		return "", err
 	}
-	recognized, err := recognizeText(ctx, scan)
+	recognized, err := recognizeText(ctx, scan, localThreshold)
 	if len(strings.Fields(recognized)) <= wordCount {
 		return textLayer, err
 	}

@@ -5,6 +5,7 @@ import (
 	"encoding/binary"
 	"image"
 	"image/png"
+	"math"
 	"math/rand/v2"
 	"os"
 	"path/filepath"
@@ -14,6 +15,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/image/draw"
+	"golang.org/x/image/math/f64"
 	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/charmap"
 	"golang.org/x/text/encoding/unicode"
@@ -72,6 +75,20 @@ func TestReadsPrintedText(t *testing.T) {
 	}
 }
 
+func TestReadsPagePhotographedAskew(t *testing.T) {
+	prerequisite.Require(t, reader.CheckPrerequisites())
+	lines := []string{sentence, "The roof of the passenger hall is three weeks late.", "Book the crane inspection."}
+	page := documenttest.DrawPage(t, lines...)
+	askew := documenttest.DrawPage(t)
+	sin, cos := math.Sincos(8 * math.Pi / 180)
+	draw.BiLinear.Transform(askew, f64.Aff3{cos, -sin, 0, sin, cos, 0}, page, page.Rect, draw.Src, nil)
+
+	content, err := readBytes(t, encodePNG(t, askew))
+
+	require.NoError(t, err)
+	assert.Equal(t, strings.Fields(strings.Join(lines, " ")), strings.Fields(content.Text))
+}
+
 func TestPhotoWithoutTextGivesNoText(t *testing.T) {
 	prerequisite.Require(t, reader.CheckPrerequisites())
 	texture := image.NewGray(image.Rect(0, 0, 400, 300))
@@ -88,16 +105,17 @@ func TestTextFileGivesSameTextFromEveryEditor(t *testing.T) {
 	const expected = "# Café visit\n\nCall Zoë – it’s urgent\n- Send the plan"
 	windowsText := strings.ReplaceAll(expected, "\n", "\r\n") + "\r\n"
 	cases := map[string][]byte{
-		"clean":           []byte(expected),
-		"CRLF":            []byte(windowsText),
-		"CR":              []byte(strings.ReplaceAll(expected, "\n", "\r")),
-		"byte order mark": encodeText(t, unicode.UTF8BOM, windowsText),
-		"UTF-16 LE":       encodeText(t, unicode.UTF16(unicode.LittleEndian, unicode.UseBOM), windowsText),
-		"UTF-16 BE":       encodeText(t, unicode.UTF16(unicode.BigEndian, unicode.UseBOM), expected),
-		"Windows-1252":    encodeText(t, charmap.Windows1252, windowsText),
-		"decomposed":      []byte(norm.NFD.String(expected)),
-		"trailing spaces": []byte(strings.ReplaceAll(expected, "\n", " \t\n")),
-		"no-break spaces": []byte(strings.ReplaceAll(expected, " ", "\u00a0")),
+		"clean":            []byte(expected),
+		"CRLF":             []byte(windowsText),
+		"CR":               []byte(strings.ReplaceAll(expected, "\n", "\r")),
+		"byte order mark":  encodeText(t, unicode.UTF8BOM, windowsText),
+		"UTF-16 LE":        encodeText(t, unicode.UTF16(unicode.LittleEndian, unicode.UseBOM), windowsText),
+		"UTF-16 BE":        encodeText(t, unicode.UTF16(unicode.BigEndian, unicode.UseBOM), expected),
+		"Windows-1252":     encodeText(t, charmap.Windows1252, windowsText),
+		"terminal colours": []byte("\x1b[32m" + expected + "\x1b[0m"),
+		"decomposed":       []byte(norm.NFD.String(expected)),
+		"trailing spaces":  []byte(strings.ReplaceAll(expected, "\n", " \t\n")),
+		"no-break spaces":  []byte(strings.ReplaceAll(expected, " ", "\u00a0")),
 	}
 	for name, data := range cases {
 		t.Run(name, func(t *testing.T) {

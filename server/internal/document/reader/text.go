@@ -19,6 +19,7 @@ import (
 const minWrappedLineLength = 45
 
 var (
+	colorCodePattern    = regexp.MustCompile(`\x1b\[[0-9;]*m`)
 	lineEndPattern      = regexp.MustCompile(`\r+\n|[\r\f\x{85}\x{2028}\x{2029}]`)
 	trailingPattern     = regexp.MustCompile(`(?m)[ \t]+$`)
 	blankLinesPattern   = regexp.MustCompile(`\n{3,}`)
@@ -49,6 +50,7 @@ func readTextFile(path string) (Content, error) {
 // cleanText removes the differences between editors: line ends, trailing and
 // no-break spaces, control characters and Unicode composition.
 func cleanText(text string) string {
+	text = colorCodePattern.ReplaceAllString(text, "")
 	text = strings.Map(func(character rune) rune {
 		switch {
 		case character == '\n' || character == '\t':
