@@ -31,17 +31,12 @@ type API struct {
 	hub      *realtime.Hub
 }
 
-type unimplemented struct{ openapi.StrictServerInterface }
-
-type unimplementedHandlers struct{ unimplemented }
-
 // handlers implements openapi.StrictServerInterface.
 type handlers struct {
 	*accountHandlers
 	*healthHandlers
 	*workspaceHandlers
 	*mediaHandlers
-	unimplementedHandlers
 }
 
 // New builds the handler. Call Run beside serving it.

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"daymark/server/internal/extract"
 	"daymark/server/internal/queue"
 )
 
@@ -32,6 +33,8 @@ type periodicTask struct {
 
 // Registry lists a worker's handlers and periodic tasks. The zero value is empty.
 type Registry struct {
+	// extractor is shared by the handlers, because its models take tens of megabytes.
+	extractor     *extract.Extractor
 	handlers      map[string]Handler
 	periodicTasks []periodicTask
 }

@@ -11,6 +11,7 @@ import (
 	"github.com/hibiken/asynq"
 
 	"daymark/server/internal/deps"
+	"daymark/server/internal/extract"
 	"daymark/server/internal/queue"
 )
 
@@ -19,9 +20,13 @@ const pollInterval = 50 * time.Millisecond
 
 // NewRegistry returns every job and periodic task of the product.
 func NewRegistry(dependencies deps.Dependencies) (*Registry, error) {
-	registry := &Registry{}
+	extractor, err := extract.New()
+	if err != nil {
+		return nil, fmt.Errorf("load the extractor: %w", err)
+	}
+	registry := &Registry{extractor: extractor}
 	registerAccountJobs(registry, dependencies)
-	err := errors.Join(registerWorkspaceJobs(registry, dependencies), registerMediaJobs(registry, dependencies))
+	err = errors.Join(registerWorkspaceJobs(registry, dependencies), registerMediaJobs(registry, dependencies))
 	return registry, err
 }
 

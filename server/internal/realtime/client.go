@@ -22,6 +22,8 @@ type client struct {
 	queue      chan message
 	ctx        context.Context
 	disconnect context.CancelFunc
+	// isUpgraded is used only by the goroutine of the upgrade request.
+	isUpgraded bool
 }
 
 // send drops the message when the queue is full. Each queued workspace:changed is still to prompt

@@ -67,20 +67,23 @@ func NewHub(sessions *auth.Sessions, setPomodoro PomodoroHandler, logger *slog.L
 	return hub
 }
 
-// ServeSocket upgrades an authenticated request, and returns when the socket has closed.
+// ServeSocket upgrades an authenticated request. The socket outlives the call.
 func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request, identity auth.Identity) error {
 	if query := request.URL.Query(); query.Get("transport") != "websocket" || query.Has("sid") {
 		return apperror.Invalid("a socket must start on the websocket transport")
 	}
 	client := &client{id: rand.Text(), identity: identity, queue: make(chan message, queueSize)}
 	client.ctx, client.disconnect = context.WithCancel(context.Background())
-	defer client.disconnect()
 	if err := h.addClient(client); err != nil {
+		client.disconnect()
 		return err
 	}
-	defer h.removeClient(client)
+	context.AfterFunc(client.ctx, func() { h.removeClient(client) })
 	request.Header.Set(clientIDHeader, client.id)
 	h.server.ServeHTTP(writer, request)
+	if !client.isUpgraded {
+		client.disconnect()
+	}
 	return nil
 }
 

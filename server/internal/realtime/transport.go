@@ -2,6 +2,7 @@ package realtime
 
 import (
 	"bytes"
+	"context"
 	"errors"
 	"fmt"
 	"io"
@@ -46,18 +47,16 @@ func (t guardedTransport) Accept(writer http.ResponseWriter, request *http.Reque
 	if client == nil {
 		return nil, errors.Join(errors.New("socket request has no registered client"), conn.Close())
 	}
+	client.isUpgraded = true
+	// Close fails only on a connection that is closed already.
+	context.AfterFunc(client.ctx, func() { _ = conn.Close() })
 	return guardedConn{Conn: conn, client: client}, nil
 }
 
+// guardedConn has no ServeHTTP method, so the upgrade request returns and frees its stack and buffers.
 type guardedConn struct {
 	transport.Conn
 	client *client
-}
-
-// ServeHTTP holds the upgrade request open, and closes the connection once the client is dropped.
-func (c guardedConn) ServeHTTP(http.ResponseWriter, *http.Request) {
-	<-c.client.ctx.Done()
-	_ = c.Conn.Close() // Fails only if it is closed already.
 }
 
 func (c guardedConn) Close() error {
