@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -24,6 +25,9 @@ const (
 	idleTimeout       = 2 * time.Minute
 	shutdownTimeout   = 20 * time.Second
 	maxHeaderBytes    = 32 << 10
+	// heapBallastBytes spaces out garbage collections, which a live heap of a few megabytes would
+	// trigger every few requests. A higher GOGC would multiply the memory of open sockets as well.
+	heapBallastBytes = 32 << 20
 )
 
 // Options holds what differs between entry points.
@@ -34,6 +38,7 @@ type Options struct {
 
 // ServeAPI serves on listener until ctx ends, then lets the requests in progress finish.
 func ServeAPI(ctx context.Context, dependencies deps.Dependencies, listener net.Listener, options Options) error {
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	instance, err := api.New(dependencies)
 	if err != nil {
 		return errors.Join(err, listener.Close())
