@@ -4,10 +4,19 @@ import { BackHandler, TextInput } from 'react-native';
 export function addNativeOnlyApis(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
-  // A browser would scroll the whole window to an input in a sheet that is still sliding in.
-  HTMLInputElement.prototype.focus = function focusWithoutScrolling() {
-    HTMLElement.prototype.focus.call(this, { preventScroll: true });
-  };
+  // A browser scrolls even a clipped view to reveal a focused input, as in a sheet that is still sliding in.
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (
+        target instanceof HTMLDivElement &&
+        getComputedStyle(target).overflow === 'hidden'
+      ) {
+        target.scrollTo(0, 0);
+      }
+    },
+    { capture: true },
+  );
 
   // The Escape key acts as Android's back button.
   const handlers: Parameters<BackHandler['addEventListener']>[1][] = [];

@@ -71,6 +71,28 @@ test('search finds a person despite a typo, and the timeline opens the note', as
   ).toBeVisible();
 });
 
+test('a rename reaches the server with the old name as an alias', async ({
+  page,
+  account,
+}) => {
+  await account.createEntity('project', 'Harbor');
+  await signIn(page, account);
+  await openDestination(page, 'Atlas');
+  await page.getByTestId('entity-row').click();
+
+  await getButton(page, 'More').click();
+  await getButton(page, 'Edit details').click();
+  await expect(getButton(page, 'Edit details')).toBeHidden();
+  await page
+    .getByRole('textbox', { name: 'Name', exact: true })
+    .fill('Dockside');
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(async () => (await account.getChanges()).entities)
+    .toMatchObject([{ name: 'Dockside', aliases: ['Harbor'] }]);
+});
+
 test('with five years of data, lists mount only the rows near the viewport', async ({
   page,
   account,

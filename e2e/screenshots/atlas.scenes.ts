@@ -16,6 +16,7 @@ test('atlas: list and entity', async ({ page }) => {
   await getButton(page, 'More').click();
   await captureScene(page, 'atlas-menu');
   await getButton(page, 'Edit details').click();
+  await expect(page.getByLabel('Other names')).toBeVisible();
   await captureScene(page, 'atlas-edit');
 });
 

@@ -28,7 +28,10 @@ export function ListRow({
 }: Props) {
   const styles = useStyles();
   return (
-    <RowPressable {...pressableProps} style={styles.row}>
+    <RowPressable
+      {...pressableProps}
+      style={[styles.row, !!excerpt && styles.topAligned]}
+    >
       {leading}
       <View style={styles.body}>
         <Text numberOfLines={2}>{title}</Text>
@@ -59,5 +62,6 @@ const useStyles = createStyleHook(({ radii, sizes, spacing }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.group,
   },
+  topAligned: { alignItems: 'flex-start' },
   body: { flex: 1, gap: spacing.xxs },
 }));

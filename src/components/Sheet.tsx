@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
+import { useLatestRef } from '../hooks/useLatestRef';
 import {
   createStyleHook,
   durationsMs,
@@ -70,9 +71,11 @@ function MountedSheet({
     }
   }, [isOpen]);
 
+  // The modal calls the handler from when its animation began, so that handler reads the latest props.
+  const latestProps = useLatestRef({ isOpen, onClose });
   const handleDismiss = () => {
-    if (isOpen) {
-      onClose();
+    if (latestProps.current.isOpen) {
+      latestProps.current.onClose();
     }
     onHidden();
   };

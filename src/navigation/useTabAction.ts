@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useRef } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import type { IconAction } from '../components';
+import { useLatestRef } from '../hooks/useLatestRef';
 
 export const SetTabActionContext = createContext<
   ((routeKey: string, action: IconAction) => void) | null
@@ -15,10 +16,7 @@ export function useTabAction({
 }: IconAction): void {
   const setTabAction = useContext(SetTabActionContext);
   const { key } = useRoute();
-  const onPressRef = useRef(onPress);
-  useEffect(() => {
-    onPressRef.current = onPress;
-  });
+  const onPressRef = useLatestRef(onPress);
   useEffect(() => {
     setTabAction?.(key, {
       icon,
@@ -26,5 +24,5 @@ export function useTabAction({
       isDisabled,
       onPress: () => onPressRef.current(),
     });
-  }, [icon, isDisabled, key, label, setTabAction]);
+  }, [icon, isDisabled, key, label, onPressRef, setTabAction]);
 }

@@ -64,7 +64,7 @@ export const darkPalette: Palette = {
   primary: '#e2e8f0',
   onPrimary: '#0f172a',
   activeTab: '#323236',
-  track: '#262628',
+  track: '#2c2c2e',
   link: '#60a5fa',
   linkFill: '#14233d',
   success: '#4ade80',

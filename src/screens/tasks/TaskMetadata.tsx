@@ -17,7 +17,7 @@ export type TaskMetadataProps = {
   hiddenEntityId?: string;
 };
 
-/** One line of origin icon, date, project and people; nothing when the task has none. */
+/** One line of date, project, people and origin icon; nothing when the task has none. */
 export function TaskMetadata({
   task,
   isDateHidden,
@@ -62,9 +62,6 @@ export function TaskMetadata({
 
   return (
     <View style={styles.line}>
-      {hasOrigin && (
-        <Icon name={sourceIcons[task.sourceType]} size="xs" color="muted" />
-      )}
       <Text
         variant="metadata"
         color="muted"
@@ -80,11 +77,14 @@ export function TaskMetadata({
           </Fragment>
         ))}
       </Text>
+      {hasOrigin && (
+        <Icon name={sourceIcons[task.sourceType]} size="xs" color="muted" />
+      )}
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flexShrink: 1 },
 }));

@@ -1,34 +1,24 @@
-import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Task } from '../../api';
 import { BareTextInput } from '../../components';
 import { collapseWhitespace } from '../../domain/collapseWhitespace';
 import { MAX_TASK_TITLE_LENGTH } from '../../domain/taskGroups';
+import { useAutosavedText } from '../../hooks/useAutosavedText';
 import { useWorkspace } from '../../store';
 import { createStyleHook } from '../../theme';
 
-const SAVE_DELAY_MS = 1000;
-
-/** Saves when typing pauses, on blur and on unmount. An emptied title keeps the last saved one. */
+/**  An emptied title keeps the last saved one. */
 export function TaskTitleInput({ task }: { task: Task }) {
   const styles = useStyles();
   const { t } = useTranslation('tasks');
   const { actions, tables } = useWorkspace();
-  const [draft, setDraft] = useState<string | null>(null);
-
-  const saveDraft = () => {
-    const title = collapseWhitespace(draft ?? '');
+  const inputProps = useAutosavedText(task.title, text => {
+    const title = collapseWhitespace(text);
     const storedTask = tables.tasks.get(task.id);
     if (title !== '' && storedTask && storedTask.title !== title) {
       actions.updateTask(task.id, { title });
     }
-  };
-  const saveLatestDraft = useEffectEvent(saveDraft);
-  useEffect(() => {
-    const timeout = setTimeout(() => saveLatestDraft(), SAVE_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [draft]);
-  useEffect(() => () => saveLatestDraft(), []);
+  });
 
   return (
     <BareTextInput
@@ -40,12 +30,7 @@ export function TaskTitleInput({ task }: { task: Task }) {
       aria-label={t('titleLabel')}
       placeholder={t('titlePlaceholder')}
       maxLength={MAX_TASK_TITLE_LENGTH}
-      value={draft ?? task.title}
-      onChangeText={setDraft}
-      onBlur={() => {
-        saveDraft();
-        setDraft(null);
-      }}
+      {...inputProps}
       style={[styles.title, task.status === 'done' && styles.done]}
     />
   );
