@@ -13,7 +13,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
 import { useLatestRef } from '../hooks/useLatestRef';
@@ -90,6 +90,7 @@ function MountedSheet({
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION}
       topInset={safeArea.top + spacingTokens.lg}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -120,6 +121,18 @@ function MountedSheet({
   );
 }
 
+/** Keeps VoiceOver inside the sheet. */
+function SheetContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, useStyles().container]}
+    >
+      {children}
+    </View>
+  );
+}
+
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -146,6 +159,7 @@ function SheetHandle() {
 
 const useStyles = createStyleHook(
   ({ colors, radii, shadows, sizes, spacing }) => ({
+    container: { pointerEvents: 'box-none' },
     backdrop: { backgroundColor: colors.backdrop },
     background: {
       position: 'absolute',

@@ -51,6 +51,7 @@ export function TabBar({
       style={[
         styles.bar,
         hasSidebar && styles.besideSidebar,
+        hasSidebar && TAB_NAMES[state.index] !== 'Today' && styles.overListPane,
         { paddingBottom: insets.bottom + spacingTokens.md },
       ]}
     >
@@ -111,9 +112,9 @@ const useStyles = createStyleHook(
     },
     besideSidebar: {
       justifyContent: 'flex-end',
-      paddingHorizontal: spacing.xxl,
-      bottom: spacing.sm,
+      bottom: spacing.xs,
     },
+    overListPane: { width: sizes.listPaneWidth },
     capsule: {
       flex: 1,
       flexDirection: 'row',
