@@ -7,7 +7,7 @@ import (
 
 const (
 	// voicePaddingSeconds keeps the soft start and end of an utterance, which the detector misses.
-	voicePaddingSeconds = 0.4
+	voicePaddingSeconds = 0.2
 	// maxVoiceGapSeconds is the longest pause that stays inside one utterance.
 	maxVoiceGapSeconds = 2
 	// minSplitSamples is the shortest input whose halves still hold whole phrases.

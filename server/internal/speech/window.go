@@ -15,7 +15,7 @@ const (
 	maxWindowSamples = 20 * sampleRate
 	// pauseFrameCount spans more than the closure of a consonant, so a cut does not fall inside a word.
 	pauseFrameCount = 15
-	targetLevel     = 0.1
+	targetLevel     = 0.2
 	frameSamples    = sampleRate / 50
 	bytesPerSample  = 4
 	// maxGain keeps digital silence and dither from being raised to the level of speech.
