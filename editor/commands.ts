@@ -2,6 +2,7 @@ import type { ChainedCommands, Editor } from '@tiptap/core';
 import { Selection } from '@tiptap/pm/state';
 import type { EditorCommand } from '../src/components/richText/bridgeProtocol';
 import { REMINDER_MARKER } from '../src/domain/reminderSyntax';
+import { isListItem } from './extensions/listStructure';
 import { getTextBeforeCursor } from './selectionState';
 
 type ChainBuilder = (chain: ChainedCommands, editor: Editor) => ChainedCommands;
@@ -37,16 +38,22 @@ const moveToEmptyParagraph: ChainBuilder = (chain, editor) => {
   });
 };
 
-const insertReminder: ChainBuilder = (chain, editor) => {
-  const { parent } = editor.state.selection.$to;
-  const isEmptyLine = parent.isTextblock && parent.childCount === 0;
-  return (
-    isEmptyLine ? chain : moveToEmptyParagraph(chain, editor)
-  ).insertContent({
+/** Moves the cursor to an empty line: the current one, a new list item, or a new paragraph. */
+const moveToEmptyLine: ChainBuilder = (chain, editor) => {
+  const { $to } = editor.state.selection;
+  if ($to.parent.isTextblock && $to.parent.childCount === 0) {
+    return chain;
+  }
+  return $to.depth > 1 && isListItem($to.node(-1))
+    ? chain.setTextSelection($to.end()).splitListItem(getListItemType(editor))
+    : moveToEmptyParagraph(chain, editor);
+};
+
+const insertReminder: ChainBuilder = (chain, editor) =>
+  moveToEmptyLine(chain, editor).insertContent({
     type: 'text',
     text: `${REMINDER_MARKER} `,
   });
-};
 
 const insertMentionTrigger: ChainBuilder = (chain, editor) => {
   const needsSpace = /[^\s(]$/.test(getTextBeforeCursor(editor.state));

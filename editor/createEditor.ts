@@ -5,7 +5,8 @@ import { spacing, sizes } from '../src/theme/tokens';
 import { AnnotationLayer } from './extensions/annotations';
 import { BlockIds } from './extensions/blockIds';
 import { NoteLink } from './extensions/link';
-import { createTaskItem, ListJoining, NoteListItem } from './extensions/lists';
+import { createTaskItem, NoteListItem } from './extensions/lists';
+import { ListStructure } from './extensions/listStructure';
 import { Mention } from './extensions/mention';
 import { createSizeLimit } from './extensions/sizeLimit';
 import { tableExtensions } from './extensions/tables';
@@ -51,7 +52,7 @@ export function createEditor(options: Options): Editor {
       OrderedList.extend({ addProseMirrorPlugins: () => [] }),
       NoteListItem,
       TaskList,
-      ListJoining,
+      ListStructure,
       createTaskItem(options.getCheckboxLabel),
       ...tableExtensions,
       NoteLink,

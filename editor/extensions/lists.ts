@@ -1,10 +1,9 @@
-import { Extension, InputRule, type NodeViewRenderer } from '@tiptap/core';
+import { InputRule, type NodeViewRenderer } from '@tiptap/core';
 import { ListItem, TaskItem } from '@tiptap/extension-list';
-import type { Node as DocumentNode } from '@tiptap/pm/model';
-import { Plugin } from '@tiptap/pm/state';
-import { isInlineChange } from './blockIds';
 
-const ITEM_CONTENT = 'paragraph (bulletList | orderedList | taskList)*';
+// ListStructure moves each further paragraph into an item of its own.
+const ITEM_CONTENT =
+  'paragraph (paragraph | bulletList | orderedList | taskList)*';
 
 export const NoteListItem = ListItem.extend({
   content: ITEM_CONTENT,
@@ -119,34 +118,3 @@ export function createTaskItem(getEmptyLabel: () => string) {
     },
   }).configure({ nested: true });
 }
-
-function findAdjacentListBoundaries(root: DocumentNode): number[] {
-  const positions: number[] = [];
-  root.descendants((node, position, parent, index) => {
-    if (
-      node.type.isInGroup('list') &&
-      parent?.maybeChild(index - 1)?.type === node.type
-    ) {
-      positions.push(position);
-    }
-    return !node.isTextblock;
-  });
-  return positions;
-}
-
-/** Joins adjacent lists of one type, as the server does; otherwise its reply would move the cursor. */
-export const ListJoining = Extension.create({
-  name: 'listJoining',
-  addProseMirrorPlugins: () => [
-    new Plugin({
-      appendTransaction(transactions, _previousState, state) {
-        const positions = isInlineChange(transactions)
-          ? []
-          : findAdjacentListBoundaries(state.doc);
-        const transaction = state.tr;
-        positions.reverse().forEach(position => transaction.join(position));
-        return transaction.docChanged ? transaction : null;
-      },
-    }),
-  ],
-});

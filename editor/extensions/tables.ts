@@ -31,11 +31,13 @@ function moveToNextRow(editor: Editor): boolean {
   if (cell.parent.textContent !== '' || cell.node(-1).childCount === 1) {
     return editor.commands.addRowAfter() && moveToNextRow(editor);
   }
-  const tableEnd = cell.after(-1) - cell.parent.nodeSize;
+  const tableEnd = cell.after(-1);
   return editor
     .chain()
     .deleteRow()
-    .insertContentAt(tableEnd, { type: 'paragraph' })
+    .command(({ tr, commands }) =>
+      commands.insertContentAt(tr.mapping.map(tableEnd), { type: 'paragraph' }),
+    )
     .scrollIntoView()
     .run();
 }

@@ -119,3 +119,13 @@ test('lines pasted into a cell stay in it', () => {
 
   expect(harness.htmlWithoutIds).toBe(createTable(['a1<br>2', 'b']));
 });
+
+test('a list pasted after text keeps its first item', () => {
+  const harness = new EditorHarness('<p>One</p>');
+
+  harness.paste({ 'text/plain': '- Two\n- Three' });
+
+  expect(harness.htmlWithoutIds).toBe(
+    `<p>One</p><ul>${createItems('Two', 'Three')}</ul>`,
+  );
+});

@@ -6,6 +6,7 @@ import {
   type ResolvedPos,
 } from '@tiptap/pm/model';
 import { Plugin } from '@tiptap/pm/state';
+import type { EditorView } from '@tiptap/pm/view';
 import { convertLinesToHtml, splitLines } from './convertText';
 import { normalizePastedHtml } from './normalizeHtml';
 
@@ -36,12 +37,29 @@ function parseText(text: string, context: ResolvedPos): Slice {
   return new Slice(Fragment.from(line), 0, 0);
 }
 
+/** Keeps the first of several pasted blocks from merging into the current line, unless it is a paragraph. */
+function closeLeadingBlock(slice: Slice, { state }: EditorView): Slice {
+  const { firstChild, childCount } = slice.content;
+  const { $from } = state.selection;
+  const hasSeveralBlocks =
+    childCount > 1 ||
+    (!firstChild?.isTextblock && (firstChild?.childCount ?? 0) > 1);
+  const isAfterText = $from.depth === 1 && $from.parentOffset > 0;
+  return isAfterText &&
+    hasSeveralBlocks &&
+    firstChild?.isBlock &&
+    firstChild.type.name !== 'paragraph'
+    ? new Slice(slice.content, 0, slice.openEnd)
+    : slice;
+}
+
 export const PasteHandling = Extension.create({
   name: 'pasteHandling',
   addProseMirrorPlugins: () => [
     new Plugin({
       props: {
         clipboardTextParser: parseText,
+        transformPasted: closeLeadingBlock,
         transformPastedHTML: (html, view) =>
           normalizePastedHtml(
             html,

@@ -16,6 +16,8 @@ type Props = {
   /** Limits the title to one line. */
   isDense?: boolean;
   trailing?: ReactNode;
+  /** Replaces the usual completion, which offers Undo. */
+  onToggle?: () => void;
   /** Called before the task's screen opens. */
   onOpen?: () => void;
 };
@@ -27,6 +29,7 @@ export function CompactTaskRow({
   excerpt,
   isDense,
   trailing,
+  onToggle,
   onOpen,
 }: Props) {
   const styles = useStyles();
@@ -44,7 +47,7 @@ export function CompactTaskRow({
         title={task.title}
         urgency={task.urgency}
         isDone={isDone}
-        onPress={toggleTask}
+        onPress={onToggle ?? toggleTask}
       />
       <RowPressable onPress={openTask} style={styles.body}>
         <Text
