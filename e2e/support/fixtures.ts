@@ -66,7 +66,6 @@ type Fixtures = {
 
 export const test = base.extend<Fixtures>({
   // Playwright requires a destructuring pattern as the first parameter.
-  // eslint-disable-next-line no-empty-pattern
   account: async ({}, provide) => provide(await createAccount()),
   pageErrors: [
     async ({ context }, provide) => {

@@ -31,7 +31,7 @@ export function List<Item>(props: Props<Item>) {
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         {...props}
         contentContainerStyle={{
-          flexGrow: isEmpty ? 1 : undefined,
+          ...(isEmpty && styles.emptyContent),
           paddingTop: insets.top,
           paddingBottom: insets.bottom + spacing.xxxl,
           paddingHorizontal: Math.max(0, width - sizes.readingWidth) / 2,
@@ -41,4 +41,7 @@ export function List<Item>(props: Props<Item>) {
   );
 }
 
-const useStyles = createStyleHook(() => ({ container: { flex: 1 } }));
+const useStyles = createStyleHook(() => ({
+  container: { flex: 1 },
+  emptyContent: { flexGrow: 1 },
+}));

@@ -40,7 +40,7 @@ function renderScreenLayout({ children }: { children: ReactElement }) {
   return <StackScreenFrame>{children}</StackScreenFrame>;
 }
 
-export const RootStack = memo(function RootStack() {
+export const RootStack = memo(function RootStackView() {
   const { hasSidebar } = useWindowLayout();
   return (
     <Stack.Navigator

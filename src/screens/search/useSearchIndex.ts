@@ -1,22 +1,26 @@
 import { useEffect, useState } from 'react';
 import { compareText } from '../../domain/compareText';
 import { INDEX_SLICE_MS, SearchIndex } from '../../domain/search/SearchIndex';
-import { useRecords, useWorkspace } from '../../store';
+import { useRecords, useWorkspace, type Workspace } from '../../store';
 
 /** The shortest interval between two refreshes of the results while the index is built. */
 const REFRESH_INTERVAL_MS = 300;
 
 // An index lives as long as its workspace, so a later search only indexes what changed.
-const indexesByWorkspace = new WeakMap<object, SearchIndex>();
+const indexesByWorkspace = new WeakMap<Workspace, SearchIndex>();
+
+function getIndex(workspace: Workspace): SearchIndex {
+  const index = indexesByWorkspace.get(workspace) ?? new SearchIndex();
+  indexesByWorkspace.set(workspace, index);
+  return index;
+}
 
 /**
  * Keeps the workspace's index current while the caller is mounted, and at no other
  * time. The returned object changes whenever the index has more to offer.
  */
 export function useSearchIndex(): { index: SearchIndex; isComplete: boolean } {
-  const workspace = useWorkspace();
-  const index = indexesByWorkspace.get(workspace) ?? new SearchIndex();
-  indexesByWorkspace.set(workspace, index);
+  const index = getIndex(useWorkspace());
   const [snapshot, setSnapshot] = useState({ index, isComplete: false });
   const entities = useRecords('entities');
   const tasks = useRecords('tasks');
