@@ -121,3 +121,17 @@ test('sync', async ({ page, account }) => {
   await getButton(page, '1 change not synced').click();
   await captureScene(page, 'sync-rejected');
 });
+
+test('first sync', async ({ page, account }) => {
+  await page.route(`${serverUrl}/changes*`, async route => {
+    // The second page never arrives.
+    if (!route.request().url().includes('cursor')) {
+      const response = await route.fetch();
+      const json = { ...(await response.json()), hasMore: true, progress: 0.4 };
+      await route.fulfill({ response, json });
+    }
+  });
+  await signIn(page, account);
+  await getButton(page, 'Loading history 40%').click();
+  await captureScene(page, 'sync-first');
+});

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { usePlatform } from '../platform/PlatformProvider';
 import type { DownloadKind } from '../sync/downloads';
 import type { SyncStatus } from '../sync/syncStatus';
+import { isOnlyCopy } from '../sync/uploads';
 import type { TableName } from './recordTypes';
 import { useWorkspace } from './StoreProvider';
 
@@ -20,6 +21,16 @@ export function useUpload(id: string | null | undefined) {
 
 export function useUploads() {
   return useStore(useWorkspace().sync.uploads.store, state => state.uploads);
+}
+
+/** Refused recordings and documents. A refused import is shown on its own screen. */
+export function useRejectedUploads() {
+  return useStore(
+    useWorkspace().sync.uploads.store,
+    useShallow(state =>
+      state.uploads.filter(item => item.failure && isOnlyCopy(item)),
+    ),
+  );
 }
 
 export function useRejectedMutations() {

@@ -78,7 +78,15 @@ export async function openWorkspace(options: Options) {
   function updateTimeZone() {
     const timeZone = runtime.getTimeZone();
     const isActive = platform.lifecycle.getStatus() !== 'background';
-    if (isActive && timeZone !== getUser().timeZone) {
+    const wasRejected = sync.outbox
+      .getMutations()
+      .some(
+        ({ request, status: state }) =>
+          state === 'rejected' &&
+          request.route === 'PATCH /me' &&
+          request.body.timeZone === timeZone,
+      );
+    if (isActive && !wasRejected && timeZone !== getUser().timeZone) {
       actions.updateUser({ timeZone });
     }
   }

@@ -17,7 +17,7 @@ import { pushMutations } from './push';
 import { createRetryLoop } from './retryLoop';
 import { createRealtimeSocket } from './socket';
 import type { SyncStatusStore } from './syncStatus';
-import { openUploadQueue } from './uploads';
+import { isOnlyCopy, openUploadQueue } from './uploads';
 
 interface Options {
   platform: Pick<
@@ -110,7 +110,7 @@ export async function openSyncEngine(options: Options) {
     const mutations = outbox.getMutations();
     const unsentCount =
       mutations.filter(item => item.status !== 'acknowledged').length +
-      uploads.getUploads().length;
+      uploads.getUploads().filter(isOnlyCopy).length;
     if (unsentCount !== status.getState().unsentCount) {
       status.setState({ unsentCount });
     }

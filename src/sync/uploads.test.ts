@@ -47,6 +47,7 @@ test('a file queued offline uploads after its record and is then removed', async
   await device.restart();
   device.controls.setOnline(true);
   await waitUntil(() => device.workspace.status.getState().unsentCount === 0);
+  await device.sync();
 
   expect(handleTransfer).toHaveBeenCalledTimes(1);
   expect(await hasFile(device)).toBe(false);
@@ -107,6 +108,7 @@ test('deleting a meeting removes its unsent recording', async () => {
   const id = await recordMeeting(device);
 
   device.workspace.actions.deleteMeeting(id);
+  await new Promise(resolve => setTimeout(resolve));
 
   expect(await hasFile(device)).toBe(false);
 });

@@ -30,6 +30,11 @@ export interface Upload {
   failure: ApiErrorCode | 'missing_file' | null;
 }
 
+/** An import is a copy of the user's own file, so dropping it loses nothing. */
+export function isOnlyCopy({ type }: Upload): boolean {
+  return type !== 'imports';
+}
+
 interface Options {
   api: ApiClient;
   files: Files;
@@ -69,6 +74,8 @@ export async function openUploadQueue(options: Options) {
     if (upload) {
       abortControllers.get(id)?.abort();
       save(getUploads().filter(item => item.id !== id));
+      // Stored first, or a crash would leave an upload without its file.
+      await Promise.allSettled([storage.flush()]);
       await files.remove(upload.file.path);
     }
   }

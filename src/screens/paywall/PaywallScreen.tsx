@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { LimitKind } from '../../api';
 import {
   Banner,
+  BrandMark,
   Button,
   Screen,
   ScrollContent,
@@ -48,7 +49,8 @@ function Headline({ limit }: { limit?: LimitKind }) {
     ];
   }
   return (
-    <View style={styles.group}>
+    <View style={styles.headline}>
+      <BrandMark size="md" />
       <Text role="heading" variant="title" color="heading" align="center">
         {title}
       </Text>
@@ -152,5 +154,6 @@ export function Paywall({ limit }: { limit?: LimitKind }) {
 
 const useStyles = createStyleHook(({ sizes, spacing }) => ({
   content: { maxWidth: sizes.sheetWidth },
+  headline: { alignItems: 'center', gap: spacing.sm },
   group: { gap: spacing.sm },
 }));

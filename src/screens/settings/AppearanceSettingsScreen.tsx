@@ -9,8 +9,8 @@ import { usePreferences } from '../../store';
 import { useUpdatePreferences } from './useUpdatePreferences';
 
 const CHOICES = [
-  { value: 'system', icon: 'theme-light-dark' },
-  { value: 'light', icon: 'white-balance-sunny' },
+  { value: 'system', icon: 'circle-half-full' },
+  { value: 'light', icon: 'weather-sunny' },
   { value: 'dark', icon: 'weather-night' },
 ] as const;
 

@@ -14,12 +14,14 @@ export function ImportResult({ record }: { record: Import }) {
   const visibleFiles = skippedFiles.slice(0, visibleCount);
   const hiddenCount = skippedCount - visibleFiles.length;
   const hasFailed = processState === 'failed';
+  const successTone = importedCount > 0 ? 'success' : 'neutral';
+  const tone = hasFailed ? 'danger' : successTone;
 
   return (
     <>
       <Banner
-        tone={hasFailed ? 'danger' : 'success'}
-        icon={hasFailed ? undefined : 'check-circle-outline'}
+        tone={tone}
+        icon={tone === 'success' ? 'check-circle-outline' : undefined}
         title={t('import.imported', { count: importedCount })}
         message={
           hasFailed

@@ -28,7 +28,7 @@ export function LockSwitch() {
 
   return (
     <SwitchRow
-      icon={method === 'faceId' ? 'face-recognition' : 'fingerprint'}
+      icon="lock-outline"
       label={t(`lock.methods.${method}`)}
       description={t(method === 'none' ? 'lock.unavailableHint' : 'lock.hint')}
       isOn={biometricLock}

@@ -28,10 +28,10 @@ export function SettingsScreen() {
           <View style={styles.identity}>
             <Avatar name={email} size="lg" />
             <View style={styles.names}>
-              <Text variant="bodyStrong" color="heading" numberOfLines={2}>
+              <Text variant="bodyStrong" color="heading" align="center">
                 {email}
               </Text>
-              <Text variant="callout" color="muted">
+              <Text variant="callout" color="muted" align="center">
                 {t('planName', { plan: t(`plans.${plan}`) })}
               </Text>
             </View>
@@ -57,7 +57,7 @@ export function SettingsScreen() {
             onPress={() => navigate('NotificationSettings')}
           />
           <SettingsRow
-            icon="theme-light-dark"
+            icon="circle-half-full"
             label={t('settings.appearance')}
             value={t(`appearance.${appearance}`)}
             onPress={() => navigate('AppearanceSettings')}
@@ -78,10 +78,9 @@ export function SettingsScreen() {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   identity: {
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
-    padding: spacing.lg,
+    gap: spacing.md,
+    padding: spacing.xl,
   },
-  names: { flex: 1, gap: spacing.xxs },
+  names: { maxWidth: '100%', gap: spacing.xxs },
 }));

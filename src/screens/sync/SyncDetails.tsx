@@ -9,7 +9,7 @@ import {
 import {
   useRejectedMutations,
   useSyncStatus,
-  useUploads,
+  useRejectedUploads,
   useWorkspace,
 } from '../../store';
 import { getTypedText } from '../../sync/mutation';
@@ -21,7 +21,7 @@ export function SyncDetails() {
   const { hasStorageFailure, firstSyncProgress, isConnected, unsentCount } =
     useSyncStatus(status => status);
   const rejectedMutations = useRejectedMutations();
-  const failedUploads = useUploads().filter(upload => upload.failure);
+  const failedUploads = useRejectedUploads();
   const rejectedCount = rejectedMutations.length + failedUploads.length;
   const count = unsentCount - rejectedCount;
   const isIdle = unsentCount === 0 && firstSyncProgress === null;

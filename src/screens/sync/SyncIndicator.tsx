@@ -1,7 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet, StatusPill, type IconName } from '../../components';
-import { useRejectedMutations, useSyncStatus, useUploads } from '../../store';
+import {
+  useRejectedMutations,
+  useSyncStatus,
+  useRejectedUploads,
+} from '../../store';
 import type { ColorName } from '../../theme';
 import { SyncDetails } from './SyncDetails';
 
@@ -34,8 +38,7 @@ function usePillContent(): PillContent | null {
   const { hasStorageFailure, firstSyncProgress, isConnected, unsentCount } =
     useSyncStatus(status => status);
   const rejectedCount =
-    useRejectedMutations().length +
-    useUploads().filter(upload => upload.failure).length;
+    useRejectedMutations().length + useRejectedUploads().length;
   const isSlow = useIsTrueFor(
     unsentCount > 0 || firstSyncProgress !== null,
     QUIET_PERIOD_MS,
