@@ -25,9 +25,9 @@ CREATE TABLE tasks (
     PRIMARY KEY (user_id, id)
 );
 CREATE INDEX tasks_version ON tasks (user_id, version);
-CREATE INDEX tasks_source ON tasks (source_id) WHERE source_id IS NOT NULL;
+CREATE INDEX tasks_source ON tasks (user_id, source_id) WHERE source_id IS NOT NULL;
 CREATE INDEX tasks_completed_at ON tasks (user_id, completed_at) WHERE completed_at IS NOT NULL;
-CREATE INDEX tasks_project ON tasks (project_id) WHERE project_id IS NOT NULL;
+CREATE INDEX tasks_project ON tasks (user_id, project_id) WHERE project_id IS NOT NULL;
 CREATE INDEX tasks_people ON tasks USING gin (person_ids jsonb_path_ops) WHERE person_ids <> '[]';
 
 -- A deleted entity keeps its row, so that extraction does not recreate it and a merged id resolves.
@@ -55,7 +55,7 @@ CREATE TABLE entity_words (
     entity_id uuid NOT NULL,
     PRIMARY KEY (user_id, word, entity_id)
 );
-CREATE INDEX entity_words_entity ON entity_words (entity_id);
+CREATE INDEX entity_words_entity ON entity_words (user_id, entity_id);
 
 CREATE TABLE mentions (
     user_id          uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -73,8 +73,8 @@ CREATE TABLE mentions (
     PRIMARY KEY (user_id, id)
 );
 CREATE INDEX mentions_version ON mentions (user_id, version);
-CREATE INDEX mentions_entity ON mentions (entity_id, id);
-CREATE INDEX mentions_source ON mentions (source_id);
+CREATE INDEX mentions_entity ON mentions (user_id, entity_id, id);
+CREATE INDEX mentions_source ON mentions (user_id, source_id);
 CREATE INDEX mentions_source_date ON mentions (user_id, source_date);
 
 -- +goose Down
