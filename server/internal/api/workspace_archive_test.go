@@ -18,6 +18,7 @@ import (
 
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/apitest"
+	"daymark/server/internal/testutil"
 )
 
 func createZip(t *testing.T, contentsByPath map[string]string) []byte {
@@ -50,7 +51,7 @@ func (d *device) exportWorkspace() map[string]string {
 // importFiles waits for the import and returns the whole workspace.
 func (d *device) importFiles(contentsByPath map[string]string) (state openapi.Changes) {
 	d.Upload(d.t, "/imports/"+uuid.NewString(), "notes.zip", createZip(d.t, contentsByPath)).RequireSuccess(d.t)
-	d.waitUntil(func() bool {
+	testutil.WaitUntil(d.t, "the import is done", func() bool {
 		state = d.pullChanges("")
 		return state.Imports[0].ProcessState == openapi.ProcessStateDone
 	})

@@ -33,7 +33,7 @@ func TestCursorSkipsNothingWhenTransactionsInterleave(t *testing.T) {
 	go writeTask("Slow", func() { close(hasStarted); <-mayCommit })
 	<-hasStarted
 	go writeTask("Fast", func() {})
-	phone.waitUntil(func() bool {
+	testutil.WaitUntil(t, "the second write has started", func() bool {
 		var waitingCount int
 		require.NoError(t, dependencies.DB.Read(t.Context()).
 			Raw("SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'").Scan(&waitingCount).Error)

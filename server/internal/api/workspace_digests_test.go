@@ -22,7 +22,7 @@ func (d *device) requestDigest(id uuid.UUID, from, to string) apitest.Response {
 
 func (d *device) buildDigest(from, to string) (body *openapi.DigestBody) {
 	d.requestDigest(uuid.New(), from, to).RequireSuccess(d.t)
-	d.waitUntil(func() bool {
+	testutil.WaitUntil(d.t, "the digest is built", func() bool {
 		body = d.pullChanges("").Digests[0].Body
 		return body != nil
 	})

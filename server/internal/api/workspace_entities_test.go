@@ -29,7 +29,7 @@ func TestRenameKeepsTheOldNameAsAnAlias(t *testing.T) {
 	entity := phone.createEntity("project", "Harbor")
 
 	renamed := phone.updateEntity(entity.ID, jsonObject{"name": "Lighthouse"})
-	after := phone.processNote(noteDate, renderParagraph("a", "Harbor is on schedule."))
+	after := phone.processNote(noteDate, renderParagraph("a", "Spent the morning on Harbor."))
 
 	assert.Equal(t, []string{"Harbor"}, renamed.Aliases)
 	require.Len(t, after.Mentions, 1)

@@ -13,6 +13,7 @@ import (
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/apitest"
 	"daymark/server/internal/model"
+	"daymark/server/internal/testutil"
 )
 
 type jsonObject = map[string]any
@@ -70,15 +71,8 @@ func (d *device) replaceNote(date, contentHTML string) openapi.Note {
 func (d *device) processNote(date, contentHTML string) openapi.Changes {
 	d.replaceNote(date, contentHTML)
 	d.Do(d.t, http.MethodPost, d.getNotePath(date)+"/process", nil).RequireSuccess(d.t)
-	d.waitUntil(func() bool { return d.getNote(date).ProcessState == openapi.ProcessStateDone })
+	testutil.WaitUntil(d.t, "the note is processed", func() bool { return d.getNote(date).ProcessState == openapi.ProcessStateDone })
 	return d.pullChanges("")
-}
-
-func (d *device) waitUntil(isReached func() bool) {
-	d.t.Helper()
-	for deadline := time.Now().Add(30 * time.Second); !isReached(); time.Sleep(10 * time.Millisecond) {
-		require.True(d.t, time.Now().Before(deadline), "condition not reached before the timeout")
-	}
 }
 
 func (d *device) pullChanges(cursor string) openapi.Changes {

@@ -11,6 +11,7 @@ import (
 
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/apitest"
+	"daymark/server/internal/testutil"
 )
 
 // noteDate is in the future, so that close of day leaves the note alone.
@@ -98,7 +99,7 @@ func TestEditMadeDuringProcessingIsProcessedToo(t *testing.T) {
 	base := phone.processNote(noteDate, renderCheckbox("a", "Buy stamps", false)).Notes[0].ContentHTML
 
 	phone.saveNote(noteDate, base, base+renderCheckbox("b", "Water plants", false), editTime)
-	phone.waitUntil(func() bool { return phone.getNote(noteDate).ProcessState == openapi.ProcessStateDone })
+	testutil.WaitUntil(t, "the note is processed again", func() bool { return phone.getNote(noteDate).ProcessState == openapi.ProcessStateDone })
 
 	assert.Equal(t, []string{"Buy stamps", "Water plants"}, listTaskTitles(phone.pullChanges("").Tasks))
 }
