@@ -24,7 +24,7 @@ CREATE TABLE tasks (
     deleted_at       timestamptz,
     PRIMARY KEY (user_id, id)
 );
-CREATE INDEX tasks_version ON tasks (user_id, version);
+CREATE INDEX tasks_version ON tasks (user_id, version) WHERE version IS NOT NULL;
 CREATE INDEX tasks_source ON tasks (user_id, source_id) WHERE source_id IS NOT NULL;
 CREATE INDEX tasks_completed_at ON tasks (user_id, completed_at) WHERE completed_at IS NOT NULL;
 CREATE INDEX tasks_project ON tasks (user_id, project_id) WHERE project_id IS NOT NULL;
@@ -46,7 +46,7 @@ CREATE TABLE entities (
     deleted_at   timestamptz,
     PRIMARY KEY (user_id, id)
 );
-CREATE INDEX entities_version ON entities (user_id, version);
+CREATE INDEX entities_version ON entities (user_id, version) WHERE version IS NOT NULL;
 
 -- The folded words of each name and alias. Extraction loads only the entities that a text can name.
 CREATE TABLE entity_words (
@@ -72,7 +72,7 @@ CREATE TABLE mentions (
     occurred_at      timestamptz NOT NULL,
     PRIMARY KEY (user_id, id)
 );
-CREATE INDEX mentions_version ON mentions (user_id, version);
+CREATE INDEX mentions_version ON mentions (user_id, version) WHERE version IS NOT NULL;
 CREATE INDEX mentions_entity ON mentions (user_id, entity_id, id);
 CREATE INDEX mentions_source ON mentions (user_id, source_id);
 CREATE INDEX mentions_source_date ON mentions (user_id, source_date);

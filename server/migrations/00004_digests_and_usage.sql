@@ -10,7 +10,7 @@ CREATE TABLE digests (
     created_at    timestamptz NOT NULL,
     PRIMARY KEY (user_id, id)
 );
-CREATE INDEX digests_version ON digests (user_id, version);
+CREATE INDEX digests_version ON digests (user_id, version) WHERE version IS NOT NULL;
 
 CREATE TABLE imports (
     user_id        uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -24,7 +24,7 @@ CREATE TABLE imports (
     created_at     timestamptz NOT NULL,
     PRIMARY KEY (user_id, id)
 );
-CREATE INDEX imports_version ON imports (user_id, version);
+CREATE INDEX imports_version ON imports (user_id, version) WHERE version IS NOT NULL;
 
 CREATE TABLE monthly_usages (
     user_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,

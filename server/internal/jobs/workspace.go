@@ -2,7 +2,6 @@ package jobs
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,20 +9,15 @@ import (
 	"daymark/server/internal/archive"
 	"daymark/server/internal/deps"
 	"daymark/server/internal/digest"
-	"daymark/server/internal/extract"
 	"daymark/server/internal/workspace"
 )
 
 func registerWorkspaceJobs(registry *Registry, dependencies deps.Dependencies) error {
-	extractor, err := extract.New()
-	if err != nil {
-		return fmt.Errorf("load the extractor: %w", err)
-	}
 	notes := workspace.NewService(dependencies)
 	registry.Handle(workspace.ProcessNoteJob, Handler{
 		Timeout: time.Minute, MaxAttempts: 3,
 		Run: func(ctx context.Context, userID, noteID uuid.UUID) error {
-			return notes.ProcessNote(ctx, extractor, userID, noteID)
+			return notes.ProcessNote(ctx, registry.extractor, userID, noteID)
 		},
 		Fail: notes.MarkNoteFailed,
 	})
@@ -38,7 +32,7 @@ func registerWorkspaceJobs(registry *Registry, dependencies deps.Dependencies) e
 	registry.Handle(archive.ImportJob, Handler{
 		Timeout: 15 * time.Minute, MaxAttempts: 3,
 		Run: func(ctx context.Context, userID, importID uuid.UUID) error {
-			return archives.RunImport(ctx, extractor, userID, importID)
+			return archives.RunImport(ctx, registry.extractor, userID, importID)
 		},
 		Fail: archives.MarkImportFailed,
 	})

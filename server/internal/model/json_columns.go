@@ -11,6 +11,10 @@ type List[T any] []T
 
 // Scan implements sql.Scanner.
 func (l *List[T]) Scan(source any) error {
+	if encoded, ok := source.([]byte); ok && string(encoded) == "[]" {
+		*l = List[T]{}
+		return nil
+	}
 	return scanJSON(source, (*[]T)(l))
 }
 

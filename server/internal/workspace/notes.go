@@ -49,9 +49,24 @@ func (s *Service) SaveNote(ctx context.Context, userID, id uuid.UUID, edit opena
 		if err := s.editNote(tx, &note, edit); err != nil {
 			return err
 		}
-		return record.Save(tx, &note)
+		if !exists {
+			return record.Save(tx, &note)
+		}
+		return updateNoteContent(tx, note)
 	})
 	return note, err
+}
+
+// updateNoteContent replaces record.Save on the path of every autosave, where an upsert costs more.
+func updateNoteContent(tx *database.Tx, note model.Note) error {
+	err := tx.Exec(`UPDATE notes SET version = ?, content_html = ?, content_block_times = ?, content_writer_sequences = ?,
+		updated_at = ?, process_state = ? WHERE user_id = ? AND id = ?`,
+		tx.Version, note.Content.HTML, note.Content.BlockTimes, note.Content.WriterSequences,
+		note.UpdatedAt, note.ProcessState, tx.User.ID, note.ID).Error
+	if err != nil {
+		return fmt.Errorf("update note %s: %w", note.ID, err)
+	}
+	return nil
 }
 
 func (s *Service) editNote(tx *database.Tx, note *model.Note, edit openapi.NoteEdit) error {

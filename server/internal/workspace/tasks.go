@@ -117,9 +117,21 @@ func (s *Service) changeTask(ctx context.Context, userID, id uuid.UUID, change f
 		if err := change(tx, &task); err != nil {
 			return err
 		}
-		return record.Save(tx, &task)
+		return updateEditableColumns(tx, task)
 	})
 	return task, err
+}
+
+// updateEditableColumns replaces record.Save on the path of every task edit, where an upsert costs more.
+func updateEditableColumns(tx *database.Tx, task model.Task) error {
+	err := tx.Exec(`UPDATE tasks SET version = ?, title = ?, due_date = ?, urgency = ?, project_id = ?, person_ids = ?,
+		completed_at = ?, is_dismissed = ?, deleted_at = ?, field_times = ? WHERE user_id = ? AND id = ?`,
+		tx.Version, task.Title, task.DueDate, task.Urgency, task.ProjectID, task.PersonIDs,
+		task.CompletedAt, task.IsDismissed, task.DeletedAt, task.FieldTimes, tx.User.ID, task.ID).Error
+	if err != nil {
+		return fmt.Errorf("update task %s: %w", task.ID, err)
+	}
+	return nil
 }
 
 func reviveTask(tx *database.Tx, task *model.Task) error {
