@@ -34,8 +34,11 @@ export async function openWorkspace(options: Options) {
   const { platform, runtime, api, clock, user } = options;
   const userId = user.id;
   const status = createSyncStatusStore(platform.connectivity.isOnline());
-  const setStorageFailure = (hasStorageFailure: boolean) =>
-    status.setState({ hasStorageFailure });
+  function setStorageFailure(hasStorageFailure: boolean) {
+    if (hasStorageFailure !== status.getState().hasStorageFailure) {
+      status.setState({ hasStorageFailure });
+    }
+  }
   const storage = createAccountStorage({
     storage: platform.storage,
     userId,
