@@ -13,7 +13,6 @@ linters:
     - rowserrcheck
     - sloglint
     - unconvert
-    - unparam
     - usetesting
   settings:
     errcheck:
@@ -28,6 +27,9 @@ linters:
           msg: Save ignores Where and overwrites another user's row with the same id; use record.Save
         - pattern: ^(gorm\.DB|database\.Tx)\.AutoMigrate$
           msg: the schema changes only through migrations/
+    staticcheck:
+      # The QF checks are editor refactorings, not faults.
+      checks: [all, -QF*, -ST1000, -ST1003, -ST1016, -ST1020, -ST1021, -ST1022]
     nolintlint:
       require-explanation: true
       require-specific: true
@@ -67,6 +69,7 @@ linters:
           list-mode: lax
           allow:
             - daymark/server/internal/extract
+            - daymark/server/internal/notehtml
           deny:
             - pkg: daymark/server/internal
               desc: extract knows nothing of HTTP or the database
