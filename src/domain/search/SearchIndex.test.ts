@@ -59,7 +59,8 @@ test.each([
   ['an alias', 'dockside', 'entity'],
   ['a transcript', 'launch', 'meeting'],
   ['document text', 'rent', 'document'],
-  ['the first letter of a further word', 'budget h', 'task'],
+  ['two letters of a title word', 'bu', 'task'],
+  ['a last word that is still being typed', 'monthly re', 'document'],
 ])('matches %s', (_description, query, expectedKind) => {
   expect(
     createIndex()

@@ -1,6 +1,6 @@
-import MiniSearch from 'minisearch';
+import MiniSearch, { type Query } from 'minisearch';
 import { splitFoldedWords } from '../words';
-import { createSearchQuery } from './searchQuery';
+import { createSearchQueries } from './searchQuery';
 import {
   getSearchPassages,
   getSearchTitle,
@@ -87,10 +87,16 @@ export class SearchIndex {
 
   /** The best matches among the records indexed so far. */
   search(text: string, kind?: SearchKind): SearchHit[] {
-    const query = createSearchQuery(text);
-    if (!query) {
-      return [];
+    for (const query of createSearchQueries(text)) {
+      const hits = this.runQuery(query, kind);
+      if (hits.length > 0) {
+        return hits;
+      }
     }
+    return [];
+  }
+
+  private runQuery(query: Query, kind?: SearchKind): SearchHit[] {
     const results = this.engine.search(query, {
       boost: { title: TITLE_BOOST },
       // MiniSearch skips a record whose boost is 0 before it scores it.

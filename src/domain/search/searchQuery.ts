@@ -1,6 +1,7 @@
 import type { Query } from 'minisearch';
 import { splitFoldedWords } from '../words';
 
+const SHORT_WORD_PATTERN = /^[a-z]{1,2}$/;
 const MIN_TYPO_LENGTH = 4;
 const MAX_WORD_COUNT = 12;
 const MAX_WORD_LENGTH = 40;
@@ -18,6 +19,16 @@ function getTranspositions(word: string): string[] {
 }
 
 function createWordQuery(word: string): Query {
+  // One or two letters begin a word of nearly every note, so they are a prefix only in titles.
+  if (SHORT_WORD_PATTERN.test(word)) {
+    return {
+      combineWith: 'OR',
+      queries: [
+        { queries: [word], fields: ['body'] },
+        { queries: [word], fields: ['title'], prefix: true },
+      ],
+    };
+  }
   if (
     word.length < MIN_TYPO_LENGTH ||
     word.length > MAX_WORD_LENGTH ||
@@ -34,15 +45,16 @@ function createWordQuery(word: string): Query {
   };
 }
 
-/** Every word must match, as a prefix or with one typo. Returns null when `text` has no word. */
-export function createSearchQuery(text: string): Query | null {
+/**
+ * The queries to try in turn until one has a result. Every word must match, as a
+ * prefix or with one typo; failing that, a short last word counts as unfinished.
+ */
+export function createSearchQueries(text: string): Query[] {
   const words = splitFoldedWords(text).slice(0, MAX_WORD_COUNT);
-  // One letter is a prefix of most of the index, so it counts only alone, and only in titles.
-  const selectiveWords = words.filter(word => !/^[a-z]$/.test(word));
-  if (selectiveWords.length > 0) {
-    return { combineWith: 'AND', queries: selectiveWords.map(createWordQuery) };
-  }
-  return words.length > 0
-    ? { combineWith: 'AND', queries: words, prefix: true, fields: ['title'] }
-    : null;
+  const wordLists = SHORT_WORD_PATTERN.test(words.at(-1) ?? '')
+    ? [words, words.slice(0, -1)]
+    : [words];
+  return wordLists
+    .filter(list => list.length > 0)
+    .map(list => ({ combineWith: 'AND', queries: list.map(createWordQuery) }));
 }

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   ChipFilter,
   EmptyState,
@@ -71,12 +72,14 @@ export function SearchScreen() {
     <Screen
       title={t('common:search')}
       titleContent={
-        <SearchField
-          autoFocus
-          label={t('field')}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <View style={styles.field}>
+          <SearchField
+            autoFocus
+            label={t('field')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
       }
     >
       <List
@@ -111,6 +114,7 @@ export function SearchScreen() {
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
+const useStyles = createStyleHook(({ sizes, spacing }) => ({
+  field: { width: '100%', maxWidth: sizes.readingWidth - 2 * spacing.gutter },
   footer: { padding: spacing.lg },
 }));
