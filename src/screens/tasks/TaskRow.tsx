@@ -53,7 +53,6 @@ export const TaskRow = memo(function TaskRowView({
     >
       {isSwiping => (
         <View style={styles.row}>
-          {' '}
           <RowPressable
             disabled={isSwiping}
             isSelected={isSelected}
