@@ -27,13 +27,9 @@ type mediaHandlers struct {
 }
 
 func newMediaHandlers(dependencies deps.Dependencies) (*mediaHandlers, error) {
-	files, err := storage.New(dependencies.Config.StorageDirectory)
-	if err != nil {
-		return nil, err
-	}
 	return &mediaHandlers{
-		meetings:  meeting.NewService(dependencies, files),
-		documents: document.NewService(dependencies, files),
+		meetings:  meeting.NewService(dependencies),
+		documents: document.NewService(dependencies),
 	}, nil
 }
 

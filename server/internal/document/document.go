@@ -12,7 +12,6 @@ import (
 	"daymark/server/internal/events"
 	"daymark/server/internal/model"
 	"daymark/server/internal/record"
-	"daymark/server/internal/storage"
 	"daymark/server/internal/workspace"
 )
 
@@ -21,12 +20,11 @@ const recordType = openapi.RecordTypeDocuments
 // Service applies users' requests to their documents.
 type Service struct {
 	deps.Dependencies
-	files *storage.Store
 }
 
-// NewService returns a Service that keeps uploads and thumbnails in files.
-func NewService(dependencies deps.Dependencies, files *storage.Store) *Service {
-	return &Service{Dependencies: dependencies, files: files}
+// NewService returns a Service.
+func NewService(dependencies deps.Dependencies) *Service {
+	return &Service{Dependencies: dependencies}
 }
 
 // Create stores a document; an existing id changes nothing.
@@ -74,7 +72,7 @@ func (s *Service) Delete(ctx context.Context, userID, id uuid.UUID) error {
 		return err
 	}
 	// A replay also gets here, so a failed removal is repeated.
-	return s.files.Remove(userID, model.Document{Record: model.Record{ID: id}}.GetDirectoryName())
+	return s.Files.Remove(userID, model.Document{Record: model.Record{ID: id}}.GetDirectoryName())
 }
 
 func (s *Service) applyPatch(tx *database.Tx, document *model.Document, patch openapi.DocumentPatch) error {

@@ -33,7 +33,7 @@ func (s *Service) StoreFile(ctx context.Context, userID, id uuid.UUID, fileName 
 	if _, err := s.find(ctx, userID, id); err != nil {
 		return model.Document{}, err
 	}
-	staged, err := s.files.Stage(content, MaxFileBytes)
+	staged, err := s.Files.Stage(content, MaxFileBytes)
 	if err != nil {
 		return model.Document{}, err
 	}
@@ -70,7 +70,7 @@ func (s *Service) FindFile(ctx context.Context, userID, id uuid.UUID) (storage.D
 		return storage.Download{}, apperror.NotFound("file")
 	}
 	return storage.Download{
-		Path:        s.files.GetPath(userID, document.GetFileName()),
+		Path:        s.Files.GetPath(userID, document.GetFileName()),
 		ContentType: document.File.MimeType,
 		FileName:    document.File.Name,
 	}, nil
@@ -85,7 +85,7 @@ func (s *Service) FindThumbnail(ctx context.Context, userID, id uuid.UUID) (stor
 	if document.File == nil || !document.File.HasThumbnail {
 		return storage.Download{}, apperror.NotFound("thumbnail")
 	}
-	return storage.Download{Path: s.files.GetPath(userID, document.GetThumbnailName()), ContentType: "image/jpeg"}, nil
+	return storage.Download{Path: s.Files.GetPath(userID, document.GetThumbnailName()), ContentType: "image/jpeg"}, nil
 }
 
 func (s *Service) stageWithoutLocation(imagePath string) (*storage.StagedFile, error) {
@@ -93,7 +93,7 @@ func (s *Service) stageWithoutLocation(imagePath string) (*storage.StagedFile, e
 	if err != nil {
 		return nil, fmt.Errorf("read uploaded image: %w", err)
 	}
-	return s.files.Stage(bytes.NewReader(reader.StripLocation(data)), MaxFileBytes)
+	return s.Files.Stage(bytes.NewReader(reader.StripLocation(data)), MaxFileBytes)
 }
 
 // cleanFileName returns one path element. Devices percent-encode the name in the multipart header.

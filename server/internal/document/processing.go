@@ -88,7 +88,7 @@ func hasUnreadFile(document model.Document) bool {
 
 // readFile puts the file's text below any text that the user has already given the document.
 func (s *Service) readFile(ctx context.Context, unread model.Document) error {
-	content, err := reader.ReadFile(ctx, s.files.GetPath(unread.UserID, unread.GetFileName()), unread.File.MimeType)
+	content, err := reader.ReadFile(ctx, s.Files.GetPath(unread.UserID, unread.GetFileName()), unread.File.MimeType)
 	failure := classifyFailure(err)
 	if err != nil && failure == nil {
 		return err
@@ -105,7 +105,7 @@ func (s *Service) readFile(ctx context.Context, unread model.Document) error {
 			return nil
 		}
 		document.File.HasThumbnail = true
-		_, err := s.files.Write(document.UserID, document.GetThumbnailName(), bytes.NewReader(content.Thumbnail), MaxFileBytes)
+		_, err := s.Files.Write(document.UserID, document.GetThumbnailName(), bytes.NewReader(content.Thumbnail), MaxFileBytes)
 		return err
 	})
 	return err

@@ -8,9 +8,7 @@ import (
 
 	"daymark/server/internal/deps"
 	"daymark/server/internal/document"
-	"daymark/server/internal/extract"
 	"daymark/server/internal/meeting"
-	"daymark/server/internal/storage"
 )
 
 const (
@@ -20,15 +18,7 @@ const (
 )
 
 func registerMediaJobs(registry *Registry, dependencies deps.Dependencies) error {
-	files, err := storage.New(dependencies.Config.StorageDirectory)
-	if err != nil {
-		return err
-	}
-	extractor, err := extract.New()
-	if err != nil {
-		return err
-	}
-	meetings, documents := meeting.NewService(dependencies, files), document.NewService(dependencies, files)
+	meetings, documents := meeting.NewService(dependencies), document.NewService(dependencies)
 
 	registry.Handle(meeting.TranscribeJob, Handler{
 		Timeout:     meeting.MaxAudioDuration,
@@ -40,7 +30,7 @@ func registerMediaJobs(registry *Registry, dependencies deps.Dependencies) error
 		Timeout:     2 * time.Minute,
 		MaxAttempts: mediaAttemptCount,
 		Run: func(ctx context.Context, userID, id uuid.UUID) error {
-			return meetings.Summarize(ctx, extractor, userID, id)
+			return meetings.Summarize(ctx, registry.extractor, userID, id)
 		},
 		Fail: meetings.MarkFailed,
 	})
@@ -48,12 +38,12 @@ func registerMediaJobs(registry *Registry, dependencies deps.Dependencies) error
 		Timeout:     15 * time.Minute,
 		MaxAttempts: mediaAttemptCount,
 		Run: func(ctx context.Context, userID, id uuid.UUID) error {
-			return documents.Process(ctx, extractor, userID, id)
+			return documents.Process(ctx, registry.extractor, userID, id)
 		},
 		Fail: documents.MarkFailed,
 	})
 	registry.Schedule("remove_staged_files", stagedFileLifetime, func(context.Context) error {
-		return files.RemoveStagedBefore(time.Now().Add(-stagedFileLifetime))
+		return dependencies.Files.RemoveStagedBefore(time.Now().Add(-stagedFileLifetime))
 	})
 	return nil
 }

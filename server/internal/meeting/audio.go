@@ -35,7 +35,7 @@ func (s *Service) StoreAudio(ctx context.Context, userID, id uuid.UUID, content 
 		return model.Meeting{}, err
 	}
 	// The body is read before any other refusal: a phone reports an early answer as a network failure.
-	staged, err := s.files.Stage(content, MaxAudioBytes)
+	staged, err := s.Files.Stage(content, MaxAudioBytes)
 	if err != nil {
 		return model.Meeting{}, err
 	}
@@ -79,7 +79,7 @@ func (s *Service) FindAudio(ctx context.Context, userID, id uuid.UUID) (storage.
 	if !meeting.HasAudio() {
 		return storage.Download{}, apperror.NotFound("audio")
 	}
-	return storage.Download{Path: s.files.GetPath(userID, meeting.GetAudioName()), ContentType: meeting.AudioContentType}, nil
+	return storage.Download{Path: s.Files.GetPath(userID, meeting.GetAudioName()), ContentType: meeting.AudioContentType}, nil
 }
 
 // refuseAudio returns refusal, and shows failure on the user's other devices.

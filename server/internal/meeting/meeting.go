@@ -12,7 +12,6 @@ import (
 	"daymark/server/internal/events"
 	"daymark/server/internal/model"
 	"daymark/server/internal/record"
-	"daymark/server/internal/storage"
 	"daymark/server/internal/workspace"
 )
 
@@ -21,12 +20,11 @@ const recordType = openapi.RecordTypeMeetings
 // Service applies users' requests to their meetings.
 type Service struct {
 	deps.Dependencies
-	files *storage.Store
 }
 
-// NewService returns a Service that keeps audio in files.
-func NewService(dependencies deps.Dependencies, files *storage.Store) *Service {
-	return &Service{Dependencies: dependencies, files: files}
+// NewService returns a Service.
+func NewService(dependencies deps.Dependencies) *Service {
+	return &Service{Dependencies: dependencies}
 }
 
 // Create stores a meeting that has just begun; an existing id changes nothing.
@@ -95,7 +93,7 @@ func (s *Service) Delete(ctx context.Context, userID, id uuid.UUID) error {
 		return err
 	}
 	// A replay also gets here, so a failed removal is repeated.
-	return s.files.Remove(userID, model.Meeting{Record: model.Record{ID: id}}.GetDirectoryName())
+	return s.Files.Remove(userID, model.Meeting{Record: model.Record{ID: id}}.GetDirectoryName())
 }
 
 func (s *Service) find(ctx context.Context, userID, id uuid.UUID) (model.Meeting, error) {

@@ -92,7 +92,7 @@ func (s *Service) markFailed(ctx context.Context, userID, id uuid.UUID, failure 
 func (s *Service) recognizeSpeech(ctx context.Context, meeting model.Meeting) ([]openapi.TranscriptSegment, error) {
 	var segments []openapi.TranscriptSegment
 	reportedAt := time.Now()
-	paths := []string{s.files.GetPath(meeting.UserID, meeting.GetAudioName())}
+	paths := []string{s.Files.GetPath(meeting.UserID, meeting.GetAudioName())}
 	err := speech.NewTranscriber(s.Config.Speech).Transcribe(ctx, paths, func(result speech.Result) error {
 		for _, segment := range result.Segments {
 			segments = append(segments, openapi.TranscriptSegment{

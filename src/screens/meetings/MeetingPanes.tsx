@@ -10,6 +10,7 @@ import { createStyleHook } from '../../theme';
 import type { Evidence } from './EvidenceRow';
 import { MeetingNotes } from './MeetingNotes';
 import { PlayerBar } from './PlayerBar';
+import { StateNotice } from './StateNotice';
 import { SummaryPane } from './SummaryPane';
 import { TranscriptPane } from './TranscriptPane';
 import { useIsSideBySide } from './useIsSideBySide';
@@ -76,6 +77,7 @@ export function MeetingPanes(props: Props) {
     }
   }
 
+  const notice = <StateNotice meeting={meeting} />;
   const transcript = (
     <TranscriptPane
       meeting={meeting}
@@ -83,45 +85,52 @@ export function MeetingPanes(props: Props) {
       playback={playback}
     />
   );
-  const playerBar = canPlay && (
-    <View style={styles.player}>
-      <PlayerBar playback={playback} durationSec={meeting.durationSec} />
-    </View>
-  );
   return (
-    <View style={styles.columns}>
-      {isSideBySide && (
-        <View style={[styles.fill, styles.transcriptColumn]}>
-          <View style={styles.columnHeading}>
-            <Text role="heading" variant="section" color="heading">
-              {t('sections.transcript')}
-            </Text>
+    <>
+      <View style={styles.columns}>
+        {isSideBySide && (
+          <View style={[styles.fill, styles.transcriptColumn]}>
+            <View style={styles.columnHeading}>
+              <Text role="heading" variant="section" color="heading">
+                {t('sections.transcript')}
+              </Text>
+            </View>
+            {meeting.status !== 'ready' && (
+              <View style={styles.notice}>{notice}</View>
+            )}
+            {transcript}
           </View>
-          {transcript}
-          {playerBar}
+        )}
+        <View style={styles.fill}>
+          <View style={styles.tabs}>
+            <SegmentedControl
+              options={sections.map(value => ({
+                value,
+                label: t(`sections.${value}`),
+              }))}
+              value={section}
+              onChange={showSection}
+            />
+          </View>
+          {section === 'summary' && (
+            <SummaryPane
+              meeting={meeting}
+              notice={!isSideBySide && notice}
+              onOpenEvidence={openEvidence}
+            />
+          )}
+          {section === 'transcript' && transcript}
+          <View style={section === 'notes' ? styles.fill : styles.hidden}>
+            <MeetingNotes ref={editorRef} meeting={meeting} />
+          </View>
+        </View>
+      </View>
+      {canPlay && (
+        <View style={styles.player}>
+          <PlayerBar playback={playback} durationSec={meeting.durationSec} />
         </View>
       )}
-      <View style={styles.fill}>
-        <View style={styles.tabs}>
-          <SegmentedControl
-            options={sections.map(value => ({
-              value,
-              label: t(`sections.${value}`),
-            }))}
-            value={section}
-            onChange={showSection}
-          />
-        </View>
-        {section === 'summary' && (
-          <SummaryPane meeting={meeting} onOpenEvidence={openEvidence} />
-        )}
-        {section === 'transcript' && transcript}
-        <View style={section === 'notes' ? styles.fill : styles.hidden}>
-          <MeetingNotes ref={editorRef} meeting={meeting} />
-        </View>
-        {!isSideBySide && playerBar}
-      </View>
-    </View>
+    </>
   );
 }
 
@@ -139,6 +148,7 @@ const useStyles = createStyleHook(({ colors, sizes, spacing }) => ({
     marginVertical: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
+  notice: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   tabs: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   player: {
     paddingHorizontal: spacing.gutter,

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Meeting } from '../../api';
 import { IconDisc, ListRow, Text } from '../../components';
+import { useIndexedRecords } from '../../store';
 import { tones } from '../../theme';
 import { formatState, formatTiming } from './formatMeeting';
 import { STATE_APPEARANCE } from './stateAppearance';
@@ -12,6 +13,7 @@ export const MeetingRow = memo(({ meeting }: { meeting: Meeting }) => {
   const { t } = useTranslation('meetings');
   const navigation = useNavigation();
   const state = useMeetingState(meeting);
+  const taskCount = useIndexedRecords('tasks', 'sourceId', meeting.id).length;
   const { icon, tone } = STATE_APPEARANCE[state.kind];
   const excerpt =
     state.kind === 'failed'
@@ -30,6 +32,7 @@ export const MeetingRow = memo(({ meeting }: { meeting: Meeting }) => {
           >
             {formatState(state)}
           </Text>
+          {taskCount > 0 && ` · ${t('taskCount', { count: taskCount })}`}
         </>
       }
       excerpt={excerpt}

@@ -3,23 +3,24 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SystemBars } from 'react-native-edge-to-edge';
-import { Screen, showToast, useConfirm } from '../../components';
+import { Screen, showToast } from '../../components';
 import type { RichTextEditorHandle } from '../../components/richText/RichTextEditor';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { StackScreenProps } from '../../navigation';
 import { usePlatform } from '../../platform';
 import { useRecord } from '../../store';
 import { createStyleHook, ThemeProvider } from '../../theme';
+import { MeetingMenu } from './MeetingMenu';
 import { MeetingNotes } from './MeetingNotes';
 import { RecorderBar, RecorderPanel } from './RecorderControls';
-import { RenameSheet } from './RenameSheet';
 import { useRecordingController, useRecordingMeetingId } from './useRecording';
 
 export function RecorderScreen(props: StackScreenProps<'Recorder'>) {
   const isFocused = useIsFocused();
+  const { hasSidebar } = useWindowLayout();
   return (
     <ThemeProvider appearance="dark">
-      {isFocused && <SystemBars style="light" />}
+      {isFocused && !hasSidebar && <SystemBars style="light" />}
       <Recorder {...props} />
     </ThemeProvider>
   );
@@ -28,7 +29,6 @@ export function RecorderScreen(props: StackScreenProps<'Recorder'>) {
 function Recorder({ navigation }: StackScreenProps<'Recorder'>) {
   const styles = useStyles();
   const { t } = useTranslation(['meetings', 'common']);
-  const confirm = useConfirm();
   const { haptics } = usePlatform();
   const { isSplit } = useWindowLayout();
   const controller = useRecordingController();
@@ -37,7 +37,7 @@ function Recorder({ navigation }: StackScreenProps<'Recorder'>) {
   const meeting = useRecord('meetings', meetingId);
   const editorRef = useRef<RichTextEditorHandle>(null);
   const [areNotesOpen, setAreNotesOpen] = useState(isSplit);
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const isFocused = useIsFocused();
   const isFinished = isFocused && (!meetingId || activeId !== meetingId);
@@ -50,26 +50,19 @@ function Recorder({ navigation }: StackScreenProps<'Recorder'>) {
     }
   }, [isFinished, keptId, navigation]);
 
-  const showFailure = () =>
-    showToast({ message: t('recorder.controlFailed'), isError: true });
-
   function stopRecording() {
     editorRef.current?.finishEditing();
     haptics.trigger('medium');
-    controller.stop().catch(showFailure);
+    controller
+      .stop()
+      .catch(() =>
+        showToast({ message: t('recorder.controlFailed'), isError: true }),
+      );
   }
 
-  async function discardRecording() {
+  function openMenu() {
     editorRef.current?.finishEditing();
-    const isConfirmed = await confirm({
-      title: t('recorder.discardTitle'),
-      message: t('recorder.discardMessage'),
-      confirmLabel: t('recorder.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      controller.discard().catch(showFailure);
-    }
+    setIsMenuOpen(true);
   }
 
   function toggleNotes() {
@@ -90,15 +83,10 @@ function Recorder({ navigation }: StackScreenProps<'Recorder'>) {
       }}
       actions={[
         {
-          icon: 'pencil-outline',
-          label: t('common:rename'),
+          icon: 'dots-horizontal',
+          label: t('common:more'),
           isDisabled: !meeting,
-          onPress: () => setIsRenaming(true),
-        },
-        {
-          icon: 'trash-can-outline',
-          label: t('recorder.discard'),
-          onPress: discardRecording,
+          onPress: openMenu,
         },
       ]}
     >
@@ -126,10 +114,10 @@ function Recorder({ navigation }: StackScreenProps<'Recorder'>) {
         </View>
       </View>
       {meeting && (
-        <RenameSheet
+        <MeetingMenu
           meeting={meeting}
-          isOpen={isRenaming}
-          onClose={() => setIsRenaming(false)}
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
         />
       )}
     </Screen>

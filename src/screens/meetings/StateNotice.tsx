@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Meeting } from '../../api';
 import { Banner, ProgressBar, type Action } from '../../components';
-import type { MeetingProblem, MeetingState } from '../../domain/meetingState';
+import type { MeetingProblem } from '../../domain/meetingState';
 import { useActions, useIsLimitReached } from '../../store';
 import { createStyleHook } from '../../theme';
 import { formatState } from './formatMeeting';
 import { STATE_APPEARANCE } from './stateAppearance';
-
-type Props = { meeting: Meeting; state: MeetingState };
+import { useMeetingState } from './useMeetingState';
 
 /** Says what a meeting without a result is waiting for, and offers the way on. */
-export function StateNotice({ meeting, state }: Props) {
+export function StateNotice({ meeting }: { meeting: Meeting }) {
+  const state = useMeetingState(meeting);
   const styles = useStyles();
   const { t } = useTranslation(['meetings', 'common']);
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Meeting, MeetingTopic } from '../../api';
-import { DetailCard, EmptyState, Icon, Skeleton, Text } from '../../components';
+import { DetailCard, EmptyState, Icon, Text } from '../../components';
 import { useIndexedRecords } from '../../store';
 import { createStyleHook } from '../../theme';
 import { meetingSizes } from '../../theme/meetingTokens';
@@ -10,16 +10,17 @@ import { EntityChips } from '../atlas/EntityChips';
 import { MergeSuggestion } from '../atlas/MergeSuggestion';
 import { EvidenceRow, type Evidence } from './EvidenceRow';
 import { MeetingTaskRow } from './MeetingTaskRow';
-import { StateNotice } from './StateNotice';
-import { useMeetingState } from './useMeetingState';
 import { useMeetingTasks } from './useMeetingTasks';
 
-type Props = { meeting: Meeting; onOpenEvidence: (evidence: Evidence) => void };
+type Props = {
+  meeting: Meeting;
+  notice: ReactNode;
+  onOpenEvidence: (evidence: Evidence) => void;
+};
 
-export function SummaryPane({ meeting, onOpenEvidence }: Props) {
+export function SummaryPane({ meeting, notice, onOpenEvidence }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('meetings');
-  const state = useMeetingState(meeting);
   const tasks = useMeetingTasks(meeting.id);
   const mentions = useIndexedRecords('mentions', 'sourceId', meeting.id);
   const entityIds = useMemo(
@@ -28,16 +29,17 @@ export function SummaryPane({ meeting, onOpenEvidence }: Props) {
   );
   const { summary, agreements } = meeting;
   const isEmpty = summary.length + agreements.length + tasks.length === 0;
+  const emptyKey =
+    meeting.status === 'ready' ? 'summaryEmpty' : 'summaryPending';
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <StateNotice meeting={meeting} state={state} />
-      {isEmpty && 'progress' in state && <Skeleton />}
-      {isEmpty && state.kind === 'ready' && (
+      {notice}
+      {isEmpty && (
         <EmptyState
           icon="text-box-outline"
-          title={t('summaryEmpty.title')}
-          help={t('summaryEmpty.help')}
+          title={t(`${emptyKey}.title`)}
+          help={t(`${emptyKey}.help`)}
         />
       )}
       {summary.length > 0 && (
