@@ -55,9 +55,9 @@ test('a file added offline survives a restart, then uploads and is read', async 
     page.getByRole('status').getByText('Waiting for connection'),
   ).toBeVisible();
 
-  await page.goto('about:blank');
+  await page.reload();
   await page.unrouteAll();
-  await page.goto('/');
+  await expect(page.getByRole('tab', { name: 'Atlas' })).toBeVisible();
   await openDestination(page, 'Documents');
 
   await expect(getButton(page, /^Minutes.*Called Tomás Vidal/)).toBeVisible();

@@ -89,7 +89,8 @@ export function DocumentImage({
         {uri ? (
           <Animated.Image
             source={{ uri }}
-            alt={record.title}
+            accessible
+            aria-label={record.title}
             style={[styles.image, zoom.style]}
           />
         ) : (
