@@ -3,6 +3,8 @@ import type { NewStroke, StrokeTool } from '../../api/schema.gen';
 
 /** Strokes are stored in page units. Each device scales this width to its window. */
 export const PAGE_WIDTH = 1000;
+export const PAGE_MARGIN = 40;
+const MIN_USED_WIDTH = 400;
 
 /** The pressure stored for a pointer that reports none. */
 export const NEUTRAL_PRESSURE = 0.5;
@@ -11,7 +13,7 @@ export const NEUTRAL_PRESSURE = 0.5;
 export const VALUES_PER_POINT = 3;
 
 export const STROKE_WIDTHS: Record<StrokeTool, number> = {
-  pen: 4,
+  pen: 3,
   highlighter: 26,
 };
 
@@ -68,6 +70,12 @@ export function getUnionBounds(strokes: readonly StrokeShape[]): Bounds {
     right: Math.max(union.right, bounds.right),
     bottom: Math.max(union.bottom, bounds.bottom),
   }));
+}
+
+/** The width of the page up to its rightmost stroke, with a margin. */
+export function getUsedWidth(strokes: readonly StrokeShape[]) {
+  const right = strokes.length > 0 ? getUnionBounds(strokes).right : PAGE_WIDTH;
+  return Math.min(PAGE_WIDTH, Math.max(MIN_USED_WIDTH, right + PAGE_MARGIN));
 }
 
 function getOutline({ points, tool, width }: StrokeShape) {

@@ -2,8 +2,9 @@ import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 import type { CanvasEditor } from '../../domain/canvas/editor';
-import { PAGE_WIDTH } from '../../domain/canvas/stroke';
+import { getUsedWidth, PAGE_WIDTH } from '../../domain/canvas/stroke';
 import { groupIntoTiles, TILE_HEIGHT } from '../../domain/canvas/tiles';
 import { useIndexedRecords } from '../../store';
 import { createStyleHook } from '../../theme';
@@ -16,14 +17,14 @@ const OFFSCREEN_TILE_COUNT = 1;
 interface Props {
   documentId: string;
   editor: CanvasEditor;
-  /** When false, a pointer scrolls the page. */
-  isDrawing: boolean;
+  /** A view-only page scrolls with one pointer, and is enlarged to fit its strokes. */
+  isEditable: boolean;
 }
 
 function ScrollingPage({
   documentId,
   editor,
-  isDrawing,
+  isEditable,
   viewport,
 }: Props & { viewport: LayoutRectangle }) {
   const { t } = useTranslation('canvas');
@@ -35,7 +36,10 @@ function ScrollingPage({
   // Outlining a dense tile takes longer than a frame, so tiles mount in an interruptible render.
   const topTileIndex = useDeferredValue<number | null>(scrolledTileIndex, null);
 
-  const scale = viewport.width / PAGE_WIDTH;
+  const isScrollTool = useStore(editor.store, state => state.tool === 'scroll');
+  const isDrawing = isEditable && !isScrollTool;
+  const scale =
+    viewport.width / (isEditable ? PAGE_WIDTH : getUsedWidth(strokes));
   const tileHeight = TILE_HEIGHT * scale;
   const visibleTileCount = Math.ceil(viewport.height / tileHeight);
   const isMounted = (index: number) =>

@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
 import Svg from 'react-native-svg';
-import { getUnionBounds } from '../../domain/canvas/stroke';
+import { getUnionBounds, PAGE_MARGIN } from '../../domain/canvas/stroke';
 import { compareDrawingOrder, groupIntoTiles } from '../../domain/canvas/tiles';
 import { useIndexedRecords } from '../../store';
 import { StrokePath } from './StrokePath';
-
-const MARGIN = 40;
 
 interface Props {
   documentId: string;
@@ -28,10 +26,10 @@ export function CanvasPreview({ documentId, maxStrokeCount }: Props) {
   }
   const { left, top, right, bottom } = getUnionBounds(strokes);
   const viewBox = [
-    left - MARGIN,
-    top - MARGIN,
-    right - left + 2 * MARGIN,
-    bottom - top + 2 * MARGIN,
+    left - PAGE_MARGIN,
+    top - PAGE_MARGIN,
+    right - left + 2 * PAGE_MARGIN,
+    bottom - top + 2 * PAGE_MARGIN,
   ];
   return (
     <Svg width="100%" height="100%" viewBox={viewBox.join(' ')}>

@@ -45,7 +45,6 @@ export function CanvasScreen({ route }: StackScreenProps<'Canvas'>) {
   const { isSplit: isEditable } = useWindowLayout();
   const editor = useCanvasEditor(documentId);
   const historyActions = useHistoryActions(editor);
-  const isScrolling = useStore(editor.store, state => state.tool === 'scroll');
   const isUntouched = useStore(
     editor.history.store,
     ({ undoStack, redoStack }) => undoStack.length + redoStack.length === 0,
@@ -69,7 +68,7 @@ export function CanvasScreen({ route }: StackScreenProps<'Canvas'>) {
           <CanvasPage
             documentId={documentId}
             editor={editor}
-            isDrawing={isEditable && !isScrolling}
+            isEditable={isEditable}
           />
           {isEditable && (
             <View style={styles.toolbar}>
