@@ -14,7 +14,7 @@ import (
 // serveEngine is the body of an engine process: it answers each window on input
 // with its segments on output, until input ends.
 func serveEngine(config Config, input io.Reader, output io.Writer) error {
-	// glibc keeps a heap per thread, so calls from changing threads multiply the memory.
+	// Allocators cache memory per thread, so calls from changing threads would multiply it.
 	runtime.LockOSThread()
 	engine, err := loadRecognizer(config)
 	if err != nil {

@@ -3,6 +3,7 @@ package reader
 import (
 	"bytes"
 	"context"
+	"regexp"
 	"strconv"
 	"strings"
 )
@@ -27,6 +28,9 @@ const (
 	localThreshold  = "2"
 )
 
+// pronounPattern finds the word "I", which Tesseract reads as a bar in sans-serif type.
+var pronounPattern = regexp.MustCompile(`(^|\s)\|( [a-z]|['’](?:m|d|ll|ve)\b)`)
+
 // recognizeText returns the text in an encoded image, by whichever threshold reads more of it.
 func recognizeText(ctx context.Context, page []byte, thresholds ...string) (string, error) {
 	best := ""
@@ -41,7 +45,7 @@ func recognizeText(ctx context.Context, page []byte, thresholds ...string) (stri
 			best = text
 		}
 	}
-	return UnwrapLines(best), nil
+	return UnwrapLines(pronounPattern.ReplaceAllString(best, "${1}I${2}")), nil
 }
 
 func joinConfidentLines(table string) string {

@@ -27,7 +27,7 @@ import (
 	"daymark/server/internal/testutil/prerequisite"
 )
 
-const sentence = "Ana Ruiz will send the Harbor budget by Friday."
+const sentence = "I need to send Ana Ruiz the Harbor budget by Friday."
 
 func readBytes(t *testing.T, data []byte) (reader.Content, error) {
 	t.Helper()
