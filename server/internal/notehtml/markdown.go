@@ -27,6 +27,9 @@ var checkboxInserter = strings.NewReplacer(
 // ParseMarkdown returns the blocks of GitHub-flavoured Markdown. A single newline is a line break.
 // What a note cannot hold, such as an image or a link definition, stays as literal text.
 func ParseMarkdown(source string) ([]Block, error) {
+	if err := checkMarkdownComplexity(source); err != nil {
+		return nil, err
+	}
 	literals := newLiteralRenderer(source)
 	markdown := goldmark.New(
 		// Without paragraph transformers, "[label]: text" is not consumed as a link definition.
@@ -41,12 +44,16 @@ func ParseMarkdown(source string) ([]Block, error) {
 	if err := markdown.Convert([]byte(source), &output); err != nil {
 		return nil, fmt.Errorf("convert Markdown: %w", err)
 	}
-	return Parse(output.String())
+	// The newline that ends the last line of a code block is not part of its text.
+	return Parse(strings.ReplaceAll(output.String(), "\n</code></pre>", "</code></pre>"))
 }
 
 // RenderMarkdown converts the output of Render to GitHub-flavoured Markdown. Block ids, entity
 // links, empty paragraphs and repeated spaces have no Markdown form and are left out.
 func RenderMarkdown(storedHTML string) (string, error) {
+	if hasOversizedTable(storedHTML, "</tr>", "</t") {
+		return storedHTML + "\n", nil // HTML is valid Markdown.
+	}
 	markdown := converter.NewConverter(converter.WithPlugins(
 		base.NewBasePlugin(),
 		commonmark.NewCommonmarkPlugin(commonmark.WithListEndComment(false)),

@@ -1,6 +1,7 @@
 package notehtml
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -39,7 +40,7 @@ func TestMarkdownRoundTripKeepsTextAndStructure(t *testing.T) {
 		`<ul><li><p>plain</p></li></ul><ul data-type="taskList"><li data-type="taskItem" data-checked="true"><p>done</p></li>` +
 			`<li data-type="taskItem" data-checked="false"><p><strong>open</strong></p></li></ul>`,
 		"<table><tbody><tr><th><p>a|b</p></th><th><p></p></th></tr><tr><td><p>c</p></td><td><p>d<br>e</p></td></tr></tbody></table>",
-		"<pre><code>a &lt; b\n```\n</code></pre>",
+		"<pre><code>a &lt; b\n```</code></pre>",
 	} {
 		t.Run(source, func(t *testing.T) {
 			stored := Render(mustParse(t, source))
@@ -52,4 +53,30 @@ func TestMarkdownRoundTripKeepsTextAndStructure(t *testing.T) {
 			require.Equal(t, removeIDs(stored), removeIDs(Render(blocks)), markdown)
 		})
 	}
+}
+
+func TestParseMarkdownRefusesQuadraticInput(t *testing.T) {
+	for name, source := range map[string]string{
+		"padded table":   strings.Repeat("|a", 2000) + "\n" + strings.Repeat("|-", 2000) + strings.Repeat("\na", 2000),
+		"unclosed links": strings.Repeat("[a](", 20_000),
+		"nested quotes":  strings.Repeat(">", 50_000),
+	} {
+		_, err := ParseMarkdown(source)
+
+		require.ErrorIs(t, err, errMarkdownTooComplex, name)
+	}
+}
+
+func FuzzMarkdownRendersAndParses(f *testing.F) {
+	f.Add("# a\n- [x] <b>b</b> ![c](d)\n\n<div>\n<e>\n</div>\n\n|a|\n|-|\n|b|")
+	f.Fuzz(func(t *testing.T, source string) {
+		blocks, err := ParseMarkdown(source)
+		if err != nil {
+			return
+		}
+
+		_, err = RenderMarkdown(Render(blocks))
+
+		require.NoError(t, err)
+	})
 }
