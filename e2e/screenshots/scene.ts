@@ -73,6 +73,21 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
+/** Text outside a Text element: a browser draws it, but React Native rejects it. */
+function findBareTexts(page: Page): Promise<string[]> {
+  return page
+    .locator(
+      '#root :is(div, button)[class*="css-"]:not([dir="auto"], [dir="auto"] *)',
+    )
+    .evaluateAll(views =>
+      views.flatMap(view =>
+        [...view.childNodes]
+          .filter(node => node.nodeType === Node.TEXT_NODE)
+          .map(node => `"${node.textContent}" in "${view.textContent}"`),
+      ),
+    );
+}
+
 /** Saves the page as `<sceneName>.<variant>.png` in each size and scheme of this device, and scans its accessibility. */
 export async function captureScene(
   page: Page,
@@ -109,6 +124,9 @@ export async function captureScene(
     }
     await restoreText?.();
   }
+  expect
+    .soft(await findBareTexts(page), `bare text in ${sceneName}`)
+    .toEqual([]);
   await applyVariant(variants[0]);
   await hiddenTestLogins.evaluate(style => (style as Element).remove());
   await page.waitForTimeout(SETTLE_MS);

@@ -1,19 +1,14 @@
 import { ScrollView } from 'react-native';
 import { createStyleHook } from '../theme';
 import { Chip } from './Chip';
-
-type Props<Value> = {
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-};
+import type { ChoiceProps } from './SegmentedControl';
 
 /** A single choice among chips in a row that scrolls sideways. It brings its own gutters. */
 export function ChipFilter<Value extends string>({
   options,
   value,
   onChange,
-}: Props<Value>) {
+}: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
     <ScrollView

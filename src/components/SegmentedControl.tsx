@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 import { createStyleHook, spacing as spacingTokens } from '../theme';
 import { Text } from './Text';
 
-type Props<Value> = {
+export type ChoiceProps<Value> = {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
@@ -12,7 +12,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-}: Props<Value>) {
+}: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.track}>
