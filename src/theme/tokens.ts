@@ -51,7 +51,6 @@ export const sizes = {
   calendarRow: 44,
   calendarDisc: 40,
   calendarDot: 4,
-  emptyStateDisc: 64,
   emptyStateWidth: 300,
   dialogWidth: 340,
   formWidth: 400,
