@@ -1,6 +1,6 @@
 /** Markdown of thirty working days, oldest first. The last one is today's note. */
 export const demoNotes: string[] = [
-  `Kickoff for the Harbor project with Ana Ruiz and Tomás Ferreira. Northwind wants the new booking flow live before their spring season.
+  `Kickoff for the Harbor project with Ana Ruiz and Tomás Ferreira. Our client at Northwind wants the new booking flow live before the spring season.
 
 I need to write up the kickoff notes by Wednesday. Also have to ask Priya Nair for last year's usage numbers.`,
   `Quiet morning, mostly reading support tickets. Half of them are about changing a booking after paying.
