@@ -120,6 +120,30 @@ test('open suggestions take no key, and @ creates an entity', async ({
   );
 });
 
+test('the first-run example gives a task, whose origin leads back to an underline that opens', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  const placeholder = await getEditor(page).getAttribute('aria-placeholder');
+  await typeInNote(page, placeholder?.split('Try: ')[1] ?? '');
+  await processNote(page);
+
+  await page
+    .getByRole('button', { name: /^Send slides to Priya Shah/ })
+    .click();
+  await page
+    .getByRole('button', { name: /Need to send her the slides/ })
+    .last()
+    .click();
+  await expect(page.locator('iframe')).toHaveCount(2);
+  await getEditor(page).getByRole('link', { name: 'Orchid' }).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Orchid' }).first(),
+  ).toBeVisible();
+});
+
 test('a checkbox and its task stay in step both ways', async ({
   page,
   account,

@@ -101,6 +101,7 @@ test('daily note', async ({ page, account }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await typeInNote(page, '\nAsk @Har');
+  await expect(getButton(page, 'Harbor')).toBeVisible();
   await captureScene(page, 'note-autocomplete');
 
   await page.getByRole('button', { name: 'choose a day' }).click();
@@ -123,6 +124,33 @@ test('daily note states', async ({ page, context, account }) => {
 
   await openDestination(page, 'Calendar');
   await captureScene(page, 'calendar-permission');
+});
+
+test('daily note tools and failure', async ({ page, account }) => {
+  await account.saveNote(getToday(), '<p>Budget for the pilot</p>');
+  await page.route('**/changes?*', async route => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(
+      '"processState":"idle"',
+      '"processState":"failed"',
+    );
+    await route.fulfill({ response, body });
+  });
+  await signIn(page, account);
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScene(page, 'note-failed');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await typeInNote(page, '\n');
+  await getButton(page, 'Table').click();
+  await expect(getButton(page, 'Add row')).toBeVisible();
+  await page.keyboard.type('Phase\tCost\tPilot');
+  await captureScene(page, 'note-table');
+
+  await getButton(page, 'Link').click();
+  await page.getByRole('textbox', { name: 'Address' }).fill('not a link');
+  await getButton(page, 'Save').click();
+  await captureScene(page, 'note-link');
 });
 
 test('calendar', async ({ page, account }) => {
