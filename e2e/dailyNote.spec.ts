@@ -132,10 +132,7 @@ test('the first-run example gives a task, whose origin leads back to an underlin
   await page
     .getByRole('button', { name: /^Send slides to Priya Shah/ })
     .click();
-  await page
-    .getByRole('button', { name: /Need to send her the slides/ })
-    .last()
-    .click();
+  await page.getByRole('button', { name: /Daily note/ }).click();
   await expect(page.locator('iframe')).toHaveCount(2);
   await getEditor(page).getByRole('link', { name: 'Orchid' }).click();
 

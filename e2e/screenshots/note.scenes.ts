@@ -128,7 +128,7 @@ test('daily note states', async ({ page, context, account }) => {
 
 test('daily note tools and failure', async ({ page, account }) => {
   await account.saveNote(getToday(), '<p>Budget for the pilot</p>');
-  await page.route('**/changes?*', async route => {
+  await page.route(/\/(changes|notes)\b/, async route => {
     const response = await route.fetch();
     const body = (await response.text()).replace(
       '"processState":"idle"',

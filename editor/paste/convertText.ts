@@ -59,7 +59,6 @@ function normalizeLines(lines: string[]): string[] {
       return rawLine;
     }
     const line = rawLine
-      .replace(/^(\s*(?:#+|[-*+]|\d+[.)])?)\u00a0/, '$1 ')
       .replace(/^(\s*)[•◦▪·]\s+/, '$1- ')
       .replace(/^(\s*)(?:- )?(?:☐|\[ ?\])\s+/, '$1- [ ] ')
       .replace(/^(\s*)(?:- )?(?:[☑☒]|\[[xX]\])\s+/, '$1- [x] ');
@@ -74,9 +73,17 @@ function normalizeLines(lines: string[]): string[] {
   });
 }
 
-/** Splits `text` at every kind of line ending, without a byte order mark or blank lines at either end. */
+/** Removes terminal colour codes, control characters and byte order marks, and makes no-break spaces ordinary. */
+function cleanText(text: string): string {
+  return text
+    .replace(/(?!\s)\p{Cc}\[[\d;]*m/gu, '')
+    .replace(/(?![\t\n\r])[\p{Cc}\ufeff]/gu, '')
+    .replace(/\u00a0/g, ' ');
+}
+
+/** Splits `text` at every kind of line ending, without blank lines at either end. */
 export function splitLines(text: string): string[] {
-  const lines = text.replace(/\ufeff/g, '').split(/\r\n|[\n\r\u2028\u2029]/);
+  const lines = cleanText(text).split(/\r\n|[\n\r\u2028\u2029]/);
   const isFilled = lines.map(line => line.trim() !== '');
   return lines.slice(
     Math.max(0, isFilled.indexOf(true)),
@@ -86,7 +93,8 @@ export function splitLines(text: string): string[] {
 
 /** Converts plain text, Markdown or tab-separated cells to HTML with one block for each line. */
 export function convertLinesToHtml(lines: string[]): string {
-  return isTabSeparated(lines)
-    ? convertTabSeparated(lines)
+  const rows = lines.filter(line => line.trim() !== '');
+  return isTabSeparated(rows)
+    ? convertTabSeparated(rows)
     : markdown.parse(normalizeLines(lines).join('\n'), { async: false });
 }

@@ -47,6 +47,16 @@ test.each([
     '- One\n- [x] Two',
     `<ul>${createItems('One')}</ul>${createCheckbox('Two', true)}`,
   ],
+  [
+    'no-break spaces and control characters',
+    '#\u00a0One\0\n\u001b[32mTwo\u001b[0m',
+    '<h1>One</h1><p>Two</p>',
+  ],
+  [
+    'a blank line between rows',
+    'a\tb\n \n1\t2',
+    createTable(['a', 'b'], ['1', '2']),
+  ],
   ['one checkbox', '- [ ] Pay', createCheckbox('Pay', false)],
   [
     'tab-separated cells',

@@ -7,8 +7,8 @@ import { CalendarScreen } from './CalendarScreen';
 
 const MONDAY = '2027-01-11';
 
-async function renderCalendar(permission: PermissionStatus = 'granted') {
-  const result = await renderScreen(<CalendarScreen />, {
+function renderCalendar(permission: PermissionStatus = 'granted') {
+  return renderScreen(<CalendarScreen />, {
     records: {
       notes: [
         buildDailyNote(MONDAY, { contentHtml: '<p>Packed the samples</p>' }),
@@ -30,8 +30,6 @@ async function renderCalendar(permission: PermissionStatus = 'granted') {
       ],
     },
   });
-  await act(async () => {});
-  return result;
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(`${MONDAY}T12:00`) }));

@@ -16,13 +16,16 @@ type Props = {
 };
 
 function getEventLayout(
-  { startMinute, endMinute }: PositionedSegment,
+  { startMinute, endMinute, columnCount }: PositionedSegment,
   isNarrow: boolean,
 ) {
   if (endMinute - startMinute < TWO_LINE_MINUTES) {
     return isNarrow ? 'title' : 'inline';
   }
-  return isNarrow ? 'wrapped' : 'stacked';
+  if (isNarrow) {
+    return columnCount > 1 ? 'title' : 'wrapped';
+  }
+  return 'stacked';
 }
 
 /** One day's timed events, and the line that marks the current time. */

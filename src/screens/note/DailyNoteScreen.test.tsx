@@ -18,7 +18,6 @@ async function renderNote(
   options: TestStoreOptions = { records: { notes: [NOTE] } },
 ) {
   const result = await renderScreen(<DailyNoteScreen />, options);
-  await act(async () => {});
   sendFromPage({ type: 'ready' });
   sendFromPage({ type: 'applied', sessionId: 1, html: HTML });
   const getLoadedHtml = () =>
