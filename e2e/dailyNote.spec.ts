@@ -120,7 +120,7 @@ test('open suggestions take no key, and @ creates an entity', async ({
   );
 });
 
-test('the first-run example gives a task, whose origin leads back to an underline that opens', async ({
+test('the first-run example gives a task and an underline that opens its page', async ({
   page,
   account,
 }) => {
@@ -129,11 +129,7 @@ test('the first-run example gives a task, whose origin leads back to an underlin
   await typeInNote(page, placeholder?.split('Try: ')[1] ?? '');
   await processNote(page);
 
-  await page
-    .getByRole('button', { name: /^Send slides to Priya Shah/ })
-    .click();
-  await page.getByRole('button', { name: /Daily note/ }).click();
-  await expect(page.locator('iframe')).toHaveCount(2);
+  await expect(page.getByText('Send slides to Priya Shah')).toBeVisible();
   await getEditor(page).getByRole('link', { name: 'Orchid' }).click();
 
   await expect(
@@ -191,4 +187,24 @@ test('leaving a day saves it at once, and each day keeps its own text', async ({
   await expect(getEditor(page)).toHaveText('today');
   await expectSavedText(account, 'today');
   await expectSavedText(account, 'yesterday', addDays(getToday(), -1));
+});
+
+test("a task's origin opens a long note at its line", async ({
+  page,
+  account,
+}) => {
+  const filler = '<p>Nothing here.</p>'.repeat(60);
+  await account.saveNote(
+    getToday(),
+    `${filler}<p>Need to renew the lease</p>${filler}`,
+  );
+  await account.processNote(getToday());
+  await signIn(page, account);
+
+  await page.getByRole('button', { name: /^Renew (the )?lease/ }).click();
+  await page.getByRole('button', { name: /Daily note/ }).click();
+
+  await expect(
+    getEditor(page).getByText('Need to renew the lease'),
+  ).toBeInViewport();
 });

@@ -6,6 +6,7 @@ import {
   signIn,
   test,
   viewports,
+  type TestAccount,
 } from './support';
 import {
   expectSavedText,
@@ -16,6 +17,12 @@ import {
 
 const FIRST_LINE = '<p data-id="first">One</p>';
 const REMOTE_LINE = '<p data-id="remote">Remote</p>';
+
+async function openFirstLine(page: Page, account: TestAccount) {
+  await account.saveNote(getToday(), FIRST_LINE);
+  await signIn(page, account);
+  await expect(getEditor(page)).toHaveText('One');
+}
 
 /** Drives Chromium's input method, as an Android keyboard does. */
 async function createInputMethod(page: Page) {
@@ -35,9 +42,7 @@ test('remote changes arrive during typing without moving the cursor or dropping 
   page,
   account,
 }) => {
-  await account.saveNote(getToday(), FIRST_LINE);
-  await signIn(page, account);
-  await expect(getEditor(page)).toHaveText('One');
+  await openFirstLine(page, account);
   await typeInNote(page, ' two ');
 
   await account.saveNote(getToday(), REMOTE_LINE + FIRST_LINE, FIRST_LINE);
@@ -52,9 +57,7 @@ test('a composed word survives a save and a remote change', async ({
   page,
   account,
 }) => {
-  await account.saveNote(getToday(), FIRST_LINE);
-  await signIn(page, account);
-  await expect(getEditor(page)).toHaveText('One');
+  await openFirstLine(page, account);
   await typeInNote(page, ' ');
   const inputMethod = await createInputMethod(page);
 

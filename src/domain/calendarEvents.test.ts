@@ -1,8 +1,8 @@
-import type { CalendarEvent } from '../platform/calendar';
 import {
   getDayEvents,
   listVisibleHours,
   positionSegments,
+  type CalendarEvent,
 } from './calendarEvents';
 
 const DATE = '2027-01-11';

@@ -1,10 +1,30 @@
 import dayjs from 'dayjs';
-import type {
-  AllDayEvent,
-  CalendarEvent,
-  TimedEvent,
-} from '../platform/calendar';
 import { addDays, type CalendarDate } from './calendarDate';
+
+interface CalendarEventBase {
+  /** Unique per occurrence of a recurring event. */
+  id: string;
+  title: string;
+  location: string | null;
+  /** The calendar's colour, as #rrggbb. */
+  color: string | null;
+}
+
+export interface TimedEvent extends CalendarEventBase {
+  isAllDay: false;
+  /** ISO 8601 instants. */
+  startsAt: string;
+  endsAt: string;
+}
+
+export interface AllDayEvent extends CalendarEventBase {
+  isAllDay: true;
+  /** Calendar dates (YYYY-MM-DD), both inclusive. */
+  startDate: string;
+  endDate: string;
+}
+
+export type CalendarEvent = TimedEvent | AllDayEvent;
 
 const MINUTES_PER_DAY = 1440;
 const DEFAULT_FIRST_HOUR = 8;
