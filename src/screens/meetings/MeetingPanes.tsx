@@ -57,11 +57,19 @@ export function MeetingPanes(props: Props) {
   const canPlay =
     meeting.durationSec > 0 && (meeting.hasAudio || upload !== undefined);
 
+  // The editor's page is slow to start, so it waits until the notes are first shown.
+  const [isEditorMounted, setIsEditorMounted] = useState(section === 'notes');
+  if (section === 'notes' && !isEditorMounted) {
+    setIsEditorMounted(true);
+  }
+  const [revealRequest, setRevealRequest] = useState({
+    blockId: initialBlockId,
+  });
   useEffect(() => {
-    if (initialBlockId) {
-      editorRef.current?.revealBlock(initialBlockId);
+    if (revealRequest.blockId) {
+      editorRef.current?.revealBlock(revealRequest.blockId);
     }
-  }, [initialBlockId]);
+  }, [revealRequest]);
 
   function showSection(next: Section) {
     editorRef.current?.finishEditing();
@@ -73,7 +81,7 @@ export function MeetingPanes(props: Props) {
       playback.playFrom(offsetMs);
     } else if (blockId !== null) {
       setChosenSection('notes');
-      editorRef.current?.revealBlock(blockId);
+      setRevealRequest({ blockId });
     }
   }
 
@@ -121,7 +129,9 @@ export function MeetingPanes(props: Props) {
           )}
           {section === 'transcript' && transcript}
           <View style={section === 'notes' ? styles.fill : styles.hidden}>
-            <MeetingNotes ref={editorRef} meeting={meeting} />
+            {isEditorMounted && (
+              <MeetingNotes ref={editorRef} meeting={meeting} />
+            )}
           </View>
         </View>
       </View>

@@ -106,6 +106,16 @@ it('uploads the recording of a killed app once', async () => {
   expect(getUploadIds()).toEqual([getMeetings()[0].id]);
 });
 
+it('recovers an earlier recording when a shortcut has already begun the next', async () => {
+  const { controller, platform, relaunch } = await createDevice();
+  await controller.start();
+  await platform.recorder.stop();
+  const nextController = relaunch();
+  await nextController.start();
+
+  expect(await nextController.recover()).toBe(1);
+});
+
 it('takes over a recording that outlived the screen', async () => {
   const { controller, relaunch, getMeetings, getUploadIds } =
     await createDevice();

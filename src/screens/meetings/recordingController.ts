@@ -98,13 +98,14 @@ export function createRecordingController(
   }
 
   async function recover() {
-    const ids = await listUnclaimedIds();
-    if (ids.length === 0 || store.getState().meetingId !== null) {
+    const activeId = store.getState().meetingId;
+    const ids = (await listUnclaimedIds()).filter(id => id !== activeId);
+    if (ids.length === 0) {
       return 0;
     }
     await tables.meetings.whenHydrated();
     // Android can destroy the activity while its service goes on recording.
-    if (recorder.getStatus().state !== 'idle') {
+    if (activeId === null && recorder.getStatus().state !== 'idle') {
       const getStart = (id: string) => tables.meetings.get(id)?.startedAt ?? '';
       ids.sort((left, right) => getStart(left).localeCompare(getStart(right)));
       store.setState({ meetingId: ids.pop() });
