@@ -6,8 +6,8 @@ import (
 	"strconv"
 	"time"
 
+	"daymark/server/internal/corpus"
 	"daymark/server/internal/extract"
-	"daymark/server/internal/extract/corpus"
 )
 
 type entity struct {

@@ -11,9 +11,9 @@ import (
 	"path/filepath"
 	"slices"
 
+	"daymark/server/internal/corpus"
 	"daymark/server/internal/extract"
-	"daymark/server/internal/extract/corpus"
-	"daymark/server/internal/extract/training"
+	"daymark/server/internal/training"
 )
 
 type job struct {

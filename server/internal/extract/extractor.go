@@ -70,7 +70,15 @@ func convertTask(task tasks.Task) Task {
 
 func writeMinutes(parsed *document.Document, found []tasks.Task, model *linear.Model) ([]Statement, []Topic) {
 	agreements := minutes.FindAgreements(parsed, model)
-	return convertLines(agreements), nil
+	taskLines := make([]minutes.Line, len(found))
+	for index, task := range found {
+		taskLines[index] = minutes.Line{Text: task.Title, Sentence: task.Sentence}
+	}
+	var topics []Topic
+	for _, topic := range minutes.Summarize(parsed, agreements, taskLines) {
+		topics = append(topics, Topic{Title: topic.Title, Points: convertLines(topic.Points)})
+	}
+	return convertLines(agreements), topics
 }
 
 func convertLines(lines []minutes.Line) []Statement {

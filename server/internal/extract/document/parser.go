@@ -113,6 +113,9 @@ func (p *Parser) tagSentence(sentence *Sentence) {
 	for index := range sentence.Tokens {
 		token := &sentence.Tokens[index]
 		token.Entry, token.BaseVerb = p.dictionary.Lookup(token.Word), p.dictionary.FindBaseVerb(token.Word)
+		if token.BaseVerb != "" {
+			token.BaseUsage = p.dictionary.Lookup(token.BaseVerb).VerbUsage
+		}
 		sentence.Words[index], tagged[index].Text = token.Word, spellForTagger(*token, index)
 	}
 	p.tagger.TagTokens(tagged)

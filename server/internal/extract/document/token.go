@@ -36,8 +36,9 @@ type Token struct {
 	Start, End     int
 	HasSpaceBefore bool
 	Entry          lexicon.Entry
-	// BaseVerb is the base form when the word can be an inflected verb.
-	BaseVerb string
+	// BaseVerb and BaseUsage describe the base form when the word can be an inflected verb.
+	BaseVerb  string
+	BaseUsage lexicon.VerbUsage
 }
 
 // IsWord reports whether the token starts with a letter or a digit, or is a clitic.

@@ -40,7 +40,7 @@ func (p parser) parseMonthAndDay(index int) (month int, day number) {
 		// "Give April 3 options" and "we may first ask" have a number after a word that is no month.
 		isAmbiguous := p.Tokens[index].Entry.IsGivenName() || p.Tokens[index].Entry.VerbUsage > 0 || p.Words[index] == "may"
 		isClear := p.hasLeadIn(index) || p.endsPhrase(day.end) || p.TokenAt(day.end).IsNumber() ||
-			(day.isOrdinal && p.TokenAt(dayIndex).IsNumber())
+			(day.isOrdinal && p.WordAt(dayIndex) != "first")
 		if isAmbiguous && !isClear {
 			return 0, number{}
 		}
@@ -77,6 +77,9 @@ func (p parser) parseDayOfMonth(index int) match {
 		return match{}
 	}
 	hasArticle, isDigits := dayIndex > index, p.Tokens[dayIndex].IsNumber()
+	if p.WordAt(day.end) == "day" && p.WordAt(day.end+1) == "of" {
+		day.end++
+	}
 	if p.WordAt(day.end) == "of" {
 		if phrase := relativePhrases.MatchAt(p.Words, day.end+1); day.isOrdinal && strings.HasSuffix(phrase.Class, "month") {
 			month := p.resolveRelative(phrase.Class)

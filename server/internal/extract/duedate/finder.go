@@ -115,7 +115,7 @@ func (p parser) parseDate(index int) match {
 
 func (p parser) parseSimpleDate(index int) match {
 	var best match
-	for _, found := range [...]match{p.parseRelative(index), p.parseWeekday(index), p.parseCalendarDate(index), p.parseHoliday(index)} {
+	for _, found := range [...]match{p.parseRelative(index), p.parseWeekday(index), p.parseCalendarDate(index), p.parseHoliday(index), p.parseWeekdayOfMonth(index)} {
 		if found.end > best.end {
 			best = found
 		}
@@ -127,7 +127,7 @@ func (p parser) parseSimpleDate(index int) match {
 func (p parser) extend(start int, found match, minStart int) Expression {
 	expression := Expression{Span: document.Span{Start: start, End: p.skipTimeForward(found.end)}, Date: found.date, Role: RoleOn}
 	isAttributive := p.WordAt(found.end) == "'s" || p.isAttributive(start, expression.End)
-	for isOutermost := false; !isOutermost; {
+	for isOutermost, isAfterTime := false, false; !isOutermost; {
 		next := expression.Start
 		if p.WordAt(next-1) == "the" {
 			next--
@@ -135,8 +135,10 @@ func (p parser) extend(start int, found match, minStart int) Expression {
 		leadIn := leadIns.MatchBefore(p.Words, next)
 		timeStart := p.skipTimeBackward(expression.Start)
 		switch {
+		case isAfterTime && timeConnectors.Has(p.WordAt(expression.Start-1)) && leadIn.Class != string(RoleDeadline) && expression.Start > minStart:
+			expression.Start--
 		case timeStart < expression.Start && timeStart >= minStart && (!leadIn.Exists() || timeStart < leadIn.Start):
-			expression.Start = timeStart
+			expression.Start, isAfterTime = timeStart, true
 		case leadIn.Exists() && leadIn.Start >= minStart && (expression.Role == RoleOn || leadIn.Class == string(RoleDeadline)):
 			expression.Start, expression.Role = leadIn.Start, Role(leadIn.Class)
 		default:

@@ -31,11 +31,7 @@ func resolveHoliday(rule string, year int) time.Time {
 	case len(fields) == 2:
 		return makeDate(year, mustParseInt(fields[0]), second)
 	}
-	month, ordinal := mustParseInt(fields[0]), mustParseInt(fields[2])
-	if ordinal < 0 {
-		return findNextWeekday(makeDate(year, month+1, 1-daysPerWeek), time.Weekday(second))
-	}
-	return findNextWeekday(makeDate(year, month, 1+(ordinal-1)*daysPerWeek), time.Weekday(second))
+	return findWeekdayOfMonth(year, mustParseInt(fields[0]), second, mustParseInt(fields[2]))
 }
 
 // computeEaster returns Gregorian Easter Sunday: the first Sunday after the paschal full moon.

@@ -3,6 +3,8 @@ package duedate
 import (
 	"strconv"
 	"strings"
+
+	"daymark/server/internal/extract/document"
 )
 
 // number is a parsed numeral and the index after its last token. The zero number means none.
@@ -42,8 +44,8 @@ func (p parser) parseNumber(index int) number {
 	if value == 0 {
 		return number{}
 	}
-	if next := p.TokenAt(index + 1); cardinals[p.Words[index]] >= 20 && !next.IsNumber() {
-		if units, isUnitOrdinal := parseNumberWord(next.Word); units > 0 && units < 10 {
+	if cardinals[p.Words[index]] >= 20 && !p.TokenAt(index+1).IsNumber() {
+		if units, isUnitOrdinal := parseNumberWord(p.WordAt(index + 1)); units > 0 && units < 10 {
 			return number{value: value + units, isOrdinal: isUnitOrdinal, end: index + 2}
 		}
 	}
@@ -143,4 +145,24 @@ func (p parser) skipTimeBackward(index int) int {
 		return start - 1
 	}
 	return index
+}
+
+// ReadSpelledDay returns the day that words spells as an ordinal at index, after a month's name,
+// and the number of words that it takes. The length is 0 when there is none.
+func ReadSpelledDay(words []string, index int) (day, length int) {
+	if index == 0 || months[words[index-1]] == 0 || (words[index-1] == "may" && words[index] == "first") {
+		return 0, 0
+	}
+	p := parser{Sentence: &document.Sentence{Words: words}}
+	if found := p.parseDayNumber(index); found.isOrdinal {
+		return found.value, found.end - index
+	}
+	return 0, 0
+}
+
+// IsDateWord reports whether word is the name of a month or a weekday, or a spelled number.
+func IsDateWord(word string) bool {
+	_, isWeekday := weekdays[strings.TrimSuffix(word, "s")]
+	value, _ := parseNumberWord(word)
+	return isWeekday || months[word] > 0 || value > 0
 }

@@ -90,6 +90,40 @@ func (p parser) parseWeekday(index int) match {
 	return match{date: findNextWeekday(p.today, weekday), end: end}
 }
 
+// parseWeekdayOfMonth reads "the first Monday of next month" and "last Friday in March".
+func (p parser) parseWeekdayOfMonth(index int) match {
+	if p.WordAt(index) == "the" {
+		index++
+	}
+	ordinal := ordinals[p.WordAt(index)]
+	if p.WordAt(index) == "last" {
+		ordinal = -1
+	}
+	weekday, isWeekday := weekdays[p.WordAt(index+1)]
+	if link := p.WordAt(index + 2); ordinal == 0 || !isWeekday || (link != "of" && link != "in") {
+		return match{}
+	}
+	if month := months[p.WordAt(index+3)]; month > 0 {
+		return match{date: p.findOccurrence(0, func(year int) time.Time { return findWeekdayOfMonth(year, month, weekday, ordinal) }), end: index + 4}
+	}
+	if p.WordAt(index+4) != "month" {
+		return match{}
+	}
+	month := int(p.today.Month())
+	if p.WordAt(index+3) == "next" {
+		month++
+	}
+	return match{date: findWeekdayOfMonth(p.today.Year(), month, weekday, ordinal), end: index + 5}
+}
+
+// findWeekdayOfMonth returns the month's nth weekday, or its last when ordinal is negative.
+func findWeekdayOfMonth(year, month, weekday, ordinal int) time.Time {
+	if ordinal < 0 {
+		return findNextWeekday(makeDate(year, month+1, 1-daysPerWeek), time.Weekday(weekday))
+	}
+	return findNextWeekday(makeDate(year, month, 1+(ordinal-1)*daysPerWeek), time.Weekday(weekday))
+}
+
 // isUsedAsWeekday tells "by sat" from "sat down" and "the sun".
 func (p parser) isUsedAsWeekday(index int) bool {
 	token, previous := p.Tokens[index], p.TokenAt(index-1)
@@ -97,7 +131,7 @@ func (p parser) isUsedAsWeekday(index int) bool {
 		return true
 	}
 	next := p.TokenAt(index + 1)
-	isFinal := !next.IsWord() || next.IsNumber() || dayParts.Has(next.Word)
+	isFinal := !next.IsWord() || next.IsNumber() || p.skipTimeForward(index+1) > index+1
 	if previous.Tag == "DT" || token.Text == "SAT" {
 		return false
 	}

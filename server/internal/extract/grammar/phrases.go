@@ -2,6 +2,7 @@ package grammar
 
 import (
 	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/lexicon"
 )
 
 // isNoun trusts the dictionary where the tagger takes a noun for a verb, as in "the draft".
@@ -14,7 +15,8 @@ func isNoun(sentence *document.Sentence, index int) bool {
 		return false
 	}
 	followsDeterminer := previous.Word == "the" || previous.Word == "a" || previous.Word == "my" || previous.Word == "our"
-	return token.HasTag("NN") || (token.Entry.NounCategory > 0 && followsDeterminer && !token.HasTag("JJ"))
+	isOnlyNoun := token.Entry.NounCategory > 0 && token.Entry.VerbUsage == lexicon.VerbNever && token.BaseVerb == "" && !token.Entry.IsAdjective() && token.Entry.Rarity > 1
+	return token.HasTag("NN") || isOnlyNoun || (token.Entry.NounCategory > 0 && followsDeterminer && !token.HasTag("JJ"))
 }
 
 func isModifier(sentence *document.Sentence, index int) bool {

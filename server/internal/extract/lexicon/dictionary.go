@@ -34,8 +34,8 @@ type Entry struct {
 	VerbUsage VerbUsage
 	// NounCategory is the number of the WordNet lexicographer file of the first noun sense, or 0.
 	NounCategory uint8
-	// Flags holds g (given name), f (family name), l (location), o (organization),
-	// p (proper noun) and a (adjective).
+	// Flags holds g (given name), f (family name), l (location), c (city), o (organization),
+	// p (proper noun), a (adjective), and w or m (a given name of women only, or of men only).
 	Flags string
 }
 
@@ -50,6 +50,15 @@ func (e Entry) IsGivenName() bool { return strings.Contains(e.Flags, "g") }
 
 // IsFamilyName reports whether the word is a family name in some locale.
 func (e Entry) IsFamilyName() bool { return strings.Contains(e.Flags, "f") }
+
+// IsPlace reports whether the word names a city or another location.
+func (e Entry) IsPlace() bool { return strings.ContainsAny(e.Flags, "lc") }
+
+// IsFemaleName reports whether the word is a given name of women only.
+func (e Entry) IsFemaleName() bool { return strings.Contains(e.Flags, "w") }
+
+// IsMaleName reports whether the word is a given name of men only.
+func (e Entry) IsMaleName() bool { return strings.Contains(e.Flags, "m") }
 
 // IsAdjective reports whether the word has an adjective sense.
 func (e Entry) IsAdjective() bool { return strings.Contains(e.Flags, "a") }
@@ -105,16 +114,17 @@ func parseEntry(line string) (string, Entry, error) {
 // Lookup returns the entry of a folded word. A verb with a prefix, such as "re-export",
 // takes the entry of its base.
 func (d *Dictionary) Lookup(word string) Entry {
-	if entry, isListed := d.entries[word]; isListed {
+	entry, isListed := d.entries[word]
+	if isListed && (entry.VerbUsage > VerbNever || entry.NounCategory > 0 || entry.Flags != "") {
 		return entry
 	}
 	for _, prefix := range verbPrefixes {
 		base, hasPrefix := strings.CutPrefix(word, prefix)
-		if entry := d.entries[base]; hasPrefix && len(base) > 2 && entry.IsCommonWord() && entry.VerbUsage > VerbRarely {
+		if hasPrefix && len(base) > 2 && d.entries[base].IsCommonWord() && d.entries[base].VerbUsage > VerbRarely {
 			return Entry{Rarity: 4, VerbUsage: VerbMostly}
 		}
 	}
-	return Entry{}
+	return entry
 }
 
 // All iterates over the words and their entries, in no fixed order.

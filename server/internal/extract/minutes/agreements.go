@@ -6,14 +6,13 @@ import (
 	"strconv"
 
 	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/linear"
 )
 
 const (
 	minAgreementProbability = 0.4
-	// contextWindow is the number of sentences on each side that bear on a decision.
-	contextWindow = 4
 	// minAlignmentScore is the similarity from which a sentence stands for a labelled agreement.
 	minAlignmentScore = 0.3
 )
@@ -24,11 +23,14 @@ func FindAgreements(parsed *document.Document, model *linear.Model) []Line {
 	probabilities := make([]float64, len(utterances))
 	var candidates, accepted []int
 	for index, current := range utterances {
-		if len(current.stems) == 0 {
+		if len(current.stems) == 0 || len(current.text) < 2 {
 			continue
 		}
 		probabilities[index] = model.Predict(buildFeatures(utterances, index))
-		if isRecordedDecision(current) || (current.IsSpeech() && probabilities[index] >= minAgreementProbability) {
+		if isRecordedDecision(current) {
+			probabilities[index] = 1
+		}
+		if probabilities[index] == 1 || (current.IsSpeech() && probabilities[index] >= minAgreementProbability) {
 			candidates = append(candidates, index)
 		}
 	}
@@ -46,25 +48,30 @@ func FindAgreements(parsed *document.Document, model *linear.Model) []Line {
 	return lines
 }
 
-// isRecordedDecision reports whether a typed note starts with "Agreed" or "Decision".
+// isRecordedDecision reports whether u says in so many words that something was decided in this meeting.
 func isRecordedDecision(u utterance) bool {
-	return !u.IsSpeech() && len(u.stems) > 1 && len(u.cues) > 0 && u.cues[0].Class == "settled" && u.cues[0].Start <= 2 && !u.isQuestion() && !u.hasCue("deferral")
+	declaration := declarations.Find(u.Words)
+	isLabelled := !u.IsSpeech() && len(u.cues) > 0 && u.cues[0].Class == cueSettled && u.cues[0].Start == 0
+	isDeclared := declaration.Exists() && u.Tokens[declaration.Start].Start < u.text[0].Start && !slices.Contains(u.Words, "last")
+	return len(u.stems) > 1 && (isLabelled || isDeclared) && !u.isAsking() && !slices.Contains(u.Words[:declaration.Start], "if")
 }
 
 func isSameDecision(left, right utterance) bool {
 	const minDistantSimilarity = 0.5
 	distance := max(left.Index-right.Index, right.Index-left.Index)
-	return distance == 1 && left.BlockIndex != right.BlockIndex && left.IsSpeech() ||
-		(distance <= contextWindow && left.IsSpeech() && document.CountSharedStems(left.stems, right.stems) > 0) ||
+	if isRecordedDecision(left) && isRecordedDecision(right) {
+		distance = contextWindow + 1
+	}
+	return (distance <= contextWindow && left.IsSpeech() && document.CountSharedStems(left.stems, right.stems) > 0) ||
 		document.CompareStems(left.stems, right.stems) >= minDistantSimilarity
 }
 
 // wordAgreement turns "we're going with the tab bar" into "Go with the tab bar".
 func wordAgreement(u utterance) grammar.Text {
-	text := slices.Clone(u.text)
+	text := writeDaysAsDigits(slices.Clone(u.text))
 	switch {
 	case len(text) > 2 && text[0].Word == "we" && text[1].Word == "are" && grammar.IsGerund(text[2].Token):
-		text = text[2:]
+		text = slices.Concat(grammar.Text{grammar.NewWord(text[2].BaseVerb)}, text[3:])
 	case len(text) > 2 && text[0].Word == "we" && !grammar.Auxiliaries.Has(text[1].Word) && text[1].Word != "need":
 		text = trimEdges(text[1:], leadIns)
 	case len(text) > 2 && text[len(text)-2].Word == "it" && text[len(text)-1].Word == "is":
@@ -82,58 +89,15 @@ func wordAgreement(u utterance) grammar.Text {
 	return text
 }
 
-func buildFeatures(utterances []utterance, index int) linear.Features {
-	current := utterances[index]
-	var features linear.Features
-	role := describeRole(current)
-	features.Add("bias")
-	features.Add("role", role)
-	features.Add("content", strconv.Itoa(min(len(current.stems), 4)+min(len(current.stems)/9, 1)))
-	features.AddIf(current.isQuestion(), "question", role)
-	features.Add("opening", current.WordAt(0))
-	features.Add("ending", current.WordAt(len(current.Words)-1))
-	features.Add("first", current.text[0].Word)
-	features.Add("first pair", current.text[0].Word, current.text.WordAt(1))
-	features.Add("first tag", current.text[0].Tag)
-	for _, cue := range current.cues {
-		features.Add("cue", cue.Class)
-		features.Add("cue role", cue.Class, role)
-		features.Add("cue words", current.Words[cue.Start:cue.End]...)
-	}
-	for _, word := range []string{"so", "then", "i", "you", "was", "were", "would", "because"} {
-		features.AddIf(slices.Contains(current.Words, word), "word", word)
-	}
-	features.AddIf(slices.ContainsFunc(current.Tokens, func(token document.Token) bool { return token.Tag == "VBD" }), "past")
-	for offset := -contextWindow; offset <= contextWindow; offset++ {
-		if position := index + offset; offset != 0 && position >= 0 && position < len(utterances) {
-			addContextFeatures(&features, current, utterances[position], offset)
+// writeDaysAsDigits turns "February fifteenth" into "February 15".
+func writeDaysAsDigits(text grammar.Text) grammar.Text {
+	words := listWords(text)
+	for index := len(text) - 1; index > 0; index-- {
+		if day, length := duedate.ReadSpelledDay(words, index); length > 0 {
+			text = slices.Concat(text[:index], grammar.Text{grammar.NewWord(strconv.Itoa(day))}, text[index+length:])
 		}
 	}
-	features.AddIf(index < 2 || index >= len(utterances)-1, "edge")
-	return features
-}
-
-// describeRole returns the strongest class of cue in u.
-func describeRole(u utterance) string {
-	for _, class := range []string{"personal", "deferral", "settled", "poll", "proposal", "procedure", "plan", "choice", "dissent", "assent"} {
-		if u.hasCue(class) {
-			return class
-		}
-	}
-	return "none"
-}
-
-func addContextFeatures(features *linear.Features, current, other utterance, offset int) {
-	side, otherRole := strconv.FormatBool(offset > 0), describeRole(other)
-	isBare := strconv.FormatBool(len(other.stems) <= 1)
-	if offset >= -2 && offset <= 3 {
-		features.Add("neighbor", strconv.Itoa(offset), otherRole, isBare)
-	}
-	if offset == 1 || offset == -1 {
-		features.Add("neighbor role", side, otherRole, isBare, describeRole(current))
-	}
-	features.AddIf(len(other.stems) <= 1, "bare reply", side, otherRole)
-	features.AddIf(document.CountSharedStems(current.stems, other.stems) > 0, "repeats", side, otherRole)
+	return text
 }
 
 // BuildExamples returns a training example for each sentence with content. The positive ones are
@@ -147,7 +111,7 @@ func BuildExamples(parsed *document.Document, agreements []string) []linear.Exam
 		for index, current := range utterances {
 			scores[index] = document.CompareStems(document.CollectStems(wordAgreement(current).String()), document.CollectStems(agreement))
 			isParaphrase[index] = isParaphrase[index] || scores[index] >= minParaphraseScore
-			if scores[index] >= minParaphraseScore && (current.hasCue("settled") || current.hasCue("plan")) {
+			if scores[index] >= minParaphraseScore && (current.hasCue(cueSettled) || current.hasCue(cuePlan)) {
 				scores[index] += settledBonus
 			}
 		}

@@ -15,10 +15,18 @@ import (
 var wordsFile string
 
 var (
-	lists   = lexicon.ParseLists(wordsFile)
-	cues    = lists.Group("cue")
-	leadIns = lists.Set("lead-ins")
-	closers = lists.Set("closers")
+	lists             = lexicon.ParseLists(wordsFile)
+	cues              = lists.Group("cue")
+	leadIns           = lists.Set("lead-ins")
+	closers           = lists.Set("closers")
+	topicOpeners      = lists.Set("topic openers")
+	pointLeadIns      = lists.Set("point lead-ins")
+	dependentOpenings = lists.Set("dependent openings")
+	smallTalk         = lists.Set("small talk")
+	vagueNouns        = lists.Set("vague nouns")
+	questionWords     = lists.Set("question words")
+	conclusionMarkers = lists.Set("conclusion markers")
+	declarations      = lists.Set("declarations")
 )
 
 // Line is a line of the minutes, with the sentence that supports it.
@@ -42,7 +50,7 @@ func buildUtterances(parsed *document.Document) []utterance {
 		if !sentence.IsEnglish || sentence.Block.Kind == document.BlockCode {
 			continue
 		}
-		text := trimEdges(removeFillers(sentence), leadIns)
+		text := dropEmptyClauses(trimEdges(removeFillers(sentence), leadIns))
 		utterances = append(utterances, utterance{Sentence: sentence, cues: cues.FindAll(sentence.Words), text: text, stems: collectContentStems(text)})
 	}
 	return utterances
@@ -109,6 +117,20 @@ func trimEdges(text grammar.Text, prefixes *lexicon.PhraseSet) grammar.Text {
 	}
 }
 
+// dropEmptyClauses removes the reactions around a statement, as in "that's right, we extend the pilot, good idea".
+func dropEmptyClauses(text grammar.Text) grammar.Text {
+	isComma := func(piece grammar.Piece) bool { return piece.Word == "," || piece.Word == ":" }
+	if comma := slices.IndexFunc(text, isComma); comma > 0 && len(collectContentStems(text[:comma])) == 0 {
+		return dropEmptyClauses(trimEdges(text[comma:], leadIns))
+	}
+	for comma, piece := range slices.Backward(text) {
+		if isComma(piece) && len(collectContentStems(text[comma:])) == 0 {
+			return dropEmptyClauses(trimEdges(text[:comma], leadIns))
+		}
+	}
+	return text
+}
+
 // isDiscourseMarker tells "no, we can't" from "no auction", and "good, next" from "good coffee".
 func isDiscourseMarker(text grammar.Text, opener lexicon.Match) bool {
 	if opener.End == len(text) || (text[0].Word != "no" && !text[0].HasTag("JJ")) || text[0].Word == "okay" {
@@ -123,7 +145,7 @@ func collectContentStems(text grammar.Text) []string {
 	var content []string
 	words := listWords(text)
 	for index := 0; index < len(words); index++ {
-		if cue := cues.MatchAt(words, index); cue.Exists() && cue.Class != "choice" {
+		if cue := cues.MatchAt(words, index); cue.Exists() && cue.Class != "choice" && cue.Class != "procedure" && cue.Class != cueDeferral {
 			index = cue.End - 1
 		} else if text[index].Entity != nil {
 			content = append(content, text[index].Text)

@@ -15,7 +15,7 @@ type tokenView struct {
 	// shape is the token's capitalization, and whether its position or its writer makes that informative.
 	shape string
 	// entry summarizes the dictionary entry, and group is a word class or a noun category.
-	entry, group string
+	entry, flags, group string
 	// known describes the Atlas name that covers the token.
 	known string
 }
@@ -97,13 +97,13 @@ func describeEntry(token document.Token) string {
 		return "compound" + strconv.FormatBool(len(first) < 4)
 	}
 	rarities := [...]string{"name", "frequent", "frequent", "common", "rare", "rare"}
-	return rarities[entry.Rarity] + strings.TrimSuffix(entry.Flags, "a")
+	return rarities[entry.Rarity] + strings.TrimRight(entry.Flags, "awm")
 }
 
 func buildViews(sentence *document.Sentence, matches []match, documentUsage usage) []tokenView {
 	views := make([]tokenView, len(sentence.Tokens))
 	for position, token := range sentence.Tokens {
-		view := tokenView{word: token.Word, tag: token.Tag, shape: getShape(token.Text), entry: describeEntry(token), group: wordClasses.GetClass(token.Word)}
+		view := tokenView{word: token.Word, tag: token.Tag, shape: getShape(token.Text), entry: describeEntry(token), flags: token.Entry.Flags, group: wordClasses.GetClass(token.Word)}
 		switch {
 		case view.shape == "Title" && isInitial(sentence, position):
 			view.shape = "Initial"
@@ -128,7 +128,7 @@ func buildViews(sentence *document.Sentence, matches []match, documentUsage usag
 
 // buildFeatures returns the features of each token of sentence.
 func buildFeatures(sentence *document.Sentence, matches []match, documentUsage usage) []linear.Features {
-	const typicalFeatureCount = 64
+	const typicalFeatureCount = 72
 	views := buildViews(sentence, matches, documentUsage)
 	getView := func(position int) tokenView {
 		if position < 0 || position >= len(views) {
@@ -164,6 +164,8 @@ func addOwnFeatures(features *linear.Features, view tokenView) {
 	features.Add("shape", view.shape)
 	features.Add("entry", view.entry)
 	features.Add("group", view.group)
+	features.AddIf(strings.ContainsAny(view.flags, "lc"), "place", view.shape)
+	features.AddIf(strings.Contains(view.flags, "g"), "given name", view.shape)
 	features.Add("shape entry", view.shape, view.entry)
 	features.Add("shape group", view.shape, view.group)
 	features.Add("shape tag", view.shape, view.tag)
@@ -186,6 +188,7 @@ func addNeighborFeatures(features *linear.Features, side string, view, near, far
 	features.Add(side, "group entry", near.group, view.entry)
 	features.Add(side, "entry shape", near.entry, near.shape, view.shape)
 	features.Add(side, "entries", near.entry, view.entry)
+	features.AddIf(strings.ContainsAny(view.flags, "lc"), side, "place", near.word)
 	features.AddIf(near.known != "", side, "known", near.known, view.shape)
 	if view.known != "" {
 		features.Add(side, "known word", view.known, near.word)

@@ -16,6 +16,8 @@ const (
 	formSurname nameForm = "surname"
 )
 
+var apostropheRemover = strings.NewReplacer("'", "", "’", "")
+
 type spelling struct {
 	words  []string
 	form   nameForm
@@ -69,6 +71,9 @@ func (x *index) add(entity *document.Entity) {
 	}
 	words := splitName(entity.Name)
 	x.addSpelling(words, formFull, entity)
+	if strings.ContainsAny(entity.Name, "'’") {
+		x.addSpelling(splitName(apostropheRemover.Replace(entity.Name)), formFull, entity)
+	}
 	if len(words) < 2 {
 		return
 	}
@@ -79,7 +84,11 @@ func (x *index) add(entity *document.Entity) {
 	case entity.Kind == document.KindProject && last == "project":
 		x.addSpelling(words[:len(words)-1], formFull, entity)
 	case wordClasses.GetClass(first) != classHonorific:
-		x.addSpelling(words[:1], formFirst, entity)
+		for length := 1; length < len(words); length++ {
+			if !lowercaseWords.Has(words[length-1]) && words[length-1] != "&" {
+				x.addSpelling(words[:length], formFirst, entity)
+			}
+		}
 	}
 	if entity.Kind == document.KindPerson {
 		x.addSpelling(words[len(words)-1:], formSurname, entity)

@@ -5,8 +5,10 @@ package names
 import (
 	_ "embed"
 	"slices"
+	"strings"
 
 	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/lexicon"
 	"daymark/server/internal/extract/linear"
 )
@@ -18,19 +20,26 @@ var (
 	lists           = lexicon.ParseLists(wordsFile)
 	wordClasses     = lists.Group("class")
 	excludedClasses = lists.Set("excluded classes")
+	fileExtensions  = lists.Set("file extensions")
 	lowercaseWords  = lists.Set("lowercase words")
 	kinds           = [...]document.EntityKind{document.KindPerson, document.KindProject, document.KindOrganization}
 )
 
 const (
-	// LabelCount covers label 0 (no name), and a begin and an inside label for each kind.
-	LabelCount = 1 + 2*len(kinds)
+	// LabelCount covers label 0 (an ordinary word), a begin and an inside label for each kind, and otherLabel.
+	LabelCount = 2 + 2*len(kinds)
+	// otherLabel is for the proper nouns that are no entities, such as places and products.
+	otherLabel = LabelCount - 1
 	// minNameProbability is the probability from which a token is part of a name.
 	minNameProbability = 0.5
-	classHonorific     = "honorific"
+	// minInitialWordProbability applies to a dictionary word whose capital may only start the sentence.
+	minInitialWordProbability = 0.75
+	classHonorific            = "honorific"
 )
 
 func getBeginLabel(kindIndex int) int { return 1 + 2*kindIndex }
+
+func getNameProbability(marginal []float64) float64 { return 1 - marginal[0] - marginal[otherLabel] }
 
 // occurrence is a span that holds a name, before it is resolved to an entity.
 type occurrence struct {
@@ -73,14 +82,16 @@ func isAnnotated(sentence *document.Sentence, span document.Span) bool {
 // findOccurrences combines the tagger's spans with the matches of known names.
 func findOccurrences(sentence *document.Sentence, nameIndex *index, documentUsage usage, model *linear.Model) []occurrence {
 	matches := nameIndex.findMatches(sentence)
-	var occurrences []occurrence
+	var marginals [][]float64
 	if sentence.IsEnglish && sentence.Block.Kind != document.BlockCode {
-		occurrences = decode(sentence, model.ComputeMarginals(buildFeatures(sentence, matches, documentUsage)))
+		marginals = model.ComputeMarginals(buildFeatures(sentence, matches, documentUsage))
 	}
+	occurrences := decode(sentence, marginals)
 	for _, found := range matches {
+		isProbable := marginals != nil && getNameProbability(marginals[found.Start]) >= getMinKnownProbability(found)
 		overlaps := func(o occurrence) bool { return o.Overlaps(found.Span) }
 		position := slices.IndexFunc(occurrences, overlaps)
-		if position >= 0 && isDifferentName(occurrences[position], found) || position < 0 && !isUnambiguous(sentence, found) {
+		if position >= 0 && isDifferentName(occurrences[position], found) || position < 0 && !isProbable && !isUnambiguous(sentence, found) {
 			continue
 		}
 		known := occurrence{Span: found.Span, sentence: sentence}
@@ -91,6 +102,18 @@ func findOccurrences(sentence *document.Sentence, nameIndex *index, documentUsag
 		occurrences = append(slices.DeleteFunc(occurrences, overlaps), known)
 	}
 	return occurrences
+}
+
+// getMinKnownProbability returns the tagger's probability from which a word is the known name that it spells.
+func getMinKnownProbability(found match) float64 {
+	const minFullNameProbability, minFirstNameProbability = 0.08, 0.3
+	switch {
+	case found.form == formFull:
+		return minFullNameProbability
+	case found.form == formFirst && found.entities[0].Kind == document.KindPerson:
+		return minFirstNameProbability
+	}
+	return minNameProbability
 }
 
 // isDifferentName reports whether tagged is a longer name that contains found by coincidence,
@@ -109,7 +132,7 @@ func isDifferentName(tagged occurrence, found match) bool {
 func isUnambiguous(sentence *document.Sentence, found match) bool {
 	token, entity := sentence.Tokens[found.Start], found.entities[0]
 	switch {
-	case found.Length() > 1 || slices.Contains(sentence.Block.LinkedEntityIDs, entity.ID) && token.IsCapitalized():
+	case found.Length() > 1 && (found.form == formFull || entity.Kind == document.KindPerson) || slices.Contains(sentence.Block.LinkedEntityIDs, entity.ID) && token.IsCapitalized():
 		return true
 	case found.form == formSurname || (found.form == formFirst && entity.Kind != document.KindPerson):
 		return false
@@ -118,6 +141,10 @@ func isUnambiguous(sentence *document.Sentence, found match) bool {
 	case !sentence.IsEnglish:
 		return token.IsCapitalized() || found.form == formFull || !token.Entry.IsCommonWord()
 	}
+	next := sentence.WordAt(found.End)
+	if isVerb := grammar.Determiners.Has(next) || grammar.ObjectPronouns.Has(next); found.form == formFull && token.IsCapitalized() && !isVerb {
+		return true
+	}
 	return !token.Entry.IsCommonWord() || (token.IsCapitalized() && !isInitial(sentence, found.Start))
 }
 
@@ -125,14 +152,14 @@ func isUnambiguous(sentence *document.Sentence, found match) bool {
 func decode(sentence *document.Sentence, marginals [][]float64) []occurrence {
 	var occurrences []occurrence
 	for position, row := range marginals {
-		if 1-row[0] < minNameProbability {
+		if getNameProbability(row) < minNameProbability {
 			continue
 		}
 		beginProbability := 0.0
 		for kindIndex := range kinds {
 			beginProbability += row[getBeginLabel(kindIndex)]
 		}
-		if len(occurrences) == 0 || occurrences[len(occurrences)-1].End < position || beginProbability > (1-row[0])/2 {
+		if len(occurrences) == 0 || occurrences[len(occurrences)-1].End < position || beginProbability > getNameProbability(row)/2 {
 			occurrences = append(occurrences, occurrence{Span: document.Span{Start: position}, sentence: sentence})
 		}
 		last := &occurrences[len(occurrences)-1]
@@ -144,7 +171,10 @@ func decode(sentence *document.Sentence, marginals [][]float64) []occurrence {
 	for position := range occurrences {
 		occurrences[position].trim()
 	}
-	return slices.DeleteFunc(occurrences, func(o occurrence) bool { return o.Length() == 0 })
+	return slices.DeleteFunc(occurrences, func(o occurrence) bool {
+		isLoneWord := o.Length() == 1 && sentence.Tokens[o.Start].Entry.IsWord() && !sentence.Tokens[o.Start].Entry.IsGivenName()
+		return o.Length() == 0 || (isLoneWord && isInitial(sentence, o.Start) && getNameProbability(marginals[o.Start]) < minInitialWordProbability)
+	})
 }
 
 // trim removes titles, punctuation, possessives and the word "project" from the ends of the span.
@@ -156,7 +186,7 @@ func (o *occurrence) trim() {
 	for o.Length() > 0 {
 		first, last := o.sentence.Tokens[o.Start], o.sentence.Tokens[o.End-1]
 		switch {
-		case isAffix(first) || (isPerson && wordClasses.GetClass(first.Word) == classHonorific && !first.Entry.IsGivenName()):
+		case isAffix(first) || (wordClasses.GetClass(first.Word) == "job title" && len(first.Word) <= 4 && first.Text == strings.ToUpper(first.Text)) || (isPerson && wordClasses.GetClass(first.Word) == classHonorific && !first.Entry.IsGivenName()):
 			o.Start++
 		case isAffix(last) && (isPerson || last.Word != "'s"):
 			o.End--
@@ -167,6 +197,7 @@ func (o *occurrence) trim() {
 }
 
 // BuildSequences returns training sequences for the tagger, labelled by the Names of parsed.
+// A name of any other kind than the three gets otherLabel.
 func BuildSequences(parsed *document.Document, known []document.Entity) []linear.Sequence {
 	nameIndex, documentUsage := newIndex(parsed, known), collectUsage(parsed)
 	var sequences []linear.Sequence
@@ -177,7 +208,10 @@ func BuildSequences(parsed *document.Document, known []document.Entity) []linear
 		labels := make([]int, len(sentence.Tokens))
 		for _, name := range sentence.Names {
 			for position := name.Start; position < name.End; position++ {
-				labels[position] = getBeginLabel(slices.Index(kinds[:], name.Entity.Kind)) + min(position-name.Start, 1)
+				labels[position] = otherLabel
+				if kindIndex := slices.Index(kinds[:], name.Entity.Kind); kindIndex >= 0 {
+					labels[position] = getBeginLabel(kindIndex) + min(position-name.Start, 1)
+				}
 			}
 		}
 		sequences = append(sequences, linear.Sequence{Features: buildFeatures(sentence, nameIndex.findMatches(sentence), documentUsage), Labels: labels})

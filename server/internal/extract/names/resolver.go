@@ -2,6 +2,7 @@ package names
 
 import (
 	"cmp"
+	"path"
 	"slices"
 	"strings"
 
@@ -88,7 +89,7 @@ func (r *resolver) fitsPartialName(found occurrence, form nameForm, entity *docu
 	return !hasHonorific && (found.getKind() != document.KindPerson || !found.sentence.Tokens[found.Start].Entry.IsGivenName())
 }
 
-// isValidName rejects the spans that name a day, a relative, a tool or a team.
+// isValidName rejects the spans that name a day, a relative, a tool, a team or a file.
 func isValidName(found occurrence) bool {
 	const maxWordCount, maxLength = 8, 80
 	if found.Length() > maxWordCount || len(found.sentence.GetText(found.Span)) > maxLength {
@@ -97,7 +98,7 @@ func isValidName(found occurrence) bool {
 	return slices.ContainsFunc(found.sentence.Tokens[found.Start:found.End], func(token document.Token) bool {
 		class := wordClasses.GetClass(token.Word)
 		isExcluded := excludedClasses.Has(class) && (class != "particle" && class != classHonorific || !token.Entry.IsGivenName())
-		isAddress := strings.Contains(token.Word, "@") || strings.Contains(token.Word, "://") || strings.HasPrefix(token.Word, "www.")
+		isAddress := strings.ContainsAny(token.Word, "@/_") || fileExtensions.Has(path.Ext(token.Word))
 		return token.IsWord() && !isExcluded && !isAddress && len(token.Word) > 1 && getShape(token.Text) != "digit"
 	})
 }
@@ -133,3 +134,12 @@ func capitalizeParts(word string) string {
 	}
 	return strings.Join(parts, "-")
 }
+
+// IsListedWord reports whether word is a title, a relative or a calendar word, whose capital marks no name.
+func IsListedWord(word string) bool {
+	class := wordClasses.GetClass(word)
+	return class == classHonorific || class == "relative" || class == "calendar" || class == "month name"
+}
+
+// ListOrganizationSuffixes returns the words that commonly end an organization's name.
+func ListOrganizationSuffixes() []string { return lists.Items("class: organization suffix") }

@@ -32,6 +32,7 @@ const (
 	frameTransparent = "transparent"
 	frameNeeded      = "needed"
 	frameDue         = "due"
+	frameRequest     = "request"
 	frameRequested   = "requested"
 )
 
@@ -46,7 +47,9 @@ type candidate struct {
 	// framePosition is the skeleton position where the frame starts.
 	framePosition int
 	subject       subject
-	isTask        bool
+	// reading caches describeReading.
+	reading string
+	isTask  bool
 }
 
 // findCandidates fills p.candidates, in token order.
@@ -86,7 +89,7 @@ func (p *passage) mayHoldTasks() bool {
 func (p *passage) newCandidate(candidateForm form, position int, frame lexicon.Match) *candidate {
 	return &candidate{
 		passage: p, form: candidateForm, head: p.tokenIndexes[position], frame: frame.Class,
-		frameText: strings.Join(p.skeleton[frame.Start:frame.End], " "), framePosition: frame.Start, subject: p.findSubject(frame.Start),
+		frameText: strings.Join(p.skeleton[frame.Start:frame.End], " "), framePosition: frame.Start, subject: p.findSubject(frame),
 	}
 }
 
@@ -95,13 +98,14 @@ func (p *passage) matchVerb(position int) *candidate {
 	if !token.IsWord() || token.IsNumber() || (grammar.IsFunctionWord(token.Word) && token.Word != "do" && token.Word != "have") {
 		return nil
 	}
-	if own := verbFrames.MatchAt(p.skeleton, position); own.Exists() && p.isVerbAt(own.End) {
+	if own := verbFrames.MatchAt(p.skeleton, position); own.Exists() && (p.isVerbAt(own.End) || token.Word == "need") {
 		return nil
 	}
 	frame := p.matchFrame(position)
 	isCued := frame.Exists() && frame.Class != frameAnd && frame.Class != frameInfinitive && frame.Class != "or" && frame.Class != "negated"
-	isUnlistedVerb := token.BaseVerb == "" && (isCued && !token.Entry.IsWord() || grammar.Determiners.Has(p.WordAt(p.tokenIndexes[position]+1)) && position == 0)
-	if (token.Entry.VerbUsage == lexicon.VerbNever && !isUnlistedVerb) || frame.Class == "" {
+	isUnlistedVerb := token.BaseVerb == "" && (isCued && (!token.Entry.IsWord() || token.Tag == "VB") || grammar.Determiners.Has(p.WordAt(p.tokenIndexes[position]+1)) && position == 0)
+	isIrregularPast := token.Tag == "VBD" && grammar.IsPastForm(token) || token.Word == "found"
+	if (token.Entry.VerbUsage == lexicon.VerbNever && !isUnlistedVerb) || frame.Class == "" || isIrregularPast {
 		return nil
 	}
 	return p.newCandidate(formVerb, position, frame)
@@ -120,7 +124,7 @@ func (p *passage) matchFrame(position int) lexicon.Match {
 	frame := verbFrames.MatchBefore(p.skeleton, position)
 	if frame.Class == frameReminder || frame.Class == frameTransparent {
 		outer := p.matchFrame(frame.Start)
-		if frame.Class == frameTransparent || (outer.Exists() && outer.Class != frameAnd) {
+		if frame.Class == frameTransparent || (outer.Exists() && outer.Class != frameAnd && outer.Class != "negated") {
 			frame.Start, frame.Class = outer.Start, outer.Class
 		}
 	}
@@ -137,7 +141,7 @@ func (p *passage) matchFrame(position int) lexicon.Match {
 	switch {
 	case previous.Word == ",":
 		frame.Class = frameComma
-	case grammar.IsSeparator(previous) || (position == 1 && (previous.IsNumber() || !previous.IsWord())):
+	case grammar.IsSeparator(previous) || (position == 1 && !previous.IsWord()):
 		frame.Class = frameStart
 	case grammar.SubjectPronouns.Has(previous.Word) && previous.Word != "it":
 		frame.Class = "present"
@@ -185,9 +189,9 @@ func (p *passage) matchFragment() *candidate {
 		return nil
 	}
 	end := p.findSeparator(p.tokenIndexes[position])
-	hasDeadline := slices.ContainsFunc(p.dates, func(date duedate.Expression) bool { return p.Words[date.Start] == "due" || p.Words[date.Start] == "is" })
+	hasDeadline := slices.ContainsFunc(p.dates, func(date duedate.Expression) bool { return slices.Contains(p.Words[date.Start:date.End], "due") })
 	isPlainLine := p.StartsLine && (p.isListItem() || p.introduction != nil || start > 0) || start > 0
-	if !hasDeadline && (!isPlainLine || p.hasFiniteVerb(document.Span{Start: start, End: end})) {
+	if !hasDeadline && (!isPlainLine || p.NameAt(start) != nil && p.WordAt(p.NameAt(start).End) == "to" || p.hasFiniteVerb(document.Span{Start: start, End: end})) {
 		return nil
 	}
 	fragment := p.newCandidate(formFragment, position, lexicon.Match{Start: position, End: position, Class: frameStart})

@@ -8,6 +8,11 @@ import (
 	"daymark/server/internal/extract/lexicon"
 )
 
+const (
+	replyVolunteer = "volunteer"
+	replyRefuse    = "refuse"
+)
+
 // replyWindow is the number of sentences after a request in which its answer is expected.
 const replyWindow = 3
 
@@ -24,11 +29,12 @@ func (p *passage) listReplies() []*passage {
 func (p *passage) classifyReply() string {
 	const openingLength = 6
 	if volunteering.Find(p.Words).Exists() {
-		return "volunteer"
+		return replyVolunteer
 	}
 	class := ""
 	for _, cue := range replies.FindAll(p.Words[:min(len(p.Words), openingLength)]) {
-		if cue.Class == "refuse" {
+		// "Sure, but not today" accepts, and "yeah, no" refuses.
+		if cue.Class == replyRefuse && (class == "" || cue.Start <= 2) {
 			return cue.Class
 		}
 		if cue.Start <= 2 {
@@ -38,26 +44,25 @@ func (p *passage) classifyReply() string {
 	return class
 }
 
-// findReply returns the first answer to p, and its class.
-func (p *passage) findReply() (*passage, string) {
+// getReplyClass returns the class of the first answer to p.
+func (p *passage) getReplyClass() string {
 	for _, reply := range p.listReplies() {
 		if class := reply.classifyReply(); class != "" {
-			return reply, class
+			return class
 		}
 		if !p.isSameBlock(reply) {
 			break
 		}
 	}
-	return nil, ""
+	return ""
 }
 
 func (c *candidate) addDialogueFeatures(set *featureSet) {
-	_, reply := c.findReply()
+	reply := c.getReplyClass()
 	set.add("reply", reply)
 	set.add("reply frame", reply, c.frame, c.subject.class)
-	set.addIf(slices.ContainsFunc(c.listReplies(), func(p *passage) bool { return p.classifyReply() == "volunteer" }), "volunteer follows", c.subject.class)
+	set.addIf(slices.ContainsFunc(c.listReplies(), func(p *passage) bool { return p.classifyReply() == replyVolunteer }), "volunteer follows", c.subject.class)
 	set.addIf(c.findAddressee() != nil, "addressee")
-	set.addIf(meetingProcedure.MatchAt(c.Words, c.head).Exists(), "procedure")
 	set.addIf(slices.Contains(c.Words[c.head:], "now"), "now")
 	set.addIf(c.isVolunteering(), "volunteering")
 }
@@ -100,4 +105,18 @@ func (c *candidate) findAssignee() *document.Entity {
 		return nil
 	}
 	return c.subject.person
+}
+
+// acceptsRequest reports whether c only confirms the task just asked for: "Sure, I'll call him tomorrow".
+func (c *candidate) acceptsRequest() bool {
+	if !c.IsSpeech() || c.previous == nil || c.findEarlierVerb() != nil && c.findEarlierVerb().isTask {
+		return false
+	}
+	requests := c.previous.listTasks()
+	if len(requests) == 0 || c.classifyReply() == replyRefuse {
+		return false
+	}
+	request := requests[len(requests)-1]
+	hasPronoun := grammar.ObjectPronouns.Has(c.WordAt(c.head+1)) || c.WordAt(c.head+1) == "that" || c.WordAt(c.head+2) == "it"
+	return hasPronoun && (request.getVerb() == c.getVerb() || (request.frame == "ask" || request.subject.class == subjectOther) && c.classifyReply() != "")
 }

@@ -45,7 +45,22 @@ func (p *passage) isDeadline(date duedate.Expression) bool {
 	clause := document.Span{Start: grammar.FindClauseStart(p.Sentence, date.Start), End: p.findSeparator(date.End)}
 	isAlone := !slices.ContainsFunc(p.tokenIndexes, func(index int) bool { return clause.Contains(index) && !grammar.IsFunctionWord(p.Words[index]) })
 	isAlone = isAlone && !slices.Contains(p.Words[clause.Start:clause.End], "not")
-	return isAlone || deadlineWords.Find(p.Words[clause.Start:date.End]).Exists() || (date.Role == duedate.RoleDeadline && p.Words[date.Start] != "until")
+	return isAlone || deadlineWords.Find(p.Words[clause.Start:date.End]).Exists()
+}
+
+// refersBack reports whether the task's words point at what precedes them, as "sign it" does.
+func (c *candidate) refersBack(area scope) bool {
+	return area.title.Length() == 1 || slices.ContainsFunc(c.Words[area.title.Start:area.title.End], func(word string) bool {
+		return word == "it" || word == "them" || word == "that" || word == "one" || word == "her" || word == "him"
+	})
+}
+
+// isBareDeadline reports whether the passage gives a deadline without naming what is due.
+func (p *passage) isBareDeadline(date duedate.Expression) bool {
+	return p.isDeadline(date) && !slices.ContainsFunc(p.tokenIndexes, func(index int) bool {
+		isInClause := index >= grammar.FindClauseStart(p.Sentence, date.Start) && index < date.Start
+		return isInClause && p.Tokens[index].HasTag("NN") && p.NameAt(index) == nil && !deadlineWords.Has(p.Words[index])
+	})
 }
 
 // findDueDate looks in the task's own words first, then further and further around them.
@@ -62,30 +77,43 @@ func (c *candidate) findDueDate(area scope, today time.Time) *duedate.Expression
 	if date := c.findDate(area.before, introduces); date != nil {
 		return date
 	}
-	if date := c.findDate(area.after, c.isDeadline); date != nil {
+	if date := c.findDate(area.after, c.isBareDeadline); date != nil {
 		return date
 	}
-	if date := c.findDate(area.before, c.isDeadline); date != nil {
+	if date := c.findDate(area.before, c.getBackwardFilter(c.passage, area)); date != nil {
 		return date
 	}
 	if first := c.listTasks()[0]; first != c && (c.frame == frameAnd || c.frame == frameComma || c.frame == frameStart) {
-		if date := c.findDate(document.Span{End: first.head}, c.isDeadline); date != nil {
+		if date := c.findDate(document.Span{End: first.head}, c.isBareDeadline); date != nil {
 			return date
 		}
 		if date := c.findDate(document.Span{End: min(first.head, 2)}, acceptAnyDate); date != nil {
 			return date
 		}
 	}
-	if date := c.findNeighborDate(); date != nil {
+	if date := c.findNeighborDate(area); date != nil {
 		return date
 	}
 	return c.findSectionDate(today)
 }
 
+// getBackwardFilter accepts the deadlines in earlier, which precedes the task, that can be the task's own.
+func (c *candidate) getBackwardFilter(earlier *passage, area scope) func(duedate.Expression) bool {
+	if !c.refersBack(area) {
+		return earlier.isBareDeadline
+	}
+	return func(date duedate.Expression) bool {
+		return date.Role == duedate.RoleDeadline || earlier.isDeadline(date)
+	}
+}
+
 // findNeighborDate reads a deadline from an adjacent sentence that has no task, a reply, or another cell of the row.
-func (c *candidate) findNeighborDate() *duedate.Expression {
+func (c *candidate) findNeighborDate(area scope) *duedate.Expression {
 	for _, neighbor := range c.listNeighbors() {
-		isEligible := neighbor.isDeadline
+		isEligible := neighbor.isBareDeadline
+		if neighbor.Index < c.Index {
+			isEligible = c.getBackwardFilter(neighbor, area)
+		}
 		if neighbor.Block.Kind == document.BlockTableRow || (neighbor.IsSpeech() && neighbor.Index > c.Index && neighbor.classifyReply() != "" && neighbor.classifyReply() != "refuse") {
 			isEligible = acceptAnyDate
 		}

@@ -1,6 +1,8 @@
 package tasks
 
 import (
+	"slices"
+
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
@@ -41,14 +43,15 @@ func (c *candidate) findTitleEnd(limit int) int {
 // endsAfterDate reports whether the words after date start something else: "call Ana by Friday she leaves".
 func (c *candidate) endsAfterDate(date duedate.Expression) bool {
 	next := c.WordAt(date.End)
-	return date.Role != duedate.RoleReference && date.Start > c.head+1 && !grammar.Prepositions.Has(next) && next != "re"
+	return date.Role != duedate.RoleReference && !grammar.Prepositions.Has(next) && !grammar.Determiners.Has(next) && c.NameAt(date.End) == nil ||
+		date.Role != duedate.RoleReference && date.Start > c.head+1 && (next == "to" && c.TokenAt(date.End+1).Tag == "VB" || !grammar.Prepositions.Has(next))
 }
 
 func (c *candidate) isTitleBoundary(index int, takesClause bool) bool {
 	token, next := c.Tokens[index], c.TokenAt(index+1)
 	switch {
 	case token.Word == ",":
-		return !c.continuesList(index) && !c.isPause(index)
+		return !c.continuesList(index) && !c.isPause(index) && !(index == c.head+1 && lexicon.IsActionVerb(next.Word))
 	case token.Word == ":":
 		return c.Words[index-1] != "re" && index > c.head+1
 	case grammar.IsSeparator(token):
@@ -58,7 +61,7 @@ func (c *candidate) isTitleBoundary(index int, takesClause bool) bool {
 	case token.Word == "then":
 		return true
 	case token.Word == "and" || token.Word == "or":
-		return c.startsPredicate(index+1) && index > c.head+1
+		return c.startsPredicate(index+1) && index > c.head+1 && !(c.WordAt(index-2) == "," && index == c.head+3)
 	case token.Word == "before" || token.Word == "after" || token.Word == "until":
 		return index > c.head+1
 	case token.Word == "as":
@@ -81,7 +84,7 @@ func (c *candidate) isObjectPosition(index int) bool {
 // startsClause reports whether a new clause starts at index without punctuation, as in run-on typing.
 func (c *candidate) startsClause(index int, takesClause bool) bool {
 	word, previous := c.Words[index], c.Words[index-1]
-	if takesClause || clauseOpeners.Has(previous) || grammar.Subordinators.Has(previous) {
+	if takesClause || slices.ContainsFunc(c.Words[c.head:index], clauseOpeners.Has) && previous != "that" || clauseOpeners.Has(previous) || grammar.Subordinators.Has(previous) {
 		return false
 	}
 	if word == "it" || word == "you" || word == "there" {
@@ -90,7 +93,7 @@ func (c *candidate) startsClause(index int, takesClause bool) bool {
 	if name := c.NameAt(index); name != nil {
 		return index > c.head+1 && !grammar.Prepositions.Has(previous) && grammar.IsFiniteVerb(c.Sentence, name.End)
 	}
-	return grammar.SubjectPronouns.Has(word) || (grammar.Auxiliaries.Has(word) && index > c.head+1 && previous != "to" && !grammar.Determiners.Has(previous))
+	return grammar.SubjectPronouns.Has(word) || (grammar.Auxiliaries.Has(word) && c.NameAt(index) == nil && index > c.head+1 && previous != "to" && !grammar.Determiners.Has(previous))
 }
 
 // startsPredicate reports whether a clause or a verb phrase, rather than a noun, starts at index.

@@ -6,10 +6,14 @@ import (
 	"strings"
 
 	"daymark/server/internal/extract/document"
-	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/lexicon"
 	"daymark/server/internal/extract/linear"
+)
+
+const (
+	constructionImperative = "imperative"
+	constructionFramed     = "framed"
 )
 
 // featureSet adds each feature alone, for the kind of source, and for the kind of construction.
@@ -36,17 +40,18 @@ func (c *candidate) getConstruction() string {
 	case c.form == formFragment || c.form == formNoun:
 		return string(c.form)
 	case c.frame == frameStart || c.frame == frameComma || c.frame == frameBare:
-		return "imperative"
+		return constructionImperative
 	case c.frame == frameAnd || c.frame == frameInfinitive:
 		return c.frame
 	}
-	return "framed"
+	return constructionFramed
 }
 
 // buildFeatures describes c. Earlier candidates must be decided.
 func (c *candidate) buildFeatures() linear.Features {
 	set := &featureSet{source: strconv.FormatBool(c.IsSpeech()), construction: c.getConstruction()}
 	set.add("bias")
+	c.addVerdictFeatures(set)
 	c.addFrameFeatures(set)
 	c.addHeadFeatures(set)
 	c.addClauseFeatures(set)
@@ -56,6 +61,21 @@ func (c *candidate) buildFeatures() linear.Features {
 		c.addLayoutFeatures(set)
 	}
 	return set.Features
+}
+
+func (c *candidate) addVerdictFeatures(set *featureSet) {
+	// A feature that is repeated learns faster and survives dropout, which makes it the default.
+	const verdictRepeatCount = 4
+	support, objections := c.getSupport(), c.listObjections()
+	isOpposed := strconv.FormatBool(len(objections) > 0)
+	for repeat := range verdictRepeatCount {
+		set.Add("verdict", support, isOpposed, set.source, strconv.Itoa(repeat))
+	}
+	set.add("support", support, isOpposed)
+	set.add("support date", support, strconv.FormatBool(c.hasDueDate()))
+	for _, objection := range objections {
+		set.add("objection", objection)
+	}
 }
 
 func (c *candidate) addFrameFeatures(set *featureSet) {
@@ -92,73 +112,12 @@ func (c *candidate) addFrameFeatures(set *featureSet) {
 func (c *candidate) findEarlierVerb() *candidate {
 	var earlier *candidate
 	for _, other := range c.candidates {
-		isClearVerb := other.form != formFragment && other.frame != frameBare && other.describeReading() == "verb"
+		isClearVerb := other.form != formFragment && other.frame != frameBare && other.describeReading() == readingVerb
 		if other.head < c.head && (other.isTask || isClearVerb) {
 			earlier = other
 		}
 	}
 	return earlier
-}
-
-// describeNext returns the class of the word after the head.
-func (c *candidate) describeNext() string {
-	index := c.head + 1
-	token := c.TokenAt(index)
-	switch {
-	case c.NameAt(index) != nil:
-		return "name"
-	case c.findDateAt(index) != nil && c.findDateAt(index).Role != duedate.RoleReference:
-		return "date"
-	case !token.IsWord():
-		return "end"
-	case grammar.Determiners.Has(token.Word) || grammar.ObjectPronouns.Has(token.Word):
-		return "object"
-	case grammar.Auxiliaries.Has(token.Word) || token.Word == "'s":
-		return "auxiliary"
-	case grammar.IsFunctionWord(token.Word) || grammar.Particles.Has(token.Word):
-		return token.Word
-	case token.IsNumber():
-		return "number"
-	case grammar.IsPastForm(token):
-		return "past " + strconv.FormatBool(c.TokenAt(index+1).HasTag("NN"))
-	}
-	return token.Tag[:min(len(token.Tag), 2)]
-}
-
-// describeReading tells whether the head reads as a verb, or as a noun as in "Call went well".
-func (c *candidate) describeReading() string {
-	next, isAction := c.describeNext(), lexicon.IsActionVerb(c.getVerb())
-	usage := c.Tokens[c.head].Entry.VerbUsage
-	switch {
-	case next == "object" || (next == "name" && isAction):
-		return "verb"
-	case next == "auxiliary" || next == "of" || next == "past false" || c.hasOwnPredicate():
-		return "noun"
-	case next == "end" || next == "date":
-		return "alone"
-	case isAction && (usage == lexicon.VerbMostly || grammar.Particles.Has(next)):
-		return "verb"
-	case isAction || usage == lexicon.VerbMostly:
-		return "likely verb"
-	}
-	return "likely noun"
-}
-
-// hasOwnPredicate reports whether a tensed verb follows the head before any other clause starts.
-func (c *candidate) hasOwnPredicate() bool {
-	for index := c.head + 1; index < c.findSeparator(c.head); index++ {
-		word := c.Words[index]
-		if grammar.SubjectPronouns.Has(word) || grammar.Subordinators.Has(word) || clauseOpeners.Has(word) || word == "and" {
-			return false
-		}
-		isPlural := c.Tokens[index].Tag == "VBZ" && c.Tokens[index].Entry.NounCategory > 0
-		isAdjective := grammar.IsPastForm(c.Tokens[index]) && c.TokenAt(index+1).HasTag("NN")
-		isInDate := c.findDateAt(index) != nil
-		if grammar.IsFiniteVerb(c.Sentence, index) && (grammar.Auxiliaries.Has(word) || !isPlural && !isAdjective && !isInDate) {
-			return true
-		}
-	}
-	return false
 }
 
 func (c *candidate) addHeadFeatures(set *featureSet) {
@@ -186,26 +145,16 @@ func (c *candidate) addHeadFeatures(set *featureSet) {
 func (c *candidate) addClauseFeatures(set *featureSet) {
 	end := c.findTitleEnd(len(c.Words))
 	before, clause, after := c.Words[:c.head], c.Words[c.head:end], c.Words[end:]
-	set.addIf(c.isQuestion(), "question", strconv.FormatBool(c.frame == "ask"))
-	set.addIf(hedges.Find(before).Exists(), "hedge before")
-	set.addIf(hedges.Find(c.Words[c.head:]).Exists(), "hedge after")
-	set.addIf(conditions.Find(before).Exists() && len(c.urgencyCues) == 0, "condition before")
+	set.addIf(c.isQuestion(), "question", c.frame)
 	set.addIf(conditions.Find(after).Exists() && len(c.urgencyCues) == 0, "condition after")
-	set.addIf(habits.Find(c.Words[c.getLeadStart():end]).Exists(), "habit")
-	set.addIf(withdrawals.Find(after).Exists() || withdrawals.MatchBefore(c.Words, end).Exists(), "withdrawn")
 	set.addIf(slices.Contains(after, "but"), "but after")
 	set.addIf(slices.ContainsFunc(before, func(word string) bool { return word == "\"" || word == "“" }), "quoted")
-	set.addIf(slices.Contains(c.Words[grammar.FindClauseStart(c.Sentence, c.head):c.head], "not") && c.frame != frameReminder, "not before")
 	set.addIf(len(c.urgencyCues) > 0, "urgency")
 	set.add("length", strconv.Itoa(min(len(clause), 4)+min(len(clause)/9, 1)))
 	set.addIf(slices.ContainsFunc(c.Names, func(name document.Name) bool { return name.Start > c.head && name.Start < end }), "name")
 	for _, date := range c.dates {
 		isClose := date.Start <= end+1 && date.End >= c.getLeadStart()-1
 		set.add("date", string(date.Role), strconv.FormatBool(isClose))
-	}
-	if next := c.next; c.isSameBlock(next) && !next.StartsLine {
-		cue := withdrawals.Find(next.Words)
-		set.addIf(cue.Exists(), "withdrawn next", strconv.FormatBool(len(next.Words) <= maxLabelLength))
 	}
 	if c.form == formNoun || c.form == formFragment {
 		set.AddIf(slices.Contains(c.Words, "my") || slices.Contains(c.Words, "me") || slices.Contains(c.Words, "i"), "first person", c.frame)
@@ -217,7 +166,7 @@ func (c *candidate) addClauseFeatures(set *featureSet) {
 // hasLaterVerb reports whether a verb after c, in this sentence or the next, may state the task instead.
 func (c *candidate) hasLaterVerb() bool {
 	isExplicit := func(other *candidate) bool {
-		return other != c && other.form == formVerb && other.frame != frameBare && other.frame != frameInfinitive && other.describeReading() == "verb"
+		return other != c && other.form == formVerb && other.frame != frameBare && other.frame != frameInfinitive && other.describeReading() == readingVerb
 	}
 	return slices.ContainsFunc(c.candidates, isExplicit) || (c.isSameBlock(c.next) && slices.ContainsFunc(c.next.candidates, isExplicit))
 }
@@ -232,22 +181,4 @@ func (c *candidate) addLayoutFeatures(set *featureSet) {
 	if c.next != nil && (c.isSameBlock(c.next) || c.next.Block.Kind == c.Block.Kind) {
 		set.add("next line", c.next.describeOpening())
 	}
-	if verbClasses.GetClass(c.getVerb()) == "same past" {
-		isAmongPast := c.previous != nil && c.previous.describeOpening() == "past" || c.next != nil && c.next.describeOpening() == "past"
-		set.add("same past", strconv.FormatBool(isAmongPast), strconv.FormatBool(len(c.dates) > 0))
-	}
-}
-
-// describeOpening tells whether the sentence opens with a past verb or an imperative.
-func (p *passage) describeOpening() string {
-	if len(p.skeleton) == 0 {
-		return ""
-	}
-	if grammar.IsPastForm(p.Tokens[p.tokenIndexes[0]]) {
-		return "past"
-	}
-	if lexicon.IsActionVerb(p.skeleton[0]) {
-		return "action"
-	}
-	return "other"
 }

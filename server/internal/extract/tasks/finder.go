@@ -8,11 +8,16 @@ import (
 
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/lexicon"
 	"daymark/server/internal/extract/linear"
 )
 
-// minTaskProbability is above one half because a false task costs more than a missed one.
-const minTaskProbability = 0.55
+const (
+	// minTaskProbability is above one half because a false task costs more than a missed one.
+	minTaskProbability = 0.6
+	// minSupportedProbability applies to a plain obligation or imperative that nothing speaks against.
+	minSupportedProbability = 0.35
+)
 
 // Task is an action that is still to be done.
 type Task struct {
@@ -24,6 +29,8 @@ type Task struct {
 	Project    *document.Entity
 	Sentence   *document.Sentence
 	IsCheckbox bool
+	// isImplied is true when the text has no verb for the task, as in "the report is due".
+	isImplied bool
 }
 
 // Find returns the tasks of parsed, whose names must be annotated. model is the candidate classifier.
@@ -31,7 +38,12 @@ func Find(parsed *document.Document, today time.Time, model *linear.Model) []Tas
 	passages := buildPassages(parsed, today)
 	for _, current := range passages {
 		for _, c := range current.candidates {
-			c.isTask = !c.isRedundant() && model.Predict(c.buildFeatures()) >= minTaskProbability
+			c.isTask = c.decide(model)
+		}
+	}
+	for _, current := range passages {
+		for _, accepted := range current.listTasks() {
+			accepted.resolveProVerb()
 		}
 	}
 	var tasks []Task
@@ -46,6 +58,17 @@ func Find(parsed *document.Document, today time.Time, model *linear.Model) []Tas
 	return tasks
 }
 
+func (c *candidate) decide(model *linear.Model) bool {
+	if c.isRedundant() {
+		return false
+	}
+	objections, minProbability := c.listObjections(), minTaskProbability
+	if len(objections) == 0 && c.getSupport() == supportStrong {
+		minProbability = minSupportedProbability
+	}
+	return !slices.ContainsFunc(objections, vetoes.Has) && model.Predict(c.buildFeatures()) >= minProbability
+}
+
 // isRedundant reports whether another task covers c: the second verb of "print and sign the form",
 // a fragment whose sentence has a verb, or a bare "I'll do that".
 func (c *candidate) isRedundant() bool {
@@ -53,8 +76,18 @@ func (c *candidate) isRedundant() bool {
 		return true
 	}
 	return slices.ContainsFunc(c.candidates, func(other *candidate) bool {
-		return other.isTask && (c.form == formFragment || (c.frame == frameAnd && other.head == c.head-2))
+		return other.isTask && (c.form == formFragment || other.sharesObjectWith(c))
 	})
+}
+
+// sharesObjectWith reports whether only other verbs and conjunctions lie between c and later.
+func (c *candidate) sharesObjectWith(later *candidate) bool {
+	if (later.frame != frameAnd && later.frame != frameComma) || later.head <= c.head || c.form != formVerb {
+		return false
+	}
+	return !slices.ContainsFunc(c.Words[c.head+1:later.head], func(word string) bool {
+		return word != "," && !grammar.Coordinators.Has(word) && !lexicon.IsActionVerb(word)
+	}) && !lexicon.IsActionVerb(c.Words[c.head+1])
 }
 
 // acceptCheckbox makes the first sentence of an open checkbox a task, and reports whether p is one.
@@ -101,6 +134,7 @@ func (c *candidate) buildTask(today time.Time, isCheckbox bool) (Task, bool) {
 	area := c.findScope()
 	title := c.buildTitle(area.title.End)
 	task := Task{Title: title.String(), Urgency: c.findTaskUrgency(area), Project: c.findProject(area), Sentence: c.Sentence, IsCheckbox: isCheckbox}
+	task.isImplied = c.form == formNoun || c.form == formFragment || (c.form == formParticiple && c.frame != frameNeeded)
 	if isCheckbox && (task.Title == "" || !c.IsEnglish) {
 		task.Title = document.Capitalize(c.GetText(document.Span{End: len(c.Words)}))
 	}

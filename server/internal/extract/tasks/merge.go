@@ -2,6 +2,7 @@ package tasks
 
 import (
 	"slices"
+	"strings"
 
 	"daymark/server/internal/extract/document"
 )
@@ -17,7 +18,12 @@ const (
 func addTask(tasks []Task, task Task) []Task {
 	for index := len(tasks) - 1; index >= max(0, len(tasks)-mergeWindow) && !task.IsCheckbox; index-- {
 		earlier := &tasks[index]
-		if !isRepeat(*earlier, task) {
+		if isRestatement(*earlier, task) {
+			earlier.isImplied = task.isImplied
+			if len(task.People) >= len(earlier.People) {
+				earlier.Title, earlier.People = task.Title, task.People
+			}
+		} else if !isRepeat(*earlier, task) {
 			continue
 		}
 		if task.DueDate != "" {
@@ -35,6 +41,16 @@ func addTask(tasks []Task, task Task) []Task {
 		return tasks
 	}
 	return append(tasks, task)
+}
+
+// isRestatement reports whether task gives the verb for an implied one: "the report is due, write it tonight".
+func isRestatement(earlier, task Task) bool {
+	if !earlier.isImplied || earlier.IsCheckbox || earlier.Sentence.BlockIndex != task.Sentence.BlockIndex || task.Sentence.Index-earlier.Sentence.Index > 1 {
+		return false
+	}
+	_, earlierObject, _ := strings.Cut(earlier.Title, " ")
+	_, object, _ := strings.Cut(task.Title, " ")
+	return document.CountSharedStems(document.CollectStems(earlierObject), document.CollectStems(object)) > 0
 }
 
 func isRepeat(earlier, task Task) bool {

@@ -14,41 +14,57 @@ const referenceWindow = 4
 func (c *candidate) walkBack(visit func(p *passage, span document.Span) bool) {
 	current, end := c.passage, c.head
 	for distance := 0; distance < referenceWindow; distance++ {
-		if visit(current, document.Span{End: end}) || current.previous == nil {
+		if visit(current, document.Span{End: end}) || current.previous == nil || current.Block.Kind == document.BlockHeading {
 			return
 		}
 		current, end = current.previous, len(current.previous.Words)
 	}
 }
 
-// findReferent returns the name or the role, such as "the plumber", that a personal pronoun stands for.
-func (c *candidate) findReferent(kind document.EntityKind) grammar.Text {
-	var referent grammar.Text
+// findReferent returns the name or the role, such as "the plumber", that pronoun stands for.
+func (c *candidate) findReferent(kind document.EntityKind, pronoun string) grammar.Text {
+	var referent, mismatch grammar.Text
 	addressee := c.findAddressee()
 	c.walkBack(func(p *passage, span document.Span) bool {
 		for _, name := range p.Names {
-			isPossessor := p.WordAt(name.End) == "'s" && referent != nil
-			isAddressee := c.IsSpeech() && name.Entity == addressee
+			if name.End > span.End || name.Entity.Kind != kind || (c.IsSpeech() && name.Entity == addressee) {
+				continue
+			}
 			// In an earlier sentence the first name is usually its topic; in this one the nearest is.
-			if name.End <= span.End && name.Entity.Kind == kind && !isPossessor && !isAddressee && (referent == nil || p == c.passage) {
-				referent = grammar.Text{grammar.NewName(name.Entity)}
+			if text := (grammar.Text{grammar.NewName(name.Entity)}); kind == document.KindPerson && p.isOtherGender(name, pronoun) {
+				mismatch = text
+			} else if referent == nil || (p == c.passage && p.WordAt(name.End) != "'s") {
+				referent = text
 			}
 		}
-		if referent == nil && kind == document.KindPerson {
+		if referent == nil && mismatch == nil && kind == document.KindPerson {
 			referent = p.findRole(span)
 		}
-		return referent != nil
+		return referent != nil || mismatch != nil
 	})
+	if referent == nil {
+		return mismatch
+	}
 	return referent
 }
 
-// findRole returns a noun for a person that is the subject or the object of span's first verb.
+func (p *passage) isOtherGender(name document.Name, pronoun string) bool {
+	entry, titleGender := p.Tokens[name.Start].Entry, titleGenders.GetClass(p.WordAt(name.Start-1))
+	switch pronoun {
+	case "she", "her":
+		return titleGender == "male" || (titleGender == "" && entry.IsMaleName())
+	case "he", "him", "his":
+		return titleGender == "female" || (titleGender == "" && entry.IsFemaleName())
+	}
+	return false
+}
+
+// findRole returns a noun for a person among the first words of span.
 func (p *passage) findRole(span document.Span) grammar.Text {
 	const maxRoleEnd = 4
-	for _, phrase := range grammar.FindNounPhrases(p.Sentence, span) {
-		if token := p.Tokens[phrase.End-1]; token.Entry.IsPersonNoun() && phrase.End <= maxRoleEnd && roles.Has(token.Word) {
-			return p.copyText(phrase)
-		}
+	opening := p.Words[:min(span.End, maxRoleEnd)]
+	if index := slices.IndexFunc(opening, roles.Has); index >= 0 && opening[0] != "her" && opening[0] != "his" {
+		return p.copyText(document.Span{Start: index, End: index + 1})
 	}
 	return nil
 }
@@ -85,7 +101,7 @@ func (p *passage) findThing(span document.Span, isPlural bool) grammar.Text {
 	for _, phrase := range grammar.FindNounPhrases(p.Sentence, span) {
 		last := phrase.End - 1
 		token, name := p.Tokens[last], p.NameAt(last)
-		isAgent := grammar.IsPerson(p.Sentence, last) || roles.Has(token.Word) || (name != nil && name.Entity.Kind == document.KindOrganization && !isPlural)
+		isAgent := grammar.IsPerson(p.Sentence, last) || roles.Has(token.Word) || (name != nil && name.Entity.Kind == document.KindOrganization)
 		isCandidateVerb := slices.ContainsFunc(p.candidates, func(other *candidate) bool {
 			return other.head == last && other.form != formFragment && other.frame != frameBare && other.frame != frameStart
 		})
@@ -103,7 +119,10 @@ func (p *passage) findThing(span document.Span, isPlural bool) grammar.Text {
 				phrase.End = complements[0].End
 			}
 		}
-		return p.copyText(phrase)
+		if possessive := p.WordAt(phrase.Start - 1); possessive == "her" || possessive == "his" {
+			phrase.Start--
+		}
+		return lowercaseStart(p.copyText(phrase))
 	}
 	return fallback
 }
@@ -119,23 +138,57 @@ func (c *candidate) resolvePronouns(text grammar.Text) grammar.Text {
 		isObject := index == 1 || (index > 1 && index <= 3 && endsPhrase && (grammar.Prepositions.Has(text[index-1].Word) || grammar.Particles.Has(text[index-1].Word)))
 		switch word := piece.Word; {
 		case (word == "him" || word == "her" || word == "his") && !hasPerson:
-			replacement = c.findReferent(document.KindPerson)
+			replacement = c.findReferent(document.KindPerson, word)
 			isPossessive := word == "his" || (word == "her" && !endsPhrase && !c.isRecipient(text, index) && next != "know" && next != "that")
-			if replacement != nil && isPossessive {
-				replacement = append(replacement, grammar.Piece{Token: document.Token{Text: "'s", Word: "'s"}})
+			if isPossessive {
+				replacement = addPossessive(replacement)
 			}
 		case word == "them" && (index > 1 || contactVerbs.Has(text[0].Word) || c.isRecipient(text, index)):
-			replacement = c.findReferent(document.KindOrganization)
-		case isObject && (word == "them" || endsPhrase && (word == "those" || word == "these")):
+			replacement = c.findReferent(document.KindOrganization, word)
+		case isObject && (word == "them" || endsPhrase && (word == "those" || word == "these" || word == "some" || word == "both")):
 			replacement = c.findAntecedent(true)
-		case isObject && (word == "it" || endsPhrase && (word == "that" || word == "this" || word == "one")):
+		case isObject && (word == "it" || endsPhrase && (word == "that" || word == "this" || word == "one" || word == "more")):
 			replacement = c.findAntecedent(false)
 		}
 		if replacement == nil {
 			replacement = grammar.Text{piece}
+		} else if word := replacement[0].Word; word == "her" || word == "his" {
+			replacement = slices.Concat(addPossessive(c.findReferent(document.KindPerson, word)), replacement[1:])
 		}
 		hasPerson = hasPerson || (replacement[0].Entity != nil && replacement[0].Entity.Kind == document.KindPerson)
 		resolved = append(resolved, replacement...)
 	}
 	return resolved
+}
+
+func addPossessive(owner grammar.Text) grammar.Text {
+	if owner == nil {
+		return nil
+	}
+	return append(owner, grammar.Piece{Token: document.Token{Text: "'s", Word: "'s"}})
+}
+
+// resolveProVerb moves the task from "do it tonight" to the action that "it" stands for.
+// The due date stays within reach, because "do it" is a deadline phrase.
+func (c *candidate) resolveProVerb() {
+	object := c.WordAt(c.head + 1)
+	isProVerb := c.Words[c.head] == "do" && (object == "it" || object == "that" || object == "so" || object == "this")
+	if c.acceptsRequest() {
+		c.isTask = false
+	}
+	if !isProVerb || c.TokenAt(c.head+2).HasTag("NN") && c.findDateAt(c.head+2) == nil {
+		return
+	}
+	for _, p := range []*passage{c.passage, c.previous} {
+		if p == nil || (!c.isSameBlock(p) && !c.IsSpeech()) {
+			return
+		}
+		for _, other := range slices.Backward(p.candidates) {
+			isAction := other.form == formVerb && other.frame != frameBare && verbClasses.GetClass(other.getVerb()) != "state" && other.describeReading() != readingNoun
+			if (p != c.passage || other.head < c.head) && (other.isTask || isAction && other.getConstruction() == constructionFramed) {
+				other.isTask, c.isTask = true, false
+				return
+			}
+		}
+	}
 }

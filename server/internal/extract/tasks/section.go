@@ -7,6 +7,11 @@ import (
 	"daymark/server/internal/extract/grammar"
 )
 
+const (
+	sectionTodo     = "todo"
+	sectionShopping = "shopping"
+)
+
 // maxLabelLength is the token count up to which a line or a prefix can be a label such as "Next steps:".
 const maxLabelLength = 6
 
@@ -70,7 +75,7 @@ func (p *passage) findInlineLabel(index int) document.Span {
 		word := p.Words[colon]
 		isDash := grammar.IsSeparator(p.Tokens[colon]) && (word == "-" || word == "–" || word == "—") && colon <= 3
 		if (word == ":" && p.Words[colon-1] != "re") || isDash {
-			return document.Span{Start: max(0, colon-maxLabelLength), End: colon}
+			return document.Span{Start: max(0, colon-2*maxLabelLength), End: colon}
 		}
 	}
 	return document.Span{}
@@ -78,19 +83,27 @@ func (p *passage) findInlineLabel(index int) document.Span {
 
 // classifySection returns what kind of items follow the label in span.
 func (p *passage) classifySection(span document.Span) string {
-	if cue := sectionCues.Find(p.Words[span.Start:span.End]); cue.Exists() {
-		if cue.Class != "done" && span.End > 1 && sectionCues.MatchBefore(p.Words, span.End).Class == "shopping" {
-			return "shopping"
-		}
-		return cue.Class
-	}
+	words := p.Words[span.Start:span.End]
+	cue := sectionCues.Find(words)
+	isOwned := slices.ContainsFunc(p.Names, func(name document.Name) bool {
+		isOwner := p.WordAt(name.End) == "'s" || (p.WordAt(name.Start-1) == "for" && cue.Start < name.Start)
+		return span.Contains(name.Start) && name.Entity.Kind == document.KindPerson && isOwner
+	})
 	switch {
+	case cue.Class == sectionTodo && isOwned:
+		return string(document.KindPerson)
+	case cue.Class == sectionTodo && slices.Contains(words, "not") && !slices.Contains(words, "forget") && !slices.Contains(words, "urgent"):
+		return "ideas"
+	case cue.Exists() && cue.Class != "done" && sectionCues.MatchBefore(words, len(words)).Class == sectionShopping:
+		return sectionShopping
+	case cue.Exists():
+		return cue.Class
 	case span.Length() == 0:
 		return ""
 	case p.findDateAt(span.Start) != nil || p.findDateAt(span.End-1) != nil:
 		return "date"
 	case p.findUrgencyAt(span.Start).Exists():
-		return "todo"
+		return sectionTodo
 	case p.NameAt(span.End-1) != nil && p.NameAt(span.End-1).Start <= span.Start+1:
 		return string(p.NameAt(span.End - 1).Entity.Kind)
 	}
@@ -109,7 +122,7 @@ func (p *passage) getSection(index int) string {
 			end--
 		}
 		section = label.classifySection(document.Span{Start: max(0, end-2*maxLabelLength), End: end})
-		if section == string(document.KindPerson) {
+		if section == string(document.KindPerson) && !sectionCues.Find(label.Words).Exists() {
 			section = "person heading"
 		}
 	}

@@ -3,6 +3,7 @@ package tasks
 import (
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/lexicon"
 )
 
 // The classes of subject, besides the pronouns "i", "we" and "you".
@@ -22,9 +23,17 @@ type subject struct {
 	person      *document.Entity
 }
 
-// findSubject returns the subject of the frame that starts at framePosition.
-func (p *passage) findSubject(framePosition int) subject {
-	position := framePosition - 1
+// findSubject returns the subject of frame.
+func (p *passage) findSubject(frame lexicon.Match) subject {
+	switch frame.Class {
+	case frameStart, frameBare:
+		return subject{class: subjectNone, position: frame.Start}
+	case frameAnd, frameComma, "or":
+		inherited := p.findEarlierSubject(frame.Start)
+		inherited.position, inherited.isInherited = frame.Start, true
+		return inherited
+	}
+	position := frame.Start - 1
 	for position >= 0 && (grammar.Auxiliaries.Has(p.skeleton[position]) || p.skeleton[position] == "do" || p.skeleton[position] == "been") {
 		position--
 	}
@@ -38,6 +47,9 @@ func (p *passage) findSubject(framePosition int) subject {
 		return inherited
 	}
 	found := p.classifySubject(position)
+	if word == ")" || (found.class == "word" && position == 0) {
+		found.class = subjectOther
+	}
 	if found.class == subjectNone {
 		found.position = position + 1
 	}
@@ -65,9 +77,9 @@ func (p *passage) classifySubject(position int) subject {
 		found.class = subjectThing
 	case !token.IsWord() || grammar.IsFunctionWord(token.Word):
 		found.class = subjectNone
-	case token.Entry.IsPersonNoun():
+	case token.Entry.IsPersonNoun() || token.Word == "someone" || token.Word == "somebody":
 		found.class = subjectOther
-	case token.HasTag("NN"):
+	case token.HasTag("NN") || token.Entry.NounCategory > 0 && (position == 0 || grammar.Determiners.Has(p.skeleton[position-1])):
 		found.class = subjectThing
 	default:
 		found.class = "word"

@@ -2,6 +2,7 @@ package tasks
 
 import (
 	"slices"
+	"strings"
 
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/duedate"
@@ -16,6 +17,13 @@ func (p *passage) copyText(span document.Span) grammar.Text {
 		return (date != nil && date.Role != duedate.RoleReference && date.Role != duedate.RolePast && !p.datesObject(*date)) ||
 			(cue.Exists() && !p.isUrgencyModifier(cue)) || grammar.Fillers.Has(p.Words[index]) && p.Tokens[index].Text != "ER" || isPause
 	})
+	if source := p.GetText(document.Span{End: len(p.Words)}); len(p.Words) > 3 && source == strings.ToUpper(source) {
+		for index := range text {
+			if text[index].Entry.IsWord() {
+				text[index].Text = strings.ToLower(text[index].Text)
+			}
+		}
+	}
 	if p.IsSpeech() {
 		return text.RemoveRepetitions()
 	}
@@ -43,7 +51,7 @@ func (c *candidate) buildTitle(end int) grammar.Text {
 	if len(text) == 0 {
 		return nil
 	}
-	return polishTitle(c.moveRecipient(c.resolvePronouns(text), text))
+	return polishTitle(c.addRequester(c.moveRecipient(c.resolvePronouns(text), text)))
 }
 
 // trimTitle drops the fillers and the dangling words at the end of text.
@@ -71,11 +79,41 @@ func (c *candidate) fillObject(text grammar.Text) grammar.Text {
 	if grammar.Particles.Has(text.WordAt(1)) && (len(text) == 2 || c.frame == frameNeeded) {
 		objectIndex = 2
 	}
-	lacksObject := len(text) == objectIndex || c.frame == frameNeeded || (c.frame == frameInfinitive && grammar.Prepositions.Has(text.WordAt(1)) && c.subject.class == subjectThing)
-	if !lacksObject {
+	phrase := strings.TrimSpace(text[0].Word + " " + text.WordAt(1))
+	switch {
+	case c.isDelivery():
+		return slices.Concat(grammar.Text{grammar.NewWord("send")}, c.copySubject(), text[1:])
+	case c.frame == frameNeeded || (c.frame == frameInfinitive && (len(text) == objectIndex || text[1].Word == "for")):
+		return slices.Insert(text, objectIndex, c.copySubject()...)
+	case len(text) > objectIndex:
+		return text
+	case personPhrases[phrase] != "":
+		if person := c.findReferent(document.KindPerson, ""); person != nil {
+			return slices.Concat(grammar.Text{grammar.NewWord(personPhrases[phrase])}, person)
+		}
 		return text
 	}
 	return slices.Insert(text, objectIndex, c.findAntecedent(false)...)
+}
+
+// copySubject returns the words of the clause before the frame, or what they stand for.
+func (c *candidate) copySubject() grammar.Text {
+	const maxSubjectLength = 8
+	end := c.tokenIndexes[min(c.subject.position+1, c.framePosition)]
+	span := document.Span{Start: adverbs.SkipForward(c.Words, grammar.FindClauseStart(c.Sentence, end)), End: end}
+	if span.Length() <= 0 || span.Length() > maxSubjectLength || c.hasFiniteVerb(span) || grammar.IsFunctionWord(c.Words[end-1]) {
+		return c.findAntecedent(false)
+	}
+	return lowercaseStart(trimTitle(c.copyText(span)))
+}
+
+// lowercaseStart removes the capital that a word has only because it started a sentence.
+func lowercaseStart(text grammar.Text) grammar.Text {
+	if len(text) > 0 && text[0].Entity == nil && text[0].Entry.IsWord() && text[0].Text == document.Capitalize(text[0].Word) {
+		text = slices.Clone(text)
+		text[0].Text = text[0].Word
+	}
+	return text
 }
 
 // buildNounTitle words "owe Ana the deck" and "Ana needs the deck" as sending it, and "need a deck" as getting it.
@@ -99,7 +137,7 @@ func (c *candidate) buildNounTitle(end int) grammar.Text {
 	if from := slices.IndexFunc(object, func(piece grammar.Piece) bool { return piece.Word == "from" }); from > 0 {
 		object = object[:from]
 	}
-	recipient := c.findReferent(document.KindPerson)
+	recipient := c.findReferent(document.KindPerson, c.skeleton[c.subject.position])
 	if name := c.NameAt(c.tokenIndexes[c.subject.position]); name != nil {
 		recipient = grammar.Text{grammar.NewName(name.Entity)}
 	}
@@ -112,11 +150,11 @@ func (c *candidate) buildNounTitle(end int) grammar.Text {
 func (c *candidate) buildFragmentTitle(end int) grammar.Text {
 	text := trimTitle(c.copyText(document.Span{Start: c.head, End: end}))
 	switch {
-	case c.Block.Kind == document.BlockCheckbox && c.getSection(c.head) != "shopping":
+	case c.Block.Kind == document.BlockCheckbox && c.getSection(c.head) != sectionShopping:
 		return text
 	case c.frame == frameDue:
 		return addImpliedVerb(dropArticle(text), "Finish")
-	case c.getSection(c.head) == "shopping":
+	case c.getSection(c.head) == sectionShopping:
 		return addImpliedVerb(text, "Buy")
 	}
 	return text
@@ -131,11 +169,7 @@ func addImpliedVerb(object grammar.Text, defaultVerb string) grammar.Text {
 	if implied := impliedVerbs.GetClass(object[len(object)-1].Word); implied != "" && defaultVerb != "Buy" {
 		verb = implied
 	}
-	object = slices.Clone(object)
-	if first := &object[0]; first.Entity == nil && first.Entry.IsWord() && first.Text == document.Capitalize(first.Word) {
-		first.Text = first.Word
-	}
-	return slices.Insert(object, 0, grammar.NewWord(verb))
+	return slices.Concat(grammar.Text{grammar.NewWord(verb)}, lowercaseStart(object))
 }
 
 // isRecipient reports whether text[index] receives the object that follows it.
@@ -172,6 +206,22 @@ func (c *candidate) moveRecipient(text, unresolved grammar.Text) grammar.Text {
 		return text
 	}
 	return slices.Concat(grammar.Text{verb}, dropArticle(object), grammar.Text{grammar.NewWord(recipientVerbs.GetClass(verb.Word)), recipient})
+}
+
+// addRequester completes "Ana asked me to send the deck" with "to Ana".
+func (c *candidate) addRequester(text grammar.Text) grammar.Text {
+	hasRecipient := slices.ContainsFunc(text, func(piece grammar.Piece) bool {
+		return piece.Word == "to" || (piece.Entity != nil && piece.Entity.Kind != document.KindProject)
+	})
+	isToRequester := c.frame == frameRequest || (c.frame == "promise" && strings.Contains(c.frameText, namePlaceholder))
+	if hasRecipient || !isToRequester || !transferVerbs.Has(text[0].Word) || len(text) < 2 {
+		return text
+	}
+	recipient := c.findReferent(document.KindPerson, "")
+	if recipient == nil {
+		return text
+	}
+	return slices.Concat(text[:1], dropArticle(text[1:]), grammar.Text{grammar.NewWord("to")}, recipient)
 }
 
 func dropArticle(text grammar.Text) grammar.Text {

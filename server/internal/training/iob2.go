@@ -5,7 +5,7 @@ import (
 	"os"
 	"strings"
 
-	"daymark/server/internal/extract/corpus"
+	"daymark/server/internal/corpus"
 )
 
 // iob2MarkLetters maps IOB2 entity types to mark letters. Locations are no entities here.
@@ -14,7 +14,7 @@ var iob2MarkLetters = map[string]string{"B-PER": "p", "B-ORG": "o"}
 // ReadIOB2 returns one example for each sentence of a file with a token and its tag on each line.
 // Each is read as speech, so that its punctuation is not taken for Markdown.
 func ReadIOB2(path string) ([]corpus.Example, error) {
-	content, err := os.ReadFile(path) //nolint:gosec // The operator names the training files.
+	content, err := os.ReadFile(path)
 	if err != nil {
 		return nil, fmt.Errorf("read IOB2 file: %w", err)
 	}

@@ -13,9 +13,12 @@ import (
 )
 
 var (
-	markPattern   = regexp.MustCompile(`\{([pjo]) ([^{}=]+)(?:=([^{}]+))?\}`)
-	kindsByLetter = map[string]extract.EntityKind{"p": extract.KindPerson, "j": extract.KindProject, "o": extract.KindOrganization}
+	markPattern   = regexp.MustCompile(`\{([pjox]) ([^{}=]+)(?:=([^{}]+))?\}`)
+	kindsByLetter = map[string]extract.EntityKind{"p": extract.KindPerson, "j": extract.KindProject, "o": extract.KindOrganization, "x": KindOther}
 )
+
+// KindOther marks a proper noun that is no entity. Only training adds such marks.
+const KindOther extract.EntityKind = "other"
 
 // Mark is a labelled name.
 type Mark struct {
@@ -37,11 +40,12 @@ func parseMark(source string) Mark {
 
 // String returns the mark in the corpus format.
 func (m Mark) String() string {
-	letter := "j"
-	if m.Entity.Kind != extract.KindProject {
-		letter = string(m.Entity.Kind[:1])
+	for letter, kind := range kindsByLetter {
+		if kind == m.Entity.Kind {
+			return fmt.Sprintf("{%s %s=%s}", letter, m.Text, m.Entity.Name)
+		}
 	}
-	return fmt.Sprintf("{%s %s=%s}", letter, m.Text, m.Entity.Name)
+	return m.Text
 }
 
 // Rewrite returns a copy of e in which rewriteMark has changed each name, and rewriteText the text between names.

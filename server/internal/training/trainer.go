@@ -2,9 +2,10 @@
 package training
 
 import (
+	"slices"
 	"strings"
 
-	"daymark/server/internal/extract/corpus"
+	"daymark/server/internal/corpus"
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/lexicon"
 	"daymark/server/internal/extract/linear"
@@ -21,7 +22,7 @@ const (
 )
 
 var (
-	taggerOptions     = linear.Options{EpochCount: 4, LearningRate: 0.1, Dropout: 0.25}
+	taggerOptions     = linear.Options{EpochCount: 4, LearningRate: 0.08, Dropout: 0.25}
 	classifierOptions = linear.Options{EpochCount: 15, LearningRate: 0.12, Dropout: 0.25}
 )
 
@@ -62,11 +63,23 @@ func convertToLowercase(example corpus.Example) corpus.Example {
 	}, strings.ToLower)
 }
 
+// hasUnlabelledOrganization reports whether a general sentence treats a museum or a hotel as a place,
+// which contradicts the corpus.
+func hasUnlabelledOrganization(sentence corpus.Example) bool {
+	isFound := false
+	sentence.Rewrite(func(mark corpus.Mark) corpus.Mark {
+		isFound = isFound || (mark.Entity.Kind == corpus.KindOther && slices.Contains(names.ListOrganizationSuffixes(), document.Fold(mark.Text)))
+		return mark
+	}, strings.Clone)
+	return isFound
+}
+
 // TrainNames fits the name tagger to notes and meetings, their variants, and general sentences from ReadIOB2.
 func (t *Trainer) TrainNames(examples, generalSentences []corpus.Example) (*linear.Model, error) {
 	var augmented []corpus.Example
 	variants := newAugmenter(t.dictionary)
 	for _, example := range examples {
+		example = variants.markOtherNames(example)
 		augmented = append(augmented, example, example)
 		for range variantCount {
 			augmented = append(augmented, variants.makeVariant(example))
@@ -74,6 +87,10 @@ func (t *Trainer) TrainNames(examples, generalSentences []corpus.Example) (*line
 	}
 	generalStart := len(augmented)
 	for index, sentence := range generalSentences {
+		sentence = variants.markOtherNames(sentence)
+		if hasUnlabelledOrganization(sentence) {
+			continue
+		}
 		augmented = append(augmented, sentence)
 		if index%lowercaseInterval == 0 {
 			augmented = append(augmented, convertToLowercase(sentence))

@@ -5,10 +5,11 @@ import (
 	"slices"
 	"strings"
 
+	"daymark/server/internal/corpus"
 	"daymark/server/internal/extract"
-	"daymark/server/internal/extract/corpus"
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/lexicon"
+	"daymark/server/internal/extract/names"
 )
 
 // The probabilities with which a variant differs from its example.
@@ -17,6 +18,7 @@ const (
 	lowercaseRate    = 0.3
 	knownRate        = 0.3
 	decoyRate        = 0.5
+	suffixRate       = 0.6
 	wordNameRate     = 0.15
 	inventedNameRate = 0.25
 )
@@ -26,13 +28,14 @@ type augmenter struct {
 	random     *rand.Rand
 	dictionary *lexicon.Dictionary
 	// wordNames are given names that are also common words; codeNames are concrete nouns.
-	givenNames, familyNames, wordNames, codeNames []string
+	givenNames, familyNames, wordNames, codeNames, placeNames []string
+	organizationSuffixes                                      []string
 }
 
 func newAugmenter(dictionary *lexicon.Dictionary) *augmenter {
 	// WordNet's files of animals, artifacts, natural objects, phenomena, plants and substances.
 	concreteCategories := []uint8{5, 6, 17, 19, 20, 27}
-	a := &augmenter{random: rand.New(rand.NewPCG(2, 2)), dictionary: dictionary} //nolint:gosec // Training must be reproducible.
+	a := &augmenter{random: rand.New(rand.NewPCG(2, 2)), dictionary: dictionary, organizationSuffixes: names.ListOrganizationSuffixes()}
 	for word, entry := range dictionary.All() {
 		switch {
 		case len(word) < 3:
@@ -40,6 +43,8 @@ func newAugmenter(dictionary *lexicon.Dictionary) *augmenter {
 			a.wordNames = append(a.wordNames, word)
 		case entry.IsGivenName():
 			a.givenNames = append(a.givenNames, word)
+		case entry.IsPlace() && !entry.IsWord():
+			a.placeNames = append(a.placeNames, word)
 		case entry.IsFamilyName():
 			a.familyNames = append(a.familyNames, word)
 		}
@@ -47,7 +52,7 @@ func newAugmenter(dictionary *lexicon.Dictionary) *augmenter {
 			a.codeNames = append(a.codeNames, word)
 		}
 	}
-	for _, words := range [][]string{a.givenNames, a.familyNames, a.wordNames, a.codeNames} {
+	for _, words := range [][]string{a.givenNames, a.familyNames, a.wordNames, a.codeNames, a.placeNames} {
 		slices.Sort(words)
 	}
 	return a
@@ -70,16 +75,28 @@ func (a *augmenter) substituteWord(word string, position int, entity extract.Ent
 	switch {
 	case len(word) < 3 || word == strings.ToUpper(word) || word == "The" || (position > 0 && word == strings.ToLower(word) && isLong && len(word) < 4):
 		return word
+	case entity.Kind == corpus.KindOther:
+		if entry := a.dictionary.Lookup(document.Fold(word)); entry.IsPlace() && !entry.IsWord() {
+			return a.pickName(a.placeNames)
+		}
+		return word
 	case entity.Kind == extract.KindPerson && position == 0 && a.isDrawn(wordNameRate):
 		return a.wordNames[a.random.IntN(len(a.wordNames))]
 	case entity.Kind == extract.KindPerson && position == 0:
 		return a.pickName(a.givenNames)
 	case entity.Kind == extract.KindPerson:
 		return a.pickName(a.familyNames)
-	case position > 0 || (isLong && a.dictionary.Lookup(document.Fold(word)).Rarity == 1):
+	case entity.Kind == extract.KindOrganization && position > 0 && strings.HasSuffix(entity.Name, " "+word) && a.isDrawn(suffixRate):
+		return a.organizationSuffixes[a.random.IntN(len(a.organizationSuffixes))]
+	case position > 0 || (isLong && a.dictionary.Lookup(document.Fold(word)).Rarity == 1 && a.isDrawn(0.5)) || slices.Contains(a.organizationSuffixes, document.Fold(word)):
 		return word
-	case entity.Kind == extract.KindOrganization && a.isDrawn(0.6):
+	case entity.Kind == extract.KindOrganization && isLong && a.isDrawn(0.2):
+		return a.pickName(a.placeNames)
+	case entity.Kind == extract.KindOrganization && a.isDrawn(0.5):
 		return a.pickName(a.familyNames)
+	}
+	if entity.Kind == extract.KindProject {
+		return a.codeNames[a.random.IntN(len(a.codeNames))]
 	}
 	return a.pickName(a.codeNames)
 }
@@ -112,7 +129,7 @@ func (a *augmenter) makeVariant(example corpus.Example) corpus.Example {
 					substitutes[document.Fold(word)] = a.substituteWord(word, position, mark.Entity)
 				}
 			}
-			if a.isDrawn(knownRate) {
+			if a.isDrawn(knownRate) && mark.Entity.Kind != corpus.KindOther {
 				known = append(known, a.makeKnown(substitute(mark.Entity.Name), substitute(mark.Text), mark.Entity.Kind))
 			}
 		}
@@ -121,6 +138,23 @@ func (a *augmenter) makeVariant(example corpus.Example) corpus.Example {
 	}, changeCase)
 	variant.Known = append(known, a.pickDecoys(example)...)
 	return variant
+}
+
+// markOtherNames marks the places, and the capitalized words inside sentences, that example leaves unmarked.
+func (a *augmenter) markOtherNames(example corpus.Example) corpus.Example {
+	return example.Rewrite(func(mark corpus.Mark) corpus.Mark { return mark }, func(text string) string {
+		tokens := document.Tokenize(text)
+		for index, token := range slices.Backward(tokens) {
+			entry := a.dictionary.Lookup(token.Word)
+			isInside := index > 0 && (tokens[index-1].IsWord() || tokens[index-1].Word == ",") || index == 0 && token.HasSpaceBefore
+			isProper := token.IsCapitalized() && len(token.Word) > 1 && (isInside || !entry.IsWord()) || entry.IsPlace() && !entry.IsWord()
+			if isProper && !names.IsListedWord(token.Word) && text[token.Start:token.End] == token.Text {
+				mark := corpus.Mark{Text: token.Text, Entity: extract.Entity{Name: token.Text, Kind: corpus.KindOther}}
+				text = text[:token.Start] + mark.String() + text[token.End:]
+			}
+		}
+		return text
+	})
 }
 
 // makeKnown returns an Atlas entry that text refers to.

@@ -31,7 +31,7 @@ var speakerPattern = regexp.MustCompile(`^S\d+: `)
 func ReadFiles(paths []string) ([]Example, error) {
 	var examples []Example
 	for _, path := range paths {
-		content, err := os.ReadFile(path) //nolint:gosec // The operator names the corpus files.
+		content, err := os.ReadFile(path)
 		if err != nil {
 			return nil, fmt.Errorf("read corpus: %w", err)
 		}

@@ -1,0 +1,220 @@
+package tasks
+
+import (
+	"slices"
+	"strings"
+
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/duedate"
+	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/lexicon"
+)
+
+// The strengths of support for a candidate. Support and objections are the classifier's main
+// features: they let rare wordings share the weight of frequent ones.
+const (
+	supportStrong = "strong"
+	supportWeak   = "weak"
+	supportNone   = "none"
+)
+
+// getSupport returns how clearly the construction states a task.
+func (c *candidate) getSupport() string {
+	switch {
+	case c.form == formFragment:
+		return c.getFragmentSupport()
+	case c.form == formNoun:
+		return c.getNounSupport()
+	case c.frame == frameNeeded || c.isDelivery():
+		return supportStrong
+	case c.getConstruction() == constructionImperative || c.frame == frameAnd:
+		return c.getImperativeSupport()
+	case bindingFrames.Has(c.frame) && c.isOwnedBySpeaker():
+		return supportStrong
+	case c.isOwnedBySpeaker() && (c.hasDueDate() || c.IsSpeech() && c.frame == "offer") && c.frame != frameInfinitive && c.frame != "negated" && c.frame != "past":
+		return supportWeak
+	case c.frame == frameInfinitive && c.hasDueDate() && (c.subject.class == subjectThing || c.IsSpeech()):
+		return supportWeak
+	}
+	return supportNone
+}
+
+// isOwnedBySpeaker reports whether the action falls to the writer, or in a meeting to anyone.
+func (c *candidate) isOwnedBySpeaker() bool {
+	switch c.subject.class {
+	case "i", "we", subjectNone, "word":
+		return true
+	case "you", subjectOther:
+		return c.IsSpeech() || c.frame == frameRequest || c.frame == frameReminder || strings.Contains(c.frameText, " i ")
+	}
+	return c.frame == frameRequest || c.frame == frameReminder || c.frame == "ask" || ownFrames.Find(strings.Fields(c.frameText)).Exists()
+}
+
+// isDelivery reports whether c is the verb of "the contract has to go out".
+func (c *candidate) isDelivery() bool {
+	next := c.WordAt(c.head + 1)
+	return c.Words[c.head] == "go" && c.frame == "obligation" && c.subject.class != "i" && c.subject.class != "we" && c.subject.class != subjectNone && c.subject.person == nil && !c.subject.isInherited &&
+		(next == "out" || next == "to" || next == "back" || next == "in" || next == "off")
+}
+
+func (c *candidate) hasDueDate() bool {
+	end := c.findTitleEnd(len(c.Words))
+	return slices.ContainsFunc(c.dates, func(date duedate.Expression) bool {
+		return date.Role != duedate.RolePast && date.Role != duedate.RoleReference && date.Start <= end && date.End >= c.getLeadStart()-1
+	})
+}
+
+func (c *candidate) getImperativeSupport() string {
+	reading, earlier := c.describeReading(), c.findEarlierVerb()
+	isContinuation := earlier != nil && earlier.isTask
+	isVerb := reading == readingVerb || (reading == readingLikelyVerb && lexicon.IsActionVerb(c.getVerb())) || c.form == formGerund
+	switch {
+	case reading == readingNoun:
+		return supportNone
+	case c.frame == frameBare:
+		if reading == readingVerb && earlier == nil {
+			return supportWeak
+		}
+		return supportNone
+	case c.frame == frameAnd && !isContinuation:
+		if earlier == nil && isVerb && c.subject.class == subjectNone && c.form == formVerb {
+			return supportWeak
+		}
+		return supportNone
+	case isVerb:
+		return supportStrong
+	case reading == readingLikelyVerb || c.hasDueDate():
+		return supportWeak
+	}
+	return supportNone
+}
+
+func (c *candidate) getNounSupport() string {
+	rest := c.Words[c.head:]
+	isMine := slices.Contains(rest, "my") || slices.Contains(rest, "me") || strings.HasSuffix(c.frameText, "my") || strings.Contains(c.frameText, " me ")
+	isWriter := c.subject.class == "i" || c.subject.class == subjectNone || c.subject.class == "we"
+	switch {
+	case c.frame == frameDue:
+		return supportNone
+	case c.frame == "owed" && c.frameText == "owe" && isWriter:
+		return supportStrong
+	case c.frame == "owed":
+		if isWriter && c.hasDueDate() {
+			return supportStrong
+		}
+		return supportNone
+	case c.subject.class == subjectOther && (isMine || slices.ContainsFunc(c.dates, func(date duedate.Expression) bool { return date.Role == duedate.RoleDeadline })):
+		return supportStrong
+	case (isWriter && c.frameText == "need") || c.hasDueDate():
+		return supportWeak
+	}
+	return supportNone
+}
+
+func (c *candidate) getFragmentSupport() string {
+	section := c.getSection(c.head)
+	switch {
+	case section == sectionTodo:
+		return supportStrong
+	case c.frame == frameDue || c.isListItem() && c.previous == nil && c.next == nil:
+		return supportWeak
+	}
+	return supportNone
+}
+
+// listObjections returns the reasons why c may be no task despite its construction.
+func (c *candidate) listObjections() []string {
+	end := c.findTitleEnd(len(c.Words))
+	clauseStart := grammar.FindClauseStart(c.Sentence, c.getLeadStart())
+	lead, own, after := c.Words[max(0, clauseStart-1):c.head], c.Words[c.head:end], c.Words[end:]
+	isExplicit := c.getConstruction() == constructionFramed || c.hasDueDate() || len(c.urgencyCues) > 0
+	checks := []struct {
+		name    string
+		applies bool
+	}{
+		{"question", c.isQuestion() && !c.IsSpeech() && c.frame != frameRequest && c.frame != "ask" && !slices.Contains(after, ",") && !c.isAnswered()},
+		{"hedge", hedges.Find(lead).Exists() || hedges.MatchBefore(c.Words, end).Exists()},
+		{"condition", conditions.Find(c.Words[:c.head]).Exists() && len(c.urgencyCues) == 0 && c.frame != frameRequest && c.frame != "ask"},
+		{"negation", c.frame != frameReminder && c.frame != "overdue" && c.frame != "ask" && slices.ContainsFunc(lead, negations.Has)},
+		{"withdrawal", c.isWithdrawn(end)},
+		{"state verb", c.form == formVerb && verbClasses.GetClass(c.getVerb()) == "state" && !c.hasDueDate()},
+		{"habit", !c.IsSpeech() && (habits.Find(lead).Exists() || habits.MatchBefore(c.Words, end).Exists() || slices.Contains(own, "every")) && !c.hasDueDate()},
+		{"procedure", c.IsSpeech() && meetingProcedure.MatchAt(c.Words, c.head).Exists() && !c.hasDueDate()},
+		{"decision", c.IsSpeech() && c.subject.class == "we" && (strings.Contains(c.frameText, "agreed") || strings.Contains(c.frameText, "decided"))},
+		{"refusal", c.IsSpeech() && (c.frame == "ask" || c.frame == "suggestion" || c.frame == "offer") && c.getReplyClass() == replyRefuse},
+		{"section", !isExplicit && excludedSections.Has(c.getSection(c.head))},
+		{"owner", c.hasOtherOwner(own)},
+		{"past", !isExplicit && c.isPastTense()},
+		{"vague", vagueObjects.MatchAt(c.Words, c.head+1).Exists() || (c.form == formNoun && vagueObjects.MatchAt(c.Words, c.head+2).Exists())},
+	}
+	var objections []string
+	for _, check := range checks {
+		if check.applies {
+			objections = append(objections, check.name)
+		}
+	}
+	return objections
+}
+
+// isAnswered reports whether the sentence after a question accepts it: "Can I send it? Yes."
+func (c *candidate) isAnswered() bool {
+	return c.isSameBlock(c.next) && c.next.classifyReply() != "" && c.next.classifyReply() != replyRefuse
+}
+
+// isWithdrawn reports whether the words after end, the next sentence or another cell say that c is done or off.
+func (c *candidate) isWithdrawn(end int) bool {
+	limit := len(c.Words)
+	if later := slices.IndexFunc(c.candidates, func(other *candidate) bool {
+		return other.head > end && bindingFrames.Has(other.frame)
+	}); later >= 0 {
+		limit = c.candidates[later].head
+	}
+	isStatus := func(p *passage, span document.Span) bool {
+		return slices.ContainsFunc(withdrawals.FindAll(p.Words[:span.End]), func(cue lexicon.Match) bool {
+			isShortClause := cue.Start-grammar.FindClauseStart(p.Sentence, cue.Start) <= 1 && !p.TokenAt(cue.End).IsWord()
+			return cue.Start >= span.Start && (cue.Class == "withdrawal phrases" || isShortClause) && p.WordAt(cue.Start-1) != "not"
+		})
+	}
+	if isStatus(c.passage, document.Span{Start: end, End: limit}) || checkMarks.Has(c.Words[0]) ||
+		slices.Contains(c.Words[grammar.FindClauseStart(c.Sentence, c.head):c.head], "already") {
+		return true
+	}
+	for next := c.next; c.isSameBlock(next) && !c.IsSpeech(); next = next.next {
+		isRemark := next == c.next && !next.StartsLine && len(next.Words) <= 2*maxLabelLength
+		if (isRemark || c.Block.Kind == document.BlockTableRow) && isStatus(next, document.Span{End: min(len(next.Words), maxLabelLength)}) {
+			return true
+		}
+	}
+	return false
+}
+
+// hasOtherOwner reports whether a label or an owner column gives the action to a named person.
+func (c *candidate) hasOtherOwner(own []string) bool {
+	if c.IsSpeech() || c.subject.class == "i" || slices.Contains(own, "her") || slices.Contains(own, "him") || slices.Contains(own, "his") {
+		return false
+	}
+	if c.Block.Kind != document.BlockTableRow {
+		return c.getSection(c.head) == string(document.KindPerson) && c.frame != frameRequest
+	}
+	cell := c.passage
+	for c.isSameBlock(cell.previous) {
+		cell = cell.previous
+	}
+	for ; c.isSameBlock(cell); cell = cell.next {
+		if cell.introduction != nil && ownerColumns.Find(cell.introduction.Words).Exists() {
+			isObject := slices.ContainsFunc(c.Names, func(name document.Name) bool { return len(cell.Names) > 0 && name.Entity == cell.Names[0].Entity })
+			return cell != c.passage && !isObject && !slices.Contains(cell.Words, "me") && !slices.Contains(cell.Words, "i") && !slices.Contains(cell.Words, "myself")
+		}
+	}
+	return false
+}
+
+// isPastTense reports whether a verb such as "put" or "read" stands among past verbs.
+func (c *candidate) isPastTense() bool {
+	if verbClasses.GetClass(c.getVerb()) != "same past" || c.form != formVerb || c.getSection(c.head) == sectionTodo {
+		return false
+	}
+	opensInPast := func(p *passage) bool { return p != nil && p.describeOpening() == "past" }
+	return opensInPast(c.previous) || opensInPast(c.next) || opensInPast(c.passage) ||
+		slices.ContainsFunc(c.Tokens, func(token document.Token) bool { return token.Tag == "VBD" && grammar.IsPastForm(token) })
+}
