@@ -65,6 +65,10 @@ func (t Text) RemoveRepetitions() Text {
 				index, length = next, maxRepeatLength+1
 			}
 		}
+		// "The round was it was rough" restarts with a pronoun.
+		if Auxiliaries.Has(t[index].Word) && t.WordAt(index+1) == "it" && t.WordAt(index+2) == t[index].Word {
+			index += 2
+		}
 		if t[index].Word != "," || (len(result) > 0 && result[len(result)-1].Word != ",") {
 			piece := t[index]
 			piece.HasSpaceBefore = piece.HasSpaceBefore || len(result) == 0

@@ -8,6 +8,7 @@ import (
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/lexicon"
 	"daymark/server/internal/extract/linear"
 )
 
@@ -23,7 +24,8 @@ func FindAgreements(parsed *document.Document, model *linear.Model) []Line {
 	probabilities := make([]float64, len(utterances))
 	var candidates, accepted []int
 	for index, current := range utterances {
-		if len(current.stems) == 0 || len(current.text) < 2 {
+		if len(current.stems) == 0 || len(current.text) < 2 ||
+			(describeForm(current) == formQuestion && !current.hasCue(cueProposal) && !current.hasCue(cueSettled)) {
 			continue
 		}
 		probabilities[index] = model.Predict(buildFeatures(utterances, index))
@@ -43,7 +45,7 @@ func FindAgreements(parsed *document.Document, model *linear.Model) []Line {
 	slices.Sort(accepted)
 	lines := make([]Line, len(accepted))
 	for position, index := range accepted {
-		lines[position] = Line{Text: wordAgreement(utterances[index]).String(), Sentence: utterances[index].Sentence}
+		lines[position] = Line{Text: addContext(wordAgreement(utterances[index]), utterances[max(0, index-2*contextWindow):index]).String(), Sentence: utterances[index].Sentence}
 	}
 	return lines
 }
@@ -85,6 +87,34 @@ func wordAgreement(u utterance) grammar.Text {
 	}
 	if grammar.IsGerund(text[0].Token) && text[0].Tag == "VBG" {
 		text[0] = grammar.NewWord(text[0].BaseVerb)
+	}
+	return text
+}
+
+// addContext names who "him" or "her" is, and what a bare choice such as "five pounds" is about.
+// earlier holds the sentences before the agreement.
+func addContext(text grammar.Text, earlier []utterance) grammar.Text {
+	const maxBareLength = 3
+	if index := slices.IndexFunc(text, func(piece grammar.Piece) bool { return piece.Word == "him" || piece.Word == "her" }); index >= 0 {
+		isObject := text.WordAt(index+1) == "" || grammar.IsFunctionWord(text.WordAt(index+1))
+		for _, u := range slices.Backward(earlier) {
+			position := slices.IndexFunc(u.Names, func(name document.Name) bool { return name.Entity.Kind == document.KindPerson })
+			if position >= 0 && isObject {
+				return slices.Concat(text[:index], grammar.Text{grammar.NewName(u.Names[position].Entity)}, text[index+1:])
+			}
+		}
+	}
+	if len(text) > maxBareLength || lexicon.IsActionVerb(text[0].Word) || text[0].Word == "no" || hasStatement(text) {
+		return text
+	}
+	stems := document.CollectStems(text.String())
+	for _, u := range slices.Backward(earlier[max(0, len(earlier)-contextWindow):]) {
+		for _, phrase := range u.listNounPhrases() {
+			subject := u.copyPhrase(phrase)
+			if (u.isAsking() || u.findAnnouncedTitle() != nil) && document.CountSharedStems(stems, document.CollectStems(subject.String())) == 0 {
+				return slices.Concat(subject, grammar.Text{{Token: document.Token{Text: ":", Word: ":"}}}, text)
+			}
+		}
 	}
 	return text
 }

@@ -42,13 +42,25 @@ func hasStatement(text grammar.Text) bool {
 	})
 }
 
+// refersOutside reports whether text has a pronoun for something that it does not name, as in "we tried that".
+func refersOutside(text grammar.Text) bool {
+	for index, piece := range text {
+		next := text.WordAt(index + 1)
+		isPronoun := piece.Word == "that" && (next == "" || grammar.Prepositions.Has(next) || next == "a") || piece.Word == "them" || piece.Word == "him"
+		if isPronoun && index > 0 {
+			return true
+		}
+	}
+	return false
+}
+
 // wordFact returns the first run of clauses in u that states something by itself, or nil.
 func wordFact(u utterance) grammar.Text {
 	var fact grammar.Text
 	for _, clause := range splitClauses(removeFillers(u.Sentence)) {
 		trimmed := trimEdges(clause, pointLeadIns)
 		words := listWords(trimmed)
-		isPersonal := slices.Contains(words, "you") || slices.Contains(words, "i") || slices.Contains(words, "let") || smallTalk.Find(words).Exists()
+		isPersonal := slices.Contains(words, "you") || slices.Contains(words, "i") || slices.Contains(words, "let") || smallTalk.Find(words).Exists() || refersOutside(trimmed)
 		isStatement := hasStatement(trimmed) && !isPersonal && len(fact)+len(clause) <= maxPointLength && len(collectContentStems(trimmed)) >= 2
 		switch {
 		case isStatement && fact == nil && (!dependentOpenings.Has(words[0]) || words[0] == "there"):

@@ -20,6 +20,8 @@ const (
 	cuePoll     = "poll"
 )
 
+const formQuestion = "question"
+
 // contextWindow is the number of sentences on each side that bear on a decision.
 const contextWindow = 4
 
@@ -53,7 +55,7 @@ func describeForm(u utterance) string {
 	case u.hasCue(cuePoll):
 		return cuePoll
 	case u.isAsking():
-		return "question"
+		return formQuestion
 	case isConclusion:
 		return "conclusion"
 	}

@@ -88,6 +88,9 @@ func (u utterance) listNounPhrases() []document.Span {
 	}
 	var phrases []document.Span
 	for _, phrase := range grammar.FindNounPhrases(u.Sentence, document.Span{End: len(u.Words)}) {
+		if u.Tokens[phrase.End-1].Tag == "CD" || (u.TokenAt(phrase.Start-1).Word == "it" && u.Tokens[phrase.Start].BaseVerb != "") {
+			continue
+		}
 		for phrase.Length() > 1 && (u.Tokens[phrase.Start].Tag == "CD" || vagueNouns.Has(u.Words[phrase.Start]) || u.Words[phrase.Start] == "'s") {
 			phrase.Start++
 		}
@@ -121,7 +124,9 @@ func (u utterance) findAnnouncedTitle() grammar.Text {
 	isLabel := !slices.ContainsFunc(u.Words[:phrases[0].Start], func(word string) bool {
 		return word != "the" && word != "," && (!grammar.Openers.Has(word) && !grammar.Fillers.Has(word) || word == "no" || word == "yeah" || word == "yes")
 	})
-	if next := u.WordAt(phrases[0].End); isLabel && (next == "," || next == ".") && phrases[0].End+2 < len(u.Words) {
+	next := u.WordAt(phrases[0].End)
+	isAlone := next == "." && (phrases[0].Start > 0 && topicMarkers.Has(u.Words[0]))
+	if isLabel && (isAlone || next == "," && phrases[0].End+2 < len(u.Words)) {
 		return u.copyPhrase(phrases[0])
 	}
 	return nil

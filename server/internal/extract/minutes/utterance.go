@@ -17,6 +17,7 @@ var wordsFile string
 var (
 	lists             = lexicon.ParseLists(wordsFile)
 	cues              = lists.Group("cue")
+	topicMarkers      = lists.Set("topic markers")
 	leadIns           = lists.Set("lead-ins")
 	closers           = lists.Set("closers")
 	topicOpeners      = lists.Set("topic openers")
@@ -76,7 +77,7 @@ func removeFillers(sentence *document.Sentence) grammar.Text {
 	for index, word := range sentence.Words {
 		filler := grammar.Fillers.MatchAt(sentence.Words, index)
 		previous, next := sentence.TokenAt(index-1), sentence.TokenAt(index+1)
-		if word == "like" && (previous.Word == "," || next.Word == "," || next.Tag == "CD" || next.IsNumber()) {
+		if word == "what" && previous.Word == "," && next.Word == "," || word == "like" && (previous.Word == "," || next.Word == "," || next.Tag == "CD" || next.IsNumber()) {
 			filler = lexicon.Match{Start: index, End: index + 1}
 		} else if word == "you" && next.Word == "know" && (previous.Word == "," || sentence.WordAt(index+2) == ",") {
 			filler = lexicon.Match{Start: index, End: index + 2}
@@ -105,6 +106,9 @@ func trimEdges(text grammar.Text, prefixes *lexicon.PhraseSet) grammar.Text {
 		opener, closer := grammar.Openers.MatchAt(words, 0), closers.MatchBefore(words, len(words))
 		if opener.Exists() && !isDiscourseMarker(text, opener) {
 			opener.End = 0
+		}
+		if len(text) > 0 {
+			text[0].HasSpaceBefore = true
 		}
 		switch start := max(opener.End, prefixes.MatchAt(words, 0).End); {
 		case start > 0:

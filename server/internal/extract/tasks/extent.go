@@ -139,5 +139,5 @@ func (c *candidate) isPause(index int) bool {
 		previous--
 	}
 	word := c.Words[previous]
-	return c.IsSpeech() && (previous == c.head || danglingWords.Has(word) || word == "about" || word == c.WordAt(index+1))
+	return c.IsSpeech() && (previous == c.head || danglingWords.Has(word) && c.WordAt(index+1) != "let" || word == "about" || word == c.WordAt(index+1))
 }

@@ -98,7 +98,7 @@ func (p *passage) acceptCheckbox() bool {
 	if len(p.candidates) > 0 && p.candidates[0].form == formVerb && p.candidates[0].framePosition == 0 && p.candidates[0].frame == frameStart {
 		p.candidates[0].isTask = true
 	}
-	if len(p.listTasks()) == 0 {
+	if tasks := p.listTasks(); len(tasks) == 0 || tasks[0].form == formFragment {
 		if len(p.tokenIndexes) == 0 {
 			p.skeleton, p.tokenIndexes = p.Words[:1], []int{0}
 		}

@@ -30,6 +30,7 @@ var (
 	habits           = frameLists.Set("habits")
 	withdrawals      = frameLists.Set("withdrawal words", "withdrawal phrases", "check marks")
 	vetoes           = frameLists.Set("vetoes")
+	decisionLabels   = frameLists.Set("decision labels")
 	checkMarks       = frameLists.Set("check marks")
 	negations        = frameLists.Set("negations")
 	ownFrames        = frameLists.Set("own frames")

@@ -192,6 +192,9 @@ func (c *candidate) isRecipient(text grammar.Text, index int) bool {
 
 // moveRecipient rewrites "send Ana the budget" as "send budget to Ana". unresolved is text with its pronouns.
 func (c *candidate) moveRecipient(text, unresolved grammar.Text) grammar.Text {
+	if last := len(text) - 1; last > 2 && text[0].Word == "get" && text[last-1].Word == "to" && text[last].Entity != nil {
+		return slices.Concat(grammar.Text{grammar.NewWord("send")}, text[1:])
+	}
 	if !c.isRecipient(unresolved, 1) {
 		return text
 	}

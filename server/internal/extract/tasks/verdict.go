@@ -140,7 +140,7 @@ func (c *candidate) listObjections() []string {
 		{"state verb", c.form == formVerb && verbClasses.GetClass(c.getVerb()) == "state" && !c.hasDueDate()},
 		{"habit", !c.IsSpeech() && (habits.Find(lead).Exists() || habits.MatchBefore(c.Words, end).Exists() || slices.Contains(own, "every")) && !c.hasDueDate()},
 		{"procedure", c.IsSpeech() && meetingProcedure.MatchAt(c.Words, c.head).Exists() && !c.hasDueDate()},
-		{"decision", c.IsSpeech() && c.subject.class == "we" && (strings.Contains(c.frameText, "agreed") || strings.Contains(c.frameText, "decided"))},
+		{"decision", c.isDecision()},
 		{"refusal", c.IsSpeech() && (c.frame == "ask" || c.frame == "suggestion" || c.frame == "offer") && c.getReplyClass() == replyRefuse},
 		{"section", !isExplicit && excludedSections.Has(c.getSection(c.head))},
 		{"owner", c.hasOtherOwner(own)},
@@ -154,6 +154,14 @@ func (c *candidate) listObjections() []string {
 		}
 	}
 	return objections
+}
+
+// isDecision reports whether c is what a group settled, which is an agreement rather than a task.
+func (c *candidate) isDecision() bool {
+	if c.IsSpeech() {
+		return c.subject.class == "we" && (strings.Contains(c.frameText, "agreed") || strings.Contains(c.frameText, "decided"))
+	}
+	return c.frame == frameStart && c.head == 2 && decisionLabels.Has(c.Words[0])
 }
 
 // isAnswered reports whether the sentence after a question accepts it: "Can I send it? Yes."
