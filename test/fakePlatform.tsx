@@ -74,6 +74,8 @@ export function createFakePlatform(
       deviceName: 'Test phone',
       store: 'apple',
       appVersion: '1.0.0',
+      termsUrl: 'https://example.com/terms',
+      privacyUrl: 'https://example.com/privacy',
     },
     files,
     pickers,

@@ -34,6 +34,8 @@ export function createHeadlessDevice(
       deviceName: 'Headless device',
       store: 'apple' as const,
       appVersion: '1.0.0',
+      termsUrl: 'https://example.com/terms',
+      privacyUrl: 'https://example.com/privacy',
     },
   };
   let store = createAppStore(platform, runtime);

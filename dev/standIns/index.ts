@@ -72,6 +72,8 @@ export function createPreviewPlatform({
       deviceName: 'Browser preview',
       store: 'apple',
       appVersion: 'preview',
+      termsUrl: 'https://example.com/terms',
+      privacyUrl: 'https://example.com/privacy',
     },
     files: createPreviewFiles(blobs),
     pickers: createPreviewPickers(blobs),

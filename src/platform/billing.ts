@@ -1,4 +1,4 @@
-import type { AppStore } from './configuration';
+import type { BillingStore } from './configuration';
 import type { Unsubscribe } from './subscription';
 
 export type PaidPlan = 'pro' | 'unlimited';
@@ -15,7 +15,7 @@ export interface PlanOffer {
 }
 
 export interface Receipt {
-  store: AppStore;
+  store: BillingStore;
   /** Apple's signed transaction (JWS), or Google's purchase token. */
   token: string;
 }

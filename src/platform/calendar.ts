@@ -1,29 +1,11 @@
 import dayjs from 'dayjs';
+import type { CalendarEvent } from '../domain/calendarEvents';
 
-interface CalendarEventBase {
-  /** Unique per occurrence of a recurring event. */
-  id: string;
-  title: string;
-  location: string | null;
-  /** The calendar's colour, as #rrggbb. */
-  color: string | null;
-}
-
-export interface TimedEvent extends CalendarEventBase {
-  isAllDay: false;
-  /** ISO 8601 instants. */
-  startsAt: string;
-  endsAt: string;
-}
-
-export interface AllDayEvent extends CalendarEventBase {
-  isAllDay: true;
-  /** Calendar dates (YYYY-MM-DD), both inclusive. */
-  startDate: string;
-  endDate: string;
-}
-
-export type CalendarEvent = TimedEvent | AllDayEvent;
+export type {
+  AllDayEvent,
+  CalendarEvent,
+  TimedEvent,
+} from '../domain/calendarEvents';
 
 export interface DeviceCalendar {
   /**

@@ -1,16 +1,16 @@
 import { Linking } from 'react-native';
 import { PRODUCT_IDS, type Billing, type PaidPlan } from '../billing';
-import type { AppStore } from '../configuration';
+import type { BillingStore } from '../configuration';
 import NativeBilling from './specs/NativeDaymarkBilling';
 
 const PLANS: PaidPlan[] = ['pro', 'unlimited'];
 
-const MANAGEMENT_URLS: Record<AppStore, string> = {
+const MANAGEMENT_URLS: Record<BillingStore, string> = {
   apple: 'https://apps.apple.com/account/subscriptions',
   google: 'https://play.google.com/store/account/subscriptions',
 };
 
-export function createBilling(store: AppStore): Billing {
+export function createBilling(store: BillingStore): Billing {
   return {
     async getPlans() {
       const products = await NativeBilling.getProducts(

@@ -12,6 +12,8 @@ function getDeviceName() {
 export function readConfiguration(): Configuration {
   return {
     serverUrl: NativeApp.getServerUrl().replace(/\/+$/, ''),
+    termsUrl: NativeApp.getTermsUrl(),
+    privacyUrl: NativeApp.getPrivacyUrl(),
     appVersion: NativeApp.getVersion(),
     deviceName: getDeviceName(),
     store: Platform.OS === 'android' ? 'google' : 'apple',

@@ -53,3 +53,12 @@ test('a file that is still being copied is not listed', async () => {
 
   expect(await sharing.listReceived()).toEqual([]);
 });
+
+test('a malformed manifest does not block other items', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  putFile('/inbox/1.json', '{');
+  putFile('/inbox/2.json', '{"text":"Hello"}');
+
+  expect(await sharing.listReceived()).toMatchObject([{ id: '2' }]);
+  expect(Object.keys(getFiles())).toEqual(['/inbox/2.json']);
+});

@@ -22,9 +22,25 @@ const manifestSchema = z.union([
 const getInboxPath = (name: string) =>
   `${NativeApp.getInboxDirectory()}/${name}`;
 
-async function readItem(id: string): Promise<SharedItem> {
-  const json = await fs.readFile(getInboxPath(id + MANIFEST_EXTENSION), 'utf8');
-  const manifest = manifestSchema.parse(JSON.parse(json));
+/** A malformed manifest is removed, so that it cannot block later items. */
+async function readManifest(id: string) {
+  const path = getInboxPath(id + MANIFEST_EXTENSION);
+  const json = await fs.readFile(path, 'utf8');
+  try {
+    return manifestSchema.parse(JSON.parse(json));
+  } catch (error) {
+    console.warn(`The manifest of shared item ${id} is malformed`, error);
+    await removePath(path);
+    await removePath(getInboxPath(`${id}.data`));
+    return null;
+  }
+}
+
+async function readItem(id: string): Promise<SharedItem | null> {
+  const manifest = await readManifest(id);
+  if (!manifest) {
+    return null;
+  }
   if ('text' in manifest) {
     return { id, kind: 'text', text: manifest.text };
   }
@@ -44,11 +60,12 @@ export function createSharing(lifecycle: AppLifecycle): Sharing {
     async listReceived() {
       const directory = NativeApp.getInboxDirectory();
       const names = (await fs.isDir(directory)) ? await fs.ls(directory) : [];
-      return Promise.all(
+      const items = await Promise.all(
         names
           .filter(name => name.endsWith(MANIFEST_EXTENSION))
           .map(name => readItem(name.slice(0, -MANIFEST_EXTENSION.length))),
       );
+      return items.filter(item => item !== null);
     },
     acknowledge: id => removePath(getInboxPath(id + MANIFEST_EXTENSION)),
     subscribe: listener =>

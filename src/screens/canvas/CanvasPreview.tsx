@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import Svg from 'react-native-svg';
 import { getUnionBounds, PAGE_MARGIN } from '../../domain/canvas/stroke';
@@ -13,7 +14,9 @@ interface Props {
 
 /** The top of a canvas, cropped to its strokes and fitted to the parent. */
 export function CanvasPreview({ documentId, maxStrokeCount }: Props) {
-  const allStrokes = useIndexedRecords('strokes', 'documentId', documentId);
+  // A preview under the open canvas would redraw with each stroke.
+  const visibleId = useIsFocused() ? documentId : null;
+  const allStrokes = useIndexedRecords('strokes', 'documentId', visibleId);
   const strokes = useMemo(
     () =>
       [...new Set(groupIntoTiles(allStrokes).flat())]

@@ -54,7 +54,12 @@ export function DocumentMenu({ record, file, isOpen, onClose }: Props) {
     menuActions.push({
       icon: 'export-variant',
       label: t('shareText'),
-      onPress: () => sharing.shareText({ title, text }),
+      onPress: () =>
+        sharing
+          .shareText({ title, text })
+          .catch(() =>
+            showToast({ message: t('common:errorTitle'), isError: true }),
+          ),
     });
   }
   if (file) {

@@ -39,7 +39,10 @@ export function DocumentRow({ record, today, isSelected, onOpen }: Props) {
       title={record.title}
       subtitle={
         status ? (
-          <Text variant="metadataStrong" color={STATUS_COLORS[status]}>
+          <Text
+            variant="metadataStrong"
+            color={isSelected ? 'secondary' : STATUS_COLORS[status]}
+          >
             {t(`statuses.${status}`)}
           </Text>
         ) : (

@@ -1,6 +1,6 @@
 import type { Document } from '../../api';
 import { findWebLink, isImageType } from '../../domain/documents';
-import { useIsWaiting, useUpload } from '../../store';
+import { useIsWaiting, useUpload, type Upload } from '../../store';
 
 export type DocumentStatus =
   | 'waiting'
@@ -9,11 +9,9 @@ export type DocumentStatus =
   | 'reading'
   | 'unread';
 
-type Upload = ReturnType<typeof useUpload>;
-
 function getStatus(
   { kind, processState, failure }: Document,
-  upload: Upload,
+  upload: Upload | undefined,
   isWaiting: boolean,
 ): DocumentStatus | null {
   if (upload?.failure) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components';
 import { usePlatform, type Platform } from '../../platform';
@@ -42,6 +42,7 @@ export function useSharedItems() {
   const workspace = useWorkspace();
   const navigation = useNavigation();
   const isLocked = useIsLocked();
+  const [enqueue] = useState(createTaskQueue);
 
   const announceResults = useEffectEvent((results: AddResult[]) => {
     const refused = results.find(result => 'refusal' in result);
@@ -64,7 +65,6 @@ export function useSharedItems() {
     if (isLocked) {
       return;
     }
-    const enqueue = createTaskQueue();
     function importAll() {
       enqueue(() => importSharedItems(platform, workspace)).then(
         results => announceResults(results),
@@ -76,5 +76,5 @@ export function useSharedItems() {
     }
     importAll();
     return platform.sharing.subscribe(importAll);
-  }, [isLocked, platform, t, workspace]);
+  }, [enqueue, isLocked, platform, t, workspace]);
 }

@@ -10,8 +10,7 @@ export function useWidgetUpdates() {
   const { widgets, lifecycle } = usePlatform();
   const { session } = useAppStore();
   const { tasks, digests } = useWorkspace().tables;
-  // Until the user record arrives, the lock may be on.
-  const isLockEnabled = useUser()?.biometricLock ?? true;
+  const isLockEnabled = useUser().biometricLock;
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
