@@ -47,6 +47,8 @@ func TestInvalidRequestNamesItsFaultWithoutEchoingText(t *testing.T) {
 		{http.MethodPatch, "/me", `{"private`, "body: failed to decode"},
 		{http.MethodPatch, "/me", `{"timeZone": "Mars/Olympus"}`, "timeZone"},
 		{http.MethodPatch, "/me", ``, "body is missing"},
+		{http.MethodPut, "/tasks/" + uuid.NewString(), `{"title": "private", "updatedAt": "9999-12-31T23:59:59Z"}`, "year from 1900"},
+		{http.MethodGet, "/notes?before=0000-01-01", ``, "year from 1900"},
 		{http.MethodGet, "/tasks?limit=0", ``, "query parameter limit"},
 		{http.MethodDelete, "/sessions/7", ``, "parameter id"},
 	}

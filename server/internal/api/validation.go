@@ -2,6 +2,7 @@ package api
 
 import (
 	"errors"
+	"fmt"
 	"io"
 	"net/http"
 	"strings"
@@ -16,6 +17,31 @@ import (
 
 // bodyIdleTimeout ends a stalled body without limiting how long a slow upload may take.
 const bodyIdleTimeout = time.Minute
+
+// A date near either end of the calendar leaves it in another time zone or with a day added,
+// and could then be stored but never encoded again.
+const minYear, maxYear = 1900, 2999
+
+var validationOptions = &openapi3filter.Options{
+	SkipSettingDefaults: true,
+	// KeepValidatedValue lets the generated handler bind the body without parsing it again.
+	KeepValidatedValue: true,
+	SchemaValidationOptions: []openapi3.SchemaValidationOption{
+		openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
+			"date":      newTimeValidator(time.DateOnly),
+			"date-time": newTimeValidator(time.RFC3339),
+		}),
+	},
+}
+
+func newTimeValidator(layout string) openapi3.StringFormatValidator {
+	return openapi3.NewCallbackValidator(func(value string) error {
+		if parsed, err := time.Parse(layout, value); err != nil || parsed.Year() < minYear || parsed.Year() > maxYear {
+			return fmt.Errorf("expected RFC 3339 with a year from %d to %d", minYear, maxYear)
+		}
+		return nil
+	})
+}
 
 // limitedBody reports its failures as client errors, whichever handler reads it.
 type limitedBody struct {
@@ -56,11 +82,7 @@ func validateRequest(c *gin.Context, operation operation) error {
 			controller: http.NewResponseController(c.Writer),
 		}
 	}
-	input := &openapi3filter.RequestValidationInput{
-		Request: c.Request,
-		// KeepValidatedValue lets the generated handler bind the body without parsing it again.
-		Options: &openapi3filter.Options{SkipSettingDefaults: true, KeepValidatedValue: true},
-	}
+	input := &openapi3filter.RequestValidationInput{Request: c.Request, Options: validationOptions}
 	for _, parameter := range operation.queryParameters {
 		if err := openapi3filter.ValidateParameter(c, input, parameter); err != nil {
 			return describeValidationError("query parameter "+parameter.Name, err)
