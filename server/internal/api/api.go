@@ -94,8 +94,7 @@ func newHandlers(dependencies deps.Dependencies, sessions *auth.Sessions) (*hand
 
 func newRouter(dependencies deps.Dependencies) (*gin.Engine, error) {
 	setGinMode()
-	// ContextWithFallback stays off, so a handler's context is never cancelled. With it on, database/sql
-	// reads the pooled gin.Context from a goroutine after the request, and each disconnect costs a connection.
+	// ContextWithFallback stays off: cancelling a query when its client disconnects costs a connection.
 	router := gin.New()
 	router.RedirectTrailingSlash = false
 	router.HandleMethodNotAllowed = true
@@ -109,7 +108,8 @@ func newRouter(dependencies deps.Dependencies) (*gin.Engine, error) {
 }
 
 func registerOperations(router gin.IRouter, server openapi.StrictServerInterface) {
-	strictHandler := openapi.NewStrictHandlerWithOptions(server, nil, openapi.StrictGinServerOptions{
+	middlewares := []openapi.StrictMiddlewareFunc{copyContext}
+	strictHandler := openapi.NewStrictHandlerWithOptions(server, middlewares, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  respondWithDecodeError,
 		HandlerErrorFunc:         respondWithError,
 		ResponseErrorHandlerFunc: respondWithError,
@@ -117,6 +117,14 @@ func registerOperations(router gin.IRouter, server openapi.StrictServerInterface
 	openapi.RegisterHandlersWithOptions(router, strictHandler, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { respondWithDecodeError(c, err) },
 	})
+}
+
+// copyContext gives the handler its own gin.Context. Gin reuses the original for the next request,
+// while goroutines of database/sql and net/http may still read a context after their call has returned.
+func copyContext(next openapi.StrictHandlerFunc, _ string) openapi.StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) {
+		return next(c.Copy(), request)
+	}
 }
 
 // enforceContract authenticates before it validates, because validation reads the whole body.
