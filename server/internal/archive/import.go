@@ -18,7 +18,7 @@ import (
 
 // A batch is one transaction. Its limits bound how long the user's other writes wait.
 const (
-	maxBatchEntryCount = 50
+	maxBatchEntryCount = 100
 	maxBatchBytes      = 200_000
 )
 

@@ -19,10 +19,10 @@ const MaxNameLength = 200
 
 // atlas holds the entities that some sources can name, deleted ones included.
 type atlas struct {
-	entities []model.Entity
+	known knownEntities
 	// entitiesByID also has the merged ids of linked entities.
-	entitiesByID   map[uuid.UUID]model.Entity
-	entitiesByName map[string]model.Entity
+	entitiesByID   map[uuid.UUID]*model.Entity
+	entitiesByName map[string]*model.Entity
 	// unsaved holds the entities that extraction has added.
 	unsaved []*model.Entity
 }
@@ -32,9 +32,9 @@ func loadAtlas(tx *database.Tx, sources ...Source) (*atlas, error) {
 	if err != nil {
 		return nil, err
 	}
-	result := &atlas{entitiesByID: map[uuid.UUID]model.Entity{}, entitiesByName: map[string]model.Entity{}}
-	for _, entity := range entities {
-		result.addEntity(entity)
+	result := &atlas{known: newKnownEntities(), entitiesByID: map[uuid.UUID]*model.Entity{}, entitiesByName: map[string]*model.Entity{}}
+	for index := range entities {
+		result.addEntity(&entities[index])
 	}
 	var linkedIDs []uuid.UUID
 	for _, source := range sources {
@@ -43,8 +43,8 @@ func loadAtlas(tx *database.Tx, sources ...Source) (*atlas, error) {
 	linkedEntities, err := findLiveEntities(tx, linkedIDs)
 	for _, id := range linkedIDs {
 		if entity, exists := linkedEntities[id]; exists {
-			result.addEntity(entity)
-			result.entitiesByID[id] = entity
+			result.addEntity(&entity)
+			result.entitiesByID[id] = &entity
 		}
 	}
 	return result, err
@@ -52,17 +52,23 @@ func loadAtlas(tx *database.Tx, sources ...Source) (*atlas, error) {
 
 // listCandidateEntities returns every entity for a meeting, because speech recognition misspells names.
 func listCandidateEntities(tx *database.Tx, sources []Source) ([]model.Entity, error) {
-	// The empty text selects the names that have no word.
-	texts := []string{""}
+	var texts []string
 	for _, source := range sources {
 		if source.Type == openapi.SourceTypeMeeting {
 			return listAllEntities(tx)
 		}
-		for _, block := range source.Blocks {
-			texts = append(append(texts, block.Text), block.Cells...)
-		}
+		texts = append(texts, listTexts(source)...)
 	}
 	return listEntitiesByWords(tx, texts)
+}
+
+// listTexts includes the empty text, which selects the names that have no word.
+func listTexts(source Source) []string {
+	texts := []string{""}
+	for _, block := range source.Blocks {
+		texts = append(append(texts, block.Text), block.Cells...)
+	}
+	return texts
 }
 
 func listAllEntities(tx *database.Tx) ([]model.Entity, error) {
@@ -99,7 +105,7 @@ func (a *atlas) extractSource(extractor *extract.Extractor, source Source, now t
 		}
 	}
 	result := extractor.Extract(extract.Input{
-		Date: source.Date, KnownEntities: a.listKnownEntities(), Blocks: blocks, IsMeeting: source.Type == openapi.SourceTypeMeeting,
+		Date: source.Date, KnownEntities: a.known.listRelevant(source), Blocks: blocks, IsMeeting: source.Type == openapi.SourceTypeMeeting,
 	})
 	for _, mention := range result.Mentions {
 		a.addNewName(mention.Entity, now)
@@ -108,29 +114,20 @@ func (a *atlas) extractSource(extractor *extract.Extractor, source Source, now t
 }
 
 // addEntity gives a name to the first live entity that has it, or else to a deleted one.
-func (a *atlas) addEntity(entity model.Entity) {
+func (a *atlas) addEntity(entity *model.Entity) {
 	if _, exists := a.entitiesByID[entity.ID]; exists {
 		return
 	}
-	a.entities, a.entitiesByID[entity.ID] = append(a.entities, entity), entity
+	a.entitiesByID[entity.ID] = entity
 	for _, name := range entity.ListNames() {
 		key := normalizeName(name)
 		if current, exists := a.entitiesByName[key]; !exists || current.DeletedAt.Valid {
 			a.entitiesByName[key] = entity
 		}
 	}
-}
-
-func (a *atlas) listKnownEntities() []extract.Entity {
-	known := make([]extract.Entity, 0, len(a.entities))
-	for _, entity := range a.entities {
-		if !entity.DeletedAt.Valid {
-			known = append(known, extract.Entity{
-				ID: entity.ID.String(), Name: entity.Name, Kind: extract.EntityKind(entity.Kind), Aliases: entity.Aliases,
-			})
-		}
+	if !entity.DeletedAt.Valid {
+		a.known.addEntity(entity)
 	}
-	return known
 }
 
 // addNewName does nothing for a known name, which includes the name of an entity that the user deleted.
@@ -140,16 +137,18 @@ func (a *atlas) addNewName(found extract.Entity, now time.Time) {
 		return
 	}
 	entity := model.Entity{Record: model.Record{ID: uuid.New()}, Kind: openapi.EntityKind(found.Kind), Name: found.Name, CreatedAt: now}
-	a.addEntity(entity)
+	a.addEntity(&entity)
 	a.unsaved = append(a.unsaved, &entity)
 }
 
 // findEntity returns the live entity that the extractor's entity stands for.
 func (a *atlas) findEntity(found extract.Entity) (entity model.Entity, isLive bool) {
+	stored := a.entitiesByName[normalizeName(found.Name)]
 	if id, err := uuid.Parse(found.ID); err == nil {
-		entity, isLive = a.entitiesByID[id]
-	} else {
-		entity, isLive = a.entitiesByName[normalizeName(found.Name)]
+		stored = a.entitiesByID[id]
 	}
-	return entity, isLive && !entity.DeletedAt.Valid
+	if stored == nil {
+		return entity, false
+	}
+	return *stored, !stored.DeletedAt.Valid
 }
