@@ -29,25 +29,11 @@ func NewService(dependencies deps.Dependencies) *Service {
 
 // Create stores a document; an existing id changes nothing.
 func (s *Service) Create(ctx context.Context, userID, id uuid.UUID, input openapi.NewDocument) (model.Document, error) {
-	var document model.Document
-	err := s.DB.Write(ctx, userID, describeChange(id), func(tx *database.Tx) error {
-		stored, exists, err := record.FindOptional[model.Document](tx.DB, recordType, userID, id)
-		if err != nil {
-			return err
-		}
-		if exists {
-			document = stored
-			return database.ErrNoChange
-		}
-		document.ID, document.Kind, document.ProcessState = id, input.Kind, openapi.ProcessStateIdle
+	return record.Create(ctx, s.DB, recordType, userID, id, func(tx *database.Tx, document *model.Document) error {
+		document.Kind, document.ProcessState = input.Kind, openapi.ProcessStateIdle
 		document.CreatedAt = model.ClampEditTime(input.UpdatedAt, s.Now())
-		patch := openapi.DocumentPatch{Title: &input.Title, Text: input.Text, UpdatedAt: input.UpdatedAt}
-		if err := s.applyPatch(tx, &document, patch); err != nil {
-			return err
-		}
-		return record.Save(tx, &document)
+		return s.applyPatch(tx, document, openapi.DocumentPatch{Title: &input.Title, Text: input.Text, UpdatedAt: input.UpdatedAt})
 	})
-	return document, err
 }
 
 // Update changes the title or the text. Changed text goes through extraction again.

@@ -34,25 +34,12 @@ func (s *Service) Create(ctx context.Context, userID, id uuid.UUID, input openap
 	if err != nil {
 		return model.Meeting{}, err
 	}
-	var meeting model.Meeting
-	err = s.DB.Write(ctx, userID, describeChange(id), func(tx *database.Tx) error {
-		stored, exists, err := record.FindOptional[model.Meeting](tx.DB, recordType, userID, id)
-		if err != nil {
-			return err
-		}
-		if exists {
-			meeting = stored
-			return database.ErrNoChange
-		}
-		meeting.ID, meeting.Status = id, openapi.MeetingStatusRecording
-		meeting.StartedAt = model.ClampEditTime(input.StartedAt, s.Now())
+	return record.Create(ctx, s.DB, recordType, userID, id, func(tx *database.Tx, meeting *model.Meeting) (err error) {
+		meeting.Status, meeting.StartedAt = openapi.MeetingStatusRecording, model.ClampEditTime(input.StartedAt, s.Now())
 		model.SetField(model.NewFieldWriter(&meeting.FieldTimes, input.UpdatedAt, s.Now()), "title", &meeting.Title, &title)
-		if meeting.HasBegunUnderLimit, err = hasMinutesLeft(tx, s.Now(), 0); err != nil {
-			return err
-		}
-		return record.Save(tx, &meeting)
+		meeting.HasBegunUnderLimit, err = hasMinutesLeft(tx, s.Now(), 0)
+		return err
 	})
-	return meeting, err
 }
 
 // Update renames a meeting or reports the end of its recording.
@@ -80,7 +67,7 @@ func (s *Service) SaveNotes(ctx context.Context, userID, id uuid.UUID, edit open
 
 // Delete removes a meeting with its audio, transcript and mentions. Its minutes stay counted.
 func (s *Service) Delete(ctx context.Context, userID, id uuid.UUID) error {
-	err := s.DB.Write(ctx, userID, describeChange(id), func(tx *database.Tx) error {
+	err := s.DB.Write(ctx, userID, events.Change{Type: string(recordType), ID: id}, func(tx *database.Tx) error {
 		if err := record.Delete(tx, recordType, id); err != nil {
 			return err
 		}
@@ -105,8 +92,4 @@ func (s *Service) modify(
 	ctx context.Context, userID, id uuid.UUID, change func(*database.Tx, *model.Meeting) error,
 ) (model.Meeting, error) {
 	return record.Modify(ctx, s.DB, recordType, userID, id, change)
-}
-
-func describeChange(id uuid.UUID) events.Change {
-	return events.Change{Type: string(recordType), ID: id}
 }
