@@ -63,7 +63,7 @@ export function createHeadlessDevice(
     launch,
     close: () => store.session.close(),
     async signIn(result: SignInResult) {
-      await store.session.adopt(result);
+      await store.session.applySignIn(result);
       await waitForHydration();
     },
     async restart() {

@@ -25,7 +25,10 @@ export async function createTestStore(options: TestStoreOptions = {}) {
   platform.configuration.serverUrl =
     options.serverUrl ?? platform.configuration.serverUrl;
   const store = createAppStore(platform, options.runtime);
-  await store.session.adopt({ token: 'test', user: buildUser(options.user) });
+  await store.session.applySignIn({
+    token: 'test',
+    user: buildUser(options.user),
+  });
   const workspace = getWorkspace(store);
   workspace.records.confirm([
     { type: 'usage', id: SINGLETON_ID, record: buildUsage(options.usage) },

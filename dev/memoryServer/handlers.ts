@@ -8,7 +8,7 @@ import {
 } from '../../test/builders';
 import { HttpFailure, type MemoryDatabase } from './memoryDatabase';
 
-export type Handlers = {
+type Handlers = {
   [R in Route]?: (request: ApiRequest<R>) => ApiResponse<R>;
 };
 

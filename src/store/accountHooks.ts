@@ -1,14 +1,13 @@
 import type { LimitKind, Pomodoro } from '../api';
 import { getToday } from '../domain/calendarDate';
 import { getAllowance, isExhausted } from '../domain/planLimits';
+import { IDLE_TIMER } from '../domain/pomodoro';
 import { useRecord, useTableSelector } from './recordHooks';
 import { SINGLETON_ID } from './recordTypes';
 import { useWorkspace } from './StoreProvider';
 
 const IDLE_POMODORO: Pomodoro = {
-  phase: 'idle',
-  endsAt: null,
-  pausedRemainingSec: null,
+  ...IDLE_TIMER,
   updatedAt: new Date(0).toISOString(),
 };
 

@@ -45,7 +45,7 @@ export function createAccountStorage(options: Options) {
     onError: () => onFailureChange(true),
   });
 
-  function enqueue(key: string, value: string) {
+  function enqueueWrite(key: string, value: string) {
     if (!isClosed) {
       unsavedValues.set(prefix + key, value);
       writer.request();
@@ -61,8 +61,9 @@ export function createAccountStorage(options: Options) {
 
   return {
     listKeys,
-    write: (key: string, value: unknown) => enqueue(key, JSON.stringify(value)),
-    remove: (key: string) => enqueue(key, TOMBSTONE),
+    write: (key: string, value: unknown) =>
+      enqueueWrite(key, JSON.stringify(value)),
+    remove: (key: string) => enqueueWrite(key, TOMBSTONE),
 
     /** The values in the order of `keys`; undefined for a missing key. */
     async read<Value>(keys: string[]): Promise<(Value | undefined)[]> {

@@ -30,7 +30,7 @@ export function createRecordStore(storage: AccountStorage) {
   const confirmedRecords = new Map<string, object | null>();
   const effectsByKey = new Map<string, Effect[]>();
 
-  function refresh(keys: RecordKey[]) {
+  function refreshRecords(keys: RecordKey[]) {
     const changedTypes = new Set<TableName>();
     for (const { type, id } of keys) {
       const key = getRecordKey({ type, id });
@@ -66,7 +66,7 @@ export function createRecordStore(storage: AccountStorage) {
           confirmedRecords.set(getRecordKey(key), records[index] ?? null);
         }
       });
-      refresh(missingKeys);
+      refreshRecords(missingKeys);
     },
 
     /** Stores the server's state and drops `settledEffects`, as one visible change. */
@@ -88,7 +88,7 @@ export function createRecordStore(storage: AccountStorage) {
         }
       }
       detachEffects(settledEffects);
-      refresh([...changedUpdates, ...settledEffects]);
+      refreshRecords([...changedUpdates, ...settledEffects]);
     },
 
     changeEffects(added: Effect[], removed: Effect[]) {
@@ -97,7 +97,7 @@ export function createRecordStore(storage: AccountStorage) {
         const key = getRecordKey(effect);
         effectsByKey.set(key, [...(effectsByKey.get(key) ?? []), effect]);
       }
-      refresh([...removed, ...added]);
+      refreshRecords([...removed, ...added]);
     },
   };
 

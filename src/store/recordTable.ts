@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { createEmitter } from '../platform/subscription';
 import { createRecordIndex, type GetIndexKeys } from './recordIndex';
 
-export interface RecordChange<Value> {
+interface RecordChange<Value> {
   id: string;
   previous: Value | undefined;
   current: Value | undefined;

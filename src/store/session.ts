@@ -6,17 +6,18 @@ import {
   type SignInVerification,
   type User,
 } from '../api';
+import { createTaskQueue } from '../domain/taskQueue';
 import type { AppleCredential } from '../platform/authentication';
 import type { Runtime, StorePlatform } from './environment';
 import { createStoredValue } from './storedValue';
 import { wipeWorkspace } from './wipe';
 import { openWorkspace, type Workspace } from './workspace';
 
-export const TOKEN_KEY = 'sessionToken';
-export const USER_KEY = 'sessionUser';
+const TOKEN_KEY = 'sessionToken';
+const USER_KEY = 'sessionUser';
 const MAX_DEVICE_NAME_LENGTH = 100;
 
-export type SessionState =
+type SessionState =
   | { status: 'loading' }
   /** The device's storage could not be read. */
   | { status: 'failed' }
@@ -51,14 +52,8 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
   const publicApi = createApiClient(clientOptions);
   /** Outlives an expired session, so that an editor can still store its last input. */
   let workspace: Workspace | null = null;
-  let lastTransition: Promise<unknown> = Promise.resolve();
-
   /** Transitions run one at a time, because each reads what the previous one stored. */
-  function runTransition(transition: () => Promise<void>) {
-    const result = lastTransition.then(transition, transition);
-    lastTransition = result;
-    return result;
-  }
+  const runTransition = createTaskQueue();
 
   const setState = (state: SessionState) => store.setState(state, true);
 
@@ -71,8 +66,7 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
   async function endSession(ended: Workspace, expiredEmail: string | null) {
     ended.stop();
     setState({ status: 'signedOut', expiredEmail });
-    await secureStore.removeItem(TOKEN_KEY);
-    await notifications.cancelAll();
+    await secureStore.removeItem(TOKEN_KEY).finally(notifications.cancelAll);
   }
 
   async function startSession(
@@ -110,7 +104,6 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
       loadPreferences(),
     ]);
     clock.setOffsetMs(offsetMs ?? 0);
-    // The keychain outlives a reinstall, so a token alone is no session.
     if (token && user) {
       await startSession({ token, user }, true);
     } else {
@@ -118,7 +111,7 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
     }
   }
 
-  function adopt(result: SignInResult) {
+  function applySignIn(result: SignInResult) {
     return runTransition(async () => {
       await closeWorkspace();
       // A crash between the two writes must not pair one account with another's token.
@@ -136,25 +129,39 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
     };
   }
 
-  async function verify(proof: SignInVerification) {
+  async function verifySignIn(proof: SignInVerification) {
     const body = { ...proof, ...describeDevice() };
-    await adopt(await publicApi.send({ route: 'POST /auth/verify', body }));
+    await applySignIn(
+      await publicApi.send({ route: 'POST /auth/verify', body }),
+    );
   }
 
   function wipeDevice() {
     return runTransition(async () => {
-      if (workspace) {
-        await endSession(workspace, null);
-        await storedUser.remove();
-        await wipeWorkspace(workspace, platform);
-        workspace = null;
+      const ended = workspace;
+      if (!ended) {
+        return;
       }
+      workspace = null;
+      // A keychain or notification failure must not leave the records behind.
+      await endSession(ended, null).finally(async () => {
+        await storedUser.remove();
+        await wipeWorkspace(ended, platform);
+      });
     });
+  }
+
+  /** Works offline: the token is then discarded without being revoked. */
+  function revokeTokenAfter(transition: Promise<void>) {
+    const api = workspace?.api;
+    return transition.finally(() =>
+      Promise.allSettled([api?.send({ route: 'POST /auth/sign-out' })]),
+    );
   }
 
   return {
     store,
-    adopt,
+    applySignIn,
     close: () => runTransition(closeWorkspace),
     restore: () =>
       runTransition(() =>
@@ -165,25 +172,24 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
       ),
     sendLink: (email: string) =>
       publicApi.send({ route: 'POST /auth/link', body: { email } }),
-    verifyCode: (email: string, code: string) => verify({ email, code }),
-    verifyToken: (token: string) => verify({ token }),
+    verifyCode: (email: string, code: string) => verifySignIn({ email, code }),
+    verifyToken: (token: string) => verifySignIn({ token }),
     async signInWithApple(credential: AppleCredential) {
       const body = { ...credential, ...describeDevice() };
-      await adopt(await publicApi.send({ route: 'POST /auth/apple', body }));
+      await applySignIn(
+        await publicApi.send({ route: 'POST /auth/apple', body }),
+      );
     },
-    /** Works offline: the token is then discarded without being revoked. */
-    async signOut() {
-      const api = workspace?.api;
-      await wipeDevice();
-      await Promise.allSettled([api?.send({ route: 'POST /auth/sign-out' })]);
-    },
+    signOut: () => revokeTokenAfter(wipeDevice()),
     /** Returns to sign-in and keeps the account's data, for a user who cannot pass the lock. */
     requireSignIn: () =>
-      runTransition(async () => {
-        if (workspace) {
-          await endSession(workspace, workspace.getUser().email);
-        }
-      }),
+      revokeTokenAfter(
+        runTransition(async () => {
+          if (workspace) {
+            await endSession(workspace, workspace.getUser().email);
+          }
+        }),
+      ),
     async deleteAccount() {
       await workspace?.api.send({ route: 'DELETE /me' });
       await wipeDevice();

@@ -78,12 +78,12 @@ export function useDownload(kind: DownloadKind, id: string | null | undefined) {
 
   useEffect(() => {
     let isCurrent = true;
-    async function load(recordId: string) {
+    async function loadFile(recordId: string) {
       const path = await downloads.getPath(kind, recordId);
       return { path, uri: await files.getUri(path), hasFailed: false };
     }
     if (id) {
-      load(id)
+      loadFile(id)
         .catch(() => ({ hasFailed: true }))
         .then(outcome => isCurrent && setResult({ ...outcome, key }));
     }

@@ -46,8 +46,15 @@ export function createDownloads(options: Options) {
   documents.subscribe(changes => {
     for (const { id, previous, current } of changes) {
       if (previous?.file && !current) {
-        files.remove(getCachePath('documentFile', id, previous));
-        files.remove(getCachePath('documentThumbnail', id, previous));
+        Promise.all([
+          files.remove(getCachePath('documentFile', id, previous)),
+          files.remove(getCachePath('documentThumbnail', id, previous)),
+        ]).catch(error =>
+          console.warn(
+            `Removing the downloads of document ${id} failed`,
+            error,
+          ),
+        );
       }
     }
   });

@@ -25,7 +25,7 @@ export type HtmlChange = Pick<RichTextEdit, 'contentHtml' | 'baseHtml'> & {
   updatedAt?: string;
 };
 
-function isAbout({ target }: Mutation, { type, id }: RecordKey) {
+function hasTarget({ target }: Mutation, { type, id }: RecordKey) {
   return target.type === type && target.id === id;
 }
 
@@ -59,7 +59,7 @@ export async function openOutbox(
     return lastSequence;
   }
 
-  function changeList(added: Mutation[], removed: Mutation[]) {
+  function updateList(added: Mutation[], removed: Mutation[]) {
     const removedSequences = new Set(removed.map(item => item.sequence));
     const mutations = getMutations()
       .filter(item => !removedSequences.has(item.sequence))
@@ -71,15 +71,15 @@ export async function openOutbox(
     store.setState({ mutations });
   }
 
-  function commit(added: Mutation[], removed: Mutation[]) {
-    changeList(added, removed);
+  function commitChanges(added: Mutation[], removed: Mutation[]) {
+    updateList(added, removed);
     records.changeEffects(
       added.flatMap(getActiveEffects),
       removed.flatMap(item => item.effects),
     );
   }
 
-  function replace(mutation: Mutation) {
+  function replaceMutation(mutation: Mutation) {
     if (mutation.status !== 'sent') {
       storage.write(getMutationKey(mutation.sequence), mutation);
     }
@@ -94,7 +94,7 @@ export async function openOutbox(
   function findSupersededEdits(target: RecordKey, baseHtml: string) {
     const superseded: Mutation[] = [];
     let expectedHtml = baseHtml;
-    const mutations = getMutations().filter(item => isAbout(item, target));
+    const mutations = getMutations().filter(item => hasTarget(item, target));
     for (const mutation of mutations.reverse()) {
       const edit = getRichTextEdit(mutation);
       const isUnapplied = ['queued', 'rejected'].includes(mutation.status);
@@ -108,13 +108,13 @@ export async function openOutbox(
   }
 
   /** Gives the next edit of the record the base of `rejected`, whose text it contains. */
-  function handOverBase(rejected: Mutation) {
+  function transferBase(rejected: Mutation) {
     const edit = getRichTextEdit(rejected);
     const next = getMutations().find(
       item =>
         isUnsent(item) &&
         item.sequence > rejected.sequence &&
-        isAbout(item, rejected.target) &&
+        hasTarget(item, rejected.target) &&
         getRichTextEdit(item),
     );
     const nextEdit = next && getRichTextEdit(next);
@@ -130,10 +130,10 @@ export async function openOutbox(
     store,
     getMutations,
     hasUnsent: (target: RecordKey) =>
-      getMutations().some(item => isUnsent(item) && isAbout(item, target)),
+      getMutations().some(item => isUnsent(item) && hasTarget(item, target)),
 
     enqueue(mutation: NewMutation) {
-      commit(
+      commitChanges(
         [{ ...mutation, sequence: createSequence(), status: 'queued' }],
         [],
       );
@@ -157,27 +157,30 @@ export async function openOutbox(
         writerId,
         sequence,
       });
-      commit([{ ...mutation, target, sequence, status: 'queued' }], superseded);
+      commitChanges(
+        [{ ...mutation, target, sequence, status: 'queued' }],
+        superseded,
+      );
     },
 
     /** Freezes and returns the oldest mutation that is not acknowledged. */
     takeNext() {
       const mutation = getMutations().find(isUnsent);
       if (mutation?.status === 'queued') {
-        replace({ ...mutation, status: 'sent' });
+        replaceMutation({ ...mutation, status: 'sent' });
       }
       return mutation;
     },
 
     acknowledge: (mutation: Mutation) =>
-      replace({ ...mutation, status: 'acknowledged' }),
+      replaceMutation({ ...mutation, status: 'acknowledged' }),
 
     reject(mutation: Mutation, rejectionCode: ApiErrorCode) {
-      if (handOverBase(mutation)) {
-        commit([], [mutation]);
+      if (transferBase(mutation)) {
+        commitChanges([], [mutation]);
         return;
       }
-      replace({ ...mutation, status: 'rejected', rejectionCode });
+      replaceMutation({ ...mutation, status: 'rejected', rejectionCode });
       if (!getRichTextEdit(mutation)) {
         records.changeEffects([], mutation.effects);
       }
@@ -190,15 +193,15 @@ export async function openOutbox(
       if (edit) {
         edit.sequence = sequence;
       }
-      commit([{ ...mutation, sequence, status: 'queued' }], [mutation]);
+      commitChanges([{ ...mutation, sequence, status: 'queued' }], [mutation]);
     },
 
-    discard: (mutation: Mutation) => commit([], [mutation]),
+    discard: (mutation: Mutation) => commitChanges([], [mutation]),
 
     /** Replaces the effects of `settled` with `updates`, which contain their results. */
     settle(settled: Mutation[], updates: RecordUpdate[]) {
       if (settled.length > 0) {
-        changeList([], settled);
+        updateList([], settled);
       }
       records.confirm(
         updates,

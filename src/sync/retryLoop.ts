@@ -33,7 +33,7 @@ export function createRetryLoop({ run, canRun, onError }: Options) {
     }
   }
 
-  async function attempt() {
+  async function attemptRun() {
     queuedRun = null;
     if (retryTimer !== null && !shouldSkipBackoff) {
       return false;
@@ -59,7 +59,7 @@ export function createRetryLoop({ run, canRun, onError }: Options) {
 
   /** Resolves to whether a run that started after this call succeeded. */
   function request(): Promise<boolean> {
-    queuedRun ??= lastRun.then(attempt);
+    queuedRun ??= lastRun.then(attemptRun);
     lastRun = queuedRun;
     return queuedRun;
   }

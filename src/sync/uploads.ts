@@ -55,7 +55,7 @@ export async function openUploadQueue(options: Options) {
   const getUpload = (id: string) => getUploads().find(item => item.id === id);
   const abortControllers = new Map<string, AbortController>();
 
-  function save(uploads: Upload[]) {
+  function saveUploads(uploads: Upload[]) {
     storage.write(
       STORAGE_KEY,
       uploads.map(upload => ({ ...upload, progress: 0 })),
@@ -63,24 +63,28 @@ export async function openUploadQueue(options: Options) {
     store.setState({ uploads });
   }
 
-  function withChanges(id: string, changes: Partial<Upload>) {
+  function patchUpload(id: string, changes: Partial<Upload>) {
     return getUploads().map(item =>
       item.id === id ? { ...item, ...changes } : item,
     );
   }
 
-  async function remove(id: string) {
+  async function removeUpload(id: string) {
     const upload = getUpload(id);
     if (upload) {
       abortControllers.get(id)?.abort();
-      save(getUploads().filter(item => item.id !== id));
+      saveUploads(getUploads().filter(item => item.id !== id));
       // Stored first, or a crash would leave an upload without its file.
       await Promise.allSettled([storage.flush()]);
-      await files.remove(upload.file.path);
+      await files
+        .remove(upload.file.path)
+        .catch(error =>
+          console.warn(`Removing the file of upload ${id} failed`, error),
+        );
     }
   }
 
-  async function transfer({ type, id, file }: Upload) {
+  async function transferUpload({ type, id, file }: Upload) {
     const controller = new AbortController();
     abortControllers.set(id, controller);
     const route = ROUTES[type];
@@ -95,7 +99,7 @@ export async function openUploadQueue(options: Options) {
           mimeType: file.mimeType,
           signal: controller.signal,
           onProgress: progress =>
-            store.setState({ uploads: withChanges(id, { progress }) }),
+            store.setState({ uploads: patchUpload(id, { progress }) }),
         }),
       )
       .finally(() => abortControllers.delete(id));
@@ -104,31 +108,31 @@ export async function openUploadQueue(options: Options) {
     }
   }
 
-  async function send(upload: Upload) {
+  async function sendUpload(upload: Upload) {
     const { id, file } = upload;
     if ((await files.getByteCount(file.path)) === null) {
-      save(withChanges(id, { failure: 'missing_file' }));
+      saveUploads(patchUpload(id, { failure: 'missing_file' }));
       return;
     }
     try {
-      await transfer(upload);
+      await transferUpload(upload);
       await options.onAccepted();
-      await remove(id);
+      await removeUpload(id);
     } catch (error) {
       if (!getUpload(id)) {
-        // The transfer was aborted by `remove`.
+        // The transfer was aborted by `removeUpload`.
         return;
       }
       if (!isRejection(error)) {
         // Moving it to the end keeps one failing file from blocking the others.
-        save([...getUploads().filter(item => item.id !== id), upload]);
+        saveUploads([...getUploads().filter(item => item.id !== id), upload]);
         throw error;
       }
       if (error.code === 'deleted') {
-        await remove(id);
+        await removeUpload(id);
         return;
       }
-      save(withChanges(id, { failure: error.code, progress: 0 }));
+      saveUploads(patchUpload(id, { failure: error.code, progress: 0 }));
       if (error.limit) {
         options.onLimitReached(error.limit);
       }
@@ -136,7 +140,7 @@ export async function openUploadQueue(options: Options) {
   }
 
   /** The record must exist on the server before its file. */
-  function findNext() {
+  function findNextUpload() {
     return getUploads().find(item => !item.failure && !outbox.hasUnsent(item));
   }
 
@@ -144,16 +148,20 @@ export async function openUploadQueue(options: Options) {
     store,
     getUploads,
     getUpload,
-    remove,
+    remove: removeUpload,
     add(type: Upload['type'], id: string, file: LocalFile) {
       const others = getUploads().filter(item => item.id !== id);
-      save([...others, { type, id, file, progress: 0, failure: null }]);
+      saveUploads([...others, { type, id, file, progress: 0, failure: null }]);
     },
-    retry: (id: string) => save(withChanges(id, { failure: null })),
+    retry: (id: string) => saveUploads(patchUpload(id, { failure: null })),
     abortTransfers: () => abortControllers.forEach(item => item.abort()),
     async sendAll() {
-      for (let next = findNext(); next && canRun(); next = findNext()) {
-        await send(next);
+      for (
+        let next = findNextUpload();
+        next && canRun();
+        next = findNextUpload()
+      ) {
+        await sendUpload(next);
       }
     },
   };
