@@ -12,7 +12,7 @@ import { createSeededRandom, type SeededRandom } from './seededRandom';
 const NOTE_COUNT = 1826;
 const TASK_COUNT = 10_000;
 const ENTITY_COUNT = 2000;
-const MEETING_COUNT = 250;
+const MEETING_COUNT = 500;
 const VOCABULARY_SIZE = 20_000;
 const BLOCKS_PER_NOTE = 12;
 const SEGMENTS_PER_MEETING = 150;
