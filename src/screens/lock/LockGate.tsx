@@ -42,6 +42,8 @@ export function LockGate({ children }: { children: ReactNode }) {
   return (
     <View style={styles.fill}>
       <View
+        // Toggling a flattened view would re-parent every native screen in it.
+        collapsable={false}
         aria-hidden={isLocked}
         style={[styles.fill, isLocked && styles.hidden]}
       >

@@ -6,15 +6,23 @@ import {
 } from '../../../dev/memoryServer';
 import type { DeviceState } from '../../../test/device/deviceState';
 import { renderWithStore } from '../../../test/renderWithStore';
+import { ScreenFrameContext } from '../../components';
 import { Paywall } from './PaywallScreen';
 import { useReceiptDelivery } from './useReceiptDelivery';
 
 const VERIFY_ROUTE = 'POST /billing/verify';
 const WAIT = { timeout: 10_000 };
 
+const frame = {
+  leadingAction: null,
+  close: jest.fn(),
+  floatingControlsHeight: 0,
+};
+
 let server: MemoryServer;
 let closeSession: () => Promise<void>;
 beforeEach(async () => {
+  frame.close.mockClear();
   server = await startMemoryServer();
 });
 afterEach(async () => {
@@ -24,7 +32,11 @@ afterEach(async () => {
 
 function PaywallWithDelivery() {
   useReceiptDelivery();
-  return <Paywall limit="digests" />;
+  return (
+    <ScreenFrameContext value={frame}>
+      <Paywall limit="digests" />
+    </ScreenFrameContext>
+  );
 }
 
 async function renderPaywall(device: Partial<DeviceState> = {}) {
@@ -56,6 +68,30 @@ test('a verified purchase sets the plan and finishes the receipt', async () => {
   await screen.findByText('You’re now on Unlimited', {}, WAIT);
   expect(workspace.getUser().plan).toBe('unlimited');
   expect(controls.getState().unfinishedReceipts).toEqual([]);
+  expect(frame.close).toHaveBeenCalledTimes(1);
+});
+
+test('a purchase that ends after the paywall was left closes no screen', async () => {
+  const { rerender } = await renderPaywall();
+
+  press('Subscribe to Pro');
+  rerender(<></>);
+
+  await screen.findByText('You’re now on Pro', {}, WAIT);
+  expect(frame.close).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['Terms of Use', 'termsUrl'],
+  ['Privacy Policy', 'privacyUrl'],
+] as const)('%s opens the configured address', async (label, urlName) => {
+  const { controls, platform } = await renderPaywall();
+
+  press(label);
+
+  expect(controls.getState().openedUrls).toEqual([
+    platform.configuration[urlName],
+  ]);
 });
 
 test.each([

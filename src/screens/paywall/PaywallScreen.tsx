@@ -1,10 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LimitKind } from '../../api';
 import {
   Banner,
-  BrandMark,
   Button,
   Screen,
   ScrollContent,
@@ -18,7 +17,10 @@ import type { StackScreenProps } from '../../navigation';
 import { usePlatform, type PaidPlan } from '../../platform';
 import { useUser } from '../../store';
 import { createStyleHook, type Tone } from '../../theme';
+import { showRequestError } from '../settings/requestErrors';
 import { UsageGroup } from '../settings/UsageGroup';
+import { LegalLinks } from './LegalLinks';
+import { PaywallHeadline } from './PaywallHeadline';
 import { PlanCard } from './PlanCard';
 import { usePurchase, type PurchaseNotice } from './usePurchase';
 
@@ -35,37 +37,11 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>) {
   return <Paywall limit={route.params?.limit} />;
 }
 
-function Headline({ limit }: { limit?: LimitKind }) {
-  const styles = useStyles();
-  const { t } = useTranslation('account');
-  const { plan } = useUser();
-  let [title, help]: string[] = [t('paywall.headline'), t('paywall.help')];
-  if (plan === 'unlimited') {
-    [title, help] = [t('paywall.topHeadline'), t('paywall.topHelp')];
-  } else if (limit) {
-    [title, help] = [
-      t(`paywall.limitHeadline.${limit}`),
-      t('paywall.limitHelp'),
-    ];
-  }
-  return (
-    <View style={styles.headline}>
-      <BrandMark size="md" />
-      <Text role="heading" variant="title" color="heading" align="center">
-        {title}
-      </Text>
-      <Text variant="callout" color="muted" align="center">
-        {help}
-      </Text>
-    </View>
-  );
-}
-
 export function Paywall({ limit }: { limit?: LimitKind }) {
   const styles = useStyles();
   const { t } = useTranslation(['account', 'common']);
   const { billing, configuration, haptics } = usePlatform();
-  const { close } = useScreenFrame();
+  const closeScreen = useEffectEvent(useScreenFrame().close);
   const currentPlan = useUser().plan;
   const [offers, reloadOffers] = useAsyncValue(
     useCallback(() => billing.getPlans(), [billing]),
@@ -73,13 +49,20 @@ export function Paywall({ limit }: { limit?: LimitKind }) {
   const [selectedPlan, setSelectedPlan] = useState<PaidPlan>(
     currentPlan === 'free' ? 'pro' : 'unlimited',
   );
+  const [hasSubscribed, setHasSubscribed] = useState(false);
   const { operation, notice, purchase, restore } = usePurchase(plan => {
     haptics.trigger('success');
     showToast({
       message: t('paywall.subscribed', { plan: t(`plans.${plan}`) }),
     });
-    close();
+    setHasSubscribed(true);
   });
+  // An effect, so that a purchase that ends after the user has left closes no other screen.
+  useEffect(() => {
+    if (hasSubscribed) {
+      closeScreen();
+    }
+  }, [hasSubscribed]);
   const isCurrentSelected = selectedPlan === currentPlan;
   const hasOffer =
     offers.status === 'ready' &&
@@ -88,7 +71,7 @@ export function Paywall({ limit }: { limit?: LimitKind }) {
   return (
     <Screen title={t('paywall.title')}>
       <ScrollContent contentContainerStyle={styles.content}>
-        <Headline limit={limit} />
+        <PaywallHeadline limit={limit} />
         {offers.status === 'loading' && (
           <Skeleton rowCount={3} leading="ring" />
         )}
@@ -123,7 +106,7 @@ export function Paywall({ limit }: { limit?: LimitKind }) {
             <Button
               variant="secondary"
               label={t('account.manage')}
-              onPress={() => billing.openManagement()}
+              onPress={() => billing.openManagement().catch(showRequestError)}
             />
           ) : (
             <Button
@@ -145,6 +128,7 @@ export function Paywall({ limit }: { limit?: LimitKind }) {
             isDisabled={operation === 'purchase'}
             onPress={restore}
           />
+          <LegalLinks />
         </View>
         <UsageGroup />
       </ScrollContent>
@@ -154,6 +138,5 @@ export function Paywall({ limit }: { limit?: LimitKind }) {
 
 const useStyles = createStyleHook(({ sizes, spacing }) => ({
   content: { maxWidth: sizes.sheetWidth },
-  headline: { alignItems: 'center', gap: spacing.sm },
   group: { gap: spacing.sm },
 }));

@@ -22,7 +22,7 @@ export function usePurchase(onSubscribed: (plan: PaidPlan) => void) {
   const [notice, setNotice] = useState<PurchaseNotice | null>(null);
 
   /** One refused receipt, such as an expired one, does not hide a valid one. */
-  async function verifyAll(receipts: Receipt[]): Promise<Outcome> {
+  async function verifyReceipts(receipts: Receipt[]): Promise<Outcome> {
     let plan: Plan = 'free';
     for (const receipt of receipts) {
       try {
@@ -39,7 +39,10 @@ export function usePurchase(onSubscribed: (plan: PaidPlan) => void) {
     return { notice: receipts.length > 0 ? 'refused' : 'nothingToRestore' };
   }
 
-  async function run(name: Operation, getOutcome: () => Promise<Outcome>) {
+  async function runOperation(
+    name: Operation,
+    getOutcome: () => Promise<Outcome>,
+  ) {
     setOperation(name);
     setNotice(null);
     const outcome = await getOutcome().catch(
@@ -59,13 +62,15 @@ export function usePurchase(onSubscribed: (plan: PaidPlan) => void) {
     operation,
     notice,
     purchase: (plan: PaidPlan) =>
-      run('purchase', async () => {
+      runOperation('purchase', async () => {
         const result = await billing.purchase(plan, workspace.userId);
         return result.status === 'purchased'
-          ? verifyAll([result.receipt])
+          ? verifyReceipts([result.receipt])
           : { notice: result.status };
       }),
     restore: () =>
-      run('restore', async () => verifyAll(await billing.restore())),
+      runOperation('restore', async () =>
+        verifyReceipts(await billing.restore()),
+      ),
   };
 }

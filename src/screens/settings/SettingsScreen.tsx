@@ -12,6 +12,7 @@ import {
 import { usePlatform } from '../../platform';
 import { usePreferences, useUser } from '../../store';
 import { createStyleHook } from '../../theme';
+import { LegalLinks } from '../paywall/LegalLinks';
 
 export function SettingsScreen() {
   const styles = useStyles();
@@ -28,7 +29,13 @@ export function SettingsScreen() {
           <View style={styles.identity}>
             <Avatar name={email} size="lg" />
             <View style={styles.names}>
-              <Text variant="bodyStrong" color="heading" align="center">
+              <Text
+                variant="bodyStrong"
+                color="heading"
+                align="center"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+              >
                 {email}
               </Text>
               <Text variant="callout" color="muted" align="center">
@@ -68,9 +75,12 @@ export function SettingsScreen() {
             onPress={() => navigate('DataSettings')}
           />
         </SettingsGroup>
-        <Text variant="metadata" color="muted" align="center">
-          {t('settings.version', { version: appVersion })}
-        </Text>
+        <View>
+          <LegalLinks />
+          <Text variant="metadata" color="muted" align="center">
+            {t('settings.version', { version: appVersion })}
+          </Text>
+        </View>
       </ScrollContent>
     </Screen>
   );

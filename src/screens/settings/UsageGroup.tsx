@@ -45,7 +45,11 @@ export function UsageGroup() {
                   : t('usage.capped', { used, limit })}
               </Text>
             </View>
-            {limit !== null && (
+            {limit === null ? (
+              <Text variant="metadata" color="muted">
+                {t('usage.noLimit')}
+              </Text>
+            ) : (
               <ProgressBar
                 progress={used / limit}
                 label={t(`usage.${kind}`)}

@@ -4,6 +4,7 @@ import { Button, CardSection, Text, useConfirm } from '../../components';
 import { usePlatform } from '../../platform';
 import type { TableName, Upload } from '../../store';
 import { createStyleHook } from '../../theme';
+import { showRequestError } from '../settings/requestErrors';
 
 const EXPLAINED_REASONS = [
   'too_large',
@@ -76,7 +77,9 @@ export function RejectedChange({
             isCompact
             variant="secondary"
             label={t('rejected.share')}
-            onPress={() => sharing.shareText({ title, text })}
+            onPress={() =>
+              sharing.shareText({ title, text }).catch(showRequestError)
+            }
           />
         )}
         <Button

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderWithStore } from '../../../test/renderWithStore';
 import { SyncDetails } from './SyncDetails';
-import { QUIET_PERIOD_MS, SyncIndicator } from './SyncIndicator';
+import { PILL_DELAY_MS, SyncIndicator } from './SyncIndicator';
 
 afterEach(() => jest.useRealTimers());
 
@@ -27,15 +27,27 @@ test('being offline shows nothing until there is an unsent change', async () => 
   expect(screen.getByText('1 unsent change')).toBeTruthy();
 });
 
-test('first sync shows its progress after the quiet period', async () => {
+test('first sync shows its progress after a delay', async () => {
   const { workspace } = await renderWithStore(<SyncIndicator />);
   jest.useFakeTimers();
-  act(() => workspace.status.setState({ firstSyncProgress: 0.42 }));
+  act(() =>
+    workspace.status.setState({ firstSyncProgress: 0.42, isConnected: true }),
+  );
   expect(screen.queryByRole('button')).toBeNull();
 
-  act(() => jest.advanceTimersByTime(QUIET_PERIOD_MS));
+  act(() => jest.advanceTimersByTime(PILL_DELAY_MS));
 
   expect(screen.getByText('Loading history 42%')).toBeTruthy();
+});
+
+test('an offline first sync says that it waits for a connection', async () => {
+  const { workspace } = await renderWithStore(<SyncIndicator />);
+  jest.useFakeTimers();
+  act(() => workspace.status.setState({ firstSyncProgress: 0 }));
+
+  act(() => jest.advanceTimersByTime(PILL_DELAY_MS));
+
+  expect(screen.getByText('Waiting for connection')).toBeTruthy();
 });
 
 test('a failed storage write is shown', async () => {

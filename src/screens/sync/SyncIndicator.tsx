@@ -10,7 +10,7 @@ import type { ColorName } from '../../theme';
 import { SyncDetails } from './SyncDetails';
 
 /** Work that ends sooner than this shows no pill. */
-export const QUIET_PERIOD_MS = 2000;
+export const PILL_DELAY_MS = 2000;
 
 interface PillContent {
   icon: IconName;
@@ -41,7 +41,7 @@ function usePillContent(): PillContent | null {
     useRejectedMutations().length + useRejectedUploads().length;
   const isSlow = useIsTrueFor(
     unsentCount > 0 || firstSyncProgress !== null,
-    QUIET_PERIOD_MS,
+    PILL_DELAY_MS,
   );
 
   if (hasStorageFailure) {
@@ -59,11 +59,14 @@ function usePillContent(): PillContent | null {
   if (!isSlow) {
     return null;
   }
+  if (!isConnected) {
+    return { icon: 'cloud-off-outline', label: t('offline.title') };
+  }
   if (firstSyncProgress === null) {
     return { icon: 'cloud-upload-outline', label: t('pill.sending') };
   }
   return {
-    icon: isConnected ? 'cloud-download-outline' : 'cloud-off-outline',
+    icon: 'cloud-download-outline',
     label: t('pill.firstSync', {
       percent: Math.floor(firstSyncProgress * 100),
     }),
