@@ -7,6 +7,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"log/slog"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
@@ -19,6 +20,8 @@ const (
 	publishTimeout = 2 * time.Second
 	// batchInterval is the minimum time between two publishes, so that load fills batches.
 	batchInterval = 5 * time.Millisecond
+	// gapInterval is the minimum time between two gap notices, each of which makes every device pull.
+	gapInterval = 5 * time.Second
 )
 
 // Change identifies the record that a write transaction changed.
@@ -42,6 +45,12 @@ type Event struct {
 	RevokedSessionIDs []uuid.UUID `json:"revokedSessionIds,omitempty"`
 }
 
+// message is the payload of one Redis message.
+type message struct {
+	Events []Event `json:"events,omitempty"`
+	IsGap  bool    `json:"isGap,omitempty"`
+}
+
 // Bus publishes events in the background, and delivers them to subscribers.
 type Bus struct {
 	client  *redis.Client
@@ -50,6 +59,8 @@ type Bus struct {
 	pending chan Event
 	stop    chan struct{}
 	stopped chan struct{}
+	// hasDropped is set from the loss of an event until subscribers have been told of the gap.
+	hasDropped atomic.Bool
 }
 
 // NewBus starts the publishing goroutine, which runs until Close.
@@ -77,6 +88,7 @@ func (b *Bus) Publish(event Event) {
 	select {
 	case b.pending <- event:
 	default:
+		b.hasDropped.Store(true)
 		b.logger.Warn("event dropped: publish buffer is full", "userId", event.UserID)
 	}
 }
@@ -89,11 +101,17 @@ func (b *Bus) Close() {
 
 func (b *Bus) publishPending() {
 	defer close(b.stopped)
+	ticker := time.NewTicker(gapInterval)
+	defer ticker.Stop()
 	for {
 		select {
 		case event := <-b.pending:
 			b.publishBatch(event)
 			time.Sleep(batchInterval)
+		case <-ticker.C:
+			if b.hasDropped.Swap(false) {
+				b.publishMessage(message{IsGap: true})
+			}
 		case <-b.stop:
 			if len(b.pending) > 0 {
 				b.publishBatch(<-b.pending)
@@ -108,13 +126,18 @@ func (b *Bus) publishBatch(first Event) {
 	for len(batch) < maxBatchSize && len(b.pending) > 0 {
 		batch = append(batch, <-b.pending)
 	}
+	b.publishMessage(message{Events: batch})
+}
+
+func (b *Bus) publishMessage(content message) {
 	ctx, cancel := context.WithTimeout(context.Background(), publishTimeout)
 	defer cancel()
-	payload, err := json.Marshal(batch)
+	payload, err := json.Marshal(content)
 	if err == nil {
 		err = b.client.Publish(ctx, b.channel, payload).Err()
 	}
 	if err != nil {
-		b.logger.Warn("events dropped: publish failed", "eventCount", len(batch), "error", err)
+		b.hasDropped.Store(true)
+		b.logger.Warn("events dropped: publish failed", "eventCount", len(content.Events), "error", err)
 	}
 }

@@ -10,7 +10,7 @@ import (
 // Subscriber receives the events of every process. Its methods must not block.
 type Subscriber interface {
 	HandleEvent(event Event)
-	// HandleGap is called each time the subscription starts: earlier events may have been missed.
+	// HandleGap is called when events may have been missed: on each (re)subscription, and after a failed publish.
 	HandleGap()
 }
 
@@ -23,26 +23,27 @@ func (b *Bus) Subscribe(ctx context.Context, subscribers ...Subscriber) error {
 		case <-ctx.Done():
 			return subscription.Close()
 		case received := <-messages:
-			switch message := received.(type) {
+			switch typed := received.(type) {
 			case *redis.Subscription:
-				for _, subscriber := range subscribers {
-					subscriber.HandleGap()
-				}
+				deliverMessage(message{IsGap: true}, subscribers)
 			case *redis.Message:
-				b.deliverBatch(message.Payload, subscribers)
+				var content message
+				if err := json.Unmarshal([]byte(typed.Payload), &content); err != nil {
+					b.logger.Error("decode event message", "error", err)
+					continue
+				}
+				deliverMessage(content, subscribers)
 			}
 		}
 	}
 }
 
-func (b *Bus) deliverBatch(payload string, subscribers []Subscriber) {
-	var batch []Event
-	if err := json.Unmarshal([]byte(payload), &batch); err != nil {
-		b.logger.Error("decode event batch", "error", err)
-		return
-	}
-	for _, event := range batch {
-		for _, subscriber := range subscribers {
+func deliverMessage(content message, subscribers []Subscriber) {
+	for _, subscriber := range subscribers {
+		if content.IsGap {
+			subscriber.HandleGap()
+		}
+		for _, event := range content.Events {
 			subscriber.HandleEvent(event)
 		}
 	}
