@@ -48,13 +48,15 @@ export function DocumentsScreen({ navigation }: StackScreenProps<'Documents'>) {
       selection={selection}
       renderDetail={id => <DocumentDetail documentId={id} />}
       placeholder={
-        documents.length > 0 && (
-          <EmptyState
-            icon="file-document-outline"
-            title={t('selectTitle')}
-            help={t('selectHelp')}
-          />
-        )
+        <EmptyState
+          icon="draw"
+          title={t('selectTitle')}
+          help={t('selectHelp')}
+          action={{
+            label: t('newCanvas'),
+            onPress: () => navigation.navigate('Canvas'),
+          }}
+        />
       }
     >
       <Screen
