@@ -10,14 +10,9 @@ import { pickers } from './pickers';
 jest.mock('react-native-blob-util', () =>
   require('../../../test/nativeLibraries/blobUtil'),
 );
-jest.mock('@react-native-documents/picker', () => ({
-  pick: jest.fn(),
-  keepLocalCopy: jest.fn(),
-  saveDocuments: jest.fn(),
-  types: {},
-  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
-  isErrorWithCode: (error: object) => 'code' in error,
-}));
+jest.mock('@react-native-documents/picker', () =>
+  require('../../../test/nativeLibraries/documentPicker'),
+);
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),

@@ -1,0 +1,6 @@
+export const pick = jest.fn();
+export const keepLocalCopy = jest.fn();
+export const saveDocuments = jest.fn();
+export const types = {};
+export const errorCodes = { OPERATION_CANCELED: 'OPERATION_CANCELED' };
+export const isErrorWithCode = (error: object) => 'code' in error;
