@@ -105,3 +105,21 @@ func FuzzRenderedHTMLKeepsItsBlocks(f *testing.F) {
 		}
 	})
 }
+
+func TestParseEditedEqualsParse(t *testing.T) {
+	stored := mustParse(t, canonicalNote)
+	for name, source := range map[string]string{
+		"unchanged":         canonicalNote,
+		"emptied":           "",
+		"text changed":      strings.Replace(canonicalNote, "nested", "edited <script>run()</script>", 1),
+		"element removed":   strings.Replace(canonicalNote, `<hr data-id="k">`, "", 1),
+		"elements repeated": canonicalNote + canonicalNote,
+		"text prepended":    "loose" + canonicalNote,
+		"all quoted":        "<blockquote>" + canonicalNote + "</blockquote>",
+	} {
+		blocks, err := ParseEdited(source, stored)
+
+		require.NoError(t, err)
+		require.Equal(t, Render(mustParse(t, source)), Render(blocks), name)
+	}
+}

@@ -14,24 +14,29 @@ func Render(blocks []Block) string {
 
 func writeBlocks(output *strings.Builder, blocks []Block, isInsideQuote bool) {
 	for len(blocks) > 0 {
-		first, writtenCount := blocks[0], 1
-		switch {
-		case first.Layout.IsQuoted && !isInsideQuote:
-			writtenCount = countRun(blocks, func(_, block Block) bool { return block.Layout.IsQuoted })
-			output.WriteString("<blockquote>")
-			writeBlocks(output, blocks[:writtenCount], true)
-			output.WriteString("</blockquote>")
-		case first.Layout.Tag == "li":
-			writtenCount = countRun(blocks, continuesList(first))
-			writeList(output, blocks[:writtenCount])
-		case first.Layout.Tag == "tr":
-			writtenCount = countRun(blocks, continuesTable)
-			writeTable(output, blocks[:writtenCount])
-		default:
-			writeLeaf(output, first)
-		}
-		blocks = blocks[writtenCount:]
+		blocks = blocks[writeElement(output, blocks, isInsideQuote):]
 	}
+}
+
+// writeElement writes the element that starts with the first block, and returns the number of blocks in it.
+func writeElement(output *strings.Builder, blocks []Block, isInsideQuote bool) int {
+	first, writtenCount := blocks[0], 1
+	switch {
+	case first.Layout.IsQuoted && !isInsideQuote:
+		writtenCount = countRun(blocks, func(_, block Block) bool { return block.Layout.IsQuoted })
+		output.WriteString("<blockquote>")
+		writeBlocks(output, blocks[:writtenCount], true)
+		output.WriteString("</blockquote>")
+	case first.Layout.Tag == "li":
+		writtenCount = countRun(blocks, continuesList(first))
+		writeList(output, blocks[:writtenCount])
+	case first.Layout.Tag == "tr":
+		writtenCount = countRun(blocks, continuesTable)
+		writeTable(output, blocks[:writtenCount])
+	default:
+		writeLeaf(output, first)
+	}
+	return writtenCount
 }
 
 // countRun counts the first block and those after it for which continuesRun holds.

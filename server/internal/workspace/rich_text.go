@@ -51,11 +51,11 @@ func mergeEdit(text model.RichText, edit openapi.RichTextEdit, editTime time.Tim
 	}
 	change := notehtml.Edit{Base: stored, EditTime: editTime.UnixMilli()}
 	if edit.BaseHTML != text.HTML {
-		if change.Base, err = notehtml.Parse(edit.BaseHTML); err != nil {
+		if change.Base, err = notehtml.ParseEdited(edit.BaseHTML, stored); err != nil {
 			return nil, merged, apperror.Invalid("baseHtml: %v", err)
 		}
 	}
-	if change.Blocks, err = notehtml.Parse(edit.ContentHTML); err != nil {
+	if change.Blocks, err = notehtml.ParseEdited(edit.ContentHTML, stored); err != nil {
 		return nil, merged, apperror.Invalid("contentHtml: %v", err)
 	}
 	return stored, notehtml.Merge(notehtml.Version{Blocks: stored, EditTimes: text.BlockTimes}, change), nil
