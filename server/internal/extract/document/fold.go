@@ -66,12 +66,22 @@ func Capitalize(text string) string {
 	return string(unicode.ToTitle(first)) + text[size:]
 }
 
-// FoldLeadingWord returns the folded letters and digits that text starts with, or its first character.
-func FoldLeadingWord(text string) string {
+// HashLeadingWord hashes the folded letters and digits that text starts with, or its first character.
+// It runs for every name in the Atlas, so it allocates only for text outside ASCII.
+func HashLeadingWord(text string) uint16 {
+	const multiplier = 251
+	var hash uint16
 	for offset, character := range text {
 		if offset > 0 && !isWordRune(character) && !unicode.IsMark(character) {
-			return Fold(text[:offset])
+			break
+		}
+		if character < utf8.RuneSelf {
+			hash = hash*multiplier + uint16(unicode.ToLower(character))
+			continue
+		}
+		for _, folded := range Fold(string(character)) {
+			hash = hash*multiplier + uint16(folded)
 		}
 	}
-	return Fold(text)
+	return hash
 }

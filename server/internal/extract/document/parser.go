@@ -2,7 +2,6 @@ package document
 
 import (
 	"fmt"
-	"slices"
 	"strings"
 
 	"github.com/jdkato/prose/v3/segment"
@@ -57,7 +56,7 @@ func (p *Parser) Parse(blocks []Block) *Document {
 }
 
 func (p *Parser) splitSentences(source string) []*Sentence {
-	tokens := p.expandBeforeVerbs(Tokenize(source))
+	tokens := p.restoreApostrophes(Tokenize(source))
 	var sentences []*Sentence
 	start, startsLine := 0, true
 	for end := 1; end <= len(tokens); end++ {
@@ -90,21 +89,33 @@ func (p *Parser) isBoundary(source string, tokens []Token, next Token) bool {
 		len(p.segmenter.Segment(source[tokens[0].Start:next.End])) > 1
 }
 
-// expandBeforeVerbs expands the contractions that are also words without their apostrophe, such as "ill".
-func (p *Parser) expandBeforeVerbs(tokens []Token) []Token {
-	isAmbiguous := func(token Token) bool { return shorthandBeforeVerb[token.Word] != "" && token.Text != "ID" }
-	if !slices.ContainsFunc(tokens, isAmbiguous) {
-		return tokens
-	}
-	expanded := make([]Token, 0, len(tokens)+1)
+// restoreApostrophes splits the words whose missing apostrophe only the next word reveals:
+// "ill call" and "tashas coat".
+func (p *Parser) restoreApostrophes(tokens []Token) []Token {
+	restored := make([]Token, 0, len(tokens)+1)
 	for index, token := range tokens {
-		if isAmbiguous(token) && index+1 < len(tokens) && p.dictionary.Lookup(tokens[index+1].Word).VerbUsage > lexicon.VerbRarely {
-			expanded = appendExpansion(expanded, token, shorthandBeforeVerb[token.Word])
-		} else {
-			expanded = append(expanded, token)
+		var next Token
+		if index+1 < len(tokens) {
+			next = tokens[index+1]
+		}
+		switch expansion := shorthandBeforeVerb[token.Word]; {
+		case expansion != "" && token.Text != "ID" && p.dictionary.Lookup(next.Word).VerbUsage > lexicon.VerbRarely:
+			restored = appendExpansion(restored, token, expansion)
+		case p.isBarePossessive(token) && p.dictionary.Lookup(next.Word).NounCategory > 0 && len(next.Word) > 2:
+			token.Text, token.Word, token.End = token.Text[:len(token.Text)-1], token.Word[:len(token.Word)-1], token.End-1
+			restored = append(restored, token, Token{Text: "'s", Word: "'s", Start: token.End, End: token.End + 1})
+		default:
+			restored = append(restored, token)
 		}
 	}
-	return expanded
+	return restored
+}
+
+// isBarePossessive reports whether token is an unknown lower-case word made of a given name and "s".
+func (p *Parser) isBarePossessive(token Token) bool {
+	name, hasSuffix := strings.CutSuffix(token.Word, "s")
+	return hasSuffix && len(name) > 2 && token.Text == token.Word && p.dictionary.Lookup(token.Word) == lexicon.Entry{} &&
+		p.dictionary.Lookup(name).IsGivenName() && !p.dictionary.Lookup(name).IsWord()
 }
 
 func (p *Parser) tagSentence(sentence *Sentence) {

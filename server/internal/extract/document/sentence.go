@@ -94,3 +94,16 @@ func (d *Document) SentenceAt(index int) *Sentence {
 	}
 	return d.Sentences[index]
 }
+
+// GetTalkFactor returns how many times longer the transcript is than the short meetings of the
+// training corpus, and at least 1. A long meeting holds more talk, but few more tasks and decisions.
+func (d *Document) GetTalkFactor() float64 {
+	const shortMeetingLength = 50
+	spokenCount := 0
+	for _, sentence := range d.Sentences {
+		if sentence.IsSpeech() {
+			spokenCount++
+		}
+	}
+	return max(1, float64(spokenCount)/shortMeetingLength)
+}

@@ -109,9 +109,12 @@ func isHour(word string) bool {
 	return value > 0 && value <= 12 && !isOrdinal
 }
 
+// maxTimeLength bounds the tokens of a time of day such as "in the afternoon between 1 pm and 4 pm".
+const maxTimeLength = 14
+
 // skipTimeForward returns the index after the time of day that starts at index.
 func (p parser) skipTimeForward(index int) int {
-	for {
+	for limit := index + maxTimeLength; index < limit; {
 		next := index
 		if timeConnectors.Has(p.WordAt(next)) {
 			next++
@@ -128,6 +131,7 @@ func (p parser) skipTimeForward(index int) int {
 			return index
 		}
 	}
+	return index
 }
 
 // skipTimeBackward returns the start of the time of day that ends before index, as in "5pm on Friday".
@@ -137,7 +141,7 @@ func (p parser) skipTimeBackward(index int) int {
 		start--
 	}
 	switch word := p.WordAt(start - 1); {
-	case isClockTime(word) || word == "noon" || word == "midday" || word == "midnight" || word == "lunchtime":
+	case isClockTime(word) || word == "noon" || word == "midday" || word == "midnight" || word == "lunchtime" || (word == "lunch" && p.WordAt(start-2) == "before"):
 		return start - 1
 	case (word == "am" || word == "pm") && p.TokenAt(start-2).IsNumber():
 		return start - 2

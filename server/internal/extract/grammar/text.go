@@ -65,6 +65,9 @@ func (t Text) RemoveRepetitions() Text {
 				index, length = next, maxRepeatLength+1
 			}
 		}
+		if t.isFragment(index) {
+			continue
+		}
 		// "The round was it was rough" restarts with a pronoun.
 		if Auxiliaries.Has(t[index].Word) && t.WordAt(index+1) == "it" && t.WordAt(index+2) == t[index].Word {
 			index += 2
@@ -76,6 +79,13 @@ func (t Text) RemoveRepetitions() Text {
 		}
 	}
 	return result
+}
+
+// isFragment reports whether the piece at index is a broken-off start of the next word, as in "sha shape".
+func (t Text) isFragment(index int) bool {
+	piece := t[index]
+	return piece.IsWord() && piece.Entity == nil && !piece.IsNumber() && !piece.Entry.IsCommonWord() && !IsFunctionWord(piece.Word) &&
+		piece.Word != "'s" && strings.HasPrefix(t.WordAt(index+1), piece.Word)
 }
 
 func (t Text) isRepeated(first, second, length int) bool {

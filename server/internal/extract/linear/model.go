@@ -104,3 +104,8 @@ func Decode(encoded []byte, labelCount int) (*Model, error) {
 	}
 	return model, nil
 }
+
+// Dilute returns probability for a case whose prior odds are factor times lower than in training.
+func Dilute(probability, factor float64) float64 {
+	return probability / (probability + (1-probability)*factor)
+}

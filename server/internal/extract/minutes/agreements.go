@@ -13,22 +13,21 @@ import (
 )
 
 const (
-	minAgreementProbability = 0.4
+	minAgreementProbability = 0.33
 	// minAlignmentScore is the similarity from which a sentence stands for a labelled agreement.
 	minAlignmentScore = 0.3
 )
 
 // FindAgreements returns the decisions that the meeting settled. model classifies sentences.
 func FindAgreements(parsed *document.Document, model *linear.Model) []Line {
-	utterances := buildUtterances(parsed)
+	utterances, talkFactor := buildUtterances(parsed), parsed.GetTalkFactor()
 	probabilities := make([]float64, len(utterances))
 	var candidates, accepted []int
 	for index, current := range utterances {
-		if len(current.stems) == 0 || len(current.text) < 2 ||
-			(describeForm(current) == formQuestion && !current.hasCue(cueProposal) && !current.hasCue(cueSettled)) {
+		if !mayStateDecision(current) {
 			continue
 		}
-		probabilities[index] = model.Predict(buildFeatures(utterances, index))
+		probabilities[index] = linear.Dilute(model.Predict(buildFeatures(utterances, index)), talkFactor)
 		if isRecordedDecision(current) {
 			probabilities[index] = 1
 		}
@@ -48,6 +47,16 @@ func FindAgreements(parsed *document.Document, model *linear.Model) []Line {
 		lines[position] = Line{Text: addContext(wordAgreement(utterances[index]), utterances[max(0, index-2*contextWindow):index]).String(), Sentence: utterances[index].Sentence}
 	}
 	return lines
+}
+
+// mayStateDecision excludes open questions, and the sentences that are too long or too vague for minutes.
+func mayStateDecision(u utterance) bool {
+	const maxLength = 24
+	if len(u.stems) == 0 || len(u.text) < 2 {
+		return false
+	}
+	isOpenQuestion := describeForm(u) == formQuestion && !u.hasCue(cueProposal) && !u.hasCue(cueSettled)
+	return isRecordedDecision(u) || (!isOpenQuestion && len(u.text) <= maxLength && !musings.Find(listWords(u.text)).Exists())
 }
 
 // isRecordedDecision reports whether u says in so many words that something was decided in this meeting.

@@ -60,7 +60,7 @@ func wordFact(u utterance) grammar.Text {
 	for _, clause := range splitClauses(removeFillers(u.Sentence)) {
 		trimmed := trimEdges(clause, pointLeadIns)
 		words := listWords(trimmed)
-		isPersonal := slices.Contains(words, "you") || slices.Contains(words, "i") || slices.Contains(words, "let") || smallTalk.Find(words).Exists() || refersOutside(trimmed)
+		isPersonal := slices.Contains(words, "you") || slices.Contains(words, "i") || slices.Contains(words, "let") || smallTalk.Find(words).Exists() || musings.Find(words).Exists() || refersOutside(trimmed)
 		isStatement := hasStatement(trimmed) && !isPersonal && len(fact)+len(clause) <= maxPointLength && len(collectContentStems(trimmed)) >= 2
 		switch {
 		case isStatement && fact == nil && (!dependentOpenings.Has(words[0]) || words[0] == "there"):

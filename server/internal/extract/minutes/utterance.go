@@ -18,6 +18,7 @@ var (
 	lists             = lexicon.ParseLists(wordsFile)
 	cues              = lists.Group("cue")
 	topicMarkers      = lists.Set("topic markers")
+	musings           = lists.Set("musings")
 	leadIns           = lists.Set("lead-ins")
 	closers           = lists.Set("closers")
 	topicOpeners      = lists.Set("topic openers")
@@ -80,6 +81,9 @@ func removeFillers(sentence *document.Sentence) grammar.Text {
 		if word == "what" && previous.Word == "," && next.Word == "," || word == "like" && (previous.Word == "," || next.Word == "," || next.Tag == "CD" || next.IsNumber()) {
 			filler = lexicon.Match{Start: index, End: index + 1}
 		} else if word == "you" && next.Word == "know" && (previous.Word == "," || sentence.WordAt(index+2) == ",") {
+			filler = lexicon.Match{Start: index, End: index + 2}
+		}
+		if (word == "sort" || word == "kind") && next.Word == "of" && !grammar.Determiners.Has(previous.Word) && previous.Word != "what" {
 			filler = lexicon.Match{Start: index, End: index + 2}
 		}
 		if !filler.Exists() {

@@ -1,6 +1,7 @@
 package names
 
 import (
+	"math"
 	"slices"
 	"strings"
 
@@ -36,21 +37,21 @@ type index struct {
 	byFirstWord map[string][]spelling
 }
 
-// newIndex indexes only the entities that share a word with parsed, so a large Atlas costs
-// one map lookup for each name.
+// newIndex indexes only the entities that may share a word with parsed, so a large Atlas costs
+// one hash for each name.
 func newIndex(parsed *document.Document, known []document.Entity) *index {
-	keys := map[string]bool{}
+	var isPresent [math.MaxUint16 + 1]bool
 	for _, sentence := range parsed.Sentences {
 		for _, token := range sentence.Tokens {
-			keys[document.FoldLeadingWord(sentence.Source[token.Start:token.End])] = true
+			isPresent[document.HashLeadingWord(sentence.Source[token.Start:token.End])] = true
 		}
 	}
-	occurs := func(name string) bool { return keys[document.FoldLeadingWord(name)] }
+	occurs := func(name string) bool { return isPresent[document.HashLeadingWord(name)] }
 	nameIndex := &index{byFirstWord: map[string][]spelling{}}
 	for position := range known {
 		entity := &known[position]
 		lastWord := entity.Name[strings.LastIndexByte(entity.Name, ' ')+1:]
-		if occurs(entity.Name) || occurs(lastWord) || slices.ContainsFunc(entity.Aliases, occurs) {
+		if occurs(entity.Name) || strings.ContainsAny(entity.Name, "'’") || occurs(lastWord) || slices.ContainsFunc(entity.Aliases, occurs) {
 			nameIndex.add(entity)
 		}
 	}

@@ -34,6 +34,7 @@ const (
 	minNameProbability = 0.5
 	// minInitialWordProbability applies to a dictionary word whose capital may only start the sentence.
 	minInitialWordProbability = 0.75
+	classJobTitle             = "job title"
 	classHonorific            = "honorific"
 )
 
@@ -180,13 +181,14 @@ func decode(sentence *document.Sentence, marginals [][]float64) []occurrence {
 // trim removes titles, punctuation, possessives and the word "project" from the ends of the span.
 func (o *occurrence) trim() {
 	isAffix := func(token document.Token) bool {
-		return !token.IsWord() || token.Word == "project" || token.Word == "'s" || token.Word == "and" || token.Word == "of"
+		return !token.IsWord() || token.Word == "project" || token.Word == "'s" || token.Word == "and" || token.Word == "of" ||
+			((grammar.Fillers.Has(token.Word) || grammar.Openers.Has(token.Word)) && (o.sentence.IsSpeech() || o.Length() == 1))
 	}
 	isPerson := o.getKind() == document.KindPerson
 	for o.Length() > 0 {
 		first, last := o.sentence.Tokens[o.Start], o.sentence.Tokens[o.End-1]
 		switch {
-		case isAffix(first) || (wordClasses.GetClass(first.Word) == "job title" && len(first.Word) <= 4 && first.Text == strings.ToUpper(first.Text)) || (isPerson && wordClasses.GetClass(first.Word) == classHonorific && !first.Entry.IsGivenName()):
+		case isAffix(first) || (wordClasses.GetClass(first.Word) == classJobTitle && len(first.Word) <= 4 && first.Text == strings.ToUpper(first.Text)) || (isPerson && wordClasses.GetClass(first.Word) == classHonorific && !first.Entry.IsGivenName()):
 			o.Start++
 		case isAffix(last) && (isPerson || last.Word != "'s"):
 			o.End--

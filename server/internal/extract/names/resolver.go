@@ -82,7 +82,8 @@ func (r *resolver) fitsPartialName(found occurrence, form nameForm, entity *docu
 	if r.isMentioned[entity] || (form == formFirst && entity.Kind == document.KindPerson) {
 		return true
 	}
-	hasHonorific := wordClasses.GetClass(found.sentence.WordAt(found.Start-1)) == classHonorific
+	previousClass := wordClasses.GetClass(found.sentence.WordAt(found.Start - 1))
+	hasHonorific := previousClass == classHonorific || previousClass == classJobTitle
 	if form == formSurname && hasHonorific {
 		return true
 	}
@@ -93,6 +94,9 @@ func (r *resolver) fitsPartialName(found occurrence, form nameForm, entity *docu
 func isValidName(found occurrence) bool {
 	const maxWordCount, maxLength = 8, 80
 	if found.Length() > maxWordCount || len(found.sentence.GetText(found.Span)) > maxLength {
+		return false
+	}
+	if last := found.sentence.Tokens[found.End-1]; wordClasses.GetClass(last.Word) == classJobTitle && found.sentence.Tokens[found.Start].Entry.IsCommonWord() {
 		return false
 	}
 	return slices.ContainsFunc(found.sentence.Tokens[found.Start:found.End], func(token document.Token) bool {

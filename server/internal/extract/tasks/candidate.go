@@ -77,12 +77,7 @@ func (p *passage) findCandidates() {
 }
 
 func (p *passage) mayHoldTasks() bool {
-	lineStart := p
-	for !lineStart.StartsLine {
-		lineStart = lineStart.previous
-	}
-	isReminder := strings.HasPrefix(lineStart.Words[0], "⏰")
-	return p.IsEnglish && !isReminder && !p.Block.IsChecked && !p.Block.IsHeader &&
+	return p.IsEnglish && !p.isReminder && !p.Block.IsChecked && !p.Block.IsHeader &&
 		p.Block.Kind != document.BlockCode && p.Block.Kind != document.BlockHeading
 }
 
@@ -99,6 +94,10 @@ func (p *passage) matchVerb(position int) *candidate {
 		return nil
 	}
 	if own := verbFrames.MatchAt(p.skeleton, position); own.Exists() && (p.isVerbAt(own.End) || token.Word == "need") {
+		return nil
+	}
+	isLabel := p.WordAt(p.tokenIndexes[position]+1) == ":" && !lexicon.IsActionVerb(token.Word)
+	if isLabel || verbFrames.MatchBefore(p.skeleton, position+1).Class == frameReminder {
 		return nil
 	}
 	frame := p.matchFrame(position)

@@ -120,3 +120,15 @@ func (c *candidate) acceptsRequest() bool {
 	hasPronoun := grammar.ObjectPronouns.Has(c.WordAt(c.head+1)) || c.WordAt(c.head+1) == "that" || c.WordAt(c.head+2) == "it"
 	return hasPronoun && (request.getVerb() == c.getVerb() || (request.frame == "ask" || request.subject.class == subjectOther) && c.classifyReply() != "")
 }
+
+// isFirmlyAssigned reports whether a spoken action has a date, a named owner, or a speaker who says "I will".
+func (c *candidate) isFirmlyAssigned() bool {
+	isPromise := c.frame == "commitment" && c.subject.class == "i" && lexicon.IsActionVerb(c.getVerb())
+	return isPromise || c.hasDueDate() || c.findAssignee() != nil
+}
+
+// isMusing reports whether a spoken action without a date is vague, or is about people in general.
+func (c *candidate) isMusing(own []string) bool {
+	isGeneral := c.subject.class == "you" && c.frame != "ask" && c.findAddressee() == nil && c.getReplyClass() != replyVolunteer
+	return c.IsSpeech() && !c.hasDueDate() && (isGeneral || musings.Find(own).Exists())
+}

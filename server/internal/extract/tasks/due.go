@@ -15,15 +15,22 @@ type scope struct {
 	before, title, after document.Span
 }
 
-// datesObject reports whether date says when a booking is for, rather than when to make it.
+// datesObject reports whether date says when an event is, rather than when to book it or to tell of it.
 func (p *passage) datesObject(date duedate.Expression) bool {
-	if date.Role != duedate.RoleFor {
-		return false
+	clause := document.Span{Start: grammar.FindClauseStart(p.Sentence, date.Start), End: p.findSeparator(date.End)}
+	words := p.Words[clause.Start:date.Start]
+	isBooking := slices.ContainsFunc(words, bookingVerbs.Has)
+	switch date.Role {
+	case duedate.RoleOn:
+		that := slices.Index(words, "that")
+		isReported := that > 0 && slices.ContainsFunc(words[:that], clauseVerbs.Has) && p.hasFiniteVerb(document.Span{Start: clause.Start + that, End: clause.End})
+		return isReported || (isBooking && p.Words[date.Start] == "on" && slices.Contains(words, "for") && slices.ContainsFunc(words, eventNouns.Has))
+	case duedate.RoleFor:
+		return isBooking || slices.ContainsFunc(p.dates, func(other duedate.Expression) bool {
+			return clause.Overlaps(other.Span) && (other.Role == duedate.RoleDeadline || other.Role == duedate.RoleOn)
+		})
 	}
-	hasDeadline := slices.ContainsFunc(p.dates, func(other duedate.Expression) bool {
-		return other.Role == duedate.RoleDeadline || other.Role == duedate.RoleOn
-	})
-	return hasDeadline || slices.ContainsFunc(p.Words[grammar.FindClauseStart(p.Sentence, date.Start):date.Start], bookingVerbs.Has)
+	return false
 }
 
 // findDate returns the date in span that most clearly dates an action, among those that isEligible accepts.
@@ -68,8 +75,9 @@ func (c *candidate) findDueDate(area scope, today time.Time) *duedate.Expression
 	leadStart := c.getLeadStart()
 	introduces := func(date duedate.Expression) bool {
 		isAdjacent := !slices.ContainsFunc(c.tokenIndexes, func(index int) bool { return index >= date.End && index < leadStart && c.Tokens[index].IsWord() })
-		startsClause := date.Start <= grammar.FindClauseStart(c.Sentence, date.Start)+1 || date.Start >= leadStart
-		return isAdjacent && startsClause && c.frame != "request" && c.frame != "promise"
+		clauseStart := grammar.FindClauseStart(c.Sentence, date.Start)
+		startsClause := date.Start <= clauseStart+1 || date.Start >= leadStart || c.Words[clauseStart] == "before"
+		return isAdjacent && startsClause && c.frame != frameRequest && c.frame != "promise"
 	}
 	if date := c.findDate(area.title, acceptAnyDate); date != nil {
 		return date

@@ -42,9 +42,15 @@ func (c *candidate) findTitleEnd(limit int) int {
 
 // endsAfterDate reports whether the words after date start something else: "call Ana by Friday she leaves".
 func (c *candidate) endsAfterDate(date duedate.Expression) bool {
+	if date.Role == duedate.RoleReference || c.datesObject(date) {
+		return false
+	}
 	next := c.WordAt(date.End)
-	return date.Role != duedate.RoleReference && !grammar.Prepositions.Has(next) && !grammar.Determiners.Has(next) && c.NameAt(date.End) == nil ||
-		date.Role != duedate.RoleReference && date.Start > c.head+1 && (next == "to" && c.TokenAt(date.End+1).Tag == "VB" || !grammar.Prepositions.Has(next))
+	if date.Start == c.head+1 && (grammar.Determiners.Has(next) || c.NameAt(date.End) != nil) {
+		return false
+	}
+	isPurpose := next == "to" && c.TokenAt(date.End+1).Tag == "VB"
+	return isPurpose || !grammar.Prepositions.Has(next)
 }
 
 func (c *candidate) isTitleBoundary(index int, takesClause bool) bool {

@@ -112,8 +112,8 @@ func (c *candidate) addFrameFeatures(set *featureSet) {
 func (c *candidate) findEarlierVerb() *candidate {
 	var earlier *candidate
 	for _, other := range c.candidates {
-		isClearVerb := other.form != formFragment && other.frame != frameBare && other.describeReading() == readingVerb
-		if other.head < c.head && (other.isTask || isClearVerb) {
+		isClearVerb := other.form != formFragment && other.frame != frameBare && other.frame != "present" && other.describeReading() == readingVerb
+		if other.head < c.head && (other.isTask || isClearVerb && c.frameText != "and to") {
 			earlier = other
 		}
 	}

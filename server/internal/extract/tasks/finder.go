@@ -31,14 +31,15 @@ type Task struct {
 	IsCheckbox bool
 	// isImplied is true when the text has no verb for the task, as in "the report is due".
 	isImplied bool
+	stems     []string
 }
 
 // Find returns the tasks of parsed, whose names must be annotated. model is the candidate classifier.
 func Find(parsed *document.Document, today time.Time, model *linear.Model) []Task {
-	passages := buildPassages(parsed, today)
+	passages, talkFactor := buildPassages(parsed, today), parsed.GetTalkFactor()
 	for _, current := range passages {
 		for _, c := range current.candidates {
-			c.isTask = c.decide(model)
+			c.isTask = c.decide(model, talkFactor)
 		}
 	}
 	for _, current := range passages {
@@ -58,7 +59,7 @@ func Find(parsed *document.Document, today time.Time, model *linear.Model) []Tas
 	return tasks
 }
 
-func (c *candidate) decide(model *linear.Model) bool {
+func (c *candidate) decide(model *linear.Model, talkFactor float64) bool {
 	if c.isRedundant() {
 		return false
 	}
@@ -66,7 +67,11 @@ func (c *candidate) decide(model *linear.Model) bool {
 	if len(objections) == 0 && c.getSupport() == supportStrong {
 		minProbability = minSupportedProbability
 	}
-	return !slices.ContainsFunc(objections, vetoes.Has) && model.Predict(c.buildFeatures()) >= minProbability
+	probability := model.Predict(c.buildFeatures())
+	if c.IsSpeech() && !c.isFirmlyAssigned() {
+		probability = linear.Dilute(probability, talkFactor)
+	}
+	return probability >= minProbability && !slices.ContainsFunc(objections, vetoes.Has)
 }
 
 // isRedundant reports whether another task covers c: the second verb of "print and sign the form",
@@ -97,6 +102,7 @@ func (p *passage) acceptCheckbox() bool {
 	}
 	if len(p.candidates) > 0 && p.candidates[0].form == formVerb && p.candidates[0].framePosition == 0 && p.candidates[0].frame == frameStart {
 		p.candidates[0].isTask = true
+		p.candidates = slices.DeleteFunc(p.candidates, func(c *candidate) bool { return c.form == formFragment })
 	}
 	if tasks := p.listTasks(); len(tasks) == 0 || tasks[0].form == formFragment {
 		if len(p.tokenIndexes) == 0 {
@@ -115,7 +121,7 @@ func (c *candidate) findScope() scope {
 		limit = max(c.head+1, tasks[position+1].getLeadStart())
 	}
 	if position > 0 {
-		start = tasks[position-1].findScope().title.End
+		start = tasks[position-1].findTitleEnd(max(tasks[position-1].head+1, c.getLeadStart()))
 	}
 	end := c.findTitleEnd(limit)
 	if c.form == formFragment && c.Block.Kind == document.BlockCheckbox {

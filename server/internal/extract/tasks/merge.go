@@ -16,6 +16,7 @@ const (
 
 // addTask appends task, or completes the earlier task that it repeats.
 func addTask(tasks []Task, task Task) []Task {
+	task.stems = document.CollectStems(task.Title)
 	for index := len(tasks) - 1; index >= max(0, len(tasks)-mergeWindow) && !task.IsCheckbox; index-- {
 		earlier := &tasks[index]
 		if isRestatement(*earlier, task) {
@@ -60,5 +61,5 @@ func isRepeat(earlier, task Task) bool {
 	hasOtherPeople := len(earlier.People) > 0 && len(task.People) > 0 && !slices.ContainsFunc(task.People, func(person *document.Entity) bool {
 		return slices.Contains(earlier.People, person)
 	})
-	return !hasOtherPeople && document.CompareStems(document.CollectStems(earlier.Title), document.CollectStems(task.Title)) >= minSpokenSimilarity
+	return !hasOtherPeople && document.CompareStems(earlier.stems, task.stems) >= minSpokenSimilarity
 }

@@ -1,7 +1,6 @@
 package tasks
 
 import (
-	_ "embed"
 	"slices"
 	"strings"
 	"time"
@@ -10,58 +9,6 @@ import (
 	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/lexicon"
-)
-
-var (
-	//go:embed frames.txt
-	framesFile string
-	//go:embed titles.txt
-	titlesFile string
-
-	frameLists       = lexicon.ParseLists(framesFile)
-	verbFrames       = frameLists.Group("frame")
-	gerundFrames     = frameLists.Group("gerund frame")
-	participleFrames = frameLists.Group("participle frame")
-	nounFrames       = frameLists.Group("noun frame")
-	bindingFrames    = frameLists.Set("binding frames")
-	adverbs          = frameLists.Set("adverbs")
-	hedges           = frameLists.Set("hedges")
-	conditions       = frameLists.Set("conditions")
-	habits           = frameLists.Set("habits")
-	withdrawals      = frameLists.Set("withdrawal words", "withdrawal phrases", "check marks")
-	vetoes           = frameLists.Set("vetoes")
-	decisionLabels   = frameLists.Set("decision labels")
-	checkMarks       = frameLists.Set("check marks")
-	negations        = frameLists.Set("negations")
-	ownFrames        = frameLists.Set("own frames")
-	excludedSections = frameLists.Set("excluded sections")
-	vagueObjects     = frameLists.Set("vague objects")
-	ownerColumns     = frameLists.Set("owner columns")
-	eventPhrases     = frameLists.Set("event phrases")
-	complementVerbs  = frameLists.Set("complement verbs")
-	statusWords      = frameLists.Set("status words")
-	replies          = frameLists.Group("reply")
-	volunteering     = frameLists.Set("volunteering")
-	sectionCues      = frameLists.Group("section")
-	verbClasses      = frameLists.Group("verb class")
-	meetingProcedure = frameLists.Set("meeting procedure")
-
-	titleLists      = lexicon.ParseLists(titlesFile)
-	urgencyCues     = titleLists.Group("urgency")
-	trailingFillers = titleLists.Set("trailing fillers")
-	danglingWords   = titleLists.Set("dangling words")
-	recipientVerbs  = titleLists.Group("recipient verbs")
-	transferVerbs   = titleLists.Set("transfer verbs")
-	personPhrases   = titleLists.Map("person phrases")
-	titleGenders    = titleLists.Group("title gender")
-	clauseVerbs     = titleLists.Set("clause verbs")
-	nonCues         = titleLists.Set("non-cues")
-	bookingVerbs    = titleLists.Set("booking verbs")
-	deadlineWords   = titleLists.Set("deadline words")
-	contactVerbs    = titleLists.Set("contact verbs")
-	roles           = titleLists.Set("roles")
-	clauseOpeners   = titleLists.Set("clause openers")
-	impliedVerbs    = titleLists.Group("implied verb")
 )
 
 // namePlaceholder stands for a name or an object pronoun in a skeleton.
@@ -79,6 +26,10 @@ type passage struct {
 	// introduction is the line that introduces the list, or the column title; heading is the one above.
 	introduction, heading *passage
 	candidates            []*candidate
+	// isReminder is true on a line that starts with the alarm clock.
+	isReminder bool
+	// blockProject is the closest project named in the same block, an earlier one first.
+	blockProject *document.Entity
 }
 
 func buildPassages(parsed *document.Document, today time.Time) []*passage {
@@ -92,9 +43,11 @@ func buildPassages(parsed *document.Document, today time.Time) []*passage {
 		if index > 0 {
 			current.previous, passages[index-1].next = passages[index-1], current
 		}
+		current.isReminder = strings.HasPrefix(sentence.Words[0], "⏰") || (!sentence.StartsLine && current.previous.isReminder)
 		passages[index] = current
 	}
 	linkSections(passages)
+	linkProjects(passages)
 	for _, current := range passages {
 		current.findCandidates()
 	}

@@ -1,6 +1,10 @@
 package tasks
 
-import "daymark/server/internal/extract/document"
+import (
+	"slices"
+
+	"daymark/server/internal/extract/document"
+)
 
 func (p *passage) findProjectIn(span document.Span) *document.Entity {
 	var project *document.Entity
@@ -16,6 +20,20 @@ func (p *passage) findAnyProject() *document.Entity {
 	return p.findProjectIn(document.Span{End: len(p.Words)})
 }
 
+// linkProjects sets the blockProject of each passage.
+func linkProjects(passages []*passage) {
+	for _, current := range passages {
+		if current.blockProject = current.findAnyProject(); current.blockProject == nil && current.isSameBlock(current.previous) {
+			current.blockProject = current.previous.blockProject
+		}
+	}
+	for _, current := range slices.Backward(passages) {
+		if current.blockProject == nil && current.isSameBlock(current.next) {
+			current.blockProject = current.next.blockProject
+		}
+	}
+}
+
 // findProject returns the project named in the task, else in its sentence, its block, or a label above it.
 func (c *candidate) findProject(area scope) *document.Entity {
 	for _, span := range []document.Span{area.title, {End: c.head}, {End: len(c.Words)}} {
@@ -23,15 +41,8 @@ func (c *candidate) findProject(area scope) *document.Entity {
 			return project
 		}
 	}
-	for previous := c.previous; c.isSameBlock(previous); previous = previous.previous {
-		if project := previous.findAnyProject(); project != nil {
-			return project
-		}
-	}
-	for next := c.next; c.isSameBlock(next); next = next.next {
-		if project := next.findAnyProject(); project != nil {
-			return project
-		}
+	if c.blockProject != nil {
+		return c.blockProject
 	}
 	for label := c.introduction; label != nil; label = label.introduction {
 		if project := label.findAnyProject(); project != nil {

@@ -68,7 +68,7 @@ func (c *candidate) computeReading() string {
 		return readingNoun
 	case next == "end" || next == "date":
 		return readingAlone
-	case eventPhrases.MatchAt(c.Words, c.head).Exists() || next == "from":
+	case eventPhrases.MatchAt(c.Words, c.head).Exists() || next == "from" || c.namesEvent():
 		return readingLikelyNoun
 	case isAction && (usage == lexicon.VerbMostly || grammar.Particles.Has(next)):
 		return readingVerb
@@ -76,6 +76,11 @@ func (c *candidate) computeReading() string {
 		return readingLikelyVerb
 	}
 	return readingLikelyNoun
+}
+
+// namesEvent reports whether the head starts a compound such as "survey trip" or "design review".
+func (c *candidate) namesEvent() bool {
+	return eventNouns.Has(c.WordAt(c.head+1)) && !bookingVerbs.Has(c.getVerb()) && c.Tokens[c.head].Entry.VerbUsage != lexicon.VerbMostly && !c.hasDueDate()
 }
 
 // hasOwnPredicate reports whether a predicate follows the head before any other clause starts.

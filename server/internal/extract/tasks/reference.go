@@ -40,7 +40,7 @@ func (c *candidate) findReferent(kind document.EntityKind, pronoun string) gramm
 		if referent == nil && mismatch == nil && kind == document.KindPerson {
 			referent = p.findRole(span)
 		}
-		return referent != nil || mismatch != nil
+		return referent != nil || (mismatch != nil && !c.isSameBlock(p.previous))
 	})
 	if referent == nil {
 		return mismatch
@@ -81,7 +81,7 @@ func (c *candidate) findAntecedent(isPlural bool) grammar.Text {
 			antecedent = p.findThing(document.Span{Start: start, End: end}, isPlural)
 			end = min(start, end) - 1
 		}
-		return antecedent != nil
+		return antecedent != nil || (c.isListItem() && !c.isSameBlock(p.previous))
 	})
 	return antecedent
 }
@@ -172,7 +172,8 @@ func addPossessive(owner grammar.Text) grammar.Text {
 // The due date stays within reach, because "do it" is a deadline phrase.
 func (c *candidate) resolveProVerb() {
 	object := c.WordAt(c.head + 1)
-	isProVerb := c.Words[c.head] == "do" && (object == "it" || object == "that" || object == "so" || object == "this")
+	isProVerb := (c.Words[c.head] == "do" || c.Words[c.head] == "get" && c.WordAt(c.head+2) == "done") &&
+		(object == "it" || object == "that" || object == "so" || object == "this")
 	if c.acceptsRequest() {
 		c.isTask = false
 	}

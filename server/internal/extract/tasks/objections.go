@@ -5,122 +5,12 @@ import (
 	"strings"
 
 	"daymark/server/internal/extract/document"
-	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/lexicon"
 )
 
-// The strengths of support for a candidate. Support and objections are the classifier's main
-// features: they let rare wordings share the weight of frequent ones.
-const (
-	supportStrong = "strong"
-	supportWeak   = "weak"
-	supportNone   = "none"
-)
-
-// getSupport returns how clearly the construction states a task.
-func (c *candidate) getSupport() string {
-	switch {
-	case c.form == formFragment:
-		return c.getFragmentSupport()
-	case c.form == formNoun:
-		return c.getNounSupport()
-	case c.frame == frameNeeded || c.isDelivery():
-		return supportStrong
-	case c.getConstruction() == constructionImperative || c.frame == frameAnd:
-		return c.getImperativeSupport()
-	case bindingFrames.Has(c.frame) && c.isOwnedBySpeaker():
-		return supportStrong
-	case c.isOwnedBySpeaker() && (c.hasDueDate() || c.IsSpeech() && c.frame == "offer") && c.frame != frameInfinitive && c.frame != "negated" && c.frame != "past":
-		return supportWeak
-	case c.frame == frameInfinitive && c.hasDueDate() && (c.subject.class == subjectThing || c.IsSpeech()):
-		return supportWeak
-	}
-	return supportNone
-}
-
-// isOwnedBySpeaker reports whether the action falls to the writer, or in a meeting to anyone.
-func (c *candidate) isOwnedBySpeaker() bool {
-	switch c.subject.class {
-	case "i", "we", subjectNone, "word":
-		return true
-	case "you", subjectOther:
-		return c.IsSpeech() || c.frame == frameRequest || c.frame == frameReminder || strings.Contains(c.frameText, " i ")
-	}
-	return c.frame == frameRequest || c.frame == frameReminder || c.frame == "ask" || ownFrames.Find(strings.Fields(c.frameText)).Exists()
-}
-
-// isDelivery reports whether c is the verb of "the contract has to go out".
-func (c *candidate) isDelivery() bool {
-	next := c.WordAt(c.head + 1)
-	return c.Words[c.head] == "go" && c.frame == "obligation" && c.subject.class != "i" && c.subject.class != "we" && c.subject.class != subjectNone && c.subject.person == nil && !c.subject.isInherited &&
-		(next == "out" || next == "to" || next == "back" || next == "in" || next == "off")
-}
-
-func (c *candidate) hasDueDate() bool {
-	end := c.findTitleEnd(len(c.Words))
-	return slices.ContainsFunc(c.dates, func(date duedate.Expression) bool {
-		return date.Role != duedate.RolePast && date.Role != duedate.RoleReference && date.Start <= end && date.End >= c.getLeadStart()-1
-	})
-}
-
-func (c *candidate) getImperativeSupport() string {
-	reading, earlier := c.describeReading(), c.findEarlierVerb()
-	isContinuation := earlier != nil && earlier.isTask
-	isVerb := reading == readingVerb || (reading == readingLikelyVerb && lexicon.IsActionVerb(c.getVerb())) || c.form == formGerund
-	switch {
-	case reading == readingNoun:
-		return supportNone
-	case c.frame == frameBare:
-		if reading == readingVerb && earlier == nil {
-			return supportWeak
-		}
-		return supportNone
-	case c.frame == frameAnd && !isContinuation:
-		if earlier == nil && isVerb && c.subject.class == subjectNone && c.form == formVerb {
-			return supportWeak
-		}
-		return supportNone
-	case isVerb:
-		return supportStrong
-	case reading == readingLikelyVerb || c.hasDueDate():
-		return supportWeak
-	}
-	return supportNone
-}
-
-func (c *candidate) getNounSupport() string {
-	rest := c.Words[c.head:]
-	isMine := slices.Contains(rest, "my") || slices.Contains(rest, "me") || strings.HasSuffix(c.frameText, "my") || strings.Contains(c.frameText, " me ")
-	isWriter := c.subject.class == "i" || c.subject.class == subjectNone || c.subject.class == "we"
-	switch {
-	case c.frame == frameDue:
-		return supportNone
-	case c.frame == "owed" && c.frameText == "owe" && isWriter:
-		return supportStrong
-	case c.frame == "owed":
-		if isWriter && c.hasDueDate() {
-			return supportStrong
-		}
-		return supportNone
-	case c.subject.class == subjectOther && (isMine || slices.ContainsFunc(c.dates, func(date duedate.Expression) bool { return date.Role == duedate.RoleDeadline })):
-		return supportStrong
-	case (isWriter && c.frameText == "need") || c.hasDueDate():
-		return supportWeak
-	}
-	return supportNone
-}
-
-func (c *candidate) getFragmentSupport() string {
-	section := c.getSection(c.head)
-	switch {
-	case section == sectionTodo:
-		return supportStrong
-	case c.frame == frameDue || c.isListItem() && c.previous == nil && c.next == nil:
-		return supportWeak
-	}
-	return supportNone
-}
+// maxCellCount bounds the search of a table row for an owner or a status.
+const maxCellCount = 12
 
 // listObjections returns the reasons why c may be no task despite its construction.
 func (c *candidate) listObjections() []string {
@@ -134,12 +24,13 @@ func (c *candidate) listObjections() []string {
 	}{
 		{"question", c.isQuestion() && !c.IsSpeech() && c.frame != frameRequest && c.frame != "ask" && !slices.Contains(after, ",") && !c.isAnswered()},
 		{"hedge", hedges.Find(lead).Exists() || hedges.MatchBefore(c.Words, end).Exists()},
-		{"condition", conditions.Find(c.Words[:c.head]).Exists() && len(c.urgencyCues) == 0 && c.frame != frameRequest && c.frame != "ask"},
+		{"condition", conditions.Find(c.Words[:c.head]).Exists() && c.WordAt(c.getLeadStart()-1) != "so" && len(c.urgencyCues) == 0 && c.frame != frameRequest && c.frame != "ask"},
 		{"negation", c.frame != frameReminder && c.frame != "overdue" && c.frame != "ask" && slices.ContainsFunc(lead, negations.Has)},
 		{"withdrawal", c.isWithdrawn(end)},
 		{"state verb", c.form == formVerb && verbClasses.GetClass(c.getVerb()) == "state" && !c.hasDueDate()},
 		{"habit", !c.IsSpeech() && (habits.Find(lead).Exists() || habits.MatchBefore(c.Words, end).Exists() || slices.Contains(own, "every")) && !c.hasDueDate()},
 		{"procedure", c.IsSpeech() && meetingProcedure.MatchAt(c.Words, c.head).Exists() && !c.hasDueDate()},
+		{"musing", c.isMusing(own)},
 		{"decision", c.isDecision()},
 		{"refusal", c.IsSpeech() && (c.frame == "ask" || c.frame == "suggestion" || c.frame == "offer") && c.getReplyClass() == replyRefuse},
 		{"section", !isExplicit && excludedSections.Has(c.getSection(c.head))},
@@ -187,7 +78,7 @@ func (c *candidate) isWithdrawn(end int) bool {
 		slices.Contains(c.Words[grammar.FindClauseStart(c.Sentence, c.head):c.head], "already") {
 		return true
 	}
-	for next := c.next; c.isSameBlock(next) && !c.IsSpeech(); next = next.next {
+	for next := c.next; c.isSameBlock(next) && !c.IsSpeech() && next.Index-c.Index <= maxCellCount; next = next.next {
 		isRemark := next == c.next && !next.StartsLine && len(next.Words) <= 2*maxLabelLength
 		if (isRemark || c.Block.Kind == document.BlockTableRow) && isStatus(next, document.Span{End: min(len(next.Words), maxLabelLength)}) {
 			return true
@@ -205,10 +96,10 @@ func (c *candidate) hasOtherOwner(own []string) bool {
 		return c.getSection(c.head) == string(document.KindPerson) && c.frame != frameRequest
 	}
 	cell := c.passage
-	for c.isSameBlock(cell.previous) {
+	for c.isSameBlock(cell.previous) && c.Index-cell.Index < maxCellCount {
 		cell = cell.previous
 	}
-	for ; c.isSameBlock(cell); cell = cell.next {
+	for ; c.isSameBlock(cell) && cell.Index-c.Index <= maxCellCount; cell = cell.next {
 		if cell.introduction != nil && ownerColumns.Find(cell.introduction.Words).Exists() {
 			isObject := slices.ContainsFunc(c.Names, func(name document.Name) bool { return len(cell.Names) > 0 && name.Entity == cell.Names[0].Entity })
 			return cell != c.passage && !isObject && !slices.Contains(cell.Words, "me") && !slices.Contains(cell.Words, "i") && !slices.Contains(cell.Words, "myself")
