@@ -2,6 +2,7 @@ export interface DemoMeeting {
   title: string;
   /** Index into `demoNotes` of the day of the meeting. */
   dayIndex: number;
+  hour: number;
   notes: string;
   /** Spoken by alternating voices, then transcribed by the real engine. */
   turns: string[];
@@ -9,41 +10,79 @@ export interface DemoMeeting {
 
 export const demoMeetings: DemoMeeting[] = [
   {
+    title: 'Checkout design review',
+    dayIndex: 4,
+    hour: 10,
+    notes: 'Mei Tanaka presented two versions of the Harbor checkout.',
+    turns: [
+      'Let us start with the checkout page.',
+      'Customers finished the single page version twice as fast.',
+      'Then we agreed to build the single page checkout.',
+      'The next topic is the passenger form.',
+      'Many customers give up at the date of birth.',
+      'We decided to ask for the date of birth only for children.',
+      'I will update the design by Thursday.',
+    ],
+  },
+  {
     title: 'Harbor planning',
     dayIndex: 15,
+    hour: 14,
     notes: 'Planning for Harbor with Tomás Ferreira and Mei Tanaka.',
     turns: [
-      'The main topic today is the scope of the first release.',
-      'The gift cards would take three more weeks, and very few customers ask for them.',
+      'Let us start with the first release.',
+      'Gift cards would take three more weeks, and very few customers ask for them.',
       'Then we agreed to remove gift cards from the first release.',
-      'Good. I will update the release plan by Friday.',
-      'The second topic is testing. We still have no tests for the payment page.',
+      'I will update the release plan by Friday.',
+      'The next topic is the payment page.',
+      'The payment page still has no tests, and it failed twice last week.',
       'I will write the payment tests next week.',
     ],
   },
   {
     title: 'Lantern call with Northwind',
     dayIndex: 21,
+    hour: 11,
     notes: 'Northwind crews need Lantern to work without a signal.',
     turns: [
-      'Our crews lose their signal for about an hour on the long crossing.',
-      'So the schedule has to work without a connection.',
-      'Yes. We decided to start with the northern route.',
-      'I will send you the list of ships tomorrow.',
+      'Let us start with the network coverage.',
+      'The boats lose their signal for about an hour on the long crossing.',
+      'Then we agreed to make the schedule work without a connection.',
+      'The next topic is the field trial.',
+      'The longest crossing has the most delays.',
+      'We decided to start the trial with two boats.',
+      'I will send the list of boats by Friday.',
+    ],
+  },
+  {
+    title: 'Fieldstone pilot kickoff',
+    dayIndex: 25,
+    hour: 15,
+    notes: 'Jonas Weber brought two people from finance at Fieldstone.',
+    turns: [
+      'Let us start with the billing process.',
+      'The finance team needs one invoice for the whole company.',
+      'Then we agreed to send one invoice every month.',
+      'The next topic is the training session.',
+      'The whole team needs training before the first day.',
+      'I will schedule a training session next week.',
     ],
   },
   {
     title: 'Harbor launch review',
-    dayIndex: 27,
+    dayIndex: 28,
+    hour: 14,
     notes: 'Ana Ruiz joined for the Harbor launch decision.',
     turns: [
-      'Let us talk about the launch date. The beta has been stable for a week.',
-      'The support team needs a few more days of training.',
-      'Then we agreed to launch on the first Monday of next month.',
+      'Let us start with the release schedule.',
+      'The new booking page has been stable for a whole week.',
+      'The call center staff need a few more days of training.',
+      'Then we agreed to launch at the start of next month.',
       'I will prepare the training guide by Thursday.',
-      'The next topic is the budget. We have spent about seventy percent so far.',
+      'The next topic is the budget.',
+      'We have spent about two thirds of the budget so far.',
       'We decided to keep the rest of the budget for support.',
-      'I will write the customer email next week.',
+      'I will write the customer email by Wednesday.',
     ],
   },
 ];

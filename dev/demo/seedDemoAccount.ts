@@ -74,7 +74,7 @@ function convertMarkdown(markdown: string): string {
 async function recordMeeting(
   { request }: TestAccount,
   date: CalendarDate,
-  { title, notes, turns }: DemoMeeting,
+  { title, hour, notes, turns }: DemoMeeting,
 ): Promise<void> {
   const audio = await speakTurns(turns).catch(error => {
     console.warn(
@@ -85,7 +85,7 @@ async function recordMeeting(
     return;
   }
   const path = `/meetings/${randomUUID()}`;
-  const startedAt = getInstant(date, 14);
+  const startedAt = getInstant(date, hour);
   await request('PUT', path, { title, startedAt, updatedAt: startedAt });
   await request('PUT', `${path}/notes`, {
     contentHtml: convertMarkdown(notes),
