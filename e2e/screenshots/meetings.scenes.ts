@@ -11,6 +11,10 @@ test('meetings: list and detail', async ({ page }) => {
   await expect(row).toBeVisible();
   await captureScene(page, 'meetings-list');
   await row.click();
+  if (isTablet()) {
+    await captureScene(page, 'meetings-preview');
+    await getButton(page, 'Open transcript and notes').click();
+  }
   await page.getByRole('tab', { name: 'Summary' }).click();
   await captureScene(page, 'meetings-summary');
   await page

@@ -5,11 +5,10 @@ import type { Meeting } from '../../api';
 import { SegmentedControl, Text } from '../../components';
 import type { RichTextEditorHandle } from '../../components/richText/RichTextEditor';
 import { hasNoteText } from '../../domain/noteHtml';
-import { useUpload } from '../../store';
 import { createStyleHook } from '../../theme';
 import type { Evidence } from './EvidenceRow';
 import { MeetingNotes } from './MeetingNotes';
-import { PlayerBar } from './PlayerBar';
+import { MeetingPlayer } from './MeetingPlayer';
 import { StateNotice } from './StateNotice';
 import { SummaryPane } from './SummaryPane';
 import { TranscriptPane } from './TranscriptPane';
@@ -47,15 +46,12 @@ export function MeetingPanes(props: Props) {
   const { t } = useTranslation('meetings');
   const isSideBySide = useIsSideBySide();
   const playback = usePlayback(meeting.id);
-  const upload = useUpload(meeting.id);
   const editorRef = useRef<RichTextEditorHandle>(null);
   const [chosenSection, setChosenSection] = useState(() =>
     chooseSection(props, isSideBySide),
   );
   const sections = isSideBySide ? SIDE_SECTIONS : PHONE_SECTIONS;
   const section = sections.includes(chosenSection) ? chosenSection : 'summary';
-  const canPlay =
-    meeting.durationSec > 0 && (meeting.hasAudio || upload !== undefined);
 
   // The editor's page is slow to start, so it waits until the notes are first shown.
   const [isEditorMounted, setIsEditorMounted] = useState(section === 'notes');
@@ -135,11 +131,7 @@ export function MeetingPanes(props: Props) {
           </View>
         </View>
       </View>
-      {canPlay && (
-        <View style={styles.player}>
-          <PlayerBar playback={playback} durationSec={meeting.durationSec} />
-        </View>
-      )}
+      <MeetingPlayer meeting={meeting} playback={playback} />
     </>
   );
 }
@@ -160,9 +152,4 @@ const useStyles = createStyleHook(({ colors, sizes, spacing }) => ({
   },
   notice: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   tabs: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  player: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
 }));

@@ -9,7 +9,13 @@ import { formatState, formatTiming } from './formatMeeting';
 import { STATE_APPEARANCE } from './stateAppearance';
 import { useMeetingState } from './useMeetingState';
 
-export const MeetingRow = memo(({ meeting }: { meeting: Meeting }) => {
+type Props = {
+  meeting: Meeting;
+  isSelected: boolean;
+  onOpen: (meetingId: string) => void;
+};
+
+export const MeetingRow = memo(({ meeting, isSelected, onOpen }: Props) => {
   const { t } = useTranslation('meetings');
   const navigation = useNavigation();
   const state = useMeetingState(meeting);
@@ -18,7 +24,8 @@ export const MeetingRow = memo(({ meeting }: { meeting: Meeting }) => {
   const excerpt =
     state.kind === 'failed'
       ? t(`problems.${state.problem}.title`)
-      : meeting.summary.map(topic => topic.title).join(' · ');
+      : meeting.agreements.at(0)?.text ??
+        meeting.summary.map(topic => topic.title).join(' · ');
   return (
     <ListRow
       leading={<IconDisc icon={icon} tone={tone} />}
@@ -36,10 +43,11 @@ export const MeetingRow = memo(({ meeting }: { meeting: Meeting }) => {
         </>
       }
       excerpt={excerpt}
+      isSelected={isSelected}
       onPress={() =>
         state.kind === 'recording'
           ? navigation.navigate('Recorder')
-          : navigation.navigate('MeetingDetail', { meetingId: meeting.id })
+          : onOpen(meeting.id)
       }
     />
   );

@@ -7,12 +7,15 @@ import {
   List,
   Screen,
   SectionHeader,
+  SplitView,
 } from '../../components';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { listMeetingsByDay } from '../../domain/meeting';
+import { useSelection } from '../../hooks/useSelection';
 import { useToday } from '../../hooks/useToday';
 import { formatRelativeDay } from '../../i18n/formatDate';
 import {
+  usePushScreen,
   useRouteAction,
   useSearchAction,
   useTabAction,
@@ -21,6 +24,8 @@ import { useRecords } from '../../store';
 import { createStyleHook } from '../../theme';
 import { MissingRecordsState } from '../shared/MissingRecordsState';
 import { AllowanceBanner } from './AllowanceBanner';
+import { MeetingDetail } from './MeetingDetail';
+import { MeetingPreview } from './MeetingPreview';
 import { MeetingRow } from './MeetingRow';
 import { useNewMeeting } from './useNewMeeting';
 
@@ -40,67 +45,93 @@ export function MeetingsScreen() {
     onPress: startRecording,
   });
 
+  const pushScreen = usePushScreen();
+  const selection = useSelection(meetingId =>
+    pushScreen('MeetingDetail', { meetingId }),
+  );
+
   return (
-    <Screen
-      title={t('common:destinations.Meetings')}
-      actions={[
-        {
-          icon: 'tray-arrow-down',
-          label: t('importAudio'),
-          onPress: newMeeting.importAudio,
-        },
-        useSearchAction(),
-      ]}
+    <SplitView
+      selection={selection}
+      renderDetail={meetingId => (
+        <MeetingDetail
+          meetingId={meetingId}
+          renderBody={meeting => <MeetingPreview meeting={meeting} />}
+        />
+      )}
+      placeholder={
+        <EmptyState
+          icon="text-box-outline"
+          title={t('placeholder.title')}
+          help={t('placeholder.help')}
+        />
+      }
     >
-      <List<Meeting | CalendarDate>
-        data={items}
-        extraData={today}
-        keyExtractor={item => (typeof item === 'string' ? item : item.id)}
-        getItemType={item => typeof item}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <SectionHeader title={formatRelativeDay(item, today)} />
-          ) : (
-            <MeetingRow meeting={item} />
-          )
-        }
-        ListHeaderComponent={
-          <>
-            {isMicrophoneDenied && (
-              <Banner
-                icon="microphone-off"
-                tone="warning"
-                title={t('microphoneDenied.title')}
-                message={t('microphoneDenied.message')}
-                action={{
-                  label: t('common:openSettings'),
-                  onPress: newMeeting.openSettings,
-                }}
+      <Screen
+        title={t('common:destinations.Meetings')}
+        actions={[
+          {
+            icon: 'tray-arrow-down',
+            label: t('importAudio'),
+            onPress: newMeeting.importAudio,
+          },
+          useSearchAction(),
+        ]}
+      >
+        <List<Meeting | CalendarDate>
+          data={items}
+          extraData={today}
+          keyExtractor={item => (typeof item === 'string' ? item : item.id)}
+          getItemType={item => typeof item}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <SectionHeader title={formatRelativeDay(item, today)} />
+            ) : (
+              <MeetingRow
+                meeting={item}
+                isSelected={item.id === selection.selectedId}
+                onOpen={selection.open}
+              />
+            )
+          }
+          ListHeaderComponent={
+            <>
+              {isMicrophoneDenied && (
+                <Banner
+                  icon="microphone-off"
+                  tone="warning"
+                  title={t('microphoneDenied.title')}
+                  message={t('microphoneDenied.message')}
+                  action={{
+                    label: t('common:openSettings'),
+                    onPress: newMeeting.openSettings,
+                  }}
+                  style={styles.banner}
+                />
+              )}
+              <AllowanceBanner
+                onOpenPlans={newMeeting.openPaywall}
                 style={styles.banner}
               />
-            )}
-            <AllowanceBanner
-              onOpenPlans={newMeeting.openPaywall}
-              style={styles.banner}
-            />
-          </>
-        }
-        ListEmptyComponent={
-          <MissingRecordsState type="meetings">
-            <EmptyState
-              icon="microphone-outline"
-              title={t('empty.title')}
-              help={t('empty.help')}
-              action={
-                isMicrophoneDenied
-                  ? undefined
-                  : { label: t('empty.action'), onPress: startRecording }
-              }
-            />
-          </MissingRecordsState>
-        }
-      />
-    </Screen>
+            </>
+          }
+          ListEmptyComponent={
+            <MissingRecordsState type="meetings">
+              <EmptyState
+                icon="microphone-outline"
+                title={t('empty.title')}
+                help={t('empty.help')}
+                action={
+                  isMicrophoneDenied
+                    ? undefined
+                    : { label: t('empty.action'), onPress: startRecording }
+                }
+              />
+            </MissingRecordsState>
+          }
+        />
+      </Screen>
+    </SplitView>
   );
 }
 
