@@ -28,7 +28,7 @@ export function App({ platform }: { platform: Platform }) {
   );
 }
 
-export function AppContent() {
+function AppContent() {
   return (
     <ThemeProvider appearance={usePreferences().appearance}>
       <AppWindow />

@@ -42,7 +42,7 @@ export function MonthPicker(props: DatePickerProps) {
       date < (minimumDate ?? date) || date > (maximumDate ?? date);
     const style = {
       ...styles.button,
-      gridColumn: day.day() + 1,
+      gridColumn: day.day() || 7,
       opacity: isDisabled ? 0.3 : 1,
       ...(date === value && {
         background: accentColor,
@@ -89,7 +89,10 @@ export function MonthPicker(props: DatePickerProps) {
       <div style={styles.grid}>
         {Array.from({ length: 7 }, (_, weekday) => (
           <span key={weekday} style={styles.weekday}>
-            {month.day(weekday).format('ddd').toUpperCase()}
+            {month
+              .day(weekday + 1)
+              .format('ddd')
+              .toUpperCase()}
           </span>
         ))}
         {Array.from({ length: month.daysInMonth() }, renderDay)}

@@ -1,7 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import type { IconAction } from './action';
 import { SettingsGroup } from './RowGroup';
 import { SettingsRow } from './SettingsRow';
 import { Sheet } from './Sheet';
+import { SheetHeader } from './SheetHeader';
 
 export type MenuAction = IconAction & { isDestructive?: boolean };
 
@@ -14,8 +16,15 @@ type Props = {
 
 /** A sheet of actions. It closes when one is chosen. */
 export function ActionMenu({ isOpen, onClose, title, actions }: Props) {
+  const { t } = useTranslation();
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+    <Sheet isOpen={isOpen} onClose={onClose}>
+      <SheetHeader
+        title={title}
+        doneLabel={t('cancel')}
+        isSubmit={false}
+        onDone={onClose}
+      />
       <SettingsGroup>
         {actions.map(action => (
           <SettingsRow

@@ -6,13 +6,8 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useBackButton } from '../hooks/useBackButton';
 import { createStyleHook } from '../theme';
 import { Button } from './Button';
@@ -46,7 +41,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const [requests, setRequests] = useState<ConfirmRequest[]>([]);
   const confirm = useCallback<Confirm>(options => {
-    Keyboard.dismiss();
+    KeyboardController.dismiss();
     return new Promise(resolve =>
       setRequests(queue => [...queue, { ...options, resolve }]),
     );
@@ -58,7 +53,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   };
   return (
     <ConfirmContext value={confirm}>
-      <View aria-hidden={!!request} style={styles.fill}>
+      {/* Toggling aria-hidden on a flattened view would re-parent every screen. */}
+      <View collapsable={false} aria-hidden={!!request} style={styles.fill}>
         {children}
       </View>
       {request && <ConfirmDialog {...request} onAnswer={handleAnswer} />}

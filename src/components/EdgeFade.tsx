@@ -6,7 +6,8 @@ import { createStyleHook, useTheme } from '../theme';
 type Props = {
   edge: 'top' | 'bottom';
   height: number;
-  /** The opaque part of `height`. */ solidHeight: number;
+  /** The opaque part of `height`. */
+  solidHeight: number;
 };
 
 /** A canvas-coloured gradient, under which scrolling content fades out. */
@@ -26,11 +27,10 @@ export function EdgeFade({ edge, height, solidHeight }: Props) {
             y1={isTop ? '0' : '1'}
             y2={isTop ? '1' : '0'}
           >
-            <Stop offset={0} stopColor={colors.canvas} stopOpacity={1} />
             <Stop
               offset={solidHeight / height}
               stopColor={colors.canvas}
-              stopOpacity={0.96}
+              stopOpacity={1}
             />
             <Stop offset={1} stopColor={colors.canvas} stopOpacity={0} />
           </LinearGradient>

@@ -19,8 +19,8 @@ export type HeaderProps = {
   titleContent?: ReactNode;
   /** Replaces the frame's menu or back button; null shows none. */
   leadingAction?: IconAction | null;
-  /** One action is a circle; more share a capsule. */
-  actions?: IconAction[];
+  /** One action is a circle; more share a capsule. Null entries are omitted. */
+  actions?: (IconAction | null)[];
 };
 
 export function Header({
@@ -28,13 +28,14 @@ export function Header({
   subtitle,
   titleContent,
   leadingAction,
-  actions = [],
+  actions: optionalActions = [],
 }: HeaderProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const frame = useScreenFrame();
   const leading =
     leadingAction === undefined ? frame.leadingAction : leadingAction;
+  const actions = optionalActions.filter(action => action !== null);
   const height = top + sizeTokens.headerHeight;
   // Sides of equal width keep the title centred.
   const sideStyle = {

@@ -14,7 +14,6 @@ type Props = {
   trailing?: ReactNode;
   isSelected?: boolean;
   onPress: () => void;
-  onLongPress?: () => void;
   testID?: string;
 };
 

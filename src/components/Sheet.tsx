@@ -14,6 +14,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
 import { useLatestRef } from '../hooks/useLatestRef';
@@ -63,10 +64,12 @@ function MountedSheet({
   const context = useMemo(() => ({ titleId }), [titleId]);
   useBackButton(isOpen, onClose);
   useEffect(() => {
-    Keyboard.dismiss();
     if (isOpen) {
+      // Unlike Keyboard.dismiss, this also closes the keyboard of a WebView.
+      KeyboardController.dismiss();
       modalRef.current?.present();
     } else {
+      Keyboard.dismiss();
       modalRef.current?.dismiss();
     }
   }, [isOpen]);
@@ -111,7 +114,7 @@ function MountedSheet({
         >
           <SheetContext value={context}>
             {title !== undefined && (
-              <SheetHeader title={title} onDone={onClose} />
+              <SheetHeader title={title} isSubmit={false} onDone={onClose} />
             )}
             {children}
           </SheetContext>

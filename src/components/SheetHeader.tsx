@@ -11,6 +11,8 @@ type Props = {
   onDone: () => void;
   doneLabel?: string;
   isDoneDisabled?: boolean;
+  /** False when the button only closes the sheet, which makes it secondary. */
+  isSubmit?: boolean;
 };
 
 export function SheetHeader({
@@ -18,6 +20,7 @@ export function SheetHeader({
   onDone,
   doneLabel,
   isDoneDisabled,
+  isSubmit = true,
 }: Props) {
   const styles = useStyles();
   const sheet = useContext(SheetContext);
@@ -36,6 +39,7 @@ export function SheetHeader({
       </Text>
       <Button
         isCompact
+        variant={isSubmit ? 'primary' : 'secondary'}
         label={doneLabel ?? t('done')}
         isDisabled={isDoneDisabled}
         onPress={onDone}

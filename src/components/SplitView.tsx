@@ -56,6 +56,7 @@ export function SplitView({
   return (
     <View style={styles.container}>
       <View
+        collapsable={false}
         aria-hidden={isListCovered}
         style={isSplit ? styles.listPane : styles.fill}
       >

@@ -41,13 +41,12 @@ export function StatusPill({
 const useStyles = createStyleHook(
   ({ colors, radii, shadows, sizes, spacing }) => ({
     pill: {
-      flexShrink: 1,
+      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.sm,
+      gap: spacing.xs,
       height: sizes.touchTarget,
-      paddingLeft: spacing.md,
-      paddingRight: spacing.lg,
+      paddingHorizontal: spacing.md,
       borderRadius: radii.full,
       borderWidth: sizes.border,
       borderColor: colors.hairline,

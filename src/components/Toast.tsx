@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
 import {
   createStyleHook,
   durationsMs,
@@ -14,7 +16,8 @@ import { Text } from './Text';
 
 type ToastOptions = {
   message: string;
-  /** Usually Undo. */ action?: Action;
+  /** Usually Undo. */
+  action?: Action;
   isError?: boolean;
 };
 
@@ -24,10 +27,21 @@ export function showToast(options: ToastOptions): void {
   ToastMessage.show({ type: 'notice', props: options });
 }
 
+const useExtraOffset = create(() => 0);
+
+/** Raises toasts by `height` while the caller is mounted, clear of controls above the tab bar. */
+export function useToastOffset(height: number): void {
+  useEffect(() => {
+    useExtraOffset.setState(height);
+    return () => useExtraOffset.setState(0);
+  }, [height]);
+}
+
 function ToastCard({ message, action, isError }: ToastOptions) {
   const styles = useStyles();
+  const marginBottom = useExtraOffset();
   return (
-    <View role="status" style={styles.card}>
+    <View role="status" style={[styles.card, { marginBottom }]}>
       {isError && <Icon name="alert-circle-outline" color="onPrimary" />}
       <Text variant="callout" color="onPrimary" style={styles.message}>
         {message}

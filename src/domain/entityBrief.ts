@@ -5,10 +5,7 @@ import { containsPhrase } from './words';
 const MAX_AGREEMENT_COUNT = 3;
 const MAX_RELATED_COUNT = 6;
 
-export function compareNewestMentionFirst(
-  left: Mention,
-  right: Mention,
-): number {
+function compareNewestMentionFirst(left: Mention, right: Mention): number {
   return (
     compareText(right.sourceDate, left.sourceDate) ||
     compareText(right.occurredAt, left.occurredAt) ||

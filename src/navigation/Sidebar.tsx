@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,9 +21,16 @@ type Props = {
   email: string;
   activeDestination: Destination;
   onSelect: (destination: Destination) => void;
+  /** Status pills, shown above the account. */
+  children: ReactNode;
 };
 
-export function Sidebar({ email, activeDestination, onSelect }: Props) {
+export function Sidebar({
+  email,
+  activeDestination,
+  onSelect,
+  children,
+}: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const safeArea = useSafeAreaInsets();
@@ -80,6 +88,7 @@ export function Sidebar({ email, activeDestination, onSelect }: Props) {
         ))}
       </ScrollView>
       <View style={styles.sections}>
+        <View style={styles.pills}>{children}</View>
         <Pressable role="button" {...getRowProps('Settings')}>
           <Avatar name={email} kind="person" size="sm" />
           <Text
@@ -111,6 +120,7 @@ const useStyles = createStyleHook(({ colors, radii, sizes, spacing }) => ({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
   },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   section: { gap: spacing.xxs },
   row: {
     flexDirection: 'row',

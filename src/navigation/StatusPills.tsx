@@ -6,8 +6,19 @@ import { RecordingPill } from '../screens/meetings/RecordingPill';
 import { SyncIndicator } from '../screens/sync/SyncIndicator';
 import { createStyleHook, spacing as spacingTokens } from '../theme';
 
-/** The height that the pills cover; 0 while none is shown. */
+/** The height that the floating pills cover; 0 while none is shown. */
 export const StatusPillsHeightContext = createContext(0);
+
+/** A pill for each thing in progress, except the one that the screen `routeName` shows. */
+export function StatusPills({ routeName }: { routeName: string }) {
+  return routeName === 'Recorder' ? null : (
+    <>
+      <RecordingPill />
+      {routeName !== 'Focus' && <FocusPill />}
+      <SyncIndicator />
+    </>
+  );
+}
 
 type Props = {
   routeName: string;
@@ -15,7 +26,7 @@ type Props = {
   onHeightChange: (height: number) => void;
 };
 
-export function StatusPills({
+export function FloatingStatusPills({
   routeName,
   bottomOffset,
   onHeightChange,
@@ -32,13 +43,7 @@ export function StatusPills({
         onHeightChange(layout.height > 0 ? layout.height + spacingTokens.sm : 0)
       }
     >
-      {routeName !== 'Recorder' && (
-        <>
-          <RecordingPill />
-          {routeName !== 'Focus' && <FocusPill />}
-          <SyncIndicator />
-        </>
-      )}
+      <StatusPills routeName={routeName} />
     </View>
   );
 }
@@ -46,11 +51,12 @@ export function StatusPills({
 const useStyles = createStyleHook(({ spacing }) => ({
   pills: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
+    left: spacing.sm,
+    right: spacing.sm,
     pointerEvents: 'box-none',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
   },
 }));

@@ -11,6 +11,7 @@ import {
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useToastOffset } from '../components/Toast';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { TaskSheetsProvider } from '../screens/tasks/TaskSheetsProvider';
 import { createStyleHook, useTheme } from '../theme';
@@ -22,7 +23,11 @@ import {
 } from './destinations';
 import { RootStack } from './RootStack';
 import { Sidebar } from './Sidebar';
-import { StatusPills, StatusPillsHeightContext } from './StatusPills';
+import {
+  FloatingStatusPills,
+  StatusPills,
+  StatusPillsHeightContext,
+} from './StatusPills';
 import { TAB_BAR_RESERVE } from './tabBarReserve';
 import type { StackParamList } from './types';
 
@@ -57,6 +62,8 @@ export function WorkspaceNavigation({
   const [state, setState] = useState<NavigationState>();
   const [pillsHeight, setPillsHeight] = useState(0);
   const routeName = state?.routes.at(-1)?.name ?? 'Workspace';
+  const hasTabBar = routeName === 'Workspace' && !hasSidebar;
+  useToastOffset(hasTabBar ? pillsHeight : 0);
 
   useEffect(() => {
     if (isReady && linkAction) {
@@ -98,21 +105,23 @@ export function WorkspaceNavigation({
               email={email}
               activeDestination={getActiveDestination(state)}
               onSelect={openDestination}
-            />
+            >
+              <StatusPills routeName={routeName} />
+            </Sidebar>
           )}
           <View style={styles.content}>
-            <StatusPillsHeightContext value={pillsHeight}>
+            <StatusPillsHeightContext value={hasSidebar ? 0 : pillsHeight}>
               <TaskSheetsProvider>
                 <RootStack />
               </TaskSheetsProvider>
             </StatusPillsHeightContext>
-            <StatusPills
-              routeName={routeName}
-              bottomOffset={
-                routeName === 'Workspace' && !hasSidebar ? TAB_BAR_RESERVE : 0
-              }
-              onHeightChange={setPillsHeight}
-            />
+            {!hasSidebar && (
+              <FloatingStatusPills
+                routeName={routeName}
+                bottomOffset={hasTabBar ? TAB_BAR_RESERVE : 0}
+                onHeightChange={setPillsHeight}
+              />
+            )}
           </View>
         </SafeAreaView>
         {isReady && children}

@@ -23,7 +23,7 @@ export const destinationIcons = {
   Search: 'magnify',
   Calendar: 'calendar-blank-outline',
   Focus: 'timer-outline',
-  Digests: 'text-box-outline',
+  Digests: 'chart-box-outline',
   Documents: 'file-document-multiple-outline',
   Settings: 'cog-outline',
 } as const satisfies Partial<Record<TabName | StackName, IconName>>;

@@ -1,8 +1,4 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type {
-  CompositeScreenProps,
-  NavigatorScreenParams,
-} from '@react-navigation/native';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LimitKind } from '../api/schema.gen';
 import type { CalendarDate } from '../domain/calendarDate';
@@ -48,11 +44,6 @@ export type StackName = keyof StackParamList;
 export type StackScreenProps<Name extends StackName> = NativeStackScreenProps<
   StackParamList,
   Name
->;
-
-export type TabScreenProps<Name extends TabName> = CompositeScreenProps<
-  BottomTabScreenProps<TabParamList, Name>,
-  StackScreenProps<StackName>
 >;
 
 declare global {

@@ -4,6 +4,8 @@ import { IconDisc, ListRow } from '../../components';
 import { useIsWaiting } from '../../store';
 import { formatCounts, formatRange } from './formatDigest';
 
+const EXCERPT_NAME_COUNT = 4;
+
 type Props = { digest: Digest; isSelected: boolean; onPress: () => void };
 
 export function DigestRow({ digest, ...rowProps }: Props) {
@@ -17,6 +19,10 @@ export function DigestRow({ digest, ...rowProps }: Props) {
       {...rowProps}
       title={formatRange(digest)}
       subtitle={subtitle}
+      excerpt={digest.body?.keyEntities
+        .slice(0, EXCERPT_NAME_COUNT)
+        .map(entity => entity.name)
+        .join(', ')}
       leading={<IconDisc {...disc} />}
     />
   );

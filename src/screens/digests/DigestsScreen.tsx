@@ -5,21 +5,22 @@ import {
   List,
   Screen,
   Sheet,
-  Skeleton,
   SplitView,
   Text,
 } from '../../components';
 import type { DateRange } from '../../domain/digestRange';
+import { getAllowance } from '../../domain/planLimits';
 import { useSelection } from '../../hooks/useSelection';
+import { useToday } from '../../hooks/useToday';
 import type { StackScreenProps } from '../../navigation';
 import {
   useActions,
-  useIsHydrated,
   useIsLimitReached,
   useRecords,
   useUsage,
 } from '../../store';
 import { createStyleHook } from '../../theme';
+import { MissingRecordsState } from '../shared/MissingRecordsState';
 import { DigestDetail } from './DigestDetail';
 import { DigestRow } from './DigestRow';
 import { NewDigestForm } from './NewDigestForm';
@@ -29,8 +30,9 @@ export function DigestsScreen({ navigation }: StackScreenProps<'Digests'>) {
   const { t } = useTranslation('digests');
   const actions = useActions();
   const digests = useRecords('digests');
-  const isHydrated = useIsHydrated('digests');
   const usage = useUsage();
+  const today = useToday();
+  const allowance = usage && getAllowance(usage, 'digests', today);
   const isLimitReached = useIsLimitReached('digests');
   const [isFormOpen, setIsFormOpen] = useState(false);
   const selection = useSelection(digestId =>
@@ -84,26 +86,24 @@ export function DigestsScreen({ navigation }: StackScreenProps<'Digests'>) {
             />
           )}
           ListEmptyComponent={
-            isHydrated ? (
+            <MissingRecordsState type="digests">
               <EmptyState
                 icon="chart-box-outline"
                 title={t('emptyTitle')}
                 help={t('emptyHelp')}
                 action={newDigestAction}
               />
-            ) : (
-              <Skeleton />
-            )
+            </MissingRecordsState>
           }
           ListFooterComponent={
-            usage?.digestLimit && usage.digests > 0 ? (
+            allowance?.limit && allowance.used > 0 ? (
               <Text
                 variant="metadata"
                 color="muted"
                 align="center"
                 style={styles.usage}
               >
-                {t('usage', { used: usage.digests, limit: usage.digestLimit })}
+                {t('usage', { used: allowance.used, limit: allowance.limit })}
               </Text>
             ) : null
           }

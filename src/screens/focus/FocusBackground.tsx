@@ -4,12 +4,18 @@ import { showToast } from '../../components';
 import { IDLE_TIMER, listPhaseEnds } from '../../domain/pomodoro';
 import { usePlatform } from '../../platform';
 import { TriggerScheduler } from '../../platform/TriggerScheduler';
-import { usePomodoro, usePreferences, useWorkspace } from '../../store';
+import {
+  useAppStore,
+  usePomodoro,
+  usePreferences,
+  useWorkspace,
+} from '../../store';
 
 /** Keeps one alarm at each coming phase end of the shared timer. */
 export function FocusBackground() {
   const { t } = useTranslation('focus');
   const { lifecycle, notifications } = usePlatform();
+  const { session } = useAppStore();
   const { clock } = useWorkspace();
   const sharedTimer = usePomodoro();
   const timer = usePreferences().notifyPomodoro ? sharedTimer : IDLE_TIMER;
@@ -18,9 +24,9 @@ export function FocusBackground() {
   );
 
   useEffect(() => {
-    let isActive = true;
+    const isSignedIn = () => session.store.getState().status === 'signedIn';
     const listTriggers = () =>
-      listPhaseEnds(isActive ? timer : IDLE_TIMER, clock.getNow()).map(
+      listPhaseEnds(isSignedIn() ? timer : IDLE_TIMER, clock.getNow()).map(
         ({ phase, timestamp }) => ({
           id: `pomodoro-${phase}`,
           channel: 'pomodoro' as const,
@@ -37,13 +43,9 @@ export function FocusBackground() {
 
     reconcileTriggers();
     // The exact alarm permission changes while the app is in the background.
-    const unsubscribe = lifecycle.subscribe(
+    return lifecycle.subscribe(
       status => status === 'active' && reconcileTriggers(),
     );
-    return () => {
-      isActive = false;
-      unsubscribe();
-    };
-  }, [clock, lifecycle, scheduler, t, timer]);
+  }, [clock, lifecycle, scheduler, session, t, timer]);
   return null;
 }

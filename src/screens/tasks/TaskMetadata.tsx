@@ -52,7 +52,10 @@ export function TaskMetadata({
   const hasOrigin = task.sourceType !== 'manual' && !isOriginHidden;
   if (parts.length === 0 && hasOrigin && task.sourceDate) {
     parts.push({
-      text: t('fromDate', { date: formatDate(task.sourceDate, 'dayMonth') }),
+      text:
+        task.sourceDate === today
+          ? t('fromToday')
+          : t('fromDate', { date: formatDate(task.sourceDate, 'dayMonth') }),
       color: 'muted',
     });
   }

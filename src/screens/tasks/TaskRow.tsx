@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowPressable, SwipeRow, Text } from '../../components';
@@ -13,17 +13,11 @@ type Props = TaskMetadataProps & {
   /** Pushes Task Detail when absent. */
   onOpen?: (taskId: string) => void;
   isSelected?: boolean;
-  /** The sentence that the task came from. */
-  excerpt?: string | null;
-  /** A control at the end of the row. */
-  trailing?: ReactNode;
 };
 
 export const TaskRow = memo(function TaskRowView({
   onOpen,
   isSelected,
-  excerpt,
-  trailing,
   ...metadata
 }: Props) {
   const { task } = metadata;
@@ -78,16 +72,6 @@ export const TaskRow = memo(function TaskRowView({
               {task.title}
             </Text>
             <TaskMetadata {...metadata} />
-            {excerpt ? (
-              <Text
-                variant="metadata"
-                color="muted"
-                numberOfLines={2}
-                style={styles.excerpt}
-              >
-                {excerpt}
-              </Text>
-            ) : null}
           </RowPressable>
           <View style={styles.ring}>
             <TaskRing
@@ -97,7 +81,6 @@ export const TaskRow = memo(function TaskRowView({
               onPress={toggleTask}
             />
           </View>
-          {trailing}
         </View>
       )}
     </SwipeRow>
@@ -125,5 +108,4 @@ const useStyles = createStyleHook(({ radii, sizes, spacing, typography }) => ({
     left: 0,
   },
   doneTitle: { textDecorationLine: 'line-through' },
-  excerpt: { fontStyle: 'italic' },
 }));
