@@ -144,7 +144,10 @@ test('daily note tools and failure', async ({ page, account }) => {
   await typeInNote(page, '\n');
   await getButton(page, 'Table').click();
   await expect(getButton(page, 'Add row')).toBeVisible();
-  await page.keyboard.type('Phase\tCost\tPilot');
+  for (const text of ['Phase', 'Cost', 'Pilot']) {
+    await page.keyboard.type(text);
+    await page.keyboard.press('Tab');
+  }
   await captureScene(page, 'note-table');
 
   await getButton(page, 'Link').click();

@@ -33,7 +33,15 @@ export function EventChips({
       />
     );
   }
-  return describeDayEvents(getDayEvents(events, date)).map(event => (
+  const dayEvents = describeDayEvents(getDayEvents(events, date));
+  if (status === 'ready' && dayEvents.length === 0) {
+    return (
+      <Text variant="metadata" color="muted" isFixedSize style={styles.empty}>
+        {t('noEvents')}
+      </Text>
+    );
+  }
+  return dayEvents.map(event => (
     <SpringPressable
       key={event.id}
       aria-label={event.accessibilityLabel}
@@ -70,5 +78,6 @@ const useStyles = createStyleHook(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  empty: { marginLeft: spacing.xs },
   title: { flexShrink: 1 },
 }));
