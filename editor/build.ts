@@ -17,7 +17,7 @@ async function bundleEditor() {
     define: { 'process.env.NODE_ENV': '"production"' },
     build: {
       write: false,
-      target: ['safari15', 'chrome90'],
+      target: ['safari15.4', 'chrome97'],
       lib: {
         entry: 'main.ts',
         name: 'editor',

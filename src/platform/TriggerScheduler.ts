@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../domain/taskQueue';
 import type {
   NotificationChannel,
   Notifications,
@@ -8,7 +9,7 @@ import type {
 export class TriggerScheduler {
   /** Empty at launch, so everything is scheduled again: Android drops alarms when an app is force-stopped. */
   private readonly signaturesById = new Map<string, string>();
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = createTaskQueue();
 
   constructor(
     private readonly notifications: Notifications,
@@ -17,10 +18,7 @@ export class TriggerScheduler {
 
   /** Runs after earlier calls have finished, and calls `listTriggers` only then. Past triggers are skipped. */
   reconcile(listTriggers: () => ScheduledNotification[]): Promise<void> {
-    const result = this.queue.then(() => this.applyTriggers(listTriggers));
-    // The caller handles the failure; it must not stop later calls.
-    this.queue = result.catch(() => undefined);
-    return result;
+    return this.enqueue(() => this.applyTriggers(listTriggers));
   }
 
   private async applyTriggers(listTriggers: () => ScheduledNotification[]) {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
-import type { EntityKind } from '../../api';
+import { ENTITY_KINDS } from '../../domain/entityList';
 import { useActions, useEntity } from '../../store';
 import { createStyleHook } from '../../theme';
 import { Avatar } from '../Avatar';
@@ -10,8 +10,6 @@ import { IconDisc } from '../IconDisc';
 import type { EditorBridge, PageRequest } from './EditorBridge';
 import type { EntityCompletion } from './entityCompletion';
 import { SuggestionChip } from './SuggestionChip';
-
-const ENTITY_KINDS: EntityKind[] = ['person', 'project', 'organization'];
 
 type Props = {
   bridge: EditorBridge;

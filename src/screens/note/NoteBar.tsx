@@ -26,6 +26,7 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
     height: sizes.headerButton,
     paddingRight: spacing.gutter,
   },

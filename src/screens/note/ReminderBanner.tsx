@@ -6,14 +6,15 @@ import { Banner } from '../../components';
 import { AlarmPermissionBanner } from '../../components/AlarmPermissionBanner';
 import { findReminders, getElapsedMinute } from '../../domain/reminders';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
-import { useAppStore, usePreferences } from '../../store';
+import { usePreferences } from '../../store';
+import { useUpdatePreferences } from '../settings/useUpdatePreferences';
 
 type Props = { note: Note; style: StyleProp<ViewStyle> };
 
 /** Warns when the note has a reminder to come that this device will not ring on time. */
 export function ReminderBanner({ note: { date, contentHtml }, style }: Props) {
   const { t } = useTranslation('note');
-  const { preferences } = useAppStore();
+  const updatePreferences = useUpdatePreferences();
   const { notifyReminders } = usePreferences();
   const elapsedMinute = getElapsedMinute(date, new Date(useCurrentMinute()));
   const reminders = useMemo(
@@ -33,7 +34,7 @@ export function ReminderBanner({ note: { date, contentHtml }, style }: Props) {
       message={t('reminder.turnedOff')}
       action={{
         label: t('reminder.turnOn'),
-        onPress: () => preferences.update({ notifyReminders: true }),
+        onPress: () => updatePreferences({ notifyReminders: true }),
       }}
       style={style}
     />

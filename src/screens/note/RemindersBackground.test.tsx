@@ -119,3 +119,13 @@ test('the first reminder asks for permission to notify', async () => {
 
   expect(controls.getState().permissions.notifications).toBe('granted');
 });
+
+test('closing the app right after an edit keeps the reminders', async () => {
+  const { getTriggers, unmount, workspace } = await renderReminders();
+  const contentHtml = `${REMINDER_HTML}<p data-id="b">⏰ 18:00 leave</p>`;
+
+  workspace.actions.saveNote(DATE, { contentHtml, baseHtml: REMINDER_HTML });
+  unmount();
+
+  await waitFor(() => expect(getTriggers()).toHaveLength(2));
+});

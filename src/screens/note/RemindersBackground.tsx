@@ -4,13 +4,19 @@ import { showToast } from '../../components';
 import { useToday } from '../../hooks/useToday';
 import { usePlatform } from '../../platform';
 import { TriggerScheduler } from '../../platform/TriggerScheduler';
-import { useIsHydrated, usePreferences, useWorkspace } from '../../store';
+import {
+  useAppStore,
+  useIsHydrated,
+  usePreferences,
+  useWorkspace,
+} from '../../store';
 import { watchReminders } from './watchReminders';
 
 /** Keeps the device's triggers equal to the notes' nearest reminders. */
 export function RemindersBackground() {
   const { t } = useTranslation('note');
   const { lifecycle, notifications, permissions } = usePlatform();
+  const { session } = useAppStore();
   const { notes } = useWorkspace().tables;
   const { notifyReminders } = usePreferences();
   const isHydrated = useIsHydrated('notes');
@@ -26,7 +32,6 @@ export function RemindersBackground() {
       return undefined;
     }
     const watcher = watchReminders(notes, reconcileTriggers);
-    let isActive = true;
 
     async function requestPermissionOnce() {
       if (
@@ -46,7 +51,9 @@ export function RemindersBackground() {
         }
         // After sign-out, a call that was still queued must not schedule the account's reminders again.
         await scheduler.reconcile(() =>
-          isActive && notifyReminders ? watcher.listTriggers() : [],
+          session.store.getState().status === 'signedIn' && notifyReminders
+            ? watcher.listTriggers()
+            : [],
         );
       } catch {
         showToast({ message: t('reminder.scheduleFailed'), isError: true });
@@ -59,7 +66,6 @@ export function RemindersBackground() {
       status => status === 'active' && reconcileTriggers(),
     );
     return () => {
-      isActive = false;
       unsubscribe();
       watcher.unsubscribe();
     };
@@ -70,6 +76,7 @@ export function RemindersBackground() {
     notifyReminders,
     permissions,
     scheduler,
+    session,
     t,
     today,
   ]);
