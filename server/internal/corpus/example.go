@@ -5,7 +5,6 @@ package corpus
 import (
 	"fmt"
 	"os"
-	"regexp"
 	"strings"
 	"time"
 
@@ -24,8 +23,6 @@ type Example struct {
 	Tasks      []extract.Task
 	Agreements []string
 }
-
-var speakerPattern = regexp.MustCompile(`^S\d+: `)
 
 // ReadFiles returns the examples in the files at paths.
 func ReadFiles(paths []string) ([]Example, error) {
@@ -69,10 +66,9 @@ func (e *Example) addLine(line string) error {
 	case ">":
 		return e.addTask(rest)
 	case "!":
-		agreement, _, _ := strings.Cut(rest, "|")
-		e.Agreements = append(e.Agreements, strings.TrimSpace(agreement))
+		e.Agreements = append(e.Agreements, rest)
 	default:
-		e.Lines = append(e.Lines, speakerPattern.ReplaceAllString(line, ""))
+		e.Lines = append(e.Lines, line)
 	}
 	return nil
 }

@@ -33,8 +33,8 @@ type augmenter struct {
 }
 
 func newAugmenter(dictionary *lexicon.Dictionary) *augmenter {
-	// WordNet's files of animals, artifacts, natural objects, phenomena, plants and substances.
-	concreteCategories := []uint8{5, 6, 17, 19, 20, 27}
+	// WordNet's files of animals, artifacts, locations, natural objects, phenomena, plants and substances.
+	concreteCategories := []uint8{5, 6, 15, 17, 19, 20, 27}
 	a := &augmenter{random: rand.New(rand.NewPCG(2, 2)), dictionary: dictionary, organizationSuffixes: names.ListOrganizationSuffixes()}
 	for word, entry := range dictionary.All() {
 		switch {

@@ -22,7 +22,7 @@ const (
 )
 
 var (
-	taggerOptions     = linear.Options{EpochCount: 4, LearningRate: 0.08, Dropout: 0.25}
+	taggerOptions     = linear.Options{EpochCount: 6, LearningRate: 0.08, Dropout: 0.25}
 	classifierOptions = linear.Options{EpochCount: 15, LearningRate: 0.12, Dropout: 0.25}
 )
 

@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	bucketBits  = 18
+	bucketBits  = 19
 	bucketCount = 1 << bucketBits
 	// quantizationScale stores a weight in one signed byte, with a range of about ±5.
 	quantizationScale = 24

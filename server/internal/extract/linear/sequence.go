@@ -99,12 +99,7 @@ func (m *Model) ComputeMarginals(tokens []Features) [][]float64 {
 // TrainTagger fits a linear-chain conditional random field to sequences.
 func TrainTagger(sequences []Sequence, labelCount int, options Options) *Model {
 	t := newTrainer(labelCount, options)
-	for range options.EpochCount {
-		for _, index := range t.random.Perm(len(sequences)) {
-			t.updateSequence(sequences[index])
-		}
-	}
-	return t.finish()
+	return t.run(len(sequences), func(index int) { t.updateSequence(sequences[index]) })
 }
 
 func (t *trainer) updateSequence(sequence Sequence) {

@@ -49,12 +49,22 @@ func (t *trainer) update(features Features, label int, gradient float32) {
 	}
 }
 
-// finish scales the weights to their expected sum under dropout.
-func (t *trainer) finish() *Model {
-	for index := range t.model.weights {
-		t.model.weights[index] *= 1 - t.options.Dropout
+// run calls updateExample on each index in random order, once an epoch. It returns the mean of the
+// weights after each epoch of the second half, scaled to their expected sum under dropout.
+func (t *trainer) run(exampleCount int, updateExample func(index int)) *Model {
+	mean, firstAveragedEpoch := NewModel(t.model.labelCount), t.options.EpochCount/2
+	scale := (1 - t.options.Dropout) / float32(t.options.EpochCount-firstAveragedEpoch)
+	for epoch := range t.options.EpochCount {
+		for _, index := range t.random.Perm(exampleCount) {
+			updateExample(index)
+		}
+		if epoch >= firstAveragedEpoch {
+			for index, weight := range t.model.weights {
+				mean.weights[index] += weight * scale
+			}
+		}
 	}
-	return t.model
+	return mean
 }
 
 // Example is one labelled case of a binary decision.
@@ -66,15 +76,12 @@ type Example struct {
 // TrainClassifier fits a logistic regression to examples.
 func TrainClassifier(examples []Example, options Options) *Model {
 	t := newTrainer(1, options)
-	for range options.EpochCount {
-		for _, index := range t.random.Perm(len(examples)) {
-			features := t.dropFeatures(examples[index].Features)
-			gradient := t.model.Predict(features)
-			if examples[index].IsPositive {
-				gradient--
-			}
-			t.update(features, 0, float32(gradient))
+	return t.run(len(examples), func(index int) {
+		features := t.dropFeatures(examples[index].Features)
+		gradient := t.model.Predict(features)
+		if examples[index].IsPositive {
+			gradient--
 		}
-	}
-	return t.finish()
+		t.update(features, 0, float32(gradient))
+	})
 }

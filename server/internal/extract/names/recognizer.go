@@ -5,7 +5,6 @@ package names
 import (
 	_ "embed"
 	"slices"
-	"strings"
 
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
@@ -21,6 +20,7 @@ var (
 	wordClasses     = lists.Group("class")
 	excludedClasses = lists.Set("excluded classes")
 	fileExtensions  = lists.Set("file extensions")
+	legalSuffixes   = lists.Set("legal suffixes")
 	lowercaseWords  = lists.Set("lowercase words")
 	kinds           = [...]document.EntityKind{document.KindPerson, document.KindProject, document.KindOrganization}
 )
@@ -32,10 +32,8 @@ const (
 	otherLabel = LabelCount - 1
 	// minNameProbability is the probability from which a token is part of a name.
 	minNameProbability = 0.5
-	// minInitialWordProbability applies to a dictionary word whose capital may only start the sentence.
-	minInitialWordProbability = 0.75
-	classJobTitle             = "job title"
-	classHonorific            = "honorific"
+	classJobTitle      = "job title"
+	classHonorific     = "honorific"
 )
 
 func getBeginLabel(kindIndex int) int { return 1 + 2*kindIndex }
@@ -147,55 +145,6 @@ func isUnambiguous(sentence *document.Sentence, found match) bool {
 		return true
 	}
 	return !token.Entry.IsCommonWord() || (token.IsCapitalized() && !isInitial(sentence, found.Start))
-}
-
-// decode turns label probabilities into spans.
-func decode(sentence *document.Sentence, marginals [][]float64) []occurrence {
-	var occurrences []occurrence
-	for position, row := range marginals {
-		if getNameProbability(row) < minNameProbability {
-			continue
-		}
-		beginProbability := 0.0
-		for kindIndex := range kinds {
-			beginProbability += row[getBeginLabel(kindIndex)]
-		}
-		if len(occurrences) == 0 || occurrences[len(occurrences)-1].End < position || beginProbability > getNameProbability(row)/2 {
-			occurrences = append(occurrences, occurrence{Span: document.Span{Start: position}, sentence: sentence})
-		}
-		last := &occurrences[len(occurrences)-1]
-		last.End = position + 1
-		for kindIndex := range kinds {
-			last.kindScores[kindIndex] += row[getBeginLabel(kindIndex)] + row[getBeginLabel(kindIndex)+1]
-		}
-	}
-	for position := range occurrences {
-		occurrences[position].trim()
-	}
-	return slices.DeleteFunc(occurrences, func(o occurrence) bool {
-		isLoneWord := o.Length() == 1 && sentence.Tokens[o.Start].Entry.IsWord() && !sentence.Tokens[o.Start].Entry.IsGivenName()
-		return o.Length() == 0 || (isLoneWord && isInitial(sentence, o.Start) && getNameProbability(marginals[o.Start]) < minInitialWordProbability)
-	})
-}
-
-// trim removes titles, punctuation, possessives and the word "project" from the ends of the span.
-func (o *occurrence) trim() {
-	isAffix := func(token document.Token) bool {
-		return !token.IsWord() || token.Word == "project" || token.Word == "'s" || token.Word == "and" || token.Word == "of" ||
-			((grammar.Fillers.Has(token.Word) || grammar.Openers.Has(token.Word)) && (o.sentence.IsSpeech() || o.Length() == 1))
-	}
-	isPerson := o.getKind() == document.KindPerson
-	for o.Length() > 0 {
-		first, last := o.sentence.Tokens[o.Start], o.sentence.Tokens[o.End-1]
-		switch {
-		case isAffix(first) || (wordClasses.GetClass(first.Word) == classJobTitle && len(first.Word) <= 4 && first.Text == strings.ToUpper(first.Text)) || (isPerson && wordClasses.GetClass(first.Word) == classHonorific && !first.Entry.IsGivenName()):
-			o.Start++
-		case isAffix(last) && (isPerson || last.Word != "'s"):
-			o.End--
-		default:
-			return
-		}
-	}
 }
 
 // BuildSequences returns training sequences for the tagger, labelled by the Names of parsed.

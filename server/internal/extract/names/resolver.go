@@ -96,7 +96,11 @@ func isValidName(found occurrence) bool {
 	if found.Length() > maxWordCount || len(found.sentence.GetText(found.Span)) > maxLength {
 		return false
 	}
-	if last := found.sentence.Tokens[found.End-1]; wordClasses.GetClass(last.Word) == classJobTitle && found.sentence.Tokens[found.Start].Entry.IsCommonWord() {
+	words := found.sentence.Words[found.Start:found.End]
+	lastClass := wordClasses.GetClass(words[len(words)-1])
+	isRole := lastClass == classJobTitle && found.sentence.Tokens[found.Start].Entry.IsCommonWord()
+	isGeneric := !slices.ContainsFunc(words, func(word string) bool { return wordClasses.GetClass(word) != "organization suffix" })
+	if isRole || isGeneric || (lastClass == "software" && found.getKind() == document.KindOrganization) {
 		return false
 	}
 	return slices.ContainsFunc(found.sentence.Tokens[found.Start:found.End], func(token document.Token) bool {

@@ -50,6 +50,7 @@ var (
 	personPhrases   = titleLists.Map("person phrases")
 	titleGenders    = titleLists.Group("title gender")
 	eventNouns      = titleLists.Set("event nouns")
+	fixedObjects    = titleLists.Set("fixed objects")
 	clauseVerbs     = titleLists.Set("clause verbs")
 	nonCues         = titleLists.Set("non-cues")
 	bookingVerbs    = titleLists.Set("booking verbs")

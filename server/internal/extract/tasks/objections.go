@@ -50,7 +50,7 @@ func (c *candidate) listObjections() []string {
 // isDecision reports whether c is what a group settled, which is an agreement rather than a task.
 func (c *candidate) isDecision() bool {
 	if c.IsSpeech() {
-		return c.subject.class == "we" && (strings.Contains(c.frameText, "agreed") || strings.Contains(c.frameText, "decided"))
+		return c.subject.class == "we" && (strings.Contains(c.frameText, "agree") || strings.Contains(c.frameText, "decide"))
 	}
 	return c.frame == frameStart && c.head == 2 && decisionLabels.Has(c.Words[0])
 }

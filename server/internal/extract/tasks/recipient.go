@@ -35,6 +35,11 @@ func (c *candidate) moveRecipient(text, unresolved grammar.Text) grammar.Text {
 		return text
 	}
 	verb, recipient, object := text[0], text[1], text[2:]
+	if noun := dropArticle(object)[0].Word; verb.Word == "give" && (noun == "call" || noun == "ring") {
+		return slices.Concat(grammar.Text{grammar.NewWord(noun), recipient}, dropArticle(object)[1:])
+	} else if fixedObjects.Has(noun) {
+		return text
+	}
 	if verb.Word == "get" || verb.Word == "shoot" || verb.Word == "drop" {
 		verb = grammar.NewWord("send")
 	}
