@@ -123,3 +123,17 @@ func TestConcurrentJobsThatMeetOneNewNameCreateOneEntity(t *testing.T) {
 	assert.Len(t, after.Entities, 1)
 	assert.Len(t, after.Mentions, len(dates))
 }
+
+func TestRenamingAPersonDoesNotReopenTheirTask(t *testing.T) {
+	phone := startDevice(t)
+	person := phone.createEntity("person", "Bob Stone")
+	html := renderParagraph("a", "Met Bob Stone. I need to call him tomorrow.")
+	task := phone.processNote(noteDate, html).Tasks[0]
+	phone.updateTask(task.ID, jsonObject{"status": "done"})
+	phone.updateEntity(person.ID, jsonObject{"name": "Robert Alan Winterbourne"})
+
+	tasks := phone.processNote(noteDate, html).Tasks
+
+	require.Len(t, tasks, 1)
+	assert.Equal(t, openapi.TaskStatusDone, tasks[0].Status)
+}

@@ -6,11 +6,16 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/apitest"
+	"daymark/server/internal/database"
+	"daymark/server/internal/events"
+	"daymark/server/internal/model"
+	"daymark/server/internal/record"
 	"daymark/server/internal/testutil"
 )
 
@@ -135,4 +140,27 @@ func TestCheckboxFollowsItsTaskWhenTheTaskChangedLater(t *testing.T) {
 	note := phone.saveNote(noteDate, before.Notes[0].ContentHTML, renderCheckbox("a", "Buy stamps", true), time.Now().Add(-time.Hour))
 
 	assert.Equal(t, renderCheckbox("a", "Buy stamps", false), note.ContentHTML)
+}
+
+func TestMeetingNotesCheckboxFollowsItsTask(t *testing.T) {
+	t.Parallel()
+	dependencies := testutil.NewDependencies(t)
+	phone := newDevice(t, apitest.StartAPI(t, dependencies).SignIn(t))
+	meetingID := uuid.New()
+	path := "/meetings/" + meetingID.String()
+	phone.sendEdit(http.MethodPut, path, jsonObject{"title": "Review", "startedAt": time.Now()}).RequireSuccess(t)
+	phone.sendEdit(http.MethodPut, path+"/notes", jsonObject{
+		"baseHtml": "", "contentHtml": renderCheckbox("a", "Buy stamps", false), "writerId": phone.writerID, "sequence": 1,
+	}).RequireSuccess(t)
+	task := model.Task{
+		Record: model.Record{ID: uuid.New()}, Title: "Buy stamps", IsCheckbox: true,
+		SourceType: openapi.SourceTypeMeeting, SourceID: &meetingID, SourceBlockID: new("a"),
+	}
+	require.NoError(t, dependencies.DB.Write(t.Context(), phone.User.ID, events.Change{}, func(tx *database.Tx) error {
+		return record.Save(tx, &task)
+	}))
+
+	phone.updateTask(task.ID, jsonObject{"status": "done"})
+
+	assert.Equal(t, renderCheckbox("a", "Buy stamps", true), phone.pullChanges("").Meetings[0].NotesHTML)
 }

@@ -10,8 +10,8 @@ import (
 )
 
 const (
-	// movedSimilarity is the CompareTitles score from which titles in two blocks name the same task.
-	movedSimilarity = 0.8
+	// highSimilarity is the CompareTitles score required of two sentences, or of titles in different blocks.
+	highSimilarity = 0.8
 	// maxComparisonCount bounds the quadratic comparison of titles.
 	maxComparisonCount = 40_000
 )
@@ -28,8 +28,11 @@ func matchTasks(stored, extracted []*model.Task) (matches map[*model.Task]*model
 	matcher.matchByKey(func(task *model.Task) string { return extract.NormalizeTitle(task.ExtractedTitle) })
 	matcher.matchByKey(func(task *model.Task) string { return extract.NormalizeTitle(task.Title) })
 	matcher.matchByKey(getCheckboxKey)
-	matcher.matchBySimilarity(getEvidenceKey, extract.RewordingSimilarity)
-	matcher.matchBySimilarity(func(*model.Task) string { return "" }, movedSimilarity)
+	getTitle := func(task *model.Task) string { return task.ExtractedTitle }
+	matcher.matchBySimilarity(getEvidenceKey, getTitle, extract.RewordingSimilarity)
+	// A title changes without its sentence when an entity in it has been renamed or merged.
+	matcher.matchBySimilarity(getEvidenceKey, func(task *model.Task) string { return *task.SourceText }, highSimilarity)
+	matcher.matchBySimilarity(func(*model.Task) string { return "" }, getTitle, highSimilarity)
 	return matcher.matches, matcher.stored
 }
 
@@ -68,8 +71,8 @@ func (m *taskMatcher) matchByKey(getKey func(*model.Task) string) {
 	m.removeMatchedTasks()
 }
 
-// matchBySimilarity pairs tasks of equal key, the most similar titles first.
-func (m *taskMatcher) matchBySimilarity(getKey func(*model.Task) string, minSimilarity float64) {
+// matchBySimilarity pairs tasks of equal key, the most similar texts first.
+func (m *taskMatcher) matchBySimilarity(getKey, getText func(*model.Task) string, minSimilarity float64) {
 	type candidate struct {
 		stored, extracted *model.Task
 		similarity        float64
@@ -82,7 +85,7 @@ func (m *taskMatcher) matchBySimilarity(getKey func(*model.Task) string, minSimi
 			break
 		}
 		for _, stored := range group {
-			if similarity := extract.CompareTitles(stored.ExtractedTitle, extracted.Title); similarity >= minSimilarity {
+			if similarity := extract.CompareTitles(getText(stored), getText(extracted)); similarity >= minSimilarity {
 				candidates = append(candidates, candidate{stored, extracted, similarity})
 			}
 		}

@@ -11,7 +11,7 @@ import (
 )
 
 func newExtractedTask(blockID, title string) *model.Task {
-	return &model.Task{Title: title, ExtractedTitle: title, SourceBlockID: &blockID}
+	return &model.Task{Title: title, ExtractedTitle: title, SourceText: &title, SourceBlockID: &blockID}
 }
 
 func TestMatchTasks(t *testing.T) {
