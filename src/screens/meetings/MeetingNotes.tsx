@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Meeting } from '../../api';
 import {
   RichTextEditor,
@@ -7,21 +8,48 @@ import {
 } from '../../components/richText/RichTextEditor';
 import { useActions } from '../../store';
 
-type Props = { meeting: Meeting; ref: Ref<RichTextEditorHandle> };
+type Props = {
+  meeting: Meeting;
+  ref: Ref<RichTextEditorHandle>;
+  isHidden?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function MeetingNotes({ meeting: { id, notesHtml }, ref }: Props) {
+export function MeetingNotes({
+  meeting: { id, notesHtml },
+  ref,
+  isHidden,
+  style,
+}: Props) {
   const { t } = useTranslation('meetings');
   const actions = useActions();
   return (
-    <RichTextEditor
-      ref={ref}
-      label={t('notes.label')}
-      placeholder={t('notes.placeholder')}
-      document={{
-        id,
-        html: notesHtml,
-        onSave: change => actions.saveMeetingNotes(id, change),
-      }}
-    />
+    <View
+      aria-hidden={isHidden}
+      collapsable={false}
+      style={isHidden ? styles.hidden : [styles.visible, style]}
+    >
+      <RichTextEditor
+        ref={ref}
+        label={t('notes.label')}
+        placeholder={t('notes.placeholder')}
+        document={{
+          id,
+          html: notesHtml,
+          onSave: change => actions.saveMeetingNotes(id, change),
+        }}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  // iOS destroys the WebView of a subtree with `display: 'none'`.
+  hidden: {
+    ...StyleSheet.absoluteFill,
+    opacity: 0,
+    pointerEvents: 'none',
+    zIndex: -1,
+  },
+});

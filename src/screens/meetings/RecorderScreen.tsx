@@ -103,15 +103,14 @@ function Recorder({ navigation }: StackScreenProps<'Recorder'>) {
             }}
           />
         </View>
-        <View
-          style={[
-            styles.fill,
-            isSplit && styles.divided,
-            !areNotesOpen && styles.hidden,
-          ]}
-        >
-          {meeting && <MeetingNotes ref={editorRef} meeting={meeting} />}
-        </View>
+        {meeting && (
+          <MeetingNotes
+            ref={editorRef}
+            meeting={meeting}
+            isHidden={!areNotesOpen}
+            style={isSplit && styles.divided}
+          />
+        )}
       </View>
       {meeting && (
         <MeetingMenu
@@ -131,5 +130,4 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderLeftWidth: StyleSheet.hairlineWidth,
     borderLeftColor: colors.hairline,
   },
-  hidden: { display: 'none' },
 }));

@@ -8,7 +8,7 @@ import { formatDate } from '../../i18n/formatDate';
 const t = i18n.getFixedT(null, 'meetings');
 
 /** "45 s", "32 min" or "1 h 5 min". */
-export function formatLength(seconds: number): string {
+function formatLength(seconds: number): string {
   const totalMinutes = Math.round(seconds / 60);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand';
+import { compareText } from '../../domain/compareText';
 import { MAX_AUDIO_HOURS } from '../../domain/meeting';
 import { createTaskQueue } from '../../domain/taskQueue';
 import { i18n } from '../../i18n';
@@ -107,7 +108,7 @@ export function createRecordingController(
     // Android can destroy the activity while its service goes on recording.
     if (activeId === null && recorder.getStatus().state !== 'idle') {
       const getStart = (id: string) => tables.meetings.get(id)?.startedAt ?? '';
-      ids.sort((left, right) => getStart(left).localeCompare(getStart(right)));
+      ids.sort((left, right) => compareText(getStart(left), getStart(right)));
       store.setState({ meetingId: ids.pop() });
     }
     let recoveredCount = 0;

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { Task } from '../../api';
+import { compareText } from '../../domain/compareText';
 import { useIndexedRecords } from '../../store';
 
 const getOrder = (task: Task) => task.sourceOffsetMs ?? Number.MAX_SAFE_INTEGER;
@@ -12,7 +13,7 @@ export function useMeetingTasks(meetingId: string): Task[] {
       [...tasks].sort(
         (left, right) =>
           getOrder(left) - getOrder(right) ||
-          left.title.localeCompare(right.title),
+          compareText(left.title, right.title),
       ),
     [tasks],
   );
