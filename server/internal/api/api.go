@@ -76,10 +76,6 @@ func (a *API) Run(ctx context.Context) error {
 }
 
 func newHandlers(dependencies deps.Dependencies, sessions *auth.Sessions) (*handlers, error) {
-	workspace, err := newWorkspaceHandlers(dependencies)
-	if err != nil {
-		return nil, err
-	}
 	media, err := newMediaHandlers(dependencies)
 	if err != nil {
 		return nil, err
@@ -87,7 +83,7 @@ func newHandlers(dependencies deps.Dependencies, sessions *auth.Sessions) (*hand
 	return &handlers{
 		accountHandlers:   newAccountHandlers(dependencies, sessions),
 		healthHandlers:    &healthHandlers{db: dependencies.DB, redis: dependencies.Redis},
-		workspaceHandlers: workspace,
+		workspaceHandlers: newWorkspaceHandlers(dependencies),
 		mediaHandlers:     media,
 	}, nil
 }

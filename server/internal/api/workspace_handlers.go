@@ -24,14 +24,14 @@ type workspaceHandlers struct {
 	archives     *archive.Service
 }
 
-func newWorkspaceHandlers(dependencies deps.Dependencies) (*workspaceHandlers, error) {
+func newWorkspaceHandlers(dependencies deps.Dependencies) *workspaceHandlers {
 	return &workspaceHandlers{
 		dependencies: dependencies,
 		users:        account.NewService(dependencies.DB, dependencies.Now),
 		workspace:    workspace.NewService(dependencies),
 		digests:      digest.NewService(dependencies),
 		archives:     archive.NewService(dependencies),
-	}, nil
+	}
 }
 
 func (h *workspaceHandlers) GetChanges(

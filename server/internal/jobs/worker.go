@@ -2,7 +2,6 @@ package jobs
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"sync"
@@ -26,8 +25,8 @@ func NewRegistry(dependencies deps.Dependencies) (*Registry, error) {
 	}
 	registry := &Registry{extractor: extractor}
 	registerAccountJobs(registry, dependencies)
-	err = errors.Join(registerWorkspaceJobs(registry, dependencies), registerMediaJobs(registry, dependencies))
-	return registry, err
+	registerWorkspaceJobs(registry, dependencies)
+	return registry, registerMediaJobs(registry, dependencies)
 }
 
 // RunWorker runs the registry's work until ctx ends. Interrupted jobs go back to their queues.

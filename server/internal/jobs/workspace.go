@@ -12,7 +12,7 @@ import (
 	"daymark/server/internal/workspace"
 )
 
-func registerWorkspaceJobs(registry *Registry, dependencies deps.Dependencies) error {
+func registerWorkspaceJobs(registry *Registry, dependencies deps.Dependencies) {
 	notes := workspace.NewService(dependencies)
 	registry.Handle(workspace.ProcessNoteJob, Handler{
 		Timeout: time.Minute, MaxAttempts: 3,
@@ -36,5 +36,4 @@ func registerWorkspaceJobs(registry *Registry, dependencies deps.Dependencies) e
 		},
 		Fail: archives.MarkImportFailed,
 	})
-	return nil
 }
