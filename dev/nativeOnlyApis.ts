@@ -10,6 +10,7 @@ export function addNativeOnlyApis(): void {
     ({ target }) => {
       if (
         target instanceof HTMLDivElement &&
+        !('getScrollResponder' in target) &&
         getComputedStyle(target).overflow === 'hidden'
       ) {
         target.scrollTo(0, 0);

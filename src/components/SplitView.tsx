@@ -33,7 +33,7 @@ export function SplitView({
 }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isSplit } = useWindowLayout();
+  const { isSplit, hasSidebar } = useWindowLayout();
   const { floatingControlsHeight } = useScreenFrame();
   const isListCovered = !isSplit && selectedId !== null;
   useBackButton(useIsFocused() && isListCovered, clear);
@@ -43,14 +43,15 @@ export function SplitView({
         selectedId === null
           ? null
           : {
-              icon: isSplit ? 'close' : 'chevron-left',
+              icon: isSplit ? 'close' : 'arrow-left',
               label: t(isSplit ? 'close' : 'back'),
               onPress: clear,
             },
       close: clear,
-      floatingControlsHeight,
+      // Beside a sidebar, the only floating control is over the list.
+      floatingControlsHeight: hasSidebar ? 0 : floatingControlsHeight,
     }),
-    [clear, floatingControlsHeight, isSplit, selectedId, t],
+    [clear, floatingControlsHeight, hasSidebar, isSplit, selectedId, t],
   );
 
   return (

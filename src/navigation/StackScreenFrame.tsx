@@ -31,7 +31,7 @@ export function StackScreenFrame({ children }: { children: ReactNode }) {
           onPress: close,
         };
       }
-      return { icon: 'chevron-left', label: t('back'), onPress: close };
+      return { icon: 'arrow-left', label: t('back'), onPress: close };
     };
     return { leadingAction: getLeadingAction(), close, floatingControlsHeight };
   }, [floatingControlsHeight, hasSidebar, name, navigation, t]);

@@ -95,7 +95,11 @@ export function EntityBrief({
         ))}
       </View>
       <MergeSuggestion entityIds={[entity.id]} />
-      <EntityChips caption={t('brief.related')} entityIds={relatedIds} />
+      <EntityChips
+        isAmongListSections
+        caption={t('brief.related')}
+        entityIds={relatedIds}
+      />
     </View>
   );
 }

@@ -8,9 +8,12 @@ import { createStyleHook } from '../../theme';
 export function EntityChips({
   caption,
   entityIds,
+  isAmongListSections,
 }: {
   caption: string;
   entityIds: readonly string[];
+  /** Styles the caption as a SectionHeader instead of a card's caption. */
+  isAmongListSections?: boolean;
 }) {
   const styles = useStyles();
   const pushScreen = usePushScreen();
@@ -20,7 +23,11 @@ export function EntityChips({
   }
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="metadataStrong" color="muted">
+      <Text
+        role="heading"
+        variant={isAmongListSections ? 'section' : 'metadataStrong'}
+        color={isAmongListSections ? 'heading' : 'muted'}
+      >
         {caption}
       </Text>
       <ChipGroup>

@@ -55,7 +55,7 @@ function LoadedDigest({ digest }: { digest: Digest }) {
   const actions = useActions();
   const confirm = useConfirm();
   const { close } = useScreenFrame();
-  const title = formatRange(digest);
+  const range = formatRange(digest);
   const body = digest.body && hasActivity(digest.body) ? digest.body : null;
 
   const deleteDigest = async () => {
@@ -78,7 +78,12 @@ function LoadedDigest({ digest }: { digest: Digest }) {
   };
   if (!body) {
     return (
-      <Screen title={title} actions={[deleteAction]} isInset>
+      <Screen
+        title={t('digest')}
+        subtitle={range}
+        actions={[deleteAction]}
+        isInset
+      >
         <DigestStatus digest={digest} />
       </Screen>
     );
@@ -87,13 +92,14 @@ function LoadedDigest({ digest }: { digest: Digest }) {
   const shareDigest = () =>
     sharing
       .shareText({
-        title: t('shareTitle', { range: title }),
+        title: t('shareTitle', { range }),
         text: formatDigestText(digest, body),
       })
       .catch(() => showToast({ message: t('shareFailed'), isError: true }));
   return (
     <Screen
-      title={title}
+      title={t('digest')}
+      subtitle={range}
       actions={[
         { icon: 'export-variant', label: t('share'), onPress: shareDigest },
         deleteAction,

@@ -13,6 +13,7 @@ export function DigestOverview({ body }: { body: DigestBody }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation('digests');
+  const hasChart = body.days.length > 1;
   return (
     <DetailCard>
       <CardSection>
@@ -23,20 +24,20 @@ export function DigestOverview({ body }: { body: DigestBody }) {
                 {body[key]}
               </Text>
               <View style={styles.legend}>
-                {color && (
+                {color && hasChart && (
                   <View
                     style={[styles.dot, { backgroundColor: colors[color] }]}
                   />
                 )}
                 <Text variant="metadata" color="muted">
-                  {t(`counts.${key}`)}
+                  {t(`counts.${key}`, { count: body[key] })}
                 </Text>
               </View>
             </View>
           ))}
         </View>
       </CardSection>
-      {body.days.length > 1 && (
+      {hasChart && (
         <CardSection>
           <ActivityChart days={body.days} />
         </CardSection>

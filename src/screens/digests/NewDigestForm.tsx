@@ -8,7 +8,7 @@ import {
   SheetHeader,
   Text,
 } from '../../components';
-import type { CalendarDate } from '../../domain/calendarDate';
+import { getWeekDates, type CalendarDate } from '../../domain/calendarDate';
 import {
   countRangeDays,
   createRange,
@@ -20,6 +20,7 @@ import {
   type DigestPreset,
 } from '../../domain/digestRange';
 import { useToday } from '../../hooks/useToday';
+import { useHasNote } from '../note/useHasNote';
 import { formatRange } from './formatDigest';
 
 type Props = { onGenerate: (range: DateRange) => void };
@@ -28,8 +29,17 @@ type Props = { onGenerate: (range: DateRange) => void };
 export function NewDigestForm({ onGenerate }: Props) {
   const { t } = useTranslation('digests');
   const today = useToday();
-  const [preset, setPreset] = useState<DigestPreset | null>('lastWeek');
-  const [range, setRange] = useState(() => getPresetRange('lastWeek', today));
+  const hasNote = useHasNote();
+  // A new account has no last week, and an empty digest would still count towards its limit.
+  const initialPreset = getWeekDates(
+    getPresetRange('lastWeek', today).from,
+  ).some(hasNote)
+    ? 'lastWeek'
+    : 'thisWeek';
+  const [preset, setPreset] = useState<DigestPreset | null>(initialPreset);
+  const [range, setRange] = useState(() =>
+    getPresetRange(initialPreset, today),
+  );
   const [isPickingEnd, setIsPickingEnd] = useState(false);
   const isValid = isValidDigestRange(range);
   const dayCount = countRangeDays(range);
@@ -67,6 +77,7 @@ export function NewDigestForm({ onGenerate }: Props) {
         selectedDate={range.from}
         rangeEnd={range.to}
         maxDate={today}
+        hasActivity={hasNote}
         onSelect={selectDate}
       />
       {isValid ? (

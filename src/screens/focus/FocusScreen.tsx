@@ -34,6 +34,11 @@ export function FocusScreen({ navigation }: StackScreenProps<'Focus'>) {
   const { notifyPomodoro } = usePreferences();
   const { phase, status, remainingMs, remainingText } = useCountdown();
   const phaseColor = phase === 'work' ? 'primary' : 'success';
+  const ringColors = {
+    idle: 'border',
+    paused: 'controlBorder',
+    running: phaseColor,
+  } as const;
   const statusTexts = {
     idle: t('ready'),
     paused: t('paused'),
@@ -59,7 +64,7 @@ export function FocusScreen({ navigation }: StackScreenProps<'Focus'>) {
         <View style={styles.timer}>
           <CountdownRing
             fraction={remainingMs / PHASE_DURATIONS_MS[phase]}
-            color={status === 'running' ? phaseColor : 'controlBorder'}
+            color={ringColors[status]}
           >
             <Text variant="section" color={phaseColor} isFixedSize>
               {t(`phases.${phase}`)}
