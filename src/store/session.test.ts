@@ -51,6 +51,29 @@ test("another account neither sees nor sends the first account's edits", async (
   expect(device.workspace.sync.outbox.getMutations()).toEqual([]);
 });
 
+test("a late 401 for the first account does not end another account's session", async () => {
+  const device = await fixture.addOfflineDevice();
+  const firstApi = device.workspace.api;
+  await device.signIn({ token: 'other', user: OTHER_USER });
+  fixture.server.failOnce('GET /usage', new HttpFailure(401, 'unauthorized'));
+
+  await expect(firstApi.send({ route: 'GET /usage' })).rejects.toThrow();
+  await device.restart();
+
+  expect(device.session.store.getState().status).toBe('signedIn');
+});
+
+test("signing out keeps the files of another account's expired session", async () => {
+  const { device } = await expireSessionWithUnsentTask();
+  const { files } = device.platform;
+  await files.writeText('recordings/unsent.aac', 'audio');
+  await device.signIn({ token: 'other', user: OTHER_USER });
+
+  await device.session.signOut();
+
+  expect(await files.list('recordings')).toEqual(['recordings/unsent.aac']);
+});
+
 test('a wrong code rejects with its error code', async () => {
   const { session } = await fixture.addOfflineDevice();
 

@@ -93,6 +93,20 @@ test('a sent edit is retried unchanged when typing continues', async () => {
   expect(next.body.sequence).toBeGreaterThan(first.body.sequence);
 });
 
+test('an edit stored before a restart is not coalesced, since it may have been sent', async () => {
+  const device = await fixture.addOfflineDevice();
+  saveNote(device, '', 'a');
+  await device.restart();
+
+  saveNote(device, 'a', 'ab');
+  await reconnect(device);
+
+  expect(listSentEdits()).toEqual([
+    ['', 'a'],
+    ['a', 'ab'],
+  ]);
+});
+
 test('a pull that started before the acknowledgement does not revert the edit', async () => {
   const device = await fixture.addDevice();
   const shownHtml = new Set<string | undefined>();

@@ -12,6 +12,15 @@ const FILE = {
   byteCount: 5,
 };
 const ACCEPTED = { status: 202, body: '{}' };
+const LIMIT_REACHED = {
+  status: 402,
+  body: JSON.stringify({
+    code: 'limit_reached',
+    limit: 'meetingMinutes',
+    message: '',
+    requestId: '1',
+  }),
+};
 
 let fixture: SyncFixture;
 beforeEach(async () => {
@@ -87,13 +96,7 @@ test.each([
 
 test('a refused upload keeps its file', async () => {
   const device = await fixture.addDevice();
-  const body = JSON.stringify({
-    code: 'limit_reached',
-    limit: 'meetingMinutes',
-    message: '',
-    requestId: '1',
-  });
-  device.controls.setTransferHandler(async () => ({ status: 402, body }));
+  device.controls.setTransferHandler(async () => LIMIT_REACHED);
   const { uploads } = device.workspace.sync;
 
   const id = await recordMeeting(device);
@@ -101,6 +104,22 @@ test('a refused upload keeps its file', async () => {
 
   expect(uploads.getUpload(id)?.failure).toBe('limit_reached');
   expect(await hasFile(device)).toBe(true);
+});
+
+test('a recording refused for the limit uploads after an upgrade', async () => {
+  const device = await fixture.addDevice();
+  device.controls.setTransferHandler(
+    jest.fn().mockResolvedValueOnce(LIMIT_REACHED).mockResolvedValue(ACCEPTED),
+  );
+  const { uploads } = device.workspace.sync;
+  const id = await recordMeeting(device);
+  await waitUntil(() => uploads.getUpload(id)?.failure);
+
+  fixture.server.database.account.user.plan = 'pro';
+  await device.sync();
+  await device.sync();
+
+  expect(uploads.getUpload(id)).toBeUndefined();
 });
 
 test('deleting a meeting removes its unsent recording', async () => {
