@@ -82,7 +82,7 @@ export const demoMeetings: DemoMeeting[] = [
       'The next topic is the budget.',
       'We have spent about two thirds of the budget so far.',
       'We decided to keep the rest of the budget for support.',
-      'I will write the customer email by Wednesday.',
+      'I will write to our customers by Wednesday.',
     ],
   },
 ];

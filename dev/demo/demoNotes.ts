@@ -85,7 +85,7 @@ Remember to thank Priya Nair for the dashboard.`,
 Look into wallet passes when there is time.`,
   `Ingrid Holm's first day. Walked her through Lantern and introduced her to Tomás Ferreira.
 
-Need to give Ingrid access to the research folder.`,
+Need to share the research folder with Ingrid.`,
   `Quarterly review with Samuel Okafor. He wants one page on what Harbor changed for Northwind.
 
 I have to write the Harbor summary for Samuel next week.`,

@@ -21,6 +21,8 @@ type Props = {
   tone?: Tone;
   /** When set, the chip is one choice of several and has the radio role. */
   isSelected?: boolean;
+  /** For a chip in a bar of fixed height. */
+  isFixedSize?: boolean;
   onPress?: () => void;
 };
 
@@ -31,6 +33,7 @@ export function Chip({
   trailingIcon,
   tone = 'neutral',
   isSelected,
+  isFixedSize,
   onPress,
 }: Props) {
   const styles = useStyles();
@@ -46,6 +49,7 @@ export function Chip({
         variant="metadataStrong"
         color={foreground}
         numberOfLines={1}
+        isFixedSize={isFixedSize}
         style={styles.label}
       >
         {label}

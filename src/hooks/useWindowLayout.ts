@@ -6,6 +6,8 @@ export type WindowLayout = {
   isSplit: boolean;
   /** The menu is a fixed sidebar, and there is no tab bar. */
   hasSidebar: boolean;
+  /** Optional panels start collapsed. */
+  isShort: boolean;
 };
 
 /** Follows the window, not the device, so that split screen gets the layout that fits. */
@@ -14,5 +16,9 @@ export function useWindowLayout(): WindowLayout {
   const isSplit =
     width >= breakpoints.splitWidth &&
     Math.min(width, height) >= breakpoints.splitShortSide;
-  return { isSplit, hasSidebar: isSplit && width >= breakpoints.sidebarWidth };
+  return {
+    isSplit,
+    hasSidebar: isSplit && width >= breakpoints.sidebarWidth,
+    isShort: height < breakpoints.shortHeight,
+  };
 }

@@ -130,4 +130,5 @@ export const breakpoints = {
   splitWidth: 700,
   splitShortSide: 500,
   sidebarWidth: 1000,
+  shortHeight: 700,
 } as const;

@@ -47,8 +47,14 @@ export function EntityBrief({
       ),
       value: lastDate ? formatRelativeDay(lastDate, today) : t('brief.never'),
     },
-    { label: t('brief.openTasks'), value: String(openTaskCount) },
-    { label: t('brief.mentions'), value: String(timeline.length) },
+    {
+      label: t('brief.openTaskCount', { count: openTaskCount }),
+      value: String(openTaskCount),
+    },
+    {
+      label: t('brief.mentionCount', { count: timeline.length }),
+      value: String(timeline.length),
+    },
   ];
 
   return (

@@ -26,6 +26,7 @@ export function NotePreview({ date, lineCount }: Props) {
       ),
     [html],
   );
+  const [firstLine, ...otherLines] = text.split('\n');
   return (
     <SpringPressable
       onPress={() => pushScreen('Note', { date })}
@@ -38,7 +39,14 @@ export function NotePreview({ date, lineCount }: Props) {
         numberOfLines={lineCount}
         style={styles.text}
       >
-        {text || t('writeNote')}
+        {otherLines.length > 0 ? (
+          <>
+            <Text variant="calloutStrong">{firstLine}</Text>
+            {text.slice(firstLine.length)}
+          </>
+        ) : (
+          text || t('writeNote')
+        )}
       </Text>
     </SpringPressable>
   );

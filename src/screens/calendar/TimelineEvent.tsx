@@ -71,7 +71,12 @@ const useStyles = createStyleHook(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },
-  inline: { flexDirection: 'row', gap: spacing.sm },
+  inline: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.sm,
+    paddingVertical: spacing.xxs,
+  },
   color: { backgroundColor: colors.link },
   tint: { opacity: EVENT_TINT_OPACITY },
   bar: {

@@ -124,11 +124,13 @@ export function MeetingPanes(props: Props) {
             />
           )}
           {section === 'transcript' && transcript}
-          <View style={section === 'notes' ? styles.fill : styles.hidden}>
-            {isEditorMounted && (
-              <MeetingNotes ref={editorRef} meeting={meeting} />
-            )}
-          </View>
+          {isEditorMounted && (
+            <MeetingNotes
+              ref={editorRef}
+              meeting={meeting}
+              isHidden={section !== 'notes'}
+            />
+          )}
         </View>
       </View>
       <MeetingPlayer meeting={meeting} playback={playback} />
@@ -139,7 +141,6 @@ export function MeetingPanes(props: Props) {
 const useStyles = createStyleHook(({ colors, sizes, spacing }) => ({
   columns: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  hidden: { display: 'none' },
   transcriptColumn: {
     borderRightWidth: StyleSheet.hairlineWidth,
     borderRightColor: colors.border,

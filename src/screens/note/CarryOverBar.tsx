@@ -66,6 +66,7 @@ export function CarryOverBar({
             </Text>
           </SpringPressable>
           <Chip
+            isFixedSize
             tone="info"
             label={t('carryOver.action')}
             onPress={() => rescheduleTasks(tasks, today)}

@@ -29,7 +29,7 @@ import { usePlaceholder } from './usePlaceholder';
 export function DailyNoteScreen() {
   const styles = useStyles();
   const { t } = useTranslation(['note', 'common']);
-  const { isSplit } = useWindowLayout();
+  const { isSplit, isShort } = useWindowLayout();
   const actions = useActions();
   const { tables } = useWorkspace();
   const editorRef = useRef<RichTextEditorHandle>(null);
@@ -38,9 +38,10 @@ export function DailyNoteScreen() {
   const html = note?.contentHtml ?? '';
   const tasks = useNoteTasks(noteId, html);
   const calendar = useCalendarEvents(date, date);
+  const hasEvents = calendar.events.length > 0;
   const placeholder = usePlaceholder(date, today);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const [isStripExpanded, setIsStripExpanded] = useState(true);
+  const [isStripExpanded, setIsStripExpanded] = useState(!isShort);
   useTabAction({
     icon: 'pencil-outline',
     label: t('write'),
@@ -110,12 +111,19 @@ export function DailyNoteScreen() {
         actions={[useSearchAction()]}
       >
         <NoteBar
+          hasDivider={hasEvents}
           action={
-            <ProcessButton noteId={noteId} note={note} onPress={processNote} />
+            <ProcessButton
+              noteId={noteId}
+              note={note}
+              isCompact={hasEvents}
+              onPress={processNote}
+            />
           }
         >
           {date !== today && (
             <Chip
+              isFixedSize
               tone="info"
               icon="calendar-today-outline"
               label={t('backToToday')}

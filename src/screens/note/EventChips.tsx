@@ -27,6 +27,7 @@ export function EventChips({
   if (status === 'undetermined') {
     return (
       <Chip
+        isFixedSize
         icon="calendar-blank-outline"
         label={t('showEvents')}
         onPress={openCalendar}

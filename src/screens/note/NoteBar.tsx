@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { FadingScrollRow } from '../../components/FadingScrollRow';
 import { createStyleHook } from '../../theme';
 
-type Props = { children: ReactNode; action: ReactNode };
+type Props = { children: ReactNode; action: ReactNode; hasDivider: boolean };
 
 /** The row above the note: chips that scroll, then one action. Its height is fixed, so the text never shifts. */
-export function NoteBar({ children, action }: Props) {
+export function NoteBar({ children, action, hasDivider }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
@@ -17,18 +17,24 @@ export function NoteBar({ children, action }: Props) {
       >
         {children}
       </FadingScrollRow>
+      {hasDivider && <View style={styles.divider} />}
       {action}
     </View>
   );
 }
 
-const useStyles = createStyleHook(({ sizes, spacing }) => ({
+const useStyles = createStyleHook(({ colors, sizes, spacing }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     height: sizes.headerButton,
     paddingRight: spacing.gutter,
+  },
+  divider: {
+    width: sizes.border,
+    height: spacing.xxl,
+    marginRight: spacing.md,
+    backgroundColor: colors.border,
   },
   scroller: { flex: 1, alignSelf: 'stretch' },
   chips: { gap: spacing.sm, paddingLeft: spacing.gutter },

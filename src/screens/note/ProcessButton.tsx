@@ -55,31 +55,44 @@ function getButtonState(
   return note.processState === 'done' && !isWaiting ? 'done' : 'ready';
 }
 
-type Props = { noteId: string; note: Note | undefined; onPress: () => void };
+type Props = {
+  noteId: string;
+  note: Note | undefined;
+  /** Shows the done state as its icon alone, which leaves room for the day's events. */
+  isCompact: boolean;
+  onPress: () => void;
+};
 
 /** Starts extraction and shows its state. It stays enabled, since the latest input may not be saved yet. */
-export function ProcessButton({ noteId, note, onPress }: Props) {
+export function ProcessButton({ noteId, note, isCompact, onPress }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation(['note', 'common']);
-  const { label, icon, color, fill } =
-    APPEARANCES[getButtonState(note, useIsWaiting('notes', noteId))];
+  const state = getButtonState(note, useIsWaiting('notes', noteId));
+  const { label, icon, color, fill } = APPEARANCES[state];
+  const hasLabel = !isCompact || state !== 'done';
   return (
     <SpringPressable
       aria-label={t(label)}
       aria-live="polite"
       hitSlop={HIT_SLOP}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors[fill] }]}
+      style={[
+        styles.button,
+        hasLabel && styles.labelled,
+        { backgroundColor: colors[fill] },
+      ]}
     >
       {icon ? (
         <Icon name={icon} size="sm" color={color} />
       ) : (
         <ActivityIndicator aria-hidden color={colors[color]} />
       )}
-      <Text variant="section" color={color} isFixedSize>
-        {t(label)}
-      </Text>
+      {hasLabel && (
+        <Text variant="section" color={color} isFixedSize>
+          {t(label)}
+        </Text>
+      )}
     </SpringPressable>
   );
 }
@@ -90,8 +103,8 @@ const useStyles = createStyleHook(({ radii, sizes, spacing }) => ({
     alignItems: 'center',
     gap: spacing.xs + spacing.xxs,
     minHeight: sizes.chipHeight + spacing.xxs,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.lg,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.full,
   },
+  labelled: { paddingLeft: spacing.md, paddingRight: spacing.lg },
 }));
