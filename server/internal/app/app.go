@@ -9,7 +9,6 @@ import (
 	"net"
 	"net/http"
 	"runtime"
-	"runtime/debug"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -87,8 +86,6 @@ func RunWorker(ctx context.Context, dependencies deps.Dependencies) error {
 	if err != nil {
 		return err
 	}
-	// Loading the models leaves garbage that an idle worker would keep resident for minutes.
-	debug.FreeOSMemory()
 	dependencies.Logger.Info("running worker")
 	return jobs.RunWorker(ctx, dependencies, registry)
 }
