@@ -4,9 +4,8 @@ import type { RecordOf, TableName } from './recordTypes';
 
 interface IndexNames {
   tasks: 'status' | 'sourceId' | 'dueDate' | 'entityId';
-  entities: 'kind' | 'mergedId';
+  entities: 'mergedId';
   mentions: 'entityId' | 'sourceId';
-  meetings: 'status';
   strokes: 'documentId';
 }
 
@@ -27,14 +26,13 @@ export function createTables(): Tables {
       entityId: task => [task.projectId, ...task.personIds],
     }),
     entities: createRecordTable({
-      kind: entity => [entity.kind],
       mergedId: entity => entity.mergedIds,
     }),
     mentions: createRecordTable({
       entityId: mention => [mention.entityId],
       sourceId: mention => [mention.sourceId],
     }),
-    meetings: createRecordTable({ status: meeting => [meeting.status] }),
+    meetings: createRecordTable({}),
     strokes: createRecordTable({ documentId: stroke => [stroke.documentId] }),
     notes: createRecordTable({}),
     transcripts: createRecordTable({}),
