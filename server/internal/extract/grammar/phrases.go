@@ -16,7 +16,7 @@ func isNoun(sentence *document.Sentence, index int) bool {
 	}
 	followsDeterminer := previous.Word == "the" || previous.Word == "a" || previous.Word == "my" || previous.Word == "our"
 	isOnlyNoun := token.Entry.NounCategory > 0 && token.Entry.VerbUsage == lexicon.VerbNever && token.BaseVerb == "" && !token.Entry.IsAdjective() && token.Entry.Rarity > 1
-	endsCompound := token.Tag == "VB" && token.Entry.NounCategory > 0 && previous.HasTag("NN") && sentence.NameAt(index-1) == nil && !Determiners.Has(sentence.WordAt(index+1))
+	endsCompound := (token.Tag == "VB" || token.Tag == "VBZ" && !sentence.TokenAt(index+1).IsWord()) && token.Entry.NounCategory > 0 && previous.HasTag("NN") && sentence.NameAt(index-1) == nil && !Determiners.Has(sentence.WordAt(index+1))
 	return token.HasTag("NN") || isOnlyNoun || endsCompound || (token.Entry.NounCategory > 0 && followsDeterminer && !token.HasTag("JJ"))
 }
 

@@ -52,7 +52,11 @@ func buildUtterances(parsed *document.Document) []utterance {
 		if !sentence.IsEnglish || sentence.Block.Kind == document.BlockCode {
 			continue
 		}
-		text := dropEmptyClauses(trimEdges(removeFillers(sentence), leadIns))
+		text := removeFillers(sentence)
+		if declaration := declarations.Find(listWords(text)); declaration.Exists() && declaration.End < len(text)-1 {
+			text = text[declaration.Start:]
+		}
+		text = dropEmptyClauses(trimEdges(text, leadIns))
 		utterances = append(utterances, utterance{Sentence: sentence, cues: cues.FindAll(sentence.Words), text: text, stems: collectContentStems(text)})
 	}
 	return utterances

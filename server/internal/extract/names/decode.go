@@ -68,7 +68,7 @@ func (o *occurrence) trim() {
 		switch {
 		case isAffix(first) || (wordClasses.GetClass(first.Word) == classJobTitle && len(first.Word) <= 4 && first.Text == strings.ToUpper(first.Text)) || (isPerson && wordClasses.GetClass(first.Word) == classHonorific && !first.Entry.IsGivenName()):
 			o.Start++
-		case isAffix(last) && (isPerson || last.Word != "'s"):
+		case isAffix(last) && (isPerson || last.Word != "'s"), isPerson && o.Length() > 1 && trailingTitles.Has(last.Word):
 			o.End--
 		default:
 			return

@@ -21,6 +21,7 @@ var (
 	excludedClasses = lists.Set("excluded classes")
 	fileExtensions  = lists.Set("file extensions")
 	legalSuffixes   = lists.Set("legal suffixes")
+	trailingTitles  = lists.Set("trailing titles")
 	lowercaseWords  = lists.Set("lowercase words")
 	kinds           = [...]document.EntityKind{document.KindPerson, document.KindProject, document.KindOrganization}
 )
@@ -133,8 +134,10 @@ func isUnambiguous(sentence *document.Sentence, found match) bool {
 	switch {
 	case found.Length() > 1 && (found.form == formFull || entity.Kind == document.KindPerson) || slices.Contains(sentence.Block.LinkedEntityIDs, entity.ID) && token.IsCapitalized():
 		return true
-	case found.form == formSurname || (found.form == formFirst && entity.Kind != document.KindPerson):
+	case found.form == formSurname:
 		return false
+	case found.form == formFirst && entity.Kind != document.KindPerson:
+		return token.Entry == lexicon.Entry{} && token.IsWord() && !token.IsNumber()
 	case wordClasses.GetClass(token.Word) == "month name":
 		return false
 	case !sentence.IsEnglish:

@@ -31,6 +31,7 @@ const (
 	frameReminder    = "reminder"
 	frameTransparent = "transparent"
 	frameNeeded      = "needed"
+	framePriority    = "priority"
 	frameDue         = "due"
 	frameRequest     = "request"
 	frameRequested   = "requested"
@@ -157,6 +158,12 @@ func (p *passage) matchInflectedVerb(position int) *candidate {
 	if frame := gerundFrames.MatchBefore(p.skeleton, position); frame.Exists() && grammar.IsGerund(token) && token.Word != "going" {
 		return p.newCandidate(formGerund, position, frame)
 	}
+	// "Booking the hall is top priority" has its verb as its subject.
+	if position == 0 && grammar.IsGerund(token) && slices.ContainsFunc(p.urgencyCues, func(cue lexicon.Match) bool {
+		return slices.Contains(p.Words[max(0, cue.Start-3):cue.Start], "is") && cue.Start < p.findSeparator(0)
+	}) {
+		return p.newCandidate(formGerund, position, lexicon.Match{Class: framePriority})
+	}
 	if frame := participleFrames.MatchBefore(p.skeleton, position); frame.Exists() && grammar.IsPastForm(token) {
 		return p.newCandidate(formParticiple, position, frame)
 	}
@@ -170,7 +177,7 @@ func (p *passage) matchNoun(position int) *candidate {
 		return nil
 	}
 	next := p.TokenAt(p.tokenIndexes[position] + 1)
-	takesClause := verbFrames.MatchAt(p.skeleton, frame.Start).End > frame.End || next.Word == "to" || next.Word == "me" || next.Word == "us"
+	takesClause := verbFrames.MatchAt(p.skeleton, frame.Start).End > frame.End || next.Word == "to" || next.Word == "me" || next.Word == "us" || next.Word == "from"
 	if frame.Class != frameDue && (takesClause || grammar.IsGerund(next) || !next.IsWord()) {
 		return nil
 	}

@@ -99,6 +99,15 @@ func (c *candidate) findDueDate(area scope, today time.Time) *duedate.Expression
 			return date
 		}
 	}
+	// In "draft it and send it by Friday" the first step shares the deadline of the second.
+	if tasks := c.listTasks(); tasks[len(tasks)-1] != c {
+		if next := tasks[slices.Index(tasks, c)+1]; next.frame == frameAnd && next.WordAt(next.head+1) == "it" {
+			isDeadline := func(date duedate.Expression) bool { return date.Role == duedate.RoleDeadline }
+			if date := c.findDate(next.findScope().title, isDeadline); date != nil {
+				return date
+			}
+		}
+	}
 	if date := c.findNeighborDate(area); date != nil {
 		return date
 	}

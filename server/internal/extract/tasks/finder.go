@@ -4,6 +4,7 @@ package tasks
 
 import (
 	"slices"
+	"strings"
 	"time"
 
 	"daymark/server/internal/extract/document"
@@ -161,6 +162,6 @@ func (c *candidate) buildTask(today time.Time, isCheckbox bool) (Task, bool) {
 // hasObject reports whether title says more than "do it".
 func hasObject(title grammar.Text) bool {
 	return len(title) > 1 && slices.ContainsFunc(title[1:], func(piece grammar.Piece) bool {
-		return piece.IsWord() && !grammar.IsFunctionWord(piece.Word) && !grammar.Particles.Has(piece.Word) && piece.Word != "one"
+		return piece.IsWord() && !strings.Contains(piece.Word, ":") && !grammar.IsFunctionWord(piece.Word) && !grammar.Particles.Has(piece.Word) && piece.Word != "one"
 	})
 }

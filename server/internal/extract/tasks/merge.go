@@ -21,7 +21,8 @@ func addTask(tasks []Task, task Task) []Task {
 		earlier := &tasks[index]
 		if isRestatement(*earlier, task) {
 			earlier.isImplied = task.isImplied
-			if len(task.People) >= len(earlier.People) {
+			losesRecipient := strings.Contains(earlier.Title, " to ") && strings.HasPrefix(task.Title, "Send ") && !strings.Contains(task.Title, " to ")
+			if len(task.People) >= len(earlier.People) && !losesRecipient {
 				earlier.Title, earlier.People = task.Title, task.People
 			}
 		} else if !isRepeat(*earlier, task) {

@@ -15,7 +15,9 @@ const maxCellCount = 12
 // listObjections returns the reasons why c may be no task despite its construction.
 func (c *candidate) listObjections() []string {
 	end := c.findTitleEnd(len(c.Words))
-	clauseStart := grammar.FindClauseStart(c.Sentence, c.getLeadStart())
+	// Without punctuation a clause has no clear start, so only the nearest words count.
+	const maxLeadLength = 4
+	clauseStart := max(grammar.FindClauseStart(c.Sentence, c.getLeadStart()), c.getLeadStart()-maxLeadLength)
 	lead, own, after := c.Words[max(0, clauseStart-1):c.head], c.Words[c.head:end], c.Words[end:]
 	isExplicit := c.getConstruction() == constructionFramed || c.hasDueDate() || len(c.urgencyCues) > 0
 	checks := []struct {
@@ -71,7 +73,9 @@ func (c *candidate) isWithdrawn(end int) bool {
 	isStatus := func(p *passage, span document.Span) bool {
 		return slices.ContainsFunc(withdrawals.FindAll(p.Words[:span.End]), func(cue lexicon.Match) bool {
 			isShortClause := cue.Start-grammar.FindClauseStart(p.Sentence, cue.Start) <= 1 && !p.TokenAt(cue.End).IsWord()
-			return cue.Start >= span.Start && (cue.Class == "withdrawal phrases" || isShortClause) && p.WordAt(cue.Start-1) != "not"
+			hasOtherObject := p.Words[cue.Start] == "already" && p.TokenAt(cue.End).IsWord() && !grammar.ObjectPronouns.Has(p.Words[cue.End]) && p.Words[cue.End] != "that"
+			isNegated := p.WordAt(cue.Start-1) == "not" || p.findUrgencyAt(cue.End-1).Exists()
+			return cue.Start >= span.Start && (cue.Class == "withdrawal phrases" || isShortClause) && !isNegated && !hasOtherObject
 		})
 	}
 	if isStatus(c.passage, document.Span{Start: end, End: limit}) || checkMarks.Has(c.Words[0]) ||

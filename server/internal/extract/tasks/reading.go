@@ -64,6 +64,8 @@ func (c *candidate) computeReading() string {
 	switch {
 	case next == "object" || (next == "name" && isAction && !c.hasOwnPredicate()):
 		return readingVerb
+	case c.head == 0 && c.WordAt(2) == ":" && usage != lexicon.VerbMostly && c.Tokens[1].HasTag("NN"):
+		return readingNoun
 	case next == "auxiliary" || next == "of" && usage != lexicon.VerbMostly || next == "past false" || c.hasOwnPredicate():
 		return readingNoun
 	case next == "end" || next == "date":

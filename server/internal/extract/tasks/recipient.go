@@ -65,7 +65,11 @@ func (c *candidate) addRequester(text grammar.Text) grammar.Text {
 	if recipient == nil {
 		return text
 	}
-	return slices.Concat(text[:1], dropArticle(text[1:]), grammar.Text{grammar.NewWord("to")}, recipient)
+	preposition := "to"
+	if text[0].Word == "share" {
+		preposition = "with"
+	}
+	return slices.Concat(text[:1], dropArticle(text[1:]), grammar.Text{grammar.NewWord(preposition)}, recipient)
 }
 
 func dropArticle(text grammar.Text) grammar.Text {

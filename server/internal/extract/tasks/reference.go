@@ -59,12 +59,14 @@ func (p *passage) isOtherGender(name document.Name, pronoun string) bool {
 	return false
 }
 
-// findRole returns a noun for a person among the first words of span.
+// findRole returns a noun for a person that opens span or follows "my".
 func (p *passage) findRole(span document.Span) grammar.Text {
 	const maxRoleEnd = 4
 	opening := p.Words[:min(span.End, maxRoleEnd)]
-	if index := slices.IndexFunc(opening, roles.Has); index >= 0 && opening[0] != "her" && opening[0] != "his" {
-		return p.copyText(document.Span{Start: index, End: index + 1})
+	for index, word := range p.Words[:span.End] {
+		if previous := p.WordAt(index - 1); roles.Has(word) && (previous == "my" || index < maxRoleEnd && opening[0] != "her" && opening[0] != "his") {
+			return p.copyText(document.Span{Start: index, End: index + 1})
+		}
 	}
 	return nil
 }

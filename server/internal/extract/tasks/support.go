@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"daymark/server/internal/extract/duedate"
+	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/lexicon"
 )
 
@@ -23,7 +24,7 @@ func (c *candidate) getSupport() string {
 		return c.getFragmentSupport()
 	case c.form == formNoun:
 		return c.getNounSupport()
-	case c.frame == frameNeeded || c.isDelivery():
+	case c.frame == frameNeeded || c.frame == framePriority || c.isDelivery():
 		return supportStrong
 	case c.getConstruction() == constructionImperative || c.frame == frameAnd:
 		return c.getImperativeSupport()
@@ -55,6 +56,12 @@ func (c *candidate) isDelivery() bool {
 		(next == "out" || next == "to" || next == "back" || next == "in" || next == "off")
 }
 
+func (p *passage) hasDeadline() bool {
+	return slices.ContainsFunc(p.dates, func(date duedate.Expression) bool {
+		return date.Role == duedate.RoleDeadline && p.Words[date.Start] != "until"
+	})
+}
+
 func (c *candidate) hasDueDate() bool {
 	end := c.findTitleEnd(len(c.Words))
 	return slices.ContainsFunc(c.dates, func(date duedate.Expression) bool {
@@ -70,6 +77,9 @@ func (c *candidate) getImperativeSupport() string {
 	case reading == readingNoun:
 		return supportNone
 	case c.frame == frameBare:
+		if reading == readingVerb && c.hasDueDate() && grammar.ObjectPronouns.Has(c.WordAt(c.head+1)) && !c.Tokens[c.head-1].HasTag("VB") {
+			return supportStrong
+		}
 		if reading == readingVerb && earlier == nil {
 			return supportWeak
 		}
@@ -101,7 +111,7 @@ func (c *candidate) getNounSupport() string {
 			return supportStrong
 		}
 		return supportNone
-	case c.subject.class == subjectOther && (isMine || slices.ContainsFunc(c.dates, func(date duedate.Expression) bool { return date.Role == duedate.RoleDeadline })):
+	case c.subject.class == subjectOther && (isMine || c.hasDeadline()):
 		return supportStrong
 	case (isWriter && c.frameText == "need") || c.hasDueDate():
 		return supportWeak
@@ -112,7 +122,7 @@ func (c *candidate) getNounSupport() string {
 func (c *candidate) getFragmentSupport() string {
 	section := c.getSection(c.head)
 	switch {
-	case section == sectionTodo:
+	case section == sectionTodo || (c.isListItem() && c.frame != frameDue && c.hasDeadline() && !slices.ContainsFunc(c.Tokens, grammar.IsPastForm)):
 		return supportStrong
 	case c.frame == frameDue || c.isListItem() && c.previous == nil && c.next == nil:
 		return supportWeak

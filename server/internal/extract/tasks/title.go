@@ -7,6 +7,7 @@ import (
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/lexicon"
 )
 
 // copyText returns span without its due dates, urgency cues and fillers.
@@ -78,6 +79,9 @@ func (c *candidate) fillObject(text grammar.Text) grammar.Text {
 	objectIndex := 1
 	if grammar.Particles.Has(text.WordAt(1)) && (len(text) == 2 || c.frame == frameNeeded) {
 		objectIndex = 2
+	}
+	if len(text) == 3 && grammar.Coordinators.Has(text[1].Word) {
+		objectIndex = len(text)
 	}
 	phrase := strings.TrimSpace(text[0].Word + " " + text.WordAt(1))
 	switch {
@@ -156,6 +160,8 @@ func (c *candidate) buildFragmentTitle(end int) grammar.Text {
 		return text
 	case c.frame == frameDue:
 		return addImpliedVerb(dropArticle(text), "Finish")
+	case c.hasDeadline() && len(text) > 0 && impliedVerbs.Has(text[len(text)-1].Word) && !lexicon.IsActionVerb(text[0].Word):
+		return addImpliedVerb(text, "Finish")
 	case c.getSection(c.head) == sectionShopping:
 		return addImpliedVerb(text, "Buy")
 	}
