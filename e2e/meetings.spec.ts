@@ -66,7 +66,7 @@ test('Free limit: with 120 minutes used, Record opens the paywall', async ({
   await signIn(page, account);
   await openDestination(page, 'Meetings');
   await expect(
-    page.getByText("You have used this month's meeting minutes."),
+    page.getByText('You’ve used this month’s meeting minutes.'),
   ).toBeVisible();
 
   await getButton(page, 'Record').click();

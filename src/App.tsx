@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SystemBars } from 'react-native-edge-to-edge';
 import { AppProviders } from './AppProviders';
-import { ErrorBoundary, ErrorState } from './components';
+import { ErrorBoundary, ErrorState, ToastHost } from './components';
 import { useDeepLinks } from './navigation/useDeepLinks';
 import type { Platform } from './platform';
 import { SignInScreen } from './screens/signIn/SignInScreen';
@@ -66,11 +66,14 @@ function SessionSwitch() {
       );
     case 'signedOut':
       return (
-        <SignInScreen
-          expiredEmail={session.expiredEmail}
-          linkToken={links.signInToken}
-          onLinkHandled={links.clearSignInToken}
-        />
+        <>
+          <SignInScreen
+            expiredEmail={session.expiredEmail}
+            linkToken={links.signInToken}
+            onLinkHandled={links.clearSignInToken}
+          />
+          <ToastHost />
+        </>
       );
     case 'signedIn':
       return <SignedInApp key={session.workspace.userId} links={links} />;
