@@ -1,12 +1,7 @@
 import dayjs from 'dayjs';
 import { marked } from 'marked';
 import { randomUUID } from 'node:crypto';
-import type {
-  Meeting,
-  Note,
-  RichTextEdit,
-  Task,
-} from '../../src/api/schema.gen';
+import type { Meeting, Task } from '../../src/api/schema.gen';
 import {
   addDays,
   getToday,

@@ -20,7 +20,7 @@ export function DigestOverview({ body }: { body: DigestBody }) {
         <View style={styles.counts}>
           {COUNTS.map(({ key, color }) => (
             <View key={key} accessible style={styles.count}>
-              <Text variant="title" color="heading">
+              <Text variant="title" color="heading" isFixedSize>
                 {body[key]}
               </Text>
               <View style={styles.legend}>
@@ -29,7 +29,7 @@ export function DigestOverview({ body }: { body: DigestBody }) {
                     style={[styles.dot, { backgroundColor: colors[color] }]}
                   />
                 )}
-                <Text variant="metadata" color="muted">
+                <Text variant="metadata" color="muted" isFixedSize>
                   {t(`counts.${key}`, { count: body[key] })}
                 </Text>
               </View>
