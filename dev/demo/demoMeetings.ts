@@ -76,7 +76,7 @@ export const demoMeetings: DemoMeeting[] = [
     turns: [
       'Let us start with the booking page.',
       'The new booking page has been stable for a whole week.',
-      'Only the training guide is still missing.',
+      'That is good news.',
       'Then we agreed to launch at the start of next month.',
       'I will prepare the training guide by Thursday.',
       'The next topic is the budget.',

@@ -20,7 +20,7 @@ test('meetings: list and detail', async ({ page }) => {
   await page
     .getByRole('tab', { name: isTablet() ? 'Notes' : 'Transcript' })
     .click();
-  await getButton(page, /days of training/).click();
+  await getButton(page, /Then we agreed/).click();
   await getButton(page, 'Pause').click();
   await captureScene(page, 'meetings-transcript');
   await getButton(page, 'More').click();

@@ -10,6 +10,7 @@ import { EntityChips } from '../atlas/EntityChips';
 import { MergeSuggestion } from '../atlas/MergeSuggestion';
 import { EvidenceRow, type Evidence } from './EvidenceRow';
 import { MeetingTaskRow } from './MeetingTaskRow';
+import { useMeetingState } from './useMeetingState';
 import { useMeetingTasks } from './useMeetingTasks';
 
 type Props = {
@@ -29,13 +30,14 @@ export function SummaryPane({ meeting, notice, onOpenEvidence }: Props) {
   );
   const { summary, agreements } = meeting;
   const isEmpty = summary.length + agreements.length + tasks.length === 0;
+  const hasFailed = useMeetingState(meeting).kind === 'failed';
   const emptyKey =
     meeting.status === 'ready' ? 'summaryEmpty' : 'summaryPending';
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {notice}
-      {isEmpty && (
+      {isEmpty && !hasFailed && (
         <EmptyState
           icon="text-box-outline"
           title={t(`${emptyKey}.title`)}
