@@ -3,17 +3,17 @@ package minutes
 import (
 	"cmp"
 	"slices"
-	"strconv"
 
 	"daymark/server/internal/extract/document"
-	"daymark/server/internal/extract/duedate"
-	"daymark/server/internal/extract/grammar"
-	"daymark/server/internal/extract/lexicon"
 	"daymark/server/internal/extract/linear"
 )
 
 const (
 	minAgreementProbability = 0.33
+	// minUncuedProbability applies to a sentence without any wording of decision.
+	minUncuedProbability = 0.5
+	// referenceWindow is the number of sentences that a pronoun may reach back.
+	referenceWindow = 20
 	// minAlignmentScore is the similarity from which a sentence stands for a labelled agreement.
 	minAlignmentScore = 0.3
 )
@@ -28,10 +28,16 @@ func FindAgreements(parsed *document.Document, model *linear.Model) []Line {
 			continue
 		}
 		probabilities[index] = linear.Dilute(model.Predict(buildFeatures(utterances, index)), talkFactor)
+		minProbability := minAgreementProbability
+		if role := describeRole(current); role == "none" || role == cueAssent {
+			minProbability = minUncuedProbability
+		}
 		if isRecordedDecision(current) {
 			probabilities[index] = 1
+		} else if !current.IsSpeech() {
+			continue
 		}
-		if probabilities[index] == 1 || (current.IsSpeech() && probabilities[index] >= minAgreementProbability) {
+		if probabilities[index] >= minProbability {
 			candidates = append(candidates, index)
 		}
 	}
@@ -44,7 +50,7 @@ func FindAgreements(parsed *document.Document, model *linear.Model) []Line {
 	slices.Sort(accepted)
 	lines := make([]Line, len(accepted))
 	for position, index := range accepted {
-		lines[position] = Line{Text: addContext(wordAgreement(utterances[index]), utterances[max(0, index-2*contextWindow):index]).String(), Sentence: utterances[index].Sentence}
+		lines[position] = Line{Text: addContext(wordAgreement(utterances[index]), utterances[max(0, index-referenceWindow):index]).String(), Sentence: utterances[index].Sentence}
 	}
 	return lines
 }
@@ -75,68 +81,6 @@ func isSameDecision(left, right utterance) bool {
 	}
 	return (distance <= contextWindow && left.IsSpeech() && document.CountSharedStems(left.stems, right.stems) > 0) ||
 		document.CompareStems(left.stems, right.stems) >= minDistantSimilarity
-}
-
-// wordAgreement turns "we're going with the tab bar" into "Go with the tab bar".
-func wordAgreement(u utterance) grammar.Text {
-	text := writeDaysAsDigits(slices.Clone(u.text))
-	switch {
-	case len(text) > 2 && text[0].Word == "we" && text[1].Word == "are" && grammar.IsGerund(text[2].Token):
-		text = slices.Concat(grammar.Text{grammar.NewWord(text[2].BaseVerb)}, text[3:])
-	case len(text) > 2 && text[0].Word == "we" && !grammar.Auxiliaries.Has(text[1].Word) && text[1].Word != "need":
-		text = trimEdges(text[1:], leadIns)
-	case len(text) > 2 && text[len(text)-2].Word == "it" && text[len(text)-1].Word == "is":
-		text = slices.Concat(grammar.Text{grammar.NewWord("go"), grammar.NewWord("with")}, text[:len(text)-2].Trim())
-		text[min(2, len(text)-1)].HasSpaceBefore = true
-	case len(text) > 1 && text[0].Word == "not":
-		text = slices.Concat(grammar.Text{grammar.NewWord("do"), grammar.NewWord("not")}, text[1:])
-	}
-	if len(text) == 0 {
-		return u.text
-	}
-	if grammar.IsGerund(text[0].Token) && text[0].Tag == "VBG" {
-		text[0] = grammar.NewWord(text[0].BaseVerb)
-	}
-	return text
-}
-
-// addContext names who "him" or "her" is, and what a bare choice such as "five pounds" is about.
-// earlier holds the sentences before the agreement.
-func addContext(text grammar.Text, earlier []utterance) grammar.Text {
-	const maxBareLength = 3
-	if index := slices.IndexFunc(text, func(piece grammar.Piece) bool { return piece.Word == "him" || piece.Word == "her" }); index >= 0 {
-		isObject := text.WordAt(index+1) == "" || grammar.IsFunctionWord(text.WordAt(index+1))
-		for _, u := range slices.Backward(earlier) {
-			position := slices.IndexFunc(u.Names, func(name document.Name) bool { return name.Entity.Kind == document.KindPerson })
-			if position >= 0 && isObject {
-				return slices.Concat(text[:index], grammar.Text{grammar.NewName(u.Names[position].Entity)}, text[index+1:])
-			}
-		}
-	}
-	if len(text) > maxBareLength || lexicon.IsActionVerb(text[0].Word) || text[0].Word == "no" || hasStatement(text) {
-		return text
-	}
-	stems := document.CollectStems(text.String())
-	for _, u := range slices.Backward(earlier[max(0, len(earlier)-contextWindow):]) {
-		for _, phrase := range u.listNounPhrases() {
-			subject := u.copyPhrase(phrase)
-			if (u.isAsking() || u.findAnnouncedTitle() != nil) && document.CountSharedStems(stems, document.CollectStems(subject.String())) == 0 {
-				return slices.Concat(subject, grammar.Text{{Token: document.Token{Text: ":", Word: ":"}}}, text)
-			}
-		}
-	}
-	return text
-}
-
-// writeDaysAsDigits turns "February fifteenth" into "February 15".
-func writeDaysAsDigits(text grammar.Text) grammar.Text {
-	words := listWords(text)
-	for index := len(text) - 1; index > 0; index-- {
-		if day, length := duedate.ReadSpelledDay(words, index); length > 0 {
-			text = slices.Concat(text[:index], grammar.Text{grammar.NewWord(strconv.Itoa(day))}, text[index+length:])
-		}
-	}
-	return text
 }
 
 // BuildExamples returns a training example for each sentence with content. The positive ones are

@@ -78,9 +78,19 @@ func wordFact(u utterance) grammar.Text {
 	return fact
 }
 
+// isInformative excludes speculation, and a short remark unless it is about a definite thing.
+func isInformative(text grammar.Text, stems []string) bool {
+	const minStemCount = 3
+	words := listWords(text)
+	if len(stems) < minStemCount-1 || slices.Contains(words, "me") || (words[0] == "we" && speculativeModals.Has(words[1])) {
+		return false
+	}
+	return len(stems) >= minStemCount || (words[0] == "the" && !grammar.IsAbstractNoun(words[1]))
+}
+
 // selectFacts returns the count most informative statements of segment that repeat nothing in taken.
 func selectFacts(segment []utterance, taken []point, count int) []point {
-	const minStemCount, detailBonus, tentativeFactor = 3, 0.6, 0.4
+	const detailBonus, tentativeFactor = 0.6, 0.4
 	counts := countStems(segment)
 	var candidates []point
 	for _, u := range segment {
@@ -90,7 +100,7 @@ func selectFacts(segment []utterance, taken []point, count int) []point {
 		}
 		text := wordFact(u)
 		stems := collectContentStems(text)
-		if len(stems) < minStemCount || topicOpeners.Find(listWords(text)).Exists() {
+		if !isInformative(text, stems) || topicOpeners.Find(listWords(text)).Exists() {
 			continue
 		}
 		score := 0.0

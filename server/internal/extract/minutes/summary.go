@@ -32,7 +32,8 @@ func Summarize(parsed *document.Document, agreements, tasks []Line) []Topic {
 	var topics []Topic
 	var topicStems [][]string
 	for _, segment := range splitTopics(spoken, isOutcome) {
-		topic := Topic{Title: chooseTitle(segment, sentenceCounts, isUsed), Points: selectPoints(segment, outcomes)}
+		points := selectPoints(segment, outcomes)
+		topic := Topic{Title: chooseTitle(segment, points, sentenceCounts, isUsed), Points: points}
 		switch {
 		case len(topic.Points) == 0:
 		case topic.Title == "" && len(topics) > 0:

@@ -91,7 +91,7 @@ func (u utterance) listNounPhrases() []document.Span {
 		if u.Tokens[phrase.End-1].Tag == "CD" || (u.TokenAt(phrase.Start-1).Word == "it" && u.Tokens[phrase.Start].BaseVerb != "") {
 			continue
 		}
-		for phrase.Length() > 1 && (u.Tokens[phrase.Start].Tag == "CD" || vagueNouns.Has(u.Words[phrase.Start]) || u.Words[phrase.Start] == "'s") {
+		for phrase.Length() > 1 && (u.Tokens[phrase.Start].Tag == "CD" && u.Tokens[phrase.End-1].Tag == "NNS" || vagueNouns.Has(u.Words[phrase.Start]) || u.Words[phrase.Start] == "'s") {
 			phrase.Start++
 		}
 		head := u.Tokens[phrase.End-1]
@@ -138,7 +138,7 @@ func (u utterance) copyPhrase(phrase document.Span) grammar.Text {
 
 // chooseTitle returns the announced title of segment, or the noun phrase that is most particular to it.
 // sentenceCounts holds the number of the meeting's sentences that contain each stem.
-func chooseTitle(segment []utterance, sentenceCounts map[string]int, isUsed map[string]bool) string {
+func chooseTitle(segment []utterance, points []Line, sentenceCounts map[string]int, isUsed map[string]bool) string {
 	const announcementWindow, compoundBonus, positionCost, personFactor = 4, 0.7, 0.8, 0.5
 	for _, u := range slices.Backward(segment[:min(len(segment), announcementWindow)]) {
 		isOpening := u.Index == segment[0].Index || topicOpeners.Find(u.Words).Exists()
@@ -146,7 +146,13 @@ func chooseTitle(segment []utterance, sentenceCounts map[string]int, isUsed map[
 			return title
 		}
 	}
+	// A word of the selected points counts again, so that the title fits what stands under it.
 	localCounts := countStems(segment)
+	for _, line := range points {
+		for _, stem := range document.CollectStems(line.Text) {
+			localCounts[stem]++
+		}
+	}
 	bestTitle, bestScore := "", 0.0
 	for position, u := range segment {
 		for _, phrase := range u.listNounPhrases() {

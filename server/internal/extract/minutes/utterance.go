@@ -19,6 +19,7 @@ var (
 	cues              = lists.Group("cue")
 	topicMarkers      = lists.Set("topic markers")
 	musings           = lists.Set("musings")
+	speculativeModals = lists.Set("speculative modals")
 	leadIns           = lists.Set("lead-ins")
 	closers           = lists.Set("closers")
 	topicOpeners      = lists.Set("topic openers")
@@ -95,7 +96,8 @@ func removeFillers(sentence *document.Sentence) grammar.Text {
 		}
 		if sentence.WordAt(filler.End) == "," {
 			filler.End++
-			if previous.Word == "," {
+			isBetweenClauses := sentence.TokenAt(index-2).HasTag("NN") && (sentence.NameAt(filler.End) != nil || sentence.TokenAt(filler.End).Tag == "CD")
+			if previous.Word == "," && !isBetweenClauses {
 				filler.Start--
 			}
 		}

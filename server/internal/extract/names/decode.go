@@ -9,8 +9,8 @@ import (
 )
 
 const (
-	// minWordProbability applies to a lone dictionary word that no capital marks as a name.
-	minWordProbability = 0.75
+	// minDoubtfulProbability applies to a span for which isDoubtful holds.
+	minDoubtfulProbability = 0.75
 	// minGivenNameProbability applies to a capitalized given name, which the tagger may take for a town.
 	minGivenNameProbability = 0.15
 )
@@ -44,13 +44,24 @@ func decode(sentence *document.Sentence, marginals [][]float64) []occurrence {
 		occurrences[position].trim()
 	}
 	return slices.DeleteFunc(occurrences, func(o occurrence) bool {
-		if o.Length() != 1 {
-			return o.Length() == 0
-		}
-		token := sentence.Tokens[o.Start]
-		isUnmarked := isInitial(sentence, o.Start) || !token.IsCapitalized()
-		return isUnmarked && token.Entry.IsWord() && !token.Entry.IsGivenName() && getNameProbability(marginals[o.Start]) < minWordProbability
+		return o.Length() == 0 || (o.isDoubtful() && getNameProbability(marginals[o.Start]) < minDoubtfulProbability)
 	})
+}
+
+// isDoubtful reports whether the spelling of the span gives no sign of a name: an acronym,
+// a word without a telling capital, or a phrase of common words.
+func (o occurrence) isDoubtful() bool {
+	tokens := o.sentence.Tokens[o.Start:o.End]
+	first := tokens[0]
+	if len(tokens) > 1 {
+		return !slices.ContainsFunc(tokens, func(token document.Token) bool {
+			return !token.Entry.IsCommonWord() || token.Entry.IsGivenName() || wordClasses.GetClass(token.Word) != ""
+		})
+	}
+	if getShape(first.Text) == "UPPER" || !first.IsCapitalized() {
+		return !first.Entry.IsGivenName() && wordClasses.GetClass(first.Word) != "brand"
+	}
+	return isInitial(o.sentence, o.Start) && first.Entry.IsWord() && !first.Entry.IsGivenName()
 }
 
 // trim removes titles, punctuation, possessives, the word "project" and what follows "Ltd" from the span.

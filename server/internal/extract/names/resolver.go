@@ -107,8 +107,15 @@ func isValidName(found occurrence) bool {
 		class := wordClasses.GetClass(token.Word)
 		isExcluded := excludedClasses.Has(class) && (class != "particle" && class != classHonorific || !token.Entry.IsGivenName())
 		isAddress := strings.ContainsAny(token.Word, "@/_") || fileExtensions.Has(path.Ext(token.Word))
-		return token.IsWord() && !isExcluded && !isAddress && len(token.Word) > 1 && getShape(token.Text) != "digit"
+		return token.IsWord() && !isExcluded && !isAddress && len(token.Word) > 1 && getShape(token.Text) != "digit" && !isAmount(token.Word)
 	})
+}
+
+// isAmount reports whether word is a sum with a currency letter, such as "r620k".
+func isAmount(word string) bool {
+	const minDigitCount = 3
+	digits := strings.TrimRight(word[1:], "km")
+	return len(digits) >= minDigitCount && strings.Trim(digits, "0123456789.,") == ""
 }
 
 // formatName returns the text of found, capitalized if it was typed in lower case.

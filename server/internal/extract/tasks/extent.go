@@ -64,7 +64,7 @@ func (c *candidate) isTitleBoundary(index int, takesClause bool) bool {
 		return true
 	case c.findUrgencyAt(index).Start == index && c.findUrgencyAt(index).Exists():
 		return !c.isUrgencyModifier(c.findUrgencyAt(index)) && !grammar.Prepositions.Has(c.WordAt(c.findUrgencyAt(index).End))
-	case token.Word == "then":
+	case token.Word == "then" || token.Word == "also":
 		return true
 	case token.Word == "and" || token.Word == "or":
 		return c.startsPredicate(index+1) && index > c.head+1 && !(c.WordAt(index-2) == "," && index == c.head+3)
@@ -96,6 +96,11 @@ func (c *candidate) startsClause(index int, takesClause bool) bool {
 	if word == "it" || word == "you" || word == "there" {
 		return grammar.Auxiliaries.Has(c.WordAt(index + 1))
 	}
+	if word == "the" || word == "my" {
+		const maxSubjectLength = 4
+		subject := document.Span{Start: index, End: min(c.findSeparator(index), index+maxSubjectLength)}
+		return index > c.head+2 && c.Tokens[index-1].HasTag("NN") && c.hasFiniteVerb(subject)
+	}
 	if name := c.NameAt(index); name != nil {
 		return index > c.head+1 && !grammar.Prepositions.Has(previous) && grammar.IsFiniteVerb(c.Sentence, name.End)
 	}
@@ -116,7 +121,7 @@ func (c *candidate) startsPredicate(index int) bool {
 			return true
 		}
 	}
-	return grammar.SubjectPronouns.Has(token.Word) || token.Word == "that" || token.Word == "not"
+	return grammar.SubjectPronouns.Has(token.Word) || token.Word == "that" || token.Word == "not" || next == "not"
 }
 
 // continuesList reports whether the comma at index separates objects, as in "milk, eggs and bread".

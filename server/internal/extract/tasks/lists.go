@@ -26,6 +26,7 @@ var (
 	vetoes           = frameLists.Set("vetoes")
 	decisionLabels   = frameLists.Set("decision labels")
 	musings          = frameLists.Set("musings")
+	scheduleVerbs    = frameLists.Set("schedule verbs")
 	checkMarks       = frameLists.Set("check marks")
 	negations        = frameLists.Set("negations")
 	ownFrames        = frameLists.Set("own frames")

@@ -21,8 +21,8 @@ func addTask(tasks []Task, task Task) []Task {
 		earlier := &tasks[index]
 		if isRestatement(*earlier, task) {
 			earlier.isImplied = task.isImplied
-			losesRecipient := strings.Contains(earlier.Title, " to ") && strings.HasPrefix(task.Title, "Send ") && !strings.Contains(task.Title, " to ")
-			if len(task.People) >= len(earlier.People) && !losesRecipient {
+			// "Ana needs the deck, send it" already has the better title, with its recipient.
+			if !strings.HasPrefix(task.Title, "Send ") || strings.Contains(task.Title, " to ") || !strings.Contains(earlier.Title, " to ") {
 				earlier.Title, earlier.People = task.Title, task.People
 			}
 		} else if !isRepeat(*earlier, task) {

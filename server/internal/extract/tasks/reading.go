@@ -95,6 +95,10 @@ func (c *candidate) hasOwnPredicate() bool {
 			grammar.Coordinators.Has(token.Word) || token.Word == "or" {
 			return false
 		}
+		isScheduled := c.findDateAt(index+1) != nil && (scheduleVerbs.Has(token.Word) && !grammar.IsFunctionWord(previous.Word) || token.Word == "is" || token.Word == "are")
+		if isScheduled {
+			return true
+		}
 		if c.NameAt(index) != nil || c.findDateAt(index) != nil || grammar.IsFunctionWord(previous.Word) || previous.Word == "'s" {
 			continue
 		}
