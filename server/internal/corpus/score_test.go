@@ -46,6 +46,13 @@ func TestScoresOnTheTrainingCorpus(t *testing.T) {
 	})
 }
 
+func TestScoresOnExamplesThatTrainingNeverSees(t *testing.T) {
+	assertScores(t, "data/held-out/*.txt", map[string]float64{
+		"note entity F1": 0.92, "note task F1": 0.87, "note task precision": 0.88, "note due date": 0.95, "note urgency": 0.95,
+		"note people": 0.85, "note project": 0.85, "meeting task F1": 0.75, "meeting agreement F1": 0.65,
+	})
+}
+
 // BenchmarkExtract runs the corpus's notes, about 40 words each, with their own Atlas and with a large one.
 func BenchmarkExtract(b *testing.B) {
 	extractor, err := extract.New()

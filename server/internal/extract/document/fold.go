@@ -72,12 +72,14 @@ func HashLeadingWord(text string) uint16 {
 	const multiplier = 251
 	var hash uint16
 	for offset, character := range text {
+		// Setting this bit puts an ASCII letter in lower case, and leaves a digit as it is.
+		const caseBit = 0x20
+		if lower := character | caseBit; 'a' <= lower && lower <= 'z' || '0' <= character && character <= '9' {
+			hash = hash*multiplier + uint16(lower)
+			continue
+		}
 		if offset > 0 && !isWordRune(character) && !unicode.IsMark(character) {
 			break
-		}
-		if character < utf8.RuneSelf {
-			hash = hash*multiplier + uint16(unicode.ToLower(character))
-			continue
 		}
 		for _, folded := range Fold(string(character)) {
 			hash = hash*multiplier + uint16(folded)

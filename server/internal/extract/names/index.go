@@ -51,11 +51,15 @@ func newIndex(parsed *document.Document, known []document.Entity) *index {
 	for position := range known {
 		entity := &known[position]
 		lastWord := entity.Name[strings.LastIndexByte(entity.Name, ' ')+1:]
-		if occurs(entity.Name) || strings.ContainsAny(entity.Name, "'’") || occurs(lastWord) || slices.ContainsFunc(entity.Aliases, occurs) {
+		if occurs(entity.Name) || hasApostrophe(entity.Name) || occurs(lastWord) || slices.ContainsFunc(entity.Aliases, occurs) {
 			nameIndex.add(entity)
 		}
 	}
 	return nameIndex
+}
+
+func hasApostrophe(name string) bool {
+	return strings.Contains(name, "'") || strings.Contains(name, "’")
 }
 
 func splitName(name string) []string {
@@ -72,7 +76,7 @@ func (x *index) add(entity *document.Entity) {
 	}
 	words := splitName(entity.Name)
 	x.addSpelling(words, formFull, entity)
-	if strings.ContainsAny(entity.Name, "'’") {
+	if hasApostrophe(entity.Name) {
 		x.addSpelling(splitName(apostropheRemover.Replace(entity.Name)), formFull, entity)
 	}
 	if len(words) < 2 {
