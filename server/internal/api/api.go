@@ -56,7 +56,8 @@ func New(dependencies deps.Dependencies) (*API, error) {
 	if err != nil {
 		return nil, err
 	}
-	hub := realtime.NewHub(sessions, newPomodoroHandler(dependencies, authenticator), dependencies.Logger)
+	setPomodoro := newPomodoroHandler(dependencies, authenticator, spec.Components.Schemas["Pomodoro"].Value)
+	hub := realtime.NewHub(sessions, setPomodoro, dependencies.Logger)
 
 	router, err := newRouter(dependencies)
 	if err != nil {

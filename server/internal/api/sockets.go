@@ -3,7 +3,9 @@ package api
 import (
 	"context"
 	"encoding/json"
+	"time"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
 
@@ -33,14 +35,14 @@ func serveSocket(hub *realtime.Hub, authenticator authenticator) gin.HandlerFunc
 }
 
 // newPomodoroHandler acknowledges pomodoro:set with {pomodoro} or with {error}.
-func newPomodoroHandler(dependencies deps.Dependencies, authenticator authenticator) realtime.PomodoroHandler {
+func newPomodoroHandler(dependencies deps.Dependencies, authenticator authenticator, schema *openapi3.Schema) realtime.PomodoroHandler {
 	setPomodoro := func(ctx context.Context, userID uuid.UUID, payload json.RawMessage) (openapi.Pomodoro, error) {
-		var state openapi.Pomodoro
 		if err := authenticator.userLimiter.CountRequest(userID); err != nil {
-			return state, err
+			return openapi.Pomodoro{}, err
 		}
-		if err := json.Unmarshal(payload, &state); err != nil {
-			return state, apperror.Invalid("payload is not a Pomodoro object")
+		state, err := decodePomodoro(schema, payload, dependencies.Now())
+		if err != nil {
+			return state, err
 		}
 		return pomodoro.Set(ctx, dependencies, userID, state)
 	}
@@ -55,4 +57,17 @@ func newPomodoroHandler(dependencies deps.Dependencies, authenticator authentica
 		}
 		return gin.H{"error": gin.H{"code": appError.Code, "message": appError.Message}}
 	}
+}
+
+// decodePomodoro validates payload against schema, as enforceContract does a request body. updatedAt defaults to now.
+func decodePomodoro(schema *openapi3.Schema, payload json.RawMessage, now time.Time) (openapi.Pomodoro, error) {
+	state := openapi.Pomodoro{UpdatedAt: now}
+	fields := map[string]any{"updatedAt": now.Format(time.RFC3339)}
+	if json.Unmarshal(payload, &fields) != nil || json.Unmarshal(payload, &state) != nil {
+		return state, apperror.Invalid("payload is not a Pomodoro object")
+	}
+	if err := schema.VisitJSON(fields, validationOptions.SchemaValidationOptions...); err != nil {
+		return state, describeValidationError("payload", err)
+	}
+	return state, nil
 }

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -34,6 +35,26 @@ func TestRenameKeepsTheOldNameAsAnAlias(t *testing.T) {
 	assert.Equal(t, []string{"Harbor"}, renamed.Aliases)
 	require.Len(t, after.Mentions, 1)
 	assert.Equal(t, entity.ID, after.Mentions[0].EntityID)
+}
+
+func TestAliasEditMadeBeforeARenameKeepsTheOldName(t *testing.T) {
+	phone := startDevice(t)
+	entity := phone.createEntity("project", "Harbor")
+	phone.updateEntity(entity.ID, jsonObject{"name": "Lighthouse"})
+
+	edited := phone.updateEntity(entity.ID, jsonObject{"aliases": []string{"HB"}, "updatedAt": time.Now().Add(-time.Minute)})
+
+	assert.ElementsMatch(t, []string{"Harbor", "HB"}, edited.Aliases)
+}
+
+func TestAliasEditMadeAfterARenameRemovesTheOldName(t *testing.T) {
+	phone := startDevice(t)
+	entity := phone.createEntity("project", "Harbor")
+	phone.updateEntity(entity.ID, jsonObject{"name": "Lighthouse"})
+
+	edited := phone.updateEntity(entity.ID, jsonObject{"aliases": []string{"HB"}})
+
+	assert.Equal(t, []string{"HB"}, edited.Aliases)
 }
 
 func TestMergeMovesMentionsAliasesAndTasksToTheSurvivor(t *testing.T) {

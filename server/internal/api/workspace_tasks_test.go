@@ -156,3 +156,14 @@ func TestOfflineEditRevivesATaskThatLostItsSentence(t *testing.T) {
 	assert.Len(t, after.Tasks, 1)
 	assert.Empty(t, after.Deletions)
 }
+
+func TestCheckingABoxDoesNotRecreateItsTaskFromAnotherSentence(t *testing.T) {
+	phone := startDevice(t)
+	sentence := renderParagraph("a", "Need to buy stamps.")
+	phone.processNote(noteDate, sentence+renderCheckbox("b", "Buy stamps", false))
+
+	tasks := phone.processNote(noteDate, sentence+renderCheckbox("b", "Buy stamps", true)).Tasks
+
+	require.Len(t, tasks, 1)
+	assert.Equal(t, openapi.TaskStatusDone, tasks[0].Status)
+}

@@ -123,6 +123,18 @@ func TestCorrectedTextSurvivesReplayAndReprocessing(t *testing.T) {
 	assert.Contains(t, listTaskTitles(changes), "Order the badges")
 }
 
+func TestInsertingALineAboveAChecklistDuplicatesNoTask(t *testing.T) {
+	const checklist = "- [x] Pay the deposit\n- [ ] Book the venue"
+	client := apitest.NewServer(t).SignIn(t)
+	path := createDocument(t, client, openapi.DocumentKindShared, checklist)
+	waitUntilProcessed(t, client)
+
+	patch := openapi.DocumentPatch{Text: new("# Plan\n" + checklist), UpdatedAt: time.Now()}
+	client.Do(t, http.MethodPatch, path, patch).RequireSuccess(t)
+
+	assert.Equal(t, []string{"Book the venue"}, listTaskTitles(waitUntilProcessed(t, client)))
+}
+
 func TestUnsupportedFileIsKeptAndSaysSo(t *testing.T) {
 	client := apitest.NewServer(t).SignIn(t)
 	path := createDocument(t, client, openapi.DocumentKindShared, "")

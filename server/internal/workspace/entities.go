@@ -104,7 +104,10 @@ func (s *Service) UpdateEntity(ctx context.Context, userID, id uuid.UUID, patch 
 func applyNames(entity *model.Entity, patch openapi.EntityPatch, writer model.FieldWriter) error {
 	aliases := entity.Aliases
 	if patch.Aliases != nil && writer.ClaimField(fieldAliases) {
-		aliases = nil
+		// An edit made before the last rename lacks the alias that the rename added, so it removes none.
+		if writer.EditTime.UnixMilli() >= entity.FieldTimes[fieldName] {
+			aliases = nil
+		}
 		for _, alias := range *patch.Aliases {
 			cleaned, err := record.CleanLine(fieldAliases, alias)
 			if err != nil {

@@ -3,7 +3,6 @@ package workspace
 import (
 	"fmt"
 	"reflect"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -19,7 +18,7 @@ import (
 // storeTasks updates the stored tasks of source that extracted matches, adds the others, and removes
 // each stored task that has lost its sentence unless the user has touched it.
 func storeTasks(tx *database.Tx, source Source, extracted []*model.Task, now time.Time) error {
-	stored, err := listMatchableTasks(tx, source)
+	stored, isCheckedTitle, err := listMatchableTasks(tx, source)
 	if err != nil {
 		return err
 	}
@@ -30,7 +29,9 @@ func storeTasks(tx *database.Tx, source Source, extracted []*model.Task, now tim
 	for _, task := range extracted {
 		previous := matches[task]
 		if previous == nil {
-			changed = append(changed, task)
+			if !isCheckedTitle[extract.NormalizeTitle(task.Title)] {
+				changed = append(changed, task)
+			}
 			continue
 		}
 		updated := applyExtraction(*previous, *task)
@@ -56,20 +57,27 @@ func storeTasks(tx *database.Tx, source Source, extracted []*model.Task, now tim
 	return record.AddTombstones(tx, openapi.RecordTypeTasks, removedIDs...)
 }
 
-// listMatchableTasks omits the tasks of checked boxes: the extractor reports none there, and they stay.
-func listMatchableTasks(tx *database.Tx, source Source) ([]*model.Task, error) {
+// listMatchableTasks omits the done tasks of checked boxes: the extractor reports none there, and they
+// stay. isCheckedTitle holds their normalised titles, which another sentence must not add again.
+func listMatchableTasks(tx *database.Tx, source Source) (matchable []*model.Task, isCheckedTitle map[string]bool, err error) {
 	var tasks []*model.Task
-	err := selectBySource(tx, source.Type, source.ID).Order("deleted_at NULLS FIRST, created_at, id").Find(&tasks).Error
+	err = selectBySource(tx, source.Type, source.ID).Order("deleted_at NULLS FIRST, created_at, id").Find(&tasks).Error
 	if err != nil {
-		return nil, fmt.Errorf("list tasks of %s %s: %w", source.Type, source.ID, err)
+		return nil, nil, fmt.Errorf("list tasks of %s %s: %w", source.Type, source.ID, err)
 	}
 	isChecked := map[string]bool{}
 	for _, block := range source.Blocks {
 		isChecked[block.ID] = block.IsChecked
 	}
-	return slices.DeleteFunc(tasks, func(task *model.Task) bool {
-		return task.SourceBlockID != nil && isChecked[*task.SourceBlockID]
-	}), nil
+	isCheckedTitle = map[string]bool{}
+	for _, task := range tasks {
+		if task.IsDone() && task.SourceBlockID != nil && isChecked[*task.SourceBlockID] {
+			isCheckedTitle[extract.NormalizeTitle(task.ExtractedTitle)] = true
+		} else {
+			matchable = append(matchable, task)
+		}
+	}
+	return matchable, isCheckedTitle, nil
 }
 
 // convertTasks returns one unsaved task for each normalised title. A checkbox takes precedence.
