@@ -52,6 +52,19 @@ func TestDigestListsTheActivityOfItsRange(t *testing.T) {
 	assert.Equal(t, "Ana Ruiz", body.KeyEntities[0].Name)
 }
 
+func TestDigestHasNothingOfAnotherUser(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	phone, otherPhone := newDevice(t, server.SignIn(t)), newDevice(t, server.SignIn(t))
+	otherPhone.processNote("2020-03-03", renderCheckbox("a", "Call Ana Ruiz", false))
+	otherPhone.completeNewTask("Pay rent", "2020-03-03T09:00:00Z")
+
+	body := phone.buildDigest("2020-03-02", "2020-03-08")
+
+	assert.Equal(t, []int{0, 0, 0}, []int{body.NoteCount, body.DoneCount, body.OpenCount})
+	assert.Empty(t, body.KeyEntities)
+}
+
 func TestDigestUsesTheLocalDay(t *testing.T) {
 	for timeZone, completedAt := range map[string]string{
 		"Asia/Singapore":      "2020-03-04T07:00:00+08:00",

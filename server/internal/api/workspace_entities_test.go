@@ -37,6 +37,17 @@ func TestRenameKeepsTheOldNameAsAnAlias(t *testing.T) {
 	assert.Equal(t, entity.ID, after.Mentions[0].EntityID)
 }
 
+func TestRenamedEntityIsLinkedByItsNewName(t *testing.T) {
+	phone := startDevice(t)
+	entity := phone.createEntity("project", "Harbor")
+	phone.updateEntity(entity.ID, jsonObject{"name": "Lighthouse"})
+
+	after := phone.processNote(noteDate, renderParagraph("a", "Spent the morning on Lighthouse."))
+
+	require.Len(t, after.Mentions, 1)
+	assert.Equal(t, entity.ID, after.Mentions[0].EntityID)
+}
+
 func TestAliasEditMadeBeforeARenameKeepsTheOldName(t *testing.T) {
 	phone := startDevice(t)
 	entity := phone.createEntity("project", "Harbor")
@@ -70,6 +81,18 @@ func TestMergeMovesMentionsAliasesAndTasksToTheSurvivor(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{survivor.ID}, after.Tasks[0].PersonIds)
 	assert.Equal(t, []openapi.Deletion{{Type: openapi.RecordTypeEntities, ID: merged.ID}}, after.Deletions)
 	assert.Len(t, apitest.Decode[[]openapi.Mention](t, phone.Do(t, http.MethodGet, "/entities/"+survivor.ID.String()+"/mentions", nil)), 1)
+}
+
+func TestMergeSendsTheMovedMentionsToOtherDevices(t *testing.T) {
+	phone := startDevice(t)
+	merged, survivor := phone.createEntity("person", "Annie"), phone.createEntity("person", "Ana Ruiz")
+	before := phone.processNote(noteDate, renderParagraph("a", "Had lunch with Annie."))
+
+	phone.mergeEntity(merged.ID, survivor.ID)
+
+	mentions := phone.pullChanges(before.Cursor).Mentions
+	require.Len(t, mentions, 1)
+	assert.Equal(t, survivor.ID, mentions[0].EntityID)
 }
 
 func TestOfflineLinkFollowsAChainOfMerges(t *testing.T) {

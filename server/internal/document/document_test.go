@@ -135,6 +135,20 @@ func TestInsertingALineAboveAChecklistDuplicatesNoTask(t *testing.T) {
 	assert.Equal(t, []string{"Book the venue"}, listTaskTitles(waitUntilProcessed(t, client)))
 }
 
+func TestDocumentsOfTwoUsersWithOneIDShareNoTask(t *testing.T) {
+	server := apitest.NewServer(t)
+	owner, otherUser := server.SignIn(t), server.SignIn(t)
+	path := createDocument(t, owner, openapi.DocumentKindShared, "Need to book the venue.")
+	expected := waitUntilProcessed(t, owner).Tasks
+	input := openapi.NewDocument{Title: "Page", Kind: openapi.DocumentKindShared, UpdatedAt: time.Now()}
+	otherUser.Do(t, http.MethodPut, path, input).RequireSuccess(t)
+
+	otherUser.Do(t, http.MethodDelete, path, nil).RequireSuccess(t)
+
+	require.Len(t, expected, 1)
+	assert.Equal(t, expected, apitest.Decode[[]openapi.Task](t, owner.Do(t, http.MethodGet, "/tasks", nil)))
+}
+
 func TestUnsupportedFileIsKeptAndSaysSo(t *testing.T) {
 	client := apitest.NewServer(t).SignIn(t)
 	path := createDocument(t, client, openapi.DocumentKindShared, "")
