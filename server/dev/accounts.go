@@ -93,5 +93,5 @@ func (a testAccounts) setUsage(c *gin.Context, request usageRequest) (openapi.Us
 	if err != nil {
 		return openapi.Usage{}, err
 	}
-	return usage.Get(a.DB.Read(c), user, a.Now())
+	return usage.Get(a.DB.WithContext(c), user, a.Now())
 }

@@ -18,7 +18,7 @@ const usage = `usage: daymark COMMAND
   worker         run background jobs
   migrate        apply pending database migrations
   mark-restored  make devices sync again after a database restore
-  transcribe     transcribe one recording (run by the worker)`
+  transcribe     print the timed sentences of audio files`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)

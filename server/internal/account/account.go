@@ -38,14 +38,12 @@ func NewService(db *database.DB, now func() time.Time) *Service {
 // FindOrCreateUser returns the account of a verified, normalised email. A new account gets timeZone,
 // or UTC if that zone is unknown: a device's zone must not keep its user from signing in.
 func (s *Service) FindOrCreateUser(ctx context.Context, email, timeZone string) (model.User, error) {
-	if err := s.validateTimeZone(ctx, timeZone); apperror.HasCode(err, apperror.CodeInvalid) {
+	if !isTimeZone(timeZone) {
 		timeZone = time.UTC.String()
-	} else if err != nil {
-		return model.User{}, err
 	}
 	user := model.NewUser(email, timeZone, s.now())
 	// The update changes nothing; it makes RETURNING yield the existing row.
-	err := s.db.Read(ctx).Clauses(
+	err := s.db.WithContext(ctx).Clauses(
 		clause.OnConflict{Columns: []clause.Column{{Name: "email"}}, DoUpdates: clause.AssignmentColumns([]string{"email"})},
 		clause.Returning{},
 	).Create(&user).Error
@@ -57,8 +55,13 @@ func (s *Service) FindOrCreateUser(ctx context.Context, email, timeZone string) 
 
 // GetUser returns the account, or database.ErrUserNotFound.
 func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (model.User, error) {
+	return FindUser(s.db.WithContext(ctx), userID)
+}
+
+// FindUser is GetUser on db, which may be a snapshot.
+func FindUser(db *gorm.DB, userID uuid.UUID) (model.User, error) {
 	var user model.User
-	err := s.db.Read(ctx).Take(&user, "id = ?", userID).Error
+	err := db.Take(&user, "id = ?", userID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		err = database.ErrUserNotFound
 	}
@@ -70,10 +73,8 @@ func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (model.User, er
 
 // UpdateUser applies patch and returns the account.
 func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, patch Patch) (model.User, error) {
-	if patch.TimeZone != nil {
-		if err := s.validateTimeZone(ctx, *patch.TimeZone); err != nil {
-			return model.User{}, err
-		}
+	if patch.TimeZone != nil && !isTimeZone(*patch.TimeZone) {
+		return model.User{}, apperror.Invalid("timeZone %q is not an IANA time zone", *patch.TimeZone)
 	}
 	var user model.User
 	err := s.db.Write(ctx, userID, events.NewUserChange(userID), func(tx *database.Tx) error {
@@ -95,17 +96,10 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, patch Patch)
 	return user, nil
 }
 
-// validateTimeZone requires both Go and PostgreSQL to know the zone, since both compute local dates.
-func (s *Service) validateTimeZone(ctx context.Context, name string) error {
-	errUnknown := apperror.Invalid("timeZone %q is not an IANA time zone", name)
-	if _, err := time.LoadLocation(name); err != nil || name == "" || name == "Local" {
-		return errUnknown
-	}
-	err := s.db.Read(ctx).Exec("SELECT now() AT TIME ZONE ?", name).Error
-	if database.IsInvalidValue(err) {
-		return errUnknown
-	}
-	return err
+// isTimeZone excludes "" and "Local", which time.LoadLocation accepts.
+func isTimeZone(name string) bool {
+	_, err := time.LoadLocation(name)
+	return err == nil && name != "" && name != "Local"
 }
 
 // MarkRestored replaces every user's sync epoch, so that devices discard their cursors.

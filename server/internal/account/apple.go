@@ -17,7 +17,7 @@ import (
 // the account of its verified email, or starts one.
 func (s *Service) FindOrCreateAppleUser(ctx context.Context, appleUser auth.AppleUser, timeZone string) (model.User, error) {
 	var user model.User
-	err := s.db.Read(ctx).Take(&user, "id = (SELECT user_id FROM apple_identities WHERE subject = ?)", appleUser.Subject).Error
+	err := s.db.WithContext(ctx).Take(&user, "id = (SELECT user_id FROM apple_identities WHERE subject = ?)", appleUser.Subject).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		email, emailErr := auth.NormalizeEmail(appleUser.Email)
 		if emailErr != nil {
@@ -26,7 +26,7 @@ func (s *Service) FindOrCreateAppleUser(ctx context.Context, appleUser auth.Appl
 		user, err = s.FindOrCreateUser(ctx, email, timeZone)
 	}
 	if err == nil {
-		err = s.db.Read(ctx).Clauses(clause.OnConflict{
+		err = s.db.WithContext(ctx).Clauses(clause.OnConflict{
 			Columns:   []clause.Column{{Name: "subject"}},
 			DoUpdates: clause.AssignmentColumns([]string{"refresh_token"}),
 		}).Create(&model.AppleIdentity{Subject: appleUser.Subject, UserID: user.ID, RefreshToken: appleUser.RefreshToken}).Error

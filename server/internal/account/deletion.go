@@ -61,14 +61,14 @@ func (d *Deleter) DeleteRows(ctx context.Context, userID uuid.UUID) (sessionIDs 
 // RemoveExternalData removes a deleted user's files and revokes its Apple tokens.
 func (d *Deleter) RemoveExternalData(ctx context.Context, userID uuid.UUID) error {
 	var deletion accountDeletion
-	if err := d.db.Read(ctx).Take(&deletion, "id = ?", userID).Error; err != nil {
+	if err := d.db.WithContext(ctx).Take(&deletion, "id = ?", userID).Error; err != nil {
 		return fmt.Errorf("read deletion of user %s: %w", userID, err)
 	}
 	failures := []error{d.files.RemoveUser(userID)}
 	for _, token := range deletion.AppleRefreshTokens {
 		err := d.apple.RevokeToken(ctx, token)
 		if err == nil {
-			err = d.db.Read(ctx).Exec(
+			err = d.db.WithContext(ctx).Exec(
 				"UPDATE account_deletions SET apple_refresh_tokens = array_remove(apple_refresh_tokens, ?) WHERE id = ?",
 				token, userID).Error
 		}
@@ -83,14 +83,14 @@ func (d *Deleter) RemoveExternalData(ctx context.Context, userID uuid.UUID) erro
 // FinishDeletions repeats RemoveExternalData once jobs have stopped, until it succeeds, and then forgets the user.
 func (d *Deleter) FinishDeletions(ctx context.Context) error {
 	var deletions []accountDeletion
-	if err := d.db.Read(ctx).Find(&deletions, "deleted_at < ?", d.now().Add(-jobStopTimeout)).Error; err != nil {
+	if err := d.db.WithContext(ctx).Find(&deletions, "deleted_at < ?", d.now().Add(-jobStopTimeout)).Error; err != nil {
 		return fmt.Errorf("list account deletions: %w", err)
 	}
 	var failures []error
 	for _, deletion := range deletions {
 		err := d.RemoveExternalData(ctx, deletion.ID)
 		if err == nil {
-			err = d.db.Read(ctx).Delete(&deletion).Error
+			err = d.db.WithContext(ctx).Delete(&deletion).Error
 		}
 		failures = append(failures, err)
 	}

@@ -77,7 +77,7 @@ func TestAppleRevocationIsRetriedAfterAnOutage(t *testing.T) {
 	server := apitest.StartAPI(t, testutil.NewDependencies(t))
 	client := server.SignIn(t)
 	identity := model.AppleIdentity{Subject: "subject", UserID: client.User.ID, RefreshToken: "refresh"}
-	require.NoError(t, server.Dependencies.DB.Read(t.Context()).Create(&identity).Error)
+	require.NoError(t, server.Dependencies.DB.WithContext(t.Context()).Create(&identity).Error)
 	client.Do(t, http.MethodDelete, "/me", nil).RequireSuccess(t)
 	apple := &recordingApple{err: errors.New("outage")}
 	require.Error(t, finishDeletions(t, server, apple))

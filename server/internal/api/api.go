@@ -52,10 +52,7 @@ func New(dependencies deps.Dependencies) (*API, error) {
 		userLimiter:    ratelimit.New[uuid.UUID](settings.RateLimits.UserRequestsPerMinute, dependencies.Now),
 		addressLimiter: ratelimit.New[netip.Prefix](settings.RateLimits.PublicRequestsPerMinute, dependencies.Now),
 	}
-	routeHandlers, err := newHandlers(dependencies, sessions)
-	if err != nil {
-		return nil, err
-	}
+	routeHandlers := newHandlers(dependencies, sessions)
 	setPomodoro := newPomodoroHandler(dependencies, authenticator, spec.Components.Schemas["Pomodoro"].Value)
 	hub := realtime.NewHub(sessions, setPomodoro, dependencies.Logger)
 
@@ -76,17 +73,13 @@ func (a *API) Run(ctx context.Context) error {
 	return a.events.Subscribe(ctx, a.sessions, a.hub)
 }
 
-func newHandlers(dependencies deps.Dependencies, sessions *auth.Sessions) (*handlers, error) {
-	media, err := newMediaHandlers(dependencies)
-	if err != nil {
-		return nil, err
-	}
+func newHandlers(dependencies deps.Dependencies, sessions *auth.Sessions) *handlers {
 	return &handlers{
 		accountHandlers:   newAccountHandlers(dependencies, sessions),
 		healthHandlers:    &healthHandlers{db: dependencies.DB, redis: dependencies.Redis},
 		workspaceHandlers: newWorkspaceHandlers(dependencies),
-		mediaHandlers:     media,
-	}, nil
+		mediaHandlers:     newMediaHandlers(dependencies),
+	}
 }
 
 func newRouter(dependencies deps.Dependencies) (*gin.Engine, error) {

@@ -5,13 +5,12 @@ import (
 
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/model"
-	"daymark/server/internal/record"
 )
 
 func (h *mediaHandlers) ListDocuments(
 	ctx context.Context, request openapi.ListDocumentsRequestObject,
 ) (openapi.ListDocumentsResponseObject, error) {
-	documents, err := record.ListPage[model.Document](h.documents.DB.Read(ctx), getUserID(ctx), request.Params.Limit, request.Params.After)
+	documents, err := h.documents.List(ctx, getUserID(ctx), request.Params)
 	return openapi.ListDocuments200JSONResponse(model.ConvertAll(documents)), err
 }
 

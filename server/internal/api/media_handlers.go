@@ -26,11 +26,11 @@ type mediaHandlers struct {
 	documents *document.Service
 }
 
-func newMediaHandlers(dependencies deps.Dependencies) (*mediaHandlers, error) {
+func newMediaHandlers(dependencies deps.Dependencies) *mediaHandlers {
 	return &mediaHandlers{
 		meetings:  meeting.NewService(dependencies),
 		documents: document.NewService(dependencies),
-	}, nil
+	}
 }
 
 // findFilePart advances body to the part named "file", which the caller streams.

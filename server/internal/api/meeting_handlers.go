@@ -5,13 +5,12 @@ import (
 
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/model"
-	"daymark/server/internal/record"
 )
 
 func (h *mediaHandlers) ListMeetings(
 	ctx context.Context, request openapi.ListMeetingsRequestObject,
 ) (openapi.ListMeetingsResponseObject, error) {
-	meetings, err := record.ListPage[model.Meeting](h.meetings.DB.Read(ctx), getUserID(ctx), request.Params.Limit, request.Params.After)
+	meetings, err := h.meetings.List(ctx, getUserID(ctx), request.Params)
 	return openapi.ListMeetings200JSONResponse(model.ConvertAll(meetings)), err
 }
 

@@ -74,10 +74,10 @@ func seedAccount(t *testing.T, server *apitest.Server) seededAccount {
 	runPendingJobs(t, server.Dependencies)
 
 	// No worker runs from here on, so the transcription stays pending and the account stays unchanged.
-	audio, err := os.ReadFile(speechtest.WriteAudio(t, "audio.aac", speechtest.Silence(1)))
+	audio, err := os.ReadFile(speechtest.WriteAudio(t, "audio.aac", speechtest.NewSilenceSource(1)))
 	require.NoError(t, err)
 	a.Upload(t, a.getPath("meetings")+"/audio", "audio.aac", audio).RequireSuccess(t)
-	db, userID := server.Dependencies.DB.Read(t.Context()), a.User.ID
+	db, userID := server.Dependencies.DB.WithContext(t.Context()), a.User.ID
 	for _, row := range []any{
 		&model.Transcript{Record: model.Record{UserID: userID, ID: a.ids["meetings"], Version: 1}},
 		&model.AppleIdentity{Subject: uuid.NewString(), UserID: userID, RefreshToken: privateText},
@@ -123,7 +123,7 @@ func runPendingJobs(t *testing.T, dependencies deps.Dependencies) {
 // dumpUserRows returns, for every table in the schema, the rows that contain the user's id or email.
 func dumpUserRows(t *testing.T, server *apitest.Server, user model.User) map[string][]string {
 	t.Helper()
-	db := server.Dependencies.DB.Read(t.Context())
+	db := server.Dependencies.DB.WithContext(t.Context())
 	var tables []string
 	require.NoError(t, db.Raw(`SELECT quote_ident(tablename) FROM pg_tables
 		WHERE schemaname = 'public' AND tablename <> 'goose_db_version'`).Scan(&tables).Error)

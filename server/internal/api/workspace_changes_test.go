@@ -35,7 +35,7 @@ func TestCursorSkipsNothingWhenTransactionsInterleave(t *testing.T) {
 	go writeTask("Fast", func() {})
 	testutil.WaitUntil(t, "the second write has started", func() bool {
 		var waitingCount int
-		require.NoError(t, dependencies.DB.Read(t.Context()).
+		require.NoError(t, dependencies.DB.WithContext(t.Context()).
 			Raw("SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'").Scan(&waitingCount).Error)
 		return waitingCount > 0 || len(results) > 0
 	})

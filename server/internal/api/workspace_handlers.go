@@ -39,7 +39,7 @@ func (h *workspaceHandlers) GetChanges(
 ) (openapi.GetChangesResponseObject, error) {
 	var page openapi.Changes
 	err := h.dependencies.DB.ReadSnapshot(ctx, func(snapshot *gorm.DB) error {
-		user, err := changes.FindUser(snapshot, getUserID(ctx))
+		user, err := account.FindUser(snapshot, getUserID(ctx))
 		if err != nil {
 			return err
 		}
@@ -56,12 +56,12 @@ func (h *workspaceHandlers) GetUsage(ctx context.Context, _ openapi.GetUsageRequ
 	if err != nil {
 		return nil, err
 	}
-	current, err := usage.Get(h.dependencies.DB.Read(ctx), user, h.dependencies.Now())
+	current, err := usage.Get(h.dependencies.DB.WithContext(ctx), user, h.dependencies.Now())
 	return openapi.GetUsage200JSONResponse(current), err
 }
 
 func (h *workspaceHandlers) GetPomodoro(ctx context.Context, _ openapi.GetPomodoroRequestObject) (openapi.GetPomodoroResponseObject, error) {
-	state, err := pomodoro.Get(h.dependencies.DB.Read(ctx), getUserID(ctx))
+	state, err := pomodoro.Get(h.dependencies.DB.WithContext(ctx), getUserID(ctx))
 	return openapi.GetPomodoro200JSONResponse(state), err
 }
 

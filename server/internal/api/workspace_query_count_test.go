@@ -22,7 +22,7 @@ import (
 func countStatements(t *testing.T, dayCount int) map[string]int64 {
 	dependencies := testutil.NewDependencies(t)
 	var statementCount atomic.Int64
-	callbacks := dependencies.DB.Read(t.Context()).Callback()
+	callbacks := dependencies.DB.WithContext(t.Context()).Callback()
 	for _, register := range []func(string, func(*gorm.DB)) error{
 		callbacks.Query().Register, callbacks.Row().Register, callbacks.Raw().Register,
 		callbacks.Create().Register, callbacks.Update().Register, callbacks.Delete().Register,

@@ -27,7 +27,7 @@ const (
 	maxHeaderBytes    = 32 << 10
 	// heapBallastBytes spaces out garbage collections, which a live heap of a few megabytes would
 	// trigger every few requests. A higher GOGC would multiply the memory of open sockets as well.
-	heapBallastBytes = 32 << 20
+	heapBallastBytes = 16 << 20
 )
 
 // Options holds what differs between entry points.

@@ -37,7 +37,7 @@ func (s *Service) WriteExport(ctx context.Context, user model.User, account open
 	if err != nil {
 		return err
 	}
-	e := &exporter{db: s.db.Read(ctx), files: s.files, userID: user.ID, location: location, now: s.now().In(location), output: zip.NewWriter(output)}
+	e := &exporter{db: s.db.WithContext(ctx), files: s.files, userID: user.ID, location: location, now: s.now().In(location), output: zip.NewWriter(output)}
 	if err := e.writeJSON("data/account.json", account); err != nil {
 		return err
 	}

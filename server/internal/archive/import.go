@@ -9,7 +9,6 @@ import (
 
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/database"
-	"daymark/server/internal/events"
 	"daymark/server/internal/extract"
 	"daymark/server/internal/model"
 	"daymark/server/internal/queue"
@@ -41,7 +40,7 @@ func (s *Service) CreateImport(ctx context.Context, userID, id uuid.UUID, conten
 	if err := useEntries(staged.Path, func(entries []entry) error { entryCount = len(entries); return nil }); err != nil {
 		return result, err
 	}
-	err = s.db.Write(ctx, userID, events.Change{Type: string(openapi.RecordTypeImports), ID: id}, func(tx *database.Tx) error {
+	err = s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeImports, id), func(tx *database.Tx) error {
 		var exists bool
 		if result, exists, err = record.FindOptional[model.Import](tx.DB, openapi.RecordTypeImports, userID, id); err != nil {
 			return err
@@ -66,7 +65,7 @@ func (s *Service) CreateImport(ctx context.Context, userID, id uuid.UUID, conten
 
 // RunImport runs ImportJob. Each batch commits with its counts, so another attempt resumes after it.
 func (s *Service) RunImport(ctx context.Context, extractor *extract.Extractor, userID, id uuid.UUID) error {
-	progress, err := record.Find[model.Import](s.db.Read(ctx), openapi.RecordTypeImports, userID, id)
+	progress, err := record.Find[model.Import](s.db.WithContext(ctx), openapi.RecordTypeImports, userID, id)
 	if err == nil && progress.ProcessState == openapi.ProcessStatePending {
 		err = useEntries(s.files.GetPath(userID, getArchiveName(id)), func(entries []entry) error {
 			return s.importEntries(ctx, extractor, progress, entries)

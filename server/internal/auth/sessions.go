@@ -49,7 +49,7 @@ func (s *Sessions) CreateSession(ctx context.Context, userID uuid.UUID, deviceNa
 		CreatedAt:  s.now(),
 		LastSeenAt: s.now(),
 	}
-	if err := s.db.Read(ctx).Create(&session).Error; err != nil {
+	if err := s.db.WithContext(ctx).Create(&session).Error; err != nil {
 		return "", fmt.Errorf("create session for user %s: %w", userID, err)
 	}
 	return s.signer.signToken(Identity{UserID: userID, SessionID: session.ID}, sessionAudience, nil)
@@ -92,7 +92,7 @@ func (s *Sessions) touchSession(ctx context.Context, identity Identity) error {
 		return apperror.Unauthorized("the session has ended")
 	}
 	if err == nil && s.now().Sub(session.LastSeenAt) > lastSeenInterval {
-		err = s.db.Read(ctx).Model(&session).Update("last_seen_at", s.now()).Error
+		err = s.db.WithContext(ctx).Model(&session).Update("last_seen_at", s.now()).Error
 	}
 	if err != nil {
 		return fmt.Errorf("check session %s: %w", identity.SessionID, err)
@@ -101,7 +101,7 @@ func (s *Sessions) touchSession(ctx context.Context, identity Identity) error {
 }
 
 func (s *Sessions) selectActive(ctx context.Context) *gorm.DB {
-	return s.db.Read(ctx).Where("last_seen_at > ?", s.now().Add(-sessionIdleTimeout))
+	return s.db.WithContext(ctx).Where("last_seen_at > ?", s.now().Add(-sessionIdleTimeout))
 }
 
 // ListSessions returns the user's active sessions, most recently used first.
@@ -116,7 +116,7 @@ func (s *Sessions) ListSessions(ctx context.Context, userID uuid.UUID) ([]model.
 // FindRevokedSessions returns those of sessionIDs that no longer exist.
 func (s *Sessions) FindRevokedSessions(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error) {
 	var revokedIDs []uuid.UUID
-	err := s.db.Read(ctx).Raw(`SELECT candidate.id FROM unnest(?::uuid[]) AS candidate (id)
+	err := s.db.WithContext(ctx).Raw(`SELECT candidate.id FROM unnest(?::uuid[]) AS candidate (id)
 		WHERE NOT EXISTS (SELECT FROM sessions WHERE sessions.id = candidate.id)`,
 		pq.Array(sessionIDs)).Scan(&revokedIDs).Error
 	if err != nil {
@@ -127,7 +127,7 @@ func (s *Sessions) FindRevokedSessions(ctx context.Context, sessionIDs []uuid.UU
 
 // RevokeSession ends one of the user's sessions. An unknown id changes nothing.
 func (s *Sessions) RevokeSession(ctx context.Context, userID, sessionID uuid.UUID) error {
-	result := s.db.Read(ctx).Delete(&model.Session{}, "id = ? AND user_id = ?", sessionID, userID)
+	result := s.db.WithContext(ctx).Delete(&model.Session{}, "id = ? AND user_id = ?", sessionID, userID)
 	if result.Error != nil {
 		return fmt.Errorf("revoke session %s: %w", sessionID, result.Error)
 	}
@@ -158,7 +158,7 @@ func (s *Sessions) HandleGap() {
 // DeleteExpiredCredentials removes idle sessions, and sign-in codes that no limit counts any more.
 func DeleteExpiredCredentials(ctx context.Context, db *database.DB, now time.Time) error {
 	return errors.Join(
-		db.Read(ctx).Delete(&model.Session{}, "last_seen_at <= ?", now.Add(-sessionIdleTimeout)).Error,
-		db.Read(ctx).Delete(&model.SignInCode{}, "created_at <= ?", now.Add(-attemptWindow)).Error,
+		db.WithContext(ctx).Delete(&model.Session{}, "last_seen_at <= ?", now.Add(-sessionIdleTimeout)).Error,
+		db.WithContext(ctx).Delete(&model.SignInCode{}, "created_at <= ?", now.Add(-attemptWindow)).Error,
 	)
 }

@@ -59,7 +59,7 @@ func TestUnannouncedRevocationTakesEffectWithinFiveSeconds(t *testing.T) {
 	f := newSignInFixture(t)
 	client := f.SignIn(t)
 	require.Equal(t, http.StatusOK, getStatus(t, client))
-	require.NoError(t, f.Dependencies.DB.Read(t.Context()).Exec("DELETE FROM sessions").Error)
+	require.NoError(t, f.Dependencies.DB.WithContext(t.Context()).Exec("DELETE FROM sessions").Error)
 
 	f.clock.Advance(5 * time.Second)
 

@@ -67,7 +67,7 @@ func (s *SignInCodes) SendCode(ctx context.Context, address string) error {
 	link := strings.TrimRight(s.settings.PublicURL, "/") + "/auth/open?token=" + url.QueryEscape(token)
 	if err := sendSignInMail(s.settings.SMTP, email, signInMail{Link: link, Code: code}); err != nil {
 		// A mail that was not sent does not count towards the limit.
-		return errors.Join(err, s.db.Read(ctx).Delete(&row).Error)
+		return errors.Join(err, s.db.WithContext(ctx).Delete(&row).Error)
 	}
 	return nil
 }
@@ -89,7 +89,7 @@ func (s *SignInCodes) insertCode(tx *gorm.DB, row model.SignInCode) error {
 // RedeemToken consumes a link token and returns the address that it was sent to.
 func (s *SignInCodes) RedeemToken(ctx context.Context, token string) (string, error) {
 	var email string
-	err := s.db.Read(ctx).Raw(`UPDATE sign_in_codes SET is_used = true
+	err := s.db.WithContext(ctx).Raw(`UPDATE sign_in_codes SET is_used = true
 		WHERE token_hash = ? AND NOT is_used AND created_at > ? RETURNING email`,
 		s.hashSecret(token), s.now().Add(-codeLifetime)).Scan(&email).Error
 	if err != nil {
@@ -145,7 +145,7 @@ func (s *SignInCodes) attemptCode(tx *gorm.DB, email string, codeHash []byte) (i
 
 // runLocked serialises the transactions of one address, so that concurrent requests obey the limits.
 func (s *SignInCodes) runLocked(ctx context.Context, email string, run func(tx *gorm.DB) error) error {
-	return s.db.Read(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", email).Error; err != nil {
 			return fmt.Errorf("lock sign-in address: %w", err)
 		}

@@ -188,7 +188,7 @@ func TestSecretsAreStoredHashed(t *testing.T) {
 	mail := f.receiveMail(t)
 
 	var stored []byte
-	err := f.Dependencies.DB.Read(t.Context()).Raw("SELECT token_hash || code_hash FROM sign_in_codes").Row().Scan(&stored)
+	err := f.Dependencies.DB.WithContext(t.Context()).Raw("SELECT token_hash || code_hash FROM sign_in_codes").Row().Scan(&stored)
 
 	require.NoError(t, err)
 	assert.NotContains(t, string(stored), mail.Token)

@@ -98,7 +98,7 @@ func (s *Service) verifyReceipt(ctx context.Context, store model.Store, receipt 
 // It returns uuid.Nil for a purchase made outside the app or by a deleted account; the first claim gets it.
 func (s *Service) findOwner(ctx context.Context, report Report) (uuid.UUID, error) {
 	var owner uuid.NullUUID
-	err := s.db.Read(ctx).Raw(`SELECT coalesce(
+	err := s.db.WithContext(ctx).Raw(`SELECT coalesce(
 			(SELECT id FROM users WHERE id = ?),
 			(SELECT user_id FROM purchases WHERE store = ? AND subscription_id = ? ORDER BY expires_at DESC LIMIT 1))`,
 		report.AccountToken, report.Purchase.Store, report.Purchase.SubscriptionID).Row().Scan(&owner)
@@ -146,7 +146,7 @@ func storePurchase(tx *database.Tx, purchase model.Purchase) error {
 
 func (s *Service) retirePurchase(ctx context.Context, store model.Store, id string) error {
 	var replaced model.Purchase
-	result := s.db.Read(ctx).Find(&replaced, "store = ? AND id = ? AND NOT is_replaced", store, id)
+	result := s.db.WithContext(ctx).Find(&replaced, "store = ? AND id = ? AND NOT is_replaced", store, id)
 	if result.Error != nil || result.RowsAffected == 0 {
 		return result.Error
 	}

@@ -21,7 +21,7 @@ const (
 // RefreshPlans asks the store about the purchases that are due, then ends the plans that have expired.
 func (s *Service) RefreshPlans(ctx context.Context) error {
 	var purchases []model.Purchase
-	err := s.db.Read(ctx).Order("check_at").Limit(refreshBatchSize).Find(&purchases, "check_at <= ?", s.now()).Error
+	err := s.db.WithContext(ctx).Order("check_at").Limit(refreshBatchSize).Find(&purchases, "check_at <= ?", s.now()).Error
 	if err != nil {
 		return fmt.Errorf("list purchases to check: %w", err)
 	}
@@ -31,7 +31,7 @@ func (s *Service) RefreshPlans(ctx context.Context) error {
 	}
 
 	var userIDs []uuid.UUID
-	err = s.db.Read(ctx).Model(&model.User{}).Where("plan_expires_at <= ?", s.now()).
+	err = s.db.WithContext(ctx).Model(&model.User{}).Where("plan_expires_at <= ?", s.now()).
 		Limit(refreshBatchSize).Pluck("id", &userIDs).Error
 	failures = append(failures, err)
 	for _, userID := range userIDs {
@@ -54,6 +54,6 @@ func (s *Service) checkPurchase(ctx context.Context, purchase model.Purchase) er
 	}
 	return errors.Join(
 		fmt.Errorf("check purchase of user %s: %w", purchase.UserID, err),
-		s.db.Read(ctx).Model(&purchase).Update("check_at", checkAt).Error,
+		s.db.WithContext(ctx).Model(&purchase).Update("check_at", checkAt).Error,
 	)
 }

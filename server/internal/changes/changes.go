@@ -8,12 +8,10 @@ import (
 	"strings"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/apperror"
-	"daymark/server/internal/database"
 	"daymark/server/internal/model"
 	"daymark/server/internal/pomodoro"
 	"daymark/server/internal/usage"
@@ -89,13 +87,4 @@ func parseCursor(user model.User, cursor *string) (int64, error) {
 		return 0, apperror.New(apperror.CodeCursorReset, "cursor does not belong to this database; request the changes without one")
 	}
 	return version, nil
-}
-
-// FindUser reads the account, whose version bounds the pages of snapshot.
-func FindUser(snapshot *gorm.DB, userID uuid.UUID) (user model.User, err error) {
-	err = snapshot.Take(&user, "id = ?", userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return user, database.ErrUserNotFound
-	}
-	return user, err
 }

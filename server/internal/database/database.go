@@ -98,14 +98,14 @@ func scanTimestampsAsUTC(_ context.Context, conn *pgx.Conn) error {
 	return nil
 }
 
-// Read returns a handle for statements that change no synced record.
-func (db *DB) Read(ctx context.Context) *gorm.DB {
+// WithContext returns a handle for statements that change no synced record.
+func (db *DB) WithContext(ctx context.Context) *gorm.DB {
 	return db.orm.WithContext(ctx)
 }
 
 // ReadSnapshot runs read in a read-only transaction whose queries all see the same commits.
 func (db *DB) ReadSnapshot(ctx context.Context, read func(snapshot *gorm.DB) error) error {
-	return db.Read(ctx).Transaction(read, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	return db.WithContext(ctx).Transaction(read, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 }
 
 // Ping checks that PostgreSQL answers.

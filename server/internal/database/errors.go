@@ -17,11 +17,6 @@ var (
 	ErrNoChange = errors.New("no change")
 )
 
-// IsUniqueViolation reports whether a unique constraint rejected the statement.
-func IsUniqueViolation(err error) bool {
-	return getSQLState(err) == "23505"
-}
-
 // IsInvalidValue reports whether PostgreSQL rejected a value, such as a date out of its range.
 func IsInvalidValue(err error) bool {
 	return strings.HasPrefix(getSQLState(err), "22")

@@ -19,7 +19,7 @@ import (
 func loadUser(t *testing.T, db *database.DB, id uuid.UUID) model.User {
 	t.Helper()
 	var user model.User
-	require.NoError(t, db.Read(t.Context()).Take(&user, "id = ?", id).Error)
+	require.NoError(t, db.WithContext(t.Context()).Take(&user, "id = ?", id).Error)
 	return user
 }
 

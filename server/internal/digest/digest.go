@@ -11,7 +11,6 @@ import (
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/database"
 	"daymark/server/internal/deps"
-	"daymark/server/internal/events"
 	"daymark/server/internal/model"
 	"daymark/server/internal/queue"
 	"daymark/server/internal/record"
@@ -37,7 +36,7 @@ func NewService(dependencies deps.Dependencies) *Service {
 
 // ListDigests returns one page of digests in id order.
 func (s *Service) ListDigests(ctx context.Context, userID uuid.UUID, params openapi.ListDigestsParams) ([]model.Digest, error) {
-	return record.ListPage[model.Digest](s.db.Read(ctx), userID, params.Limit, params.After)
+	return record.ListPage[model.Digest](s.db.WithContext(ctx), userID, params.Limit, params.After)
 }
 
 // CreateDigest counts and queues a new digest. It queues a failed one again without counting it.
@@ -111,5 +110,5 @@ func (s *Service) updatePendingDigest(ctx context.Context, userID, id uuid.UUID,
 }
 
 func (s *Service) write(ctx context.Context, userID, id uuid.UUID, write func(*database.Tx) error) error {
-	return s.db.Write(ctx, userID, events.Change{Type: string(openapi.RecordTypeDigests), ID: id}, write)
+	return s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeDigests, id), write)
 }

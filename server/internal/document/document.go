@@ -9,7 +9,6 @@ import (
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/database"
 	"daymark/server/internal/deps"
-	"daymark/server/internal/events"
 	"daymark/server/internal/model"
 	"daymark/server/internal/record"
 	"daymark/server/internal/workspace"
@@ -25,6 +24,11 @@ type Service struct {
 // NewService returns a Service.
 func NewService(dependencies deps.Dependencies) *Service {
 	return &Service{Dependencies: dependencies}
+}
+
+// List returns one page of documents in id order.
+func (s *Service) List(ctx context.Context, userID uuid.UUID, params openapi.ListDocumentsParams) ([]model.Document, error) {
+	return record.ListPage[model.Document](s.DB.WithContext(ctx), userID, params.Limit, params.After)
 }
 
 // Create stores a document; an existing id changes nothing.
@@ -45,7 +49,7 @@ func (s *Service) Update(ctx context.Context, userID, id uuid.UUID, patch openap
 
 // Delete removes a document with its file, strokes and mentions.
 func (s *Service) Delete(ctx context.Context, userID, id uuid.UUID) error {
-	err := s.DB.Write(ctx, userID, describeChange(id), func(tx *database.Tx) error {
+	err := s.DB.Write(ctx, userID, record.NewChange(recordType, id), func(tx *database.Tx) error {
 		if err := record.Delete(tx, recordType, id); err != nil {
 			return err
 		}
@@ -77,7 +81,7 @@ func (s *Service) applyPatch(tx *database.Tx, document *model.Document, patch op
 }
 
 func (s *Service) find(ctx context.Context, userID, id uuid.UUID) (model.Document, error) {
-	return record.Find[model.Document](s.DB.Read(ctx), recordType, userID, id)
+	return record.Find[model.Document](s.DB.WithContext(ctx), recordType, userID, id)
 }
 
 // modify saves the document as change leaves it, unless change returns an error.
@@ -85,8 +89,4 @@ func (s *Service) modify(
 	ctx context.Context, userID, id uuid.UUID, change func(*database.Tx, *model.Document) error,
 ) (model.Document, error) {
 	return record.Modify(ctx, s.DB, recordType, userID, id, change)
-}
-
-func describeChange(id uuid.UUID) events.Change {
-	return events.Change{Type: string(recordType), ID: id}
 }

@@ -28,7 +28,7 @@ func (s *Service) ChangeStrokes(ctx context.Context, userID, documentID uuid.UUI
 			return apperror.Invalid("points of stroke %s has %d values, expected x, y and pressure triples", stroke.ID, len(stroke.Points))
 		}
 	}
-	return s.DB.Write(ctx, userID, describeChange(documentID), func(tx *database.Tx) error {
+	return s.DB.Write(ctx, userID, record.NewChange(recordType, documentID), func(tx *database.Tx) error {
 		document, err := record.Find[model.Document](tx.DB, recordType, userID, documentID)
 		if err != nil {
 			return err

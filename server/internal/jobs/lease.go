@@ -32,7 +32,7 @@ type lease struct {
 func acquireLease(ctx context.Context, db *database.DB, job queue.Job) (*lease, error) {
 	id := uuid.New()
 	var counts struct{ RequestCount, AttemptCount int }
-	result := db.Read(ctx).Raw(`UPDATE jobs
+	result := db.WithContext(ctx).Raw(`UPDATE jobs
 		SET attempt_count = attempt_count + 1, lease_id = ?, lease_expires_at = now() + make_interval(secs => ?)
 		WHERE user_id = ? AND kind = ? AND record_id = ? AND `+isRunnableSQL+`
 		RETURNING request_count, attempt_count`,
@@ -48,7 +48,7 @@ func acquireLease(ctx context.Context, db *database.DB, job queue.Job) (*lease, 
 }
 
 func (l *lease) selectRow(ctx context.Context) *gorm.DB {
-	return l.db.Read(ctx).Model(&queue.Job{}).Where("user_id = ? AND lease_id = ?", l.job.UserID, l.id)
+	return l.db.WithContext(ctx).Model(&queue.Job{}).Where("user_id = ? AND lease_id = ?", l.job.UserID, l.id)
 }
 
 // renewUntilLost returns when ctx ends, the row is deleted, or the lease could have expired.

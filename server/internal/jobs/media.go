@@ -17,7 +17,7 @@ const (
 	stagedFileLifetime = time.Hour
 )
 
-func registerMediaJobs(registry *Registry, dependencies deps.Dependencies) error {
+func registerMediaJobs(registry *Registry, dependencies deps.Dependencies) {
 	meetings, documents := meeting.NewService(dependencies), document.NewService(dependencies)
 
 	registry.Handle(meeting.TranscribeJob, Handler{
@@ -45,5 +45,4 @@ func registerMediaJobs(registry *Registry, dependencies deps.Dependencies) error
 	registry.Schedule("remove_staged_files", stagedFileLifetime, func(context.Context) error {
 		return dependencies.Files.RemoveStagedBefore(time.Now().Add(-stagedFileLifetime))
 	})
-	return nil
 }

@@ -15,7 +15,7 @@ const sweepInterval = 2 * time.Second
 func sweepJobs(ctx context.Context, dependencies deps.Dependencies) error {
 	const maxJobsPerQueue = 200
 	var jobs []queue.Job
-	err := dependencies.DB.Read(ctx).Raw(`SELECT * FROM (
+	err := dependencies.DB.WithContext(ctx).Raw(`SELECT * FROM (
 			SELECT *, row_number() OVER (PARTITION BY queue ORDER BY available_at) AS position
 			FROM jobs WHERE `+isRunnableSQL+`
 		) AS runnable WHERE position <= ? ORDER BY available_at`, maxJobsPerQueue).Scan(&jobs).Error

@@ -26,7 +26,8 @@ func NewRegistry(dependencies deps.Dependencies) (*Registry, error) {
 	registry := &Registry{extractor: extractor}
 	registerAccountJobs(registry, dependencies)
 	registerWorkspaceJobs(registry, dependencies)
-	return registry, registerMediaJobs(registry, dependencies)
+	registerMediaJobs(registry, dependencies)
+	return registry, nil
 }
 
 // RunWorker runs the registry's work until ctx ends. Interrupted jobs go back to their queues.

@@ -149,7 +149,7 @@ func TestJobOfAKilledWorkerIsTakenOver(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			f := newWorkerFixture(t)
 			f.enqueueJob(t)
-			require.NoError(t, f.DB.Read(t.Context()).Exec(
+			require.NoError(t, f.DB.WithContext(t.Context()).Exec(
 				"UPDATE jobs SET attempt_count = ?, lease_id = ?, lease_expires_at = now()", testCase.attemptCount, uuid.New()).Error)
 
 			f.startWorker(t, succeed)
@@ -183,7 +183,7 @@ func TestDeletingTheUserCancelsItsRunningJob(t *testing.T) {
 	f.enqueueJob(t)
 	f.waitForStart(t)
 
-	require.NoError(t, f.DB.Read(t.Context()).Exec("DELETE FROM users").Error)
+	require.NoError(t, f.DB.WithContext(t.Context()).Exec("DELETE FROM users").Error)
 
 	testutil.WaitUntil(t, "the job is cancelled", isCancelled.Load)
 }

@@ -23,10 +23,10 @@ const (
 	MaxAudioDuration = 6 * time.Hour
 )
 
-// overdraftMinutes is how far past its limit an account can be when it uploads a meeting that
+// maxOverageMinutes is how far past its limit an account can be when it uploads a meeting that
 // began under the limit. It covers a longest recording made at the same time on another
 // device, and keeps meetings that were created in advance from lifting the limit.
-const overdraftMinutes = int(MaxAudioDuration/time.Minute) + 1
+const maxOverageMinutes = int(MaxAudioDuration/time.Minute) + 1
 
 // StoreAudio keeps a meeting's recording, counts its minutes and queues its transcription.
 // Once the meeting has audio, another upload changes nothing.
@@ -101,7 +101,7 @@ func (s *Service) refuseAudio(
 
 // chargeMinutes counts every started minute. A recording is accepted whole or refused whole.
 func chargeMinutes(tx *database.Tx, meeting model.Meeting, now time.Time) error {
-	isCovered, err := hasMinutesLeft(tx, now, overdraftMinutes)
+	isCovered, err := hasMinutesLeft(tx, now, maxOverageMinutes)
 	if err != nil {
 		return err
 	}

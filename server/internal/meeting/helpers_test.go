@@ -96,7 +96,7 @@ func synthesizeAudio(t *testing.T, fileName string, sources ...string) []byte {
 
 func synthesizeSilence(t *testing.T, seconds int) []byte {
 	t.Helper()
-	return synthesizeAudio(t, "silence.flac", speechtest.Silence(seconds))
+	return synthesizeAudio(t, "silence.flac", speechtest.NewSilenceSource(seconds))
 }
 
 // buildSparseWAV returns hours of 8-bit audio in a few hundred kilobytes, at ten samples a second.

@@ -9,7 +9,6 @@ import (
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/database"
 	"daymark/server/internal/deps"
-	"daymark/server/internal/events"
 	"daymark/server/internal/model"
 	"daymark/server/internal/record"
 	"daymark/server/internal/workspace"
@@ -25,6 +24,11 @@ type Service struct {
 // NewService returns a Service.
 func NewService(dependencies deps.Dependencies) *Service {
 	return &Service{Dependencies: dependencies}
+}
+
+// List returns one page of meetings in id order.
+func (s *Service) List(ctx context.Context, userID uuid.UUID, params openapi.ListMeetingsParams) ([]model.Meeting, error) {
+	return record.ListPage[model.Meeting](s.DB.WithContext(ctx), userID, params.Limit, params.After)
 }
 
 // Create stores a meeting that has just begun; an existing id changes nothing.
@@ -67,7 +71,7 @@ func (s *Service) SaveNotes(ctx context.Context, userID, id uuid.UUID, edit open
 
 // Delete removes a meeting with its audio, transcript and mentions. Its minutes stay counted.
 func (s *Service) Delete(ctx context.Context, userID, id uuid.UUID) error {
-	err := s.DB.Write(ctx, userID, events.Change{Type: string(recordType), ID: id}, func(tx *database.Tx) error {
+	err := s.DB.Write(ctx, userID, record.NewChange(recordType, id), func(tx *database.Tx) error {
 		if err := record.Delete(tx, recordType, id); err != nil {
 			return err
 		}
@@ -84,7 +88,7 @@ func (s *Service) Delete(ctx context.Context, userID, id uuid.UUID) error {
 }
 
 func (s *Service) find(ctx context.Context, userID, id uuid.UUID) (model.Meeting, error) {
-	return record.Find[model.Meeting](s.DB.Read(ctx), recordType, userID, id)
+	return record.Find[model.Meeting](s.DB.WithContext(ctx), recordType, userID, id)
 }
 
 // modify saves the meeting as change leaves it, unless change returns an error.

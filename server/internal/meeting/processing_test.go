@@ -26,9 +26,9 @@ func createAccountWithWorker(t *testing.T) account {
 func TestSpokenMeetingYieldsMinutesThatCiteTheAudio(t *testing.T) {
 	user := createAccountWithWorker(t)
 	audio := synthesizeAudio(t, "meeting.aac",
-		speechtest.Speak("Today we need to talk about the launch of the new website."), speechtest.Silence(5),
-		speechtest.Speak("We agreed to launch the website next month."), speechtest.Silence(5),
-		speechtest.Speak("I will send the budget to Sarah by Friday."))
+		speechtest.NewSpeechSource("Today we need to talk about the launch of the new website."), speechtest.NewSilenceSource(5),
+		speechtest.NewSpeechSource("We agreed to launch the website next month."), speechtest.NewSilenceSource(5),
+		speechtest.NewSpeechSource("I will send the budget to Sarah by Friday."))
 
 	user.uploadAudio(t, user.createMeeting(t), audio).RequireSuccess(t)
 

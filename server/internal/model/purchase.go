@@ -6,7 +6,7 @@ import (
 	"github.com/google/uuid"
 )
 
-// Store is the shop that sold a subscription.
+// Store is the app store that sold a subscription.
 type Store string
 
 // The stores.

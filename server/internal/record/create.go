@@ -7,7 +7,6 @@ import (
 
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/database"
-	"daymark/server/internal/events"
 )
 
 // Create passes a new record to initialize under the user's lock, and saves it.
@@ -20,7 +19,7 @@ func Create[T any, Pointer interface {
 	initialize func(tx *database.Tx, row Pointer) error,
 ) (T, error) {
 	var row T
-	err := db.Write(ctx, userID, events.Change{Type: string(recordType), ID: id}, func(tx *database.Tx) (err error) {
+	err := db.Write(ctx, userID, NewChange(recordType, id), func(tx *database.Tx) (err error) {
 		var exists bool
 		if row, exists, err = FindOptional[T](tx.DB, recordType, userID, id); err != nil {
 			return err

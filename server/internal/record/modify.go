@@ -7,7 +7,6 @@ import (
 
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/database"
-	"daymark/server/internal/events"
 )
 
 // Modify finds one record under the user's lock, passes it to change, and saves it.
@@ -20,7 +19,7 @@ func Modify[T any, Pointer interface {
 	change func(tx *database.Tx, row Pointer) error,
 ) (T, error) {
 	var row T
-	err := db.Write(ctx, userID, events.Change{Type: string(recordType), ID: id}, func(tx *database.Tx) (err error) {
+	err := db.Write(ctx, userID, NewChange(recordType, id), func(tx *database.Tx) (err error) {
 		if row, err = Find[T](tx.DB, recordType, userID, id); err != nil {
 			return err
 		}
@@ -30,21 +29,4 @@ func Modify[T any, Pointer interface {
 		return Save(tx, Pointer(&row))
 	})
 	return row, err
-}
-
-// IgnoreMissing returns nil if err reports a missing record: the job of a deleted record has nothing to do.
-func IgnoreMissing(err error) error {
-	if IsMissing(err) {
-		return nil
-	}
-	return err
-}
-
-// CleanOptionalLine is CleanLine for a field of a patch, where nil means no change.
-func CleanOptionalLine(field string, text *string) (*string, error) {
-	if text == nil {
-		return nil, nil
-	}
-	cleaned, err := CleanLine(field, *text)
-	return &cleaned, err
 }

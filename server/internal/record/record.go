@@ -13,6 +13,7 @@ import (
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/database"
+	"daymark/server/internal/events"
 	"daymark/server/internal/model"
 )
 
@@ -55,9 +56,12 @@ func FindOptional[T any](db *gorm.DB, recordType openapi.RecordType, userID, id 
 	return row, false, nil
 }
 
-// IsMissing reports whether err is the CodeDeleted or CodeNotFound error of Find.
-func IsMissing(err error) bool {
-	return apperror.HasCode(err, apperror.CodeDeleted) || apperror.HasCode(err, apperror.CodeNotFound)
+// IgnoreMissing returns nil for the CodeDeleted and CodeNotFound errors of Find: the job of a deleted record has nothing to do.
+func IgnoreMissing(err error) error {
+	if apperror.HasCode(err, apperror.CodeDeleted) || apperror.HasCode(err, apperror.CodeNotFound) {
+		return nil
+	}
+	return err
 }
 
 // GetPageSize returns the value of a limit parameter, or its default.
@@ -96,6 +100,11 @@ func Save[T Row](tx *database.Tx, rows ...T) error {
 		}
 	}
 	return nil
+}
+
+// NewChange returns the event that announces a write to one record.
+func NewChange(recordType openapi.RecordType, id uuid.UUID) events.Change {
+	return events.Change{Type: string(recordType), ID: id}
 }
 
 // NewIDArray returns ids as one parameter, for a condition such as "id = ANY(?)".

@@ -15,3 +15,12 @@ func CleanLine(field, text string) (string, error) {
 	}
 	return cleaned, nil
 }
+
+// CleanOptionalLine is CleanLine for a field of a patch, where nil means no change.
+func CleanOptionalLine(field string, text *string) (*string, error) {
+	if text == nil {
+		return nil, nil
+	}
+	cleaned, err := CleanLine(field, *text)
+	return &cleaned, err
+}

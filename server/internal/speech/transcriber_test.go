@@ -38,7 +38,7 @@ func truncateToHalf(t *testing.T, path string) {
 
 func TestSegmentsAreTimedFromFirstMinuteToLast(t *testing.T) {
 	path := speechtest.WriteAudio(t, "meeting.wav",
-		speechtest.Speak("We should review the budget."), speechtest.Silence(300), speechtest.Speak("Thank you all for coming."))
+		speechtest.NewSpeechSource("We should review the budget."), speechtest.NewSilenceSource(300), speechtest.NewSpeechSource("Thank you all for coming."))
 
 	segments := transcribeFile(t, path)
 
@@ -50,7 +50,7 @@ func TestSegmentsAreTimedFromFirstMinuteToLast(t *testing.T) {
 }
 
 func TestQuietSpeechIsTranscribed(t *testing.T) {
-	path := speechtest.WriteAudio(t, "quiet.aac", speechtest.Speak("We should review the budget.")+",volume=-36dB")
+	path := speechtest.WriteAudio(t, "quiet.aac", speechtest.NewSpeechSource("We should review the budget.")+",volume=-36dB")
 
 	segments := transcribeFile(t, path)
 
@@ -60,7 +60,7 @@ func TestQuietSpeechIsTranscribed(t *testing.T) {
 
 func TestAudioWithoutSpeechGivesNoText(t *testing.T) {
 	cases := map[string]string{
-		"ten minutes of silence": speechtest.Silence(600),
+		"ten minutes of silence": speechtest.NewSilenceSource(600),
 		"ten minutes of noise":   "anoisesrc=r=16000:d=600:c=pink:a=0.05:seed=1",
 		"rumble":                 "anoisesrc=r=16000:d=60:c=brown:a=0.3:seed=2",
 		"mains hum":              "sine=r=16000:d=60:f=100",
@@ -74,7 +74,7 @@ func TestAudioWithoutSpeechGivesNoText(t *testing.T) {
 }
 
 func TestRecordingCutOffByCrashKeepsItsBeginning(t *testing.T) {
-	path := speechtest.WriteAudio(t, "killed.aac", speechtest.Speak("We should review the budget."), "anoisesrc=r=16000:d=10:a=0.001")
+	path := speechtest.WriteAudio(t, "killed.aac", speechtest.NewSpeechSource("We should review the budget."), "anoisesrc=r=16000:d=10:a=0.001")
 	truncateToHalf(t, path)
 
 	segments := transcribeFile(t, path)
@@ -85,7 +85,7 @@ func TestRecordingCutOffByCrashKeepsItsBeginning(t *testing.T) {
 
 func TestCancellationStopsTranscription(t *testing.T) {
 	transcriber := speech.NewTranscriber(speechtest.RequireEngine(t))
-	path := speechtest.WriteAudio(t, "long.wav", speechtest.Silence(600))
+	path := speechtest.WriteAudio(t, "long.wav", speechtest.NewSilenceSource(600))
 	ctx, cancel := context.WithCancel(t.Context())
 	lastSeconds := 0.0
 
@@ -102,7 +102,7 @@ func TestCancellationStopsTranscription(t *testing.T) {
 func TestEngineFailureNamesModelDirectory(t *testing.T) {
 	config := speechtest.RequireEngine(t)
 	config.ModelDirectory = t.TempDir()
-	path := speechtest.WriteAudio(t, "short.wav", speechtest.Silence(1))
+	path := speechtest.WriteAudio(t, "short.wav", speechtest.NewSilenceSource(1))
 
 	err := speech.NewTranscriber(config).Transcribe(t.Context(), []string{path}, func(speech.Result) error { return nil })
 
@@ -145,7 +145,7 @@ func TestMeasureAudioIgnoresDurationInHeader(t *testing.T) {
 }
 
 func TestMeasureAudioRefusesOtherFiles(t *testing.T) {
-	audioPath := speechtest.WriteAudio(t, "other.wav", speechtest.Silence(1))
+	audioPath := speechtest.WriteAudio(t, "other.wav", speechtest.NewSilenceSource(1))
 	cases := map[string]string{
 		"empty":    "",
 		"text":     strings.Join(slices.Repeat([]string{"meeting notes"}, 100), "\n"),

@@ -64,7 +64,7 @@ func OpenDependencies(t testing.TB, settings config.Config) deps.Dependencies {
 func CreateUser(t testing.TB, db *database.DB) model.User {
 	t.Helper()
 	user := model.NewUser(uuid.NewString()+"@example.com", "UTC", time.Now().UTC().Truncate(time.Microsecond))
-	require.NoError(t, db.Read(t.Context()).Create(&user).Error)
+	require.NoError(t, db.WithContext(t.Context()).Create(&user).Error)
 	return user
 }
 
@@ -72,7 +72,7 @@ func CreateUser(t testing.TB, db *database.DB) model.User {
 func ListJobs(t testing.TB, db *database.DB) []queue.Job {
 	t.Helper()
 	var jobs []queue.Job
-	require.NoError(t, db.Read(t.Context()).Order("available_at").Find(&jobs).Error)
+	require.NoError(t, db.WithContext(t.Context()).Order("available_at").Find(&jobs).Error)
 	return jobs
 }
 

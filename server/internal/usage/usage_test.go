@@ -14,7 +14,7 @@ import (
 var endOfJanuary = time.Date(2027, 1, 31, 20, 0, 0, 0, time.UTC)
 
 func TestMonthIsInTheUsersTimeZone(t *testing.T) {
-	db := testutil.NewDependencies(t).DB.Read(t.Context())
+	db := testutil.NewDependencies(t).DB.WithContext(t.Context())
 
 	current, err := Get(db, model.User{TimeZone: "Asia/Singapore"}, endOfJanuary)
 
@@ -23,7 +23,7 @@ func TestMonthIsInTheUsersTimeZone(t *testing.T) {
 }
 
 func TestLimitsFollowTheActivePlan(t *testing.T) {
-	db := testutil.NewDependencies(t).DB.Read(t.Context())
+	db := testutil.NewDependencies(t).DB.WithContext(t.Context())
 	cases := map[string]struct {
 		user                     model.User
 		minuteLimit, digestLimit *int

@@ -29,7 +29,7 @@ func (s *Service) CloseDays(ctx context.Context) error {
 	}
 	// No time zone is more than one calendar day ahead of UTC.
 	latestToday := model.GetLocalDate(now, time.UTC).AddDate(0, 0, 1)
-	err := selectChangedNotes(s.db.Read(ctx), latestToday, now).Joins("JOIN users ON users.id = user_id").
+	err := selectChangedNotes(s.db.WithContext(ctx), latestToday, now).Joins("JOIN users ON users.id = user_id").
 		Select("user_id, time_zone, min(date) AS oldest_date").Group("user_id, time_zone").Scan(&candidates).Error
 	if err != nil {
 		return fmt.Errorf("list users with changed notes: %w", err)
@@ -52,7 +52,7 @@ func (s *Service) CloseDays(ctx context.Context) error {
 func (s *Service) enqueueChangedNotes(ctx context.Context, userID uuid.UUID, today, now time.Time) error {
 	// The rest wait for the next run, so that one user's backlog does not fill the queue.
 	const maxNoteCount = 200
-	return s.db.Write(ctx, userID, newChange(openapi.RecordTypeNotes, uuid.Nil), func(tx *database.Tx) error {
+	return s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeNotes, uuid.Nil), func(tx *database.Tx) error {
 		var notes []*model.Note
 		err := selectChangedNotes(tx.DB, today, now).Where("user_id = ?", userID).Order("date").Limit(maxNoteCount).Find(&notes).Error
 		if err != nil {

@@ -27,7 +27,7 @@ func newClosingDependencies(t *testing.T) deps.Dependencies {
 
 func createUserWithNote(t *testing.T, dependencies deps.Dependencies, timeZone string, idleDuration time.Duration) uuid.UUID {
 	user := testutil.CreateUser(t, dependencies.DB)
-	require.NoError(t, dependencies.DB.Read(t.Context()).Model(&user).Update("time_zone", timeZone).Error)
+	require.NoError(t, dependencies.DB.WithContext(t.Context()).Model(&user).Update("time_zone", timeZone).Error)
 	date := time.Date(2027, 1, 11, 0, 0, 0, 0, time.UTC)
 	_, err := NewService(dependencies).SaveNote(t.Context(), user.ID, model.GetNoteID(user.ID, date), openapi.NoteEdit{
 		Date: types.Date{Time: date}, ContentHTML: "<p>text</p>", UpdatedAt: closingTime.Add(-idleDuration), Sequence: 1,
@@ -68,6 +68,6 @@ func TestCloseOfDayQueuesANoteOnceWithSeveralWorkers(t *testing.T) {
 	group.Wait()
 
 	var requestCounts []int
-	require.NoError(t, dependencies.DB.Read(t.Context()).Table("jobs").Pluck("request_count", &requestCounts).Error)
+	require.NoError(t, dependencies.DB.WithContext(t.Context()).Table("jobs").Pluck("request_count", &requestCounts).Error)
 	assert.Equal(t, []int{1}, requestCounts)
 }

@@ -24,20 +24,20 @@ const (
 
 // ListEntities returns one page of entities in id order.
 func (s *Service) ListEntities(ctx context.Context, userID uuid.UUID, params openapi.ListEntitiesParams) ([]model.Entity, error) {
-	return record.ListPage[model.Entity](s.db.Read(ctx), userID, params.Limit, params.After)
+	return record.ListPage[model.Entity](s.db.WithContext(ctx), userID, params.Limit, params.After)
 }
 
 // ListMentions returns one page of an entity's mentions in id order.
 func (s *Service) ListMentions(ctx context.Context, userID, entityID uuid.UUID, params openapi.ListMentionsParams) ([]model.Mention, error) {
-	if _, err := record.Find[model.Entity](s.db.Read(ctx), openapi.RecordTypeEntities, userID, entityID); err != nil {
+	if _, err := record.Find[model.Entity](s.db.WithContext(ctx), openapi.RecordTypeEntities, userID, entityID); err != nil {
 		return nil, err
 	}
-	return record.ListPage[model.Mention](s.db.Read(ctx).Where("entity_id = ?", entityID), userID, params.Limit, params.After)
+	return record.ListPage[model.Mention](s.db.WithContext(ctx).Where("entity_id = ?", entityID), userID, params.Limit, params.After)
 }
 
 // CreateEntity adds an entity. If one of that kind has the name, id becomes one of its merged ids.
 func (s *Service) CreateEntity(ctx context.Context, userID, id uuid.UUID, input openapi.NewEntity) (entity model.Entity, err error) {
-	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
+	err = s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
 		entity, err = AddEntity(tx, id, input, s.now())
 		return err
 	})
@@ -75,7 +75,7 @@ func AddEntity(tx *database.Tx, id uuid.UUID, input openapi.NewEntity, now time.
 
 // UpdateEntity applies patch. A rename keeps the old name as an alias.
 func (s *Service) UpdateEntity(ctx context.Context, userID, id uuid.UUID, patch openapi.EntityPatch) (entity model.Entity, err error) {
-	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
+	err = s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
 		if entity, err = record.Find[model.Entity](tx.DB, openapi.RecordTypeEntities, userID, id); err != nil {
 			return err
 		}
@@ -132,7 +132,7 @@ func applyNames(entity *model.Entity, patch openapi.EntityPatch, writer model.Fi
 
 // DeleteEntity deletes an entity and its mentions, and unlinks it from tasks.
 func (s *Service) DeleteEntity(ctx context.Context, userID, id uuid.UUID) error {
-	return s.db.Write(ctx, userID, newChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
+	return s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
 		entity, err := record.Find[model.Entity](tx.DB, openapi.RecordTypeEntities, userID, id)
 		if apperror.HasCode(err, apperror.CodeDeleted) {
 			return database.ErrNoChange

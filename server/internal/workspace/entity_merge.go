@@ -17,7 +17,7 @@ import (
 
 // MergeEntity merges the entity id into targetID and returns the survivor. Either id may be a merged one.
 func (s *Service) MergeEntity(ctx context.Context, userID, id, targetID uuid.UUID) (survivor model.Entity, err error) {
-	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
+	err = s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
 		merged, err := findSurvivor(tx, id)
 		if err != nil {
 			return err

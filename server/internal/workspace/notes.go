@@ -16,12 +16,12 @@ import (
 
 // GetNote returns one note.
 func (s *Service) GetNote(ctx context.Context, userID, id uuid.UUID) (model.Note, error) {
-	return record.Find[model.Note](s.db.Read(ctx), openapi.RecordTypeNotes, userID, id)
+	return record.Find[model.Note](s.db.WithContext(ctx), openapi.RecordTypeNotes, userID, id)
 }
 
 // ListNotes returns one page of notes, newest first, without their merge state.
 func (s *Service) ListNotes(ctx context.Context, userID uuid.UUID, params openapi.ListNotesParams) ([]model.Note, error) {
-	query := s.db.Read(ctx).Select("id, date, content_html, updated_at, processed_at, process_state").
+	query := s.db.WithContext(ctx).Select("id, date, content_html, updated_at, processed_at, process_state").
 		Where("user_id = ?", userID).Order("date DESC").Limit(record.GetPageSize(params.Limit))
 	if params.Before != nil {
 		query = query.Where("date < ?", params.Before.Time)
@@ -38,7 +38,7 @@ func (s *Service) SaveNote(ctx context.Context, userID, id uuid.UUID, edit opena
 	if id != model.GetNoteID(userID, edit.Date.Time) {
 		return note, apperror.Invalid("id must be the version 5 UUID of date %s in the namespace of the user's id", edit.Date)
 	}
-	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeNotes, id), func(tx *database.Tx) error {
+	err = s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeNotes, id), func(tx *database.Tx) error {
 		var exists bool
 		if note, exists, err = record.FindOptional[model.Note](tx.DB, openapi.RecordTypeNotes, userID, id); err != nil {
 			return err

@@ -3,12 +3,8 @@ package workspace
 import (
 	"time"
 
-	"github.com/google/uuid"
-
-	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/database"
 	"daymark/server/internal/deps"
-	"daymark/server/internal/events"
 	"daymark/server/internal/queue"
 )
 
@@ -22,8 +18,4 @@ type Service struct {
 // NewService returns a Service.
 func NewService(dependencies deps.Dependencies) *Service {
 	return &Service{db: dependencies.DB, queue: dependencies.Queue, now: dependencies.Now}
-}
-
-func newChange(recordType openapi.RecordType, id uuid.UUID) events.Change {
-	return events.Change{Type: string(recordType), ID: id}
 }

@@ -32,12 +32,12 @@ const (
 func (s *Service) ListTasks(ctx context.Context, userID uuid.UUID, params openapi.ListTasksParams) ([]model.Task, error) {
 	const columns = `id, title, due_date, urgency, project_id, person_ids, completed_at, source_type,
 		source_id, source_date, source_block_id, source_offset_ms, source_text, created_at`
-	return record.ListPage[model.Task](s.db.Read(ctx).Select(columns), userID, params.Limit, params.After)
+	return record.ListPage[model.Task](s.db.WithContext(ctx).Select(columns), userID, params.Limit, params.After)
 }
 
 // CreateTask adds a manual task, or returns the task that already has id.
 func (s *Service) CreateTask(ctx context.Context, userID, id uuid.UUID, input openapi.NewTask) (task model.Task, err error) {
-	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeTasks, id), func(tx *database.Tx) error {
+	err = s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeTasks, id), func(tx *database.Tx) error {
 		now := s.now()
 		task = model.Task{
 			Record:  model.Record{UserID: userID, ID: id, Version: tx.Version},
@@ -110,7 +110,7 @@ func (s *Service) RestoreTask(ctx context.Context, userID, id uuid.UUID) (model.
 
 // changeTask loads a task, deleted or not, and saves it after change.
 func (s *Service) changeTask(ctx context.Context, userID, id uuid.UUID, change func(*database.Tx, *model.Task) error) (task model.Task, err error) {
-	err = s.db.Write(ctx, userID, newChange(openapi.RecordTypeTasks, id), func(tx *database.Tx) error {
+	err = s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeTasks, id), func(tx *database.Tx) error {
 		if task, err = record.Find[model.Task](tx.Unscoped(), openapi.RecordTypeTasks, userID, id); err != nil {
 			return err
 		}

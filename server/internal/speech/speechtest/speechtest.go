@@ -38,11 +38,13 @@ func RequireEngine(t *testing.T) speech.Config {
 	return config
 }
 
-// Speak returns an audio source that speaks text, which must not contain an apostrophe.
-func Speak(text string) string { return "flite=voice=rms:text='" + text + "'" }
+// NewSpeechSource returns an audio source that speaks text, which must not contain an apostrophe.
+func NewSpeechSource(text string) string { return "flite=voice=rms:text='" + text + "'" }
 
-// Silence returns an audio source of digital silence.
-func Silence(seconds int) string { return fmt.Sprintf("anullsrc=r=16000:cl=mono:d=%d", seconds) }
+// NewSilenceSource returns an audio source of digital silence.
+func NewSilenceSource(seconds int) string {
+	return fmt.Sprintf("anullsrc=r=16000:cl=mono:d=%d", seconds)
+}
 
 // WriteAudio joins ffmpeg audio sources into a file whose format follows from fileName.
 func WriteAudio(t *testing.T, fileName string, sources ...string) string {
