@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { project, type ProjectObject } from 'xcode';
-import { findAll, listFiles, readText } from './projectFiles';
+import { findAll, listFiles, readAll, readText } from './projectFiles';
 
 const PROJECT_PATH = 'ios/Daymark.xcodeproj/project.pbxproj';
 const BUNDLE_IDS = {
@@ -98,6 +98,20 @@ test("the app's resources exist", () => {
   for (const path of listPhaseFiles('Daymark', 'PBXResourcesBuildPhase')) {
     assert.ok(existsSync(path), `${path} is missing`);
   }
+});
+
+test('the scene manifest names a scene delegate class', () => {
+  const manifest = readPlist(
+    'ios/Daymark/Info.plist',
+  ).UIApplicationSceneManifest;
+  const [{ UISceneDelegateClassName }] =
+    manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const [className] = findAll(
+    readAll('ios/Daymark/*.swift'),
+    /class (\w+):.*UIWindowSceneDelegate/,
+  );
+
+  assert.equal(UISceneDelegateClassName, `$(PRODUCT_MODULE_NAME).${className}`);
 });
 
 test('each requested permission has a usage string and a pod handler', () => {
