@@ -29,6 +29,8 @@ beforeEach(() =>
   jest.mocked(notifee.getInitialNotification).mockResolvedValue(null),
 );
 
+afterEach(() => jest.useRealTimers());
+
 test('the launch URL waits for a listener and is delivered once', async () => {
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('daymark://tasks');
   const adapter = createLinks();
@@ -62,6 +64,23 @@ test('a press reported as an event and as the initial notification arrives once'
     type: EventType.PRESS,
     detail: { notification },
   });
+  await adapter.deliverLaunchUrls();
+
+  expect(collectUrls(adapter)).toEqual(['daymark://focus']);
+});
+
+test('an earlier press is not repeated when the root view mounts again', async () => {
+  jest.useFakeTimers();
+  jest
+    .mocked(notifee.getInitialNotification)
+    .mockResolvedValue({ notification, pressAction: { id: 'default' } });
+  const adapter = createLinks();
+  await emitEvent(notifee.onForegroundEvent, {
+    type: EventType.PRESS,
+    detail: { notification },
+  });
+
+  jest.advanceTimersByTime(60_000);
   await adapter.deliverLaunchUrls();
 
   expect(collectUrls(adapter)).toEqual(['daymark://focus']);

@@ -57,7 +57,11 @@ export function createLinks() {
   async function deliverLaunchUrls() {
     deliverUrl(await Linking.getInitialURL());
     deliverShortcut(await popInitialAction());
-    deliverPress((await notifee.getInitialNotification())?.notification);
+    // On Android, a press that reached a running app stays the initial notification until it is read.
+    const notification = (await notifee.getInitialNotification())?.notification;
+    if (notification?.id !== lastPress.id) {
+      deliverPress(notification);
+    }
   }
 
   const links: Links = {
