@@ -1,3 +1,4 @@
+import type { Locator, Page } from '@playwright/test';
 import {
   addDays,
   dragRow,
@@ -11,10 +12,15 @@ import {
 import { openDemoAccount } from './demoAccount';
 import { captureScene, isTablet } from './scene';
 
+/** Excludes the rows of the covered Today tab, which lists the tasks due on a tablet. */
+function getTaskRows(page: Page): Locator {
+  return page.getByTestId('task-row').filter({ has: page.getByRole('button') });
+}
+
 test('tasks: views', async ({ page }) => {
   await signIn(page, await openDemoAccount());
   await openDestination(page, 'Tasks');
-  await expect(page.getByTestId('task-row').last()).toBeVisible();
+  await expect(getTaskRows(page).last()).toBeVisible();
   await captureScene(page, 'tasks-day');
   await page.getByRole('tab', { name: 'Urgency' }).click();
   await captureScene(page, 'tasks-urgency');
@@ -23,7 +29,7 @@ test('tasks: views', async ({ page }) => {
   await getButton(page, 'Show completed').click();
   await captureScene(page, 'tasks-completed');
   await getButton(page, 'Show open tasks').click();
-  await page.getByTestId('task-row').getByRole('button').first().click();
+  await getTaskRows(page).getByRole('button').first().click();
   await captureScene(page, 'tasks-detail');
   await getButton(page, /^People/).click();
   await captureScene(page, 'tasks-people');
@@ -64,15 +70,13 @@ test('tasks: long names and swipes', async ({ page, account }) => {
   });
   await signIn(page, account);
   await openDestination(page, 'Tasks');
-  const row = page
-    .getByTestId('task-row')
-    .filter({ hasText: 'Water the plants' });
+  const row = getTaskRows(page).filter({ hasText: 'Water the plants' });
   await dragRow(row, -0.5, { isReleased: false });
   await captureScene(page, 'tasks-swipe');
   await page.mouse.up();
   await captureScene(page, 'tasks-reschedule');
   await getButton(page, 'Tomorrow').click();
-  await page.getByTestId('task-row').getByRole('button').first().click();
+  await getTaskRows(page).getByRole('button').first().click();
   await captureScene(page, 'tasks-detail-long');
 });
 
