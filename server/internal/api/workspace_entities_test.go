@@ -143,6 +143,15 @@ func TestDeletedEntityLosesItsLinksAndIsNotRecreated(t *testing.T) {
 	}
 }
 
+func TestDeletedPersonIsNotRecreatedByFirstName(t *testing.T) {
+	phone := startDevice(t)
+	phone.deleteRecord("entities", phone.createEntity("person", "Ana Ruiz").ID)
+
+	processed := phone.processNote(noteDate, renderParagraph("a", "Met Ana for lunch."))
+
+	assert.Empty(t, processed.Entities)
+}
+
 func TestDeletingASentenceRemovesItsMentions(t *testing.T) {
 	phone := startDevice(t)
 	before := phone.processNote(noteDate, renderParagraph("a", "Met Ana Ruiz."))

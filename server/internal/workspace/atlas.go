@@ -3,6 +3,7 @@ package workspace
 import (
 	"fmt"
 	"slices"
+	"strings"
 	"time"
 	"unicode/utf8"
 
@@ -119,7 +120,13 @@ func (a *atlas) addEntity(entity *model.Entity) {
 		return
 	}
 	a.entitiesByID[entity.ID] = entity
-	for _, name := range entity.ListNames() {
+	names := entity.ListNames()
+	if entity.DeletedAt.Valid && entity.Kind == openapi.EntityKindPerson {
+		// Notes that named the person by first name would otherwise bring them back under that name.
+		firstName, _, _ := strings.Cut(entity.Name, " ")
+		names = append(names, firstName)
+	}
+	for _, name := range names {
 		key := normalizeName(name)
 		if current, exists := a.entitiesByName[key]; !exists || current.DeletedAt.Valid {
 			a.entitiesByName[key] = entity
