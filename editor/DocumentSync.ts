@@ -8,7 +8,7 @@ import { REMOTE_META } from './extensions/sizeLimit';
 import { parseDocument, serializeDocument } from './noteDocument';
 import { patchDocument } from './patchDocument';
 
-type LoadMessage = Extract<HostMessage, { type: 'load' }>;
+export type LoadMessage = Extract<HostMessage, { type: 'load' }>;
 type ReplaceMessage = Extract<HostMessage, { type: 'replace' }>;
 
 /** The page's half of saving: reports every local change, and applies the app's HTML when that loses no input. */
@@ -31,7 +31,11 @@ export class DocumentSync {
     return this.session?.html === '';
   }
 
-  load({ sessionId, html }: LoadMessage) {
+  /** `decorate` adds decorations to the new state before it is first drawn. */
+  load(
+    { sessionId, html }: LoadMessage,
+    decorate: (state: EditorState) => EditorState,
+  ) {
     const { editor } = this;
     if (editor.view.composing) {
       editor.view.dom.blur();
@@ -39,11 +43,13 @@ export class DocumentSync {
     const doc = parseDocument(editor.schema, html);
     // A new state has an empty undo history, so undo cannot bring in another document's text.
     editor.view.updateState(
-      EditorState.create({
-        doc,
-        plugins: editor.state.plugins,
-        selection: Selection.atEnd(doc),
-      }),
+      decorate(
+        EditorState.create({
+          doc,
+          plugins: editor.state.plugins,
+          selection: Selection.atEnd(doc),
+        }),
+      ),
     );
     editor.setEditable(true, false);
     this.session = { id: sessionId, revision: 0, html };

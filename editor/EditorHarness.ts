@@ -9,7 +9,10 @@ import {
   EditorBridge,
   type PageRequest,
 } from '../src/components/richText/EditorBridge';
-import type { RichTextChange } from '../src/components/richText/EditSession';
+import type {
+  RichTextChange,
+  RichTextDocument,
+} from '../src/components/richText/EditSession';
 import { EditorPage } from './EditorPage';
 import { serializeDocument } from './noteDocument';
 
@@ -23,6 +26,12 @@ const LABELS = {
   reminderInvalidTime: 'Invalid',
 };
 
+const NO_ANNOTATIONS: Annotations = {
+  underlines: [],
+  linkedEntities: {},
+  elapsedMinute: null,
+};
+
 /** For tests under jsdom: the real page and the real bridge, joined by queues that the test delivers. */
 export class EditorHarness {
   readonly saves: (RichTextChange & { documentId: string })[] = [];
@@ -30,6 +39,8 @@ export class EditorHarness {
   readonly bridge = new EditorBridge(data => this.pageQueue.push(data));
   private readonly pageQueue: string[] = [];
   private readonly hostQueue: string[] = [];
+  private document: RichTextDocument | null = null;
+  private annotations = NO_ANNOTATIONS;
   private page = this.createPage();
 
   constructor(html = '') {
@@ -55,13 +66,14 @@ export class EditorHarness {
   }
 
   setStoredHtml(html: string, documentId = 'first') {
-    this.bridge.setDocument({
+    this.document = {
       id: documentId,
       html,
       onSave: change => {
         this.saves.push({ ...change, documentId });
       },
-    });
+    };
+    this.bridge.setContent(this.document, this.annotations);
   }
 
   deliverToPage() {
@@ -98,12 +110,8 @@ export class EditorHarness {
   }
 
   annotate(annotations: Partial<Annotations>) {
-    this.bridge.setAnnotations({
-      underlines: [],
-      linkedEntities: {},
-      elapsedMinute: null,
-      ...annotations,
-    });
+    this.annotations = { ...NO_ANNOTATIONS, ...annotations };
+    this.bridge.setContent(this.document, this.annotations);
     this.deliverMessages();
   }
 

@@ -8,7 +8,7 @@ import type {
 import { applyAppearance, flashElement } from './appearance';
 import { insertMention, runCommand, setLink } from './commands';
 import { createEditor } from './createEditor';
-import { DocumentSync } from './DocumentSync';
+import { DocumentSync, type LoadMessage } from './DocumentSync';
 import {
   refreshCursorAnnotations,
   setAnnotations,
@@ -56,10 +56,7 @@ export class EditorPage {
       case 'configure':
         return this.configure(message.configuration);
       case 'load':
-        this.sync.load(message);
-        this.scroller.scrollTop = 0;
-        this.updatePlaceholder();
-        return this.reportStatus();
+        return this.load(message);
       case 'replace':
         this.sync.replace(message);
         return this.updatePlaceholder();
@@ -100,6 +97,20 @@ export class EditorPage {
         },
       },
     });
+  }
+
+  private load(message: LoadMessage) {
+    const { labels } = this;
+    const { annotations } = message;
+    this.deferredAnnotations = null;
+    this.sync.load(message, state =>
+      annotations && labels
+        ? state.apply(setAnnotations(state.tr, annotations, labels))
+        : state,
+    );
+    this.scroller.scrollTop = 0;
+    this.updatePlaceholder();
+    this.reportStatus();
   }
 
   private annotate(annotations: Annotations) {

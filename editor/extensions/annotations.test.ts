@@ -41,6 +41,19 @@ test('underlines in list items and table rows', () => {
   expect(listTexts('.underline')).toEqual(['Ana', 'Bo']);
 });
 
+test('a document is first drawn with its underlines', () => {
+  const harness = new EditorHarness();
+  harness.annotate({ underlines: [createUnderline('Ana')] });
+  const onTransaction = jest.fn();
+  harness.editor.on('transaction', onTransaction);
+
+  harness.setStoredHtml('<p data-id="a">Ana</p>', 'second');
+  harness.deliverMessages();
+
+  expect(listTexts('.underline')).toEqual(['Ana']);
+  expect(onTransaction).not.toHaveBeenCalled();
+});
+
 test('editing a name removes its underline and no other', () => {
   const harness = new EditorHarness(
     '<p data-id="a">Ana</p><p data-id="b">Bo</p><p data-id="c">Cy</p>',

@@ -40,7 +40,6 @@ export class EditSession {
     private readonly send: (message: HostMessage) => void,
   ) {
     this.storedHtml = document.html;
-    send({ type: 'load', sessionId: id, html: document.html });
   }
 
   updateDocument(document: RichTextDocument) {

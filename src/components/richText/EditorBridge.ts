@@ -33,7 +33,7 @@ export class EditorBridge {
   lastInputAt = 0;
   private isPageReady = false;
   private configuration: PageConfiguration | null = null;
-  private annotations: Annotations | null = null;
+  private annotations?: Annotations;
   private document: RichTextDocument | null = null;
   private queuedMessages: HostMessage[] = [];
   private sessionCount = 0;
@@ -56,22 +56,20 @@ export class EditorBridge {
     this.sendConfiguration();
   }
 
-  setAnnotations(annotations: Annotations) {
-    if (JSON.stringify(annotations) !== JSON.stringify(this.annotations)) {
-      this.annotations = annotations;
-      this.sendAnnotations();
-    }
-  }
-
   /** `document` is null while the next one is read from storage. */
-  setDocument(document: RichTextDocument | null) {
+  setContent(document: RichTextDocument | null, annotations: Annotations) {
     const previousId = this.document?.id;
+    const previousAnnotations = this.annotations;
     this.document = document;
-    if (document && document.id === previousId) {
-      this.currentSession?.updateDocument(document);
-    } else {
+    this.annotations = annotations;
+    if (!document || document.id !== previousId) {
       this.currentSession?.close();
       this.startSession();
+      return;
+    }
+    this.currentSession?.updateDocument(document);
+    if (JSON.stringify(annotations) !== JSON.stringify(previousAnnotations)) {
+      this.post({ type: 'annotate', annotations });
     }
   }
 
@@ -142,19 +140,18 @@ export class EditorBridge {
         this.post(message),
       ),
     );
-    this.sendAnnotations();
+    this.post({
+      type: 'load',
+      sessionId: this.sessionCount,
+      html: this.document.html,
+      annotations: this.annotations,
+    });
     this.queuedMessages.splice(0).forEach(message => this.post(message));
   }
 
   private sendConfiguration() {
     if (this.configuration) {
       this.post({ type: 'configure', configuration: this.configuration });
-    }
-  }
-
-  private sendAnnotations() {
-    if (this.annotations) {
-      this.post({ type: 'annotate', annotations: this.annotations });
     }
   }
 

@@ -63,19 +63,24 @@ export function RichTextEditor({
   const { t } = useTranslation(['note', 'common']);
   const { WebViewHost } = usePlatform();
   const { tables } = useWorkspace();
+  const [insertedEntityIds, setInsertedEntityIds] = useState<string[]>([]);
+  const annotations = useAnnotations({
+    document,
+    insertedEntityIds,
+    reminderDate,
+  });
   const { bridge, webViewRef } = useEditorBridge({
     document,
+    annotations,
     label,
     placeholder,
   });
   const isFocused = useStore(bridge.status, status => status.isFocused);
   const href = useStore(bridge.status, status => status.href);
   const [entityCompletion] = useState(() => createEntityCompletion(tables));
-  const [insertedEntityIds, setInsertedEntityIds] = useState<string[]>([]);
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
   const [fullDocumentId, setFullDocumentId] = useState<string>();
   const handleRequest = usePageRequests(() => setFullDocumentId(document?.id));
-  useAnnotations(bridge, { document, insertedEntityIds, reminderDate });
 
   const finishEditing = useCallback(() => {
     bridge.save();

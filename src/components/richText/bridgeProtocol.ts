@@ -84,7 +84,13 @@ const hostMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('configure'),
     configuration: configurationSchema,
   }),
-  z.object({ type: z.literal('load'), sessionId, html: z.string() }),
+  // With its `annotations`, a document is laid out once instead of twice.
+  z.object({
+    type: z.literal('load'),
+    sessionId,
+    html: z.string(),
+    annotations: annotationsSchema.optional(),
+  }),
   // Ignored unless `revision` is the page's current one.
   z.object({
     type: z.literal('replace'),

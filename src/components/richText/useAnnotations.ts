@@ -1,11 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { findLinkedEntityIds } from '../../domain/noteHtml';
 import { getElapsedMinute } from '../../domain/reminders';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useIndexedRecords, useTableSelector, useWorkspace } from '../../store';
 import type { Annotations } from './bridgeProtocol';
-import type { EditorBridge } from './EditorBridge';
 import type { RichTextDocument } from './EditSession';
 
 type Options = {
@@ -15,11 +14,12 @@ type Options = {
   reminderDate: CalendarDate | undefined;
 };
 
-/** Sends the page its underlines, the current names of its entity links, and the time for its reminder chips. */
-export function useAnnotations(
-  bridge: EditorBridge,
-  { document, insertedEntityIds, reminderDate }: Options,
-) {
+/** Returns the page's underlines, the current names of its entity links, and the time for its reminder chips. */
+export function useAnnotations({
+  document,
+  insertedEntityIds,
+  reminderDate,
+}: Options): Annotations {
   const { resolveEntity } = useWorkspace();
   const now = useCurrentMinute();
   const mentions = useIndexedRecords('mentions', 'sourceId', document?.id);
@@ -38,7 +38,7 @@ export function useAnnotations(
     ? getElapsedMinute(reminderDate, new Date(now))
     : null;
 
-  useEffect(() => {
+  return useMemo(() => {
     const annotations: Annotations = {
       underlines: [],
       linkedEntities: {},
@@ -63,13 +63,6 @@ export function useAnnotations(
         };
       }
     });
-    bridge.setAnnotations(annotations);
-  }, [
-    bridge,
-    elapsedMinute,
-    linkedEntities,
-    linkedIds,
-    mentionedEntities,
-    mentions,
-  ]);
+    return annotations;
+  }, [elapsedMinute, linkedEntities, linkedIds, mentionedEntities, mentions]);
 }

@@ -3,17 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { usePlatform, type WebViewHandle } from '../../platform';
 import { fontScaleLimits, useTheme } from '../../theme';
+import type { Annotations } from './bridgeProtocol';
 import { EditorBridge } from './EditorBridge';
 import type { RichTextDocument } from './EditSession';
 
 type Options = {
   document: RichTextDocument | null;
+  annotations: Annotations;
   label: string;
   placeholder: string;
 };
 
 /** Creates the bridge, feeds it the document and the appearance, and saves on leaving the app or unmounting. */
-export function useEditorBridge({ document, label, placeholder }: Options) {
+export function useEditorBridge({
+  document,
+  annotations,
+  label,
+  placeholder,
+}: Options) {
   const { t } = useTranslation('note');
   const { scheme } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -24,7 +31,10 @@ export function useEditorBridge({ document, label, placeholder }: Options) {
   );
 
   // A layout effect, so that no save can run between a render and its stored HTML.
-  useLayoutEffect(() => bridge.setDocument(document), [bridge, document]);
+  useLayoutEffect(
+    () => bridge.setContent(document, annotations),
+    [annotations, bridge, document],
+  );
 
   useLayoutEffect(() => {
     bridge.setConfiguration({
