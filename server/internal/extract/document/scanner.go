@@ -67,7 +67,7 @@ func isConnector(word string, character rune, rest string) bool {
 		return !unicode.IsLower(previous) || !unicode.IsUpper(next)
 	case '/':
 		if strings.EqualFold(word, "w") {
-			return len(rest)-len(strings.TrimLeftFunc(rest, isWordRune)) == 1 && next == 'o'
+			return len(rest)-len(strings.TrimLeftFunc(rest, isWordRune)) == 1 && (next == 'o' || next == 'c')
 		}
 		return len(word) == 1 || unicode.IsDigit(next) || unicode.IsDigit(previous)
 	}

@@ -3,13 +3,20 @@ package duedate
 import (
 	"strings"
 	"time"
-	"unicode"
 )
 
 const monthsPerYear = 12
 
+// monthReference is a month and the index after its last token. A year or a month of 0 is not stated.
+type monthReference struct {
+	year, month, end int
+}
+
 // parseCalendarDate reads a date given by its month or its day number.
 func (p parser) parseCalendarDate(index int) match {
+	if found := p.parseTimestamp(index); found.end > 0 {
+		return found
+	}
 	if found := p.parseMonthDate(index); found.end > 0 {
 		return found
 	}
@@ -19,169 +26,145 @@ func (p parser) parseCalendarDate(index int) match {
 	return p.parseDayOfMonth(index)
 }
 
-// parseMonthDate reads "March 5", "the 5th of March 2027" and "end of March". A month alone is no date.
-func (p parser) parseMonthDate(index int) match {
-	month, day := p.parseMonthAndDay(index)
-	if month == 0 || day.end == 0 {
-		return match{}
+// parseMonth reads "March", "March 2028" and "next month".
+func (p parser) parseMonth(index int) monthReference {
+	if month := months[p.WordAt(index)]; month > 0 {
+		year := p.parseYear(index + 1)
+		return monthReference{year: year.value, month: month, end: max(index+1, year.end)}
 	}
-	year := p.parseYear(day.end)
-	return p.resolveDate(year.value, month, day.value, max(year.end, day.end))
+	phrase := relativeMonths.MatchAt(p.Words, index)
+	if phrase.Class == "next" {
+		first := makeDate(p.today.Year(), int(p.today.Month())+1, 1)
+		return monthReference{year: first.Year(), month: int(first.Month()), end: phrase.End}
+	}
+	return monthReference{end: phrase.End}
 }
 
-// parseMonthAndDay returns day.value 0 for the last day of the month.
-func (p parser) parseMonthAndDay(index int) (month int, day number) {
-	if month = months[p.WordAt(index)]; month > 0 {
-		dayIndex := index + 1
-		if word := p.WordAt(dayIndex); word == "the" || word == "." {
-			dayIndex++
+// parseMonthDate reads a day with its month. The name of a month alone is no date.
+func (p parser) parseMonthDate(index int) match {
+	if year := p.parseYear(index); year.end > 0 && p.Words[index] != "," {
+		monthIndex := weekdayLinks.SkipForward(p.Words, year.end)
+		if found := p.parseDayAfterMonth(monthIndex); found.end > 0 {
+			return p.resolveDate(year.value, int(found.date.Month()), found.date.Day(), found.end)
 		}
-		day = p.parseDayNumber(dayIndex)
-		// "Give April 3 options" and "we may first ask" have a number after a word that is no month.
-		isAmbiguous := p.Tokens[index].Entry.IsGivenName() || p.Tokens[index].Entry.VerbUsage > 0 || p.Words[index] == "may"
-		isClear := p.hasLeadIn(index) || p.endsPhrase(day.end) || p.TokenAt(day.end).IsNumber() ||
-			(day.isOrdinal && p.WordAt(dayIndex) != "first")
-		if isAmbiguous && !isClear {
-			return 0, number{}
-		}
-		return month, day
 	}
-	if p.WordAt(index) == "end" && p.WordAt(index+1) == "of" {
-		return months[p.WordAt(index+2)], number{end: index + 3}
+	if found := p.parseDayAfterMonth(index); found.end > 0 {
+		return found
+	}
+	return p.parseDayBeforeMonth(index)
+}
+
+// parseDayAfterMonth reads "March 5, 2027" and "next month on the 5th". "Next month" alone is its first day.
+func (p parser) parseDayAfterMonth(index int) match {
+	month, isNamed := p.parseMonth(index), months[p.WordAt(index)] > 0
+	if isNamed {
+		month = monthReference{month: month.month, end: index + 1}
+	}
+	if month.end == 0 {
+		return match{}
+	}
+	dayIndex := dayLinks.SkipForward(p.Words, month.end)
+	day := p.parseDayNumber(dayIndex)
+	year := p.parseYear(day.end)
+	// "Give April 3 options" and "we may first ask" have a number after a word that is no month.
+	isAmbiguous := p.Tokens[index].Entry.IsGivenName() || p.Tokens[index].Entry.VerbUsage > 0 || p.Words[index] == "may" || !isNamed || dayIndex > month.end
+	isClear := p.hasLeadIn(index) && dayIndex == month.end || p.endsPhrase(day.end) || p.TokenAt(day.end).IsNumber() || year.end > 0 ||
+		(day.isOrdinal && p.WordAt(dayIndex) != "first")
+	switch {
+	case day.end > 0 && (isClear || !isAmbiguous) && (isNamed || day.isOrdinal):
+		month.year, month.end = max(month.year, year.value), max(day.end, year.end)
+		return p.resolveDayInMonth(month, day.value)
+	case !isNamed && month.month > 0:
+		return p.resolveDayInMonth(month, 1)
+	}
+	return match{}
+}
+
+// parseDayBeforeMonth reads "the 5th of March 2027", "the 5th of next month", "end of March" and "mid-March".
+func (p parser) parseDayBeforeMonth(index int) match {
+	const middleDay = 15
+	if name, isMiddle := strings.CutPrefix(p.WordAt(index), "mid-"); isMiddle && months[name] > 0 {
+		return p.resolveDate(0, months[name], middleDay, index+1)
 	}
 	if p.WordAt(index) == "the" {
 		index++
 	}
-	if day = p.parseDayNumber(index); day.end == 0 {
-		return 0, number{}
+	day := p.parseDayNumber(index)
+	if part := monthParts.MatchAt(p.Words, index); part.Exists() {
+		day = number{value: mustParseInt(part.Class), isOrdinal: true, end: part.End}
 	}
-	if p.WordAt(day.end) == "of" {
-		day.end++
+	if day.end == 0 {
+		return match{}
 	}
-	if p.WordAt(day.end) == "may" && p.TokenAt(day.end+1).Tag == "VB" {
-		return 0, number{}
+	monthIndex := day.end
+	if day.isOrdinal && (p.WordAt(monthIndex) == "day" || p.WordAt(monthIndex) == ",") {
+		monthIndex++
 	}
-	month = months[p.WordAt(day.end)]
-	day.end++
-	return month, day
+	if p.WordAt(monthIndex) == "of" {
+		monthIndex++
+	}
+	isModal := p.WordAt(monthIndex) == "may" && p.TokenAt(monthIndex+1).Tag == "VB"
+	isCount := !day.isOrdinal && monthIndex == day.end && months[p.WordAt(monthIndex)] == 0
+	if isModal || isCount {
+		return match{}
+	}
+	return p.resolveDayInMonth(p.parseMonth(monthIndex), day.value)
 }
 
 // parseDayOfMonth reads "the 15th" as the next such day.
 func (p parser) parseDayOfMonth(index int) match {
+	const maxSmallOrdinal = 9
 	dayIndex := index
 	if p.WordAt(index) == "the" {
 		dayIndex++
 	}
 	day := p.parseDayNumber(dayIndex)
-	if day.end == 0 {
+	if day.end == 0 || !p.endsPhrase(day.end) || p.TokenAt(index-1).Tag == "PRP$" {
 		return match{}
 	}
 	hasArticle, isDigits := dayIndex > index, p.Tokens[dayIndex].IsNumber()
-	if p.WordAt(day.end) == "day" && p.WordAt(day.end+1) == "of" {
-		day.end++
-	}
-	if p.WordAt(day.end) == "of" {
-		if phrase := relativePhrases.MatchAt(p.Words, day.end+1); day.isOrdinal && strings.HasSuffix(phrase.Class, "month") {
-			month := p.resolveRelative(phrase.Class)
-			return p.resolveDate(month.Year(), int(month.Month()), day.value, phrase.End)
-		}
-	}
-	isDay := (isDigits && (day.isOrdinal || hasArticle)) || (day.isOrdinal && hasArticle && (p.hasLeadIn(index) || day.value > 9))
-	if !isDay || !p.endsPhrase(day.end) {
+	isNumeral := isDigits && (day.isOrdinal || hasArticle || p.WordAt(index-1) == "on" && !isHour(p.Words[index]))
+	isSpelled := day.isOrdinal && (day.value > maxSmallOrdinal || hasArticle && p.hasLeadIn(index))
+	if !isNumeral && !isSpelled {
 		return match{}
 	}
-	for offset := range monthsPerYear {
-		date := makeDate(p.today.Year(), int(p.today.Month())+offset, day.value)
-		if date.Day() == day.value && !date.Before(p.today) {
-			return match{date: date, end: day.end}
-		}
-	}
-	return match{}
+	return p.resolveDayInMonth(monthReference{end: day.end}, day.value)
 }
 
-// parseCompactDate reads a date in one token: "2027-03-05", "3/5", "5.3.27" or "Oct2".
-// Two bare numbers are a date only when isExpected, or when no noun follows them.
-func (p parser) parseCompactDate(index int, isExpected bool) match {
-	word := p.WordAt(index)
-	if !strings.ContainsAny(word, "0123456789") {
-		return match{}
-	}
-	values, monthIndex := splitCompactDate(word)
-	year := 0
-	switch {
-	case len(values) == 3 && isYear(values[0]):
-		year, values, monthIndex = values[0], values[1:], max(monthIndex-1, 0)
-	case len(values) == 3 && isYear(values[2]):
-		year, values = values[2], values[:2]
-	case len(values) == 3 && isYear(2000+values[2]) && (isExpected || !strings.Contains(word, ".")):
-		year, values = 2000+values[2], values[:2]
-	case len(values) != 2 || (monthIndex < 0 && !p.isNumericDate(index, values, isExpected)):
-		return match{}
-	}
-	if monthIndex == 1 || (monthIndex < 0 && (values[0] > monthsPerYear || strings.Contains(word, "."))) {
-		return p.resolveDate(year, values[1], values[0], index+1)
-	}
-	return p.resolveDate(year, values[0], values[1], index+1)
-}
-
-// isNumericDate tells "4/22" from the fraction "3/4", the range "4-6", the version "4.2" and "24/7".
-func (p parser) isNumericDate(index int, values []int, isExpected bool) bool {
-	word := p.Words[index]
-	if word == "24/7" || strings.Contains(word, ".") || measures.Has(p.WordAt(index+1)) || dayParts.Has(p.WordAt(index+1)) {
-		return false
-	}
-	const maxRangeWidth = 10
-	isRange := strings.Contains(word, "-") && values[1] > values[0] && values[1]-values[0] <= maxRangeWidth
-	isFraction := values[0] < values[1] && values[1] <= 4
-	return isExpected || (p.endsPhrase(index+1) && !isRange && !isFraction)
-}
-
-// splitCompactDate returns the numbers in word, and the index of the one spelled as a month, or -1.
-func splitCompactDate(word string) (values []int, monthIndex int) {
-	parts := strings.FieldsFunc(word, func(character rune) bool { return strings.ContainsRune("/-.", character) })
-	if len(parts) == 1 {
-		letters := strings.TrimFunc(word, unicode.IsDigit)
-		before, after, _ := strings.Cut(word, letters)
-		parts = strings.Fields(before + " " + letters + " " + after)
-	}
-	monthIndex = -1
-	for index, part := range parts {
-		value, _ := parseNumberWord(part)
-		if months[part] > 0 {
-			value, monthIndex = months[part], index
-		} else if value == 0 || !unicode.IsDigit(rune(part[0])) {
-			return nil, -1
-		}
-		values = append(values, value)
-	}
-	return values, monthIndex
-}
-
-// resolveDate returns the given day, or its next occurrence when year is 0. Day 0 is the month's last.
+// resolveDate returns the given day, or its next occurrence when year is 0.
 func (p parser) resolveDate(year, month, day, end int) match {
 	if month < 1 || month > monthsPerYear {
 		return match{}
 	}
-	build := func(year int) time.Time {
+	return p.resolveDayInMonth(monthReference{year: year, month: month, end: end}, day)
+}
+
+// resolveDayInMonth takes day 0 as the last of the month.
+func (p parser) resolveDayInMonth(reference monthReference, day int) match {
+	return p.resolveInMonth(reference, func(year, month int) time.Time {
 		if day == 0 {
 			return makeDate(year, month+1, 0)
 		}
 		return makeDate(year, month, day)
-	}
-	date := p.findOccurrence(year, build)
-	if int(date.Month()) != month {
-		return match{}
-	}
-	return match{date: date, end: end}
+	})
 }
 
-// findOccurrence returns build(year), or the first yearly occurrence from today when year is 0.
-func (p parser) findOccurrence(year int, build func(year int) time.Time) time.Time {
-	if year > 0 {
-		return build(year)
+// resolveInMonth returns the date that build gives for reference. Where that leaves the year or the
+// month open, it returns the first such date from today.
+func (p parser) resolveInMonth(reference monthReference, build func(year, month int) time.Time) match {
+	// February 29 recurs within this many months.
+	const maxMonthCount = 4*monthsPerYear + 1
+	first := makeDate(p.today.Year(), int(p.today.Month()), 1)
+	if reference.year > 0 {
+		first = makeDate(reference.year, reference.month, 1)
 	}
-	if date := build(p.today.Year()); !date.Before(p.today) {
-		return date
+	for offset := 0; offset < maxMonthCount && reference.end > 0; offset++ {
+		month := first.AddDate(0, offset, 0)
+		date := build(month.Year(), int(month.Month()))
+		isValid := date.Month() == month.Month() && (reference.month == 0 || reference.month == int(month.Month()))
+		if isValid && (reference.year == month.Year() || reference.year == 0 && !date.Before(p.today)) {
+			return match{date: date, end: reference.end}
+		}
 	}
-	return build(p.today.Year() + 1)
+	return match{}
 }

@@ -19,11 +19,19 @@ var (
 	weekdays          = readNumbers("weekdays")
 	cardinals         = readNumbers("cardinals")
 	ordinals          = readNumbers("ordinals")
-	unitDays          = readNumbers("unit days")
-	unitMonths        = readNumbers("unit months")
+	counts            = lists.Group("count")
+	units             = lists.Group("unit")
+	offsetPrefixes    = lists.Set("offset prefixes")
+	offsetSuffixes    = lists.Set("offset suffixes")
+	relativeMonths    = lists.Group("month")
+	relativeYears     = lists.Group("year")
+	centuryPrefixes   = lists.Set("century prefixes")
+	monthParts        = lists.Group("month part")
+	dayLinks          = lists.Set("day links")
+	weekdayLinks      = lists.Set("weekday links")
 	ambiguousWeekdays = lists.Set("ambiguous weekdays")
 	relativePhrases   = lists.Group("relative")
-	holidays          = lists.Group("holiday")
+	holidays          = readHolidays()
 	leadIns           = lists.Group("lead-in")
 	weekModifiers     = lists.Group("week modifiers")
 	weekSuffixes      = lists.Group("week suffixes")
@@ -94,7 +102,8 @@ func Find(sentence *document.Sentence, today time.Time) []Expression {
 	previousEnd := 0
 	for index := 0; index < len(p.Words); index++ {
 		found := p.parseDate(index)
-		if found.end == 0 || p.NameAt(index) != nil {
+		// The tagger takes "Guy Fawkes" in "Guy Fawkes night" for a name.
+		if found.end == 0 || (p.NameAt(index) != nil && holidays.MatchAt(p.Words, index).End <= p.NameAt(index).End) {
 			continue
 		}
 		expression := p.extend(index, found, previousEnd)
@@ -106,16 +115,16 @@ func Find(sentence *document.Sentence, today time.Time) []Expression {
 
 // parseDate returns the longest date that starts at index.
 func (p parser) parseDate(index int) match {
-	best := p.parseOffset(index)
-	if found := p.parseSimpleDate(index); found.end > best.end {
-		best = found
-	}
-	return best
+	return selectLongest(p.parseOffset(index), p.parseAnchoredDay(index), p.parseSimpleDate(index))
 }
 
 func (p parser) parseSimpleDate(index int) match {
+	return selectLongest(p.parseRelative(index), p.parseWeekday(index), p.parseCalendarDate(index), p.parseHoliday(index), p.parseWeekdayOfMonth(index))
+}
+
+func selectLongest(matches ...match) match {
 	var best match
-	for _, found := range [...]match{p.parseRelative(index), p.parseWeekday(index), p.parseCalendarDate(index), p.parseHoliday(index), p.parseWeekdayOfMonth(index)} {
+	for _, found := range matches {
 		if found.end > best.end {
 			best = found
 		}
@@ -135,8 +144,8 @@ func (p parser) extend(start int, found match, minStart int) Expression {
 		leadIn := leadIns.MatchBefore(p.Words, next)
 		timeStart := p.skipTimeBackward(expression.Start)
 		switch {
-		case isAfterTime && timeConnectors.Has(p.WordAt(expression.Start-1)) && leadIn.Class != string(RoleDeadline) && expression.Start > minStart:
-			expression.Start--
+		case isAfterTime && timeConnectors.Has(p.WordAt(next-1)) && leadIn.Class != string(RoleDeadline) && next > minStart:
+			expression.Start = next - 1
 		case timeStart < expression.Start && timeStart >= minStart && (!leadIn.Exists() || timeStart < leadIn.Start):
 			expression.Start, isAfterTime = timeStart, true
 		case leadIn.Exists() && leadIn.Start >= minStart && (expression.Role == RoleOn || leadIn.Class == string(RoleDeadline)):

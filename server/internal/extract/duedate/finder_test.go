@@ -37,6 +37,13 @@ func TestExpressionsResolveFromTheLocalDay(t *testing.T) {
 		"3 days before March 5": "2027-03-02", "on the 5th": "2027-02-05", "by January 2": "2028-01-02", "on 22 Feb 2028": "2028-02-22",
 		"by March twenty-first": "2027-03-21", "by 3/4": "2027-03-04", "on 25/12": "2027-12-25", "2027-06-01": "2027-06-01",
 		"on the first Monday of next month": "2027-02-01", "before Easter": "2027-03-28", "by Thanksgiving": "2027-11-25",
+		"this coming Wednesday": "2027-01-20", "Friday after next": "2027-01-29", "next week, probably Thursday": "2027-01-21",
+		"Friday in two weeks": "2027-01-29", "a week tomorrow": "2027-01-21", "within 5 working days": "2027-01-20",
+		"in 48 hours": "2027-01-15", "in 1 month and 2 days": "2027-02-15", "the Monday after Easter": "2027-03-29",
+		"two Fridays from now": "2027-01-22", "by mid-March": "2027-03-15", "on the last day of next month": "2027-02-28",
+		"next month on the 20th": "2027-02-20", "on the 2nd Friday in March": "2027-03-12", "on March 5 next year": "2028-03-05",
+		"on 5 March '28": "2028-03-05", "2027-03-05T14:00": "2027-03-05", "on the morning of March 5": "2027-03-05",
+		"by February 29": "2028-02-29", "before Mothers' Day": "2027-05-09",
 	} {
 		t.Run(text, func(t *testing.T) {
 			expressions := findDates(parser, "Call "+text)
@@ -53,6 +60,7 @@ func TestLookalikesAreNoDates(t *testing.T) {
 	for _, text := range []string{
 		"May said no", "Give April 3 options", "We sat down", "Sit in the sun", "Order 3/4 inch pipe", "Review 24/7 cover",
 		"Pick 4-6 recipes", "Upgrade to 4.2", "Paint the 2nd floor", "Call on February 30",
+		"Render it in 3d", "Rest after two weeks of travel", "Plan her twenty first", "Bill 20 this quarter", "Explain it in a minute",
 	} {
 		t.Run(text, func(t *testing.T) {
 			assert.Empty(t, findDates(parser, text))

@@ -1,8 +1,11 @@
 package duedate
 
 import (
+	"slices"
 	"strings"
 	"time"
+
+	"daymark/server/internal/extract/lexicon"
 )
 
 // parseHoliday reads "Christmas" or "Easter Monday 2027".
@@ -14,9 +17,31 @@ func (p parser) parseHoliday(index int) match {
 	if !holiday.Exists() {
 		return match{}
 	}
-	year := p.parseYear(holiday.End)
-	date := p.findOccurrence(year.value, func(year int) time.Time { return resolveHoliday(holiday.Class, year) })
-	return match{date: date, end: max(holiday.End, year.end)}
+	if year := p.parseYear(holiday.End); year.end > 0 {
+		return match{date: resolveHoliday(holiday.Class, year.value), end: year.end}
+	}
+	date := resolveHoliday(holiday.Class, p.today.Year())
+	if date.Before(p.today) {
+		date = resolveHoliday(holiday.Class, p.today.Year()+1)
+	}
+	return match{date: date, end: holiday.End}
+}
+
+// readHolidays lists "mother 's day" also as "mothers day", "mothers ' day" and "mother day".
+func readHolidays() *lexicon.PhraseSet {
+	expanded := lexicon.Lists{}
+	for section, names := range lists {
+		for _, name := range names {
+			if !strings.HasPrefix(section, "holiday") {
+				continue
+			}
+			for _, possessive := range []string{" 's ", "s ", "s ' ", " ' ", " "} {
+				expanded[section] = append(expanded[section], strings.Replace(name, " 's ", possessive, 1))
+			}
+		}
+		expanded[section] = slices.Compact(expanded[section])
+	}
+	return expanded.Group("holiday")
 }
 
 // resolveHoliday evaluates a holiday's rule, whose format words.txt describes.

@@ -62,13 +62,8 @@ func (p parser) parseDayNumber(index int) number {
 
 // parseCount reads the amount of an offset: "3", "three", "a" or "a couple of".
 func (p parser) parseCount(index int) number {
-	switch {
-	case p.WordAt(index) == "a" && p.WordAt(index+1) == "couple" && p.WordAt(index+2) == "of":
-		return number{value: 2, end: index + 3}
-	case p.WordAt(index) == "a" && p.WordAt(index+1) == "couple":
-		return number{value: 2, end: index + 2}
-	case p.WordAt(index) == "a":
-		return number{value: 1, end: index + 1}
+	if phrase := counts.MatchAt(p.Words, index); phrase.Exists() {
+		return number{value: mustParseInt(phrase.Class), end: phrase.End}
 	}
 	if count := p.parseNumber(index); !count.isOrdinal {
 		return count
@@ -76,80 +71,28 @@ func (p parser) parseCount(index int) number {
 	return number{}
 }
 
-// parseYear reads an optional year such as ", 2027" or "in 2027".
+// parseYear reads an optional year such as ", 2027", "'27", "twenty twenty-seven" or "of next year".
 func (p parser) parseYear(index int) number {
+	const century = 2000
 	if word := p.WordAt(index); word == "," || word == "in" || word == "of" {
 		index++
 	}
 	if year := p.parseNumber(index); isYear(year.value) {
 		return year
 	}
+	if phrase := relativeYears.MatchAt(p.Words, index); phrase.Exists() {
+		return number{value: p.today.Year() + mustParseInt(phrase.Class), end: phrase.End}
+	}
+	if prefix := centuryPrefixes.MatchAt(p.Words, index); prefix.Exists() {
+		const minSpelledYear = 10
+		if year := p.parseNumber(prefix.End); year.value >= minSpelledYear && isYear(century+year.value) && !year.isOrdinal {
+			return number{value: century + year.value, end: year.end}
+		}
+	}
 	return number{}
 }
 
 func isYear(value int) bool { return value >= 1970 && value < 2100 }
-
-// isClockTime reports whether word is a time such as "9am", "8.30pm" or "14:00".
-func isClockTime(word string) bool {
-	if word == "" || word[0] < '0' || word[0] > '9' || word == "1:1" {
-		return false
-	}
-	switch strings.TrimLeft(word, "0123456789:.-") {
-	case "am", "pm", "a", "p", "a.m", "p.m", "ish":
-		return true
-	case "":
-		return strings.Contains(word, ":")
-	}
-	return false
-}
-
-// isHour reports whether word is a bare number that can be an hour.
-func isHour(word string) bool {
-	value, isOrdinal := parseNumberWord(word)
-	return value > 0 && value <= 12 && !isOrdinal
-}
-
-// maxTimeLength bounds the tokens of a time of day such as "in the afternoon between 1 pm and 4 pm".
-const maxTimeLength = 14
-
-// skipTimeForward returns the index after the time of day that starts at index.
-func (p parser) skipTimeForward(index int) int {
-	for limit := index + maxTimeLength; index < limit; {
-		next := index
-		if timeConnectors.Has(p.WordAt(next)) {
-			next++
-		}
-		dayPart := dayParts.MatchAt(p.Words, index)
-		switch {
-		case dayPart.Exists():
-			index = dayPart.End
-		case isClockTime(p.WordAt(next)) || (next > index && dayParts.Has(p.WordAt(next))):
-			index = next + 1
-		case isHour(p.WordAt(next)) && (dayParts.Has(p.WordAt(next+1)) || (next > index && p.endsPhrase(next+1))):
-			index = next + 1
-		default:
-			return index
-		}
-	}
-	return index
-}
-
-// skipTimeBackward returns the start of the time of day that ends before index, as in "5pm on Friday".
-func (p parser) skipTimeBackward(index int) int {
-	start := index
-	if word := p.WordAt(start - 1); word == "on" || word == "," || word == "of" {
-		start--
-	}
-	switch word := p.WordAt(start - 1); {
-	case isClockTime(word) || word == "noon" || word == "midday" || word == "midnight" || word == "lunchtime" || (word == "lunch" && p.WordAt(start-2) == "before"):
-		return start - 1
-	case (word == "am" || word == "pm") && p.TokenAt(start-2).IsNumber():
-		return start - 2
-	case isHour(word) && (p.WordAt(start-2) == "at" || p.WordAt(start-2) == "by" || p.WordAt(start-2) == "before"):
-		return start - 1
-	}
-	return index
-}
 
 // ReadSpelledDay returns the day that words spells as an ordinal at index, after a month's name,
 // and the number of words that it takes. The length is 0 when there is none.
