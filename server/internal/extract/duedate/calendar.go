@@ -119,10 +119,11 @@ func (p parser) parseDayOfMonth(index int) match {
 		dayIndex++
 	}
 	day := p.parseDayNumber(dayIndex)
-	if day.end == 0 || !p.endsPhrase(day.end) || p.TokenAt(index-1).Tag == "PRP$" {
+	hasArticle, isDigits := dayIndex > index, p.TokenAt(dayIndex).IsNumber()
+	isAnniversary := !hasArticle && (p.TokenAt(index-1).Tag == "PRP$" || p.WordAt(index-1) == "her" || p.WordAt(index-1) == "'s")
+	if day.end == 0 || !p.endsPhrase(day.end) || isAnniversary {
 		return match{}
 	}
-	hasArticle, isDigits := dayIndex > index, p.Tokens[dayIndex].IsNumber()
 	isNumeral := isDigits && (day.isOrdinal || hasArticle || p.WordAt(index-1) == "on" && !isHour(p.Words[index]))
 	isSpelled := day.isOrdinal && (day.value > maxSmallOrdinal || hasArticle && p.hasLeadIn(index))
 	if !isNumeral && !isSpelled {

@@ -24,9 +24,11 @@ const (
 type Task struct {
 	Title string
 	// DueDate is a YYYY-MM-DD date, or empty.
-	DueDate    string
-	Urgency    Urgency
-	People     []*document.Entity
+	DueDate string
+	Urgency Urgency
+	People  []*document.Entity
+	// Assignee is the named person who is to do a task from a meeting, or nil. It is also in People.
+	Assignee   *document.Entity
 	Project    *document.Entity
 	Sentence   *document.Sentence
 	IsCheckbox bool
@@ -149,7 +151,7 @@ func (c *candidate) buildTask(today time.Time, isCheckbox bool) (Task, bool) {
 		task.DueDate = date.Date.Format(time.DateOnly)
 	}
 	if assignee := c.findAssignee(); assignee != nil && c.IsSpeech() {
-		task.People = append(task.People, assignee)
+		task.Assignee, task.People = assignee, []*document.Entity{assignee}
 	}
 	for _, piece := range title {
 		if piece.Entity != nil && piece.Entity.Kind == document.KindPerson && !slices.Contains(task.People, piece.Entity) {

@@ -38,7 +38,7 @@ func addTask(tasks []Task, task Task) []Task {
 			earlier.Project = task.Project
 		}
 		if len(earlier.People) == 0 {
-			earlier.People = task.People
+			earlier.Assignee, earlier.People = task.Assignee, task.People
 		}
 		return tasks
 	}
