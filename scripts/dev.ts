@@ -1,8 +1,8 @@
 // Starts the development server, Metro and the browser preview, and fills the demo account.
 import concurrently from 'concurrently';
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { loadEnvironmentFile } from '../dev/loadEnvironmentFile';
 
 const SERVER_BINARY = path.resolve('build', 'dev-server');
 
@@ -23,9 +23,7 @@ function buildServer(): void {
   }
 }
 
-if (existsSync('.env')) {
-  process.loadEnvFile();
-}
+loadEnvironmentFile();
 const serverUrl = `http://localhost:${process.env.PORT ?? 8080}`;
 const metroPort = process.env.RCT_METRO_PORT ?? 8081;
 

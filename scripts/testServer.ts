@@ -1,10 +1,8 @@
 // Runs the Go tests with the variables of .env, which the go command does not read.
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { loadEnvironmentFile } from '../dev/loadEnvironmentFile';
 
-if (existsSync('.env')) {
-  process.loadEnvFile();
-}
+loadEnvironmentFile();
 if (!process.env.SPEECH_LIBRARY_PATH) {
   console.warn(
     'SPEECH_LIBRARY_PATH is not set: the tests of the speech engine are skipped, and fail in CI',

@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { loadEnvironmentFile } from '../../dev/loadEnvironmentFile';
 
-if (existsSync('.env')) {
-  process.loadEnvFile();
-}
+loadEnvironmentFile();
 
 /** A zone in which it is about noon now, so that no run crosses midnight. */
 function getNoonTimeZone(): string {
