@@ -1,4 +1,4 @@
-import { BackHandler, TextInput } from 'react-native';
+import { BackHandler, Dimensions, TextInput } from 'react-native';
 
 /** Adds the native APIs and behaviour that the app relies on and react-native-web lacks. */
 export function addNativeOnlyApis(): void {
@@ -18,6 +18,11 @@ export function addNativeOnlyApis(): void {
     },
     { capture: true },
   );
+
+  // react-native-web reports a fontScale of 1. This listener runs first, and substitutes the root's `data-font-scale`.
+  Dimensions.addEventListener('change', ({ window: metrics }) => {
+    metrics.fontScale = Number(document.documentElement.dataset.fontScale ?? 1);
+  });
 
   // The Escape key acts as Android's back button.
   const handlers: Parameters<BackHandler['addEventListener']>[1][] = [];

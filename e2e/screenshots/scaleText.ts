@@ -8,6 +8,14 @@ type Fiber = {
   } | null;
 };
 
+/** Sets the `fontScale` that `useWindowDimensions` reports. */
+function setReportedFontScale(page: Page, fontScale: number): Promise<void> {
+  return page.evaluate(scale => {
+    document.documentElement.dataset.fontScale = String(scale);
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+  }, fontScale);
+}
+
 /**
  * Imitates the system font scale, which react-native-web ignores. Each text's
  * limit is read from its React props. Returns a function that undoes the scaling.
@@ -16,6 +24,7 @@ export async function scaleText(
   page: Page,
   fontScale: number,
 ): Promise<() => Promise<void>> {
+  await setReportedFontScale(page, fontScale);
   const styleSheet = await page.evaluateHandle(scale => {
     const texts = [
       ...document.querySelectorAll<HTMLElement>(
@@ -48,5 +57,8 @@ export async function scaleText(
       }),
     );
   }, fontScale);
-  return () => styleSheet.evaluate(element => element.remove());
+  return async () => {
+    await styleSheet.evaluate(element => element.remove());
+    await setReportedFontScale(page, 1);
+  };
 }
