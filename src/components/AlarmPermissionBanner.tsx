@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { usePermission, usePlatform } from '../platform';
+import { subscribeToForeground, usePermission, usePlatform } from '../platform';
 import { Banner } from './Banner';
 
 function useCanScheduleExactAlarms(): boolean {
@@ -11,9 +11,7 @@ function useCanScheduleExactAlarms(): boolean {
     const refreshPermission = () =>
       notifications.canScheduleExactAlarms().then(setIsAllowed);
     refreshPermission();
-    return lifecycle.subscribe(
-      status => status === 'active' && refreshPermission(),
-    );
+    return subscribeToForeground(lifecycle, refreshPermission);
   }, [lifecycle, notifications]);
   return isAllowed;
 }

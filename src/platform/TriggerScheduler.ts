@@ -4,15 +4,18 @@ import type {
   Notifications,
   ScheduledNotification,
 } from './notifications';
+import type { Permissions } from './permissions';
 
-/** Makes one channel's scheduled triggers match a list, with one native call for each difference. */
+/** Makes one channel's scheduled triggers match a list, with one native call for each difference. The first trigger asks for the permission to notify. */
 export class TriggerScheduler {
   /** Empty at launch, so everything is scheduled again: Android drops alarms when an app is force-stopped. */
   private readonly signaturesById = new Map<string, string>();
   private readonly enqueue = createTaskQueue();
+  private hasRequestedPermission = false;
 
   constructor(
     private readonly notifications: Notifications,
+    private readonly permissions: Permissions,
     private readonly channel: NotificationChannel,
   ) {}
 
@@ -21,7 +24,20 @@ export class TriggerScheduler {
     return this.enqueue(() => this.applyTriggers(listTriggers));
   }
 
+  private async requestPermissionOnce() {
+    if (
+      !this.hasRequestedPermission &&
+      (await this.permissions.getStatus('notifications')) === 'undetermined'
+    ) {
+      this.hasRequestedPermission = true;
+      await this.permissions.request('notifications');
+    }
+  }
+
   private async applyTriggers(listTriggers: () => ScheduledNotification[]) {
+    if (listTriggers().length > 0) {
+      await this.requestPermissionOnce();
+    }
     const { notifications, signaturesById } = this;
     const [scheduled, isExact] = await Promise.all([
       notifications.listScheduled(),

@@ -5,7 +5,7 @@ export type * from './calendar';
 export type * from './configuration';
 export type * from './files';
 export type * from './haptics';
-export type * from './lifecycle';
+export * from './lifecycle';
 export type * from './links';
 export * from './notifications';
 export type * from './permissions';

@@ -12,3 +12,15 @@ export interface AppLifecycle {
   getStatus(): AppStatus;
   subscribe(listener: (status: AppStatus) => void): Unsubscribe;
 }
+
+/** Calls `listener` each time the app becomes active. */
+export function subscribeToForeground(
+  lifecycle: AppLifecycle,
+  listener: () => void,
+): Unsubscribe {
+  return lifecycle.subscribe(status => {
+    if (status === 'active') {
+      listener();
+    }
+  });
+}

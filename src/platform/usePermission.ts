@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { subscribeToForeground } from './lifecycle';
 import type { PermissionName, PermissionStatus } from './permissions';
 import { usePlatform } from './PlatformProvider';
 
@@ -11,12 +12,9 @@ export function usePermission(name: PermissionName) {
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
-    permissions.getStatus(name).then(setStatus);
-    return lifecycle.subscribe(appStatus => {
-      if (appStatus === 'active') {
-        permissions.getStatus(name).then(setStatus);
-      }
-    });
+    const refreshStatus = () => permissions.getStatus(name).then(setStatus);
+    refreshStatus();
+    return subscribeToForeground(lifecycle, refreshStatus);
   }, [lifecycle, name, permissions]);
 
   const request = useCallback(async () => {

@@ -6,7 +6,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import type { AppLifecycle } from '../lifecycle';
+import { subscribeToForeground, type AppLifecycle } from '../lifecycle';
 import type {
   LocalNotification,
   Notifications,
@@ -100,11 +100,9 @@ async function updateTriggerPrecision() {
 }
 
 export function createNotifications(lifecycle: AppLifecycle): Notifications {
-  lifecycle.subscribe(status => {
-    if (status === 'active') {
-      updateTriggerPrecision().catch(console.warn);
-    }
-  });
+  subscribeToForeground(lifecycle, () =>
+    updateTriggerPrecision().catch(console.warn),
+  );
 
   return {
     canScheduleExactAlarms,

@@ -7,7 +7,7 @@ import {
   type AudioSet,
 } from 'react-native-nitro-sound';
 import { IDLE_RECORDER, type Recorder } from '../audio';
-import type { AppLifecycle } from '../lifecycle';
+import { subscribeToForeground, type AppLifecycle } from '../lifecycle';
 import { createStatusStore } from '../statusStore';
 import { createParentDirectory, resolvePath } from './fileSystem';
 import { createTaskQueue } from '../../domain/taskQueue';
@@ -84,11 +84,9 @@ export function createRecorder(lifecycle: AppLifecycle): Recorder {
   RecordingSession.onInterruption(hasBegun =>
     enqueue(hasBegun ? beginInterruption : endInterruption).catch(console.warn),
   );
-  lifecycle.subscribe(status => {
-    if (status === 'active') {
-      enqueue(endInterruption).catch(console.warn);
-    }
-  });
+  subscribeToForeground(lifecycle, () =>
+    enqueue(endInterruption).catch(console.warn),
+  );
 
   return {
     start: ({ path, notificationTitle, notificationBody }) =>

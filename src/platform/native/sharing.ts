@@ -1,7 +1,7 @@
 import { Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { z } from 'zod';
-import type { AppLifecycle } from '../lifecycle';
+import { subscribeToForeground, type AppLifecycle } from '../lifecycle';
 import type { SharedItem, Sharing } from '../sharing';
 import { getExtension, moveFile, removePath, resolvePath } from './fileSystem';
 import NativeApp from './specs/NativeDaymarkApp';
@@ -68,11 +68,6 @@ export function createSharing(lifecycle: AppLifecycle): Sharing {
       return items.filter(item => item !== null);
     },
     acknowledge: id => removePath(getInboxPath(id + MANIFEST_EXTENSION)),
-    subscribe: listener =>
-      lifecycle.subscribe(status => {
-        if (status === 'active') {
-          listener();
-        }
-      }),
+    subscribe: listener => subscribeToForeground(lifecycle, listener),
   };
 }

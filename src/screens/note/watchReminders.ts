@@ -1,5 +1,5 @@
 import type { Note } from '../../api';
-import { addDays, getToday } from '../../domain/calendarDate';
+import { addDays, type CalendarDate } from '../../domain/calendarDate';
 import {
   findReminders,
   listUpcomingReminders,
@@ -31,8 +31,12 @@ function createTrigger(reminder: UpcomingReminder): ScheduledNotification {
 }
 
 /** Tracks the reminders of recent and future notes. Older notes are never parsed, and a change parses one note. */
-export function watchReminders(notes: Tables['notes'], onChange: () => void) {
-  const firstDate = addDays(getToday(), -LOOKBACK_DAY_COUNT);
+export function watchReminders(
+  notes: Tables['notes'],
+  today: CalendarDate,
+  onChange: () => void,
+) {
+  const firstDate = addDays(today, -LOOKBACK_DAY_COUNT);
   const remindersByNoteId = new Map<string, Reminder[]>();
 
   /** Returns whether the note's reminders changed. */
