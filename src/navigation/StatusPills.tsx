@@ -9,28 +9,29 @@ import { createStyleHook, spacing as spacingTokens } from '../theme';
 /** The height that the floating pills cover; 0 while none is shown. */
 export const StatusPillsHeightContext = createContext(0);
 
+type PillsProps = { routeName: string; onOpenSync: () => void };
+
 /** A pill for each thing in progress, except the one that the screen `routeName` shows. */
-export function StatusPills({ routeName }: { routeName: string }) {
+export function StatusPills({ routeName, onOpenSync }: PillsProps) {
   return routeName === 'Recorder' ? null : (
     <>
       <RecordingPill />
       {routeName !== 'Focus' && <FocusPill />}
-      <SyncIndicator />
+      <SyncIndicator onPress={onOpenSync} />
     </>
   );
 }
 
-type Props = {
-  routeName: string;
+type FloatingProps = PillsProps & {
   bottomOffset: number;
   onHeightChange: (height: number) => void;
 };
 
 export function FloatingStatusPills({
-  routeName,
   bottomOffset,
   onHeightChange,
-}: Props) {
+  ...pillsProps
+}: FloatingProps) {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   return (
@@ -43,7 +44,7 @@ export function FloatingStatusPills({
         onHeightChange(layout.height > 0 ? layout.height + spacingTokens.sm : 0)
       }
     >
-      <StatusPills routeName={routeName} />
+      <StatusPills {...pillsProps} />
     </View>
   );
 }

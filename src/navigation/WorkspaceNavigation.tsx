@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useToastOffset } from '../components/Toast';
 import { useWindowLayout } from '../hooks/useWindowLayout';
+import { SyncSheet } from '../screens/sync/SyncSheet';
 import { TaskSheetsProvider } from '../screens/tasks/TaskSheetsProvider';
 import { createStyleHook, useTheme } from '../theme';
 import {
@@ -61,8 +62,11 @@ export function WorkspaceNavigation({
   const [isReady, setIsReady] = useState(false);
   const [state, setState] = useState<NavigationState>();
   const [pillsHeight, setPillsHeight] = useState(0);
+  // The pills remount when the sidebar comes or goes, so their sheet is kept here.
+  const [isSyncSheetOpen, setIsSyncSheetOpen] = useState(false);
   const routeName = state?.routes.at(-1)?.name ?? 'Workspace';
   const hasTabBar = routeName === 'Workspace' && !hasSidebar;
+  const pillsProps = { routeName, onOpenSync: () => setIsSyncSheetOpen(true) };
   useToastOffset(hasTabBar ? pillsHeight : 0);
 
   useEffect(() => {
@@ -106,7 +110,7 @@ export function WorkspaceNavigation({
               activeDestination={getActiveDestination(state)}
               onSelect={openDestination}
             >
-              <StatusPills routeName={routeName} />
+              <StatusPills {...pillsProps} />
             </Sidebar>
           )}
           <View style={styles.content}>
@@ -117,13 +121,17 @@ export function WorkspaceNavigation({
             </StatusPillsHeightContext>
             {!hasSidebar && (
               <FloatingStatusPills
-                routeName={routeName}
+                {...pillsProps}
                 bottomOffset={hasTabBar ? TAB_BAR_RESERVE : 0}
                 onHeightChange={setPillsHeight}
               />
             )}
           </View>
         </SafeAreaView>
+        <SyncSheet
+          isOpen={isSyncSheetOpen}
+          onClose={() => setIsSyncSheetOpen(false)}
+        />
         {isReady && children}
       </BottomSheetModalProvider>
     </NavigationContainer>

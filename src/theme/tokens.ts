@@ -41,6 +41,7 @@ export const sizes = {
   rowPaddingHorizontal: 18,
   segmentedHeight: 40,
   chipHeight: 32,
+  pillMaxWidth: 276,
   progressHeight: 6,
   dot: 8,
   switchWidth: 48,
@@ -68,6 +69,7 @@ export const iconSizes = { xs: 14, sm: 18, md: 22, lg: 28, xl: 44 } as const;
 export const avatarSizes = { xs: 20, sm: 28, md: 40, lg: 72 } as const;
 
 export const typography = {
+  timerLarge: { fontSize: 96, lineHeight: 112, fontWeight: '300' },
   timer: { fontSize: 64, lineHeight: 76, fontWeight: '300' },
   display: { fontSize: 32, lineHeight: 38, fontWeight: '700' },
   wordmark: { fontSize: 28, lineHeight: 34, fontWeight: '700' },

@@ -7,9 +7,9 @@ import { useActions, useEntity } from '../../store';
 import { createStyleHook } from '../../theme';
 import { Avatar } from '../Avatar';
 import { IconDisc } from '../IconDisc';
+import { Pill } from '../Pill';
 import type { EditorBridge, PageRequest } from './EditorBridge';
 import type { EntityCompletion } from './entityCompletion';
-import { SuggestionChip } from './SuggestionChip';
 
 type Props = {
   bridge: EditorBridge;
@@ -67,7 +67,7 @@ export function SuggestionBar({
       contentContainerStyle={styles.chips}
     >
       {entityAtCursor && (
-        <SuggestionChip
+        <Pill
           leading={
             <Avatar
               name={entityAtCursor.name}
@@ -82,14 +82,14 @@ export function SuggestionBar({
         />
       )}
       {href && (
-        <SuggestionChip
+        <Pill
           leading={<IconDisc icon="open-in-new" tone="info" size="sm" />}
           label={t('link.open')}
           onPress={() => onOpen({ type: 'openLink', href })}
         />
       )}
       {completion?.entities.map(({ id, name, kind }) => (
-        <SuggestionChip
+        <Pill
           key={id}
           leading={<Avatar name={name} kind={kind} size="sm" />}
           label={name}
@@ -98,7 +98,7 @@ export function SuggestionBar({
       ))}
       {newName &&
         ENTITY_KINDS.map(kind => (
-          <SuggestionChip
+          <Pill
             key={kind}
             leading={<IconDisc icon="plus" tone={kind} size="sm" />}
             label={t(`suggestions.create.${kind}`)}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StatusPill } from '../../components';
+import { Pill } from '../../components';
 import { useCountdown } from './useCountdown';
 
 export function FocusPill() {
@@ -12,7 +12,7 @@ export function FocusPill() {
   }
   const phaseIcon = phase === 'work' ? 'timer-outline' : 'coffee-outline';
   return (
-    <StatusPill
+    <Pill
       icon={status === 'paused' ? 'pause' : phaseIcon}
       iconColor={phase === 'work' ? 'heading' : 'success'}
       label={remainingText}

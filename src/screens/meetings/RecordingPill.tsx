@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StatusPill } from '../../components';
+import { Pill } from '../../components';
 import { formatDuration } from '../../domain/formatDuration';
 import {
   useRecordedMs,
@@ -17,7 +17,7 @@ export function RecordingPill() {
     return null;
   }
   return (
-    <StatusPill
+    <Pill
       icon={state === 'recording' ? 'record-circle' : 'pause-circle-outline'}
       iconColor={state === 'recording' ? 'danger' : 'warning'}
       label={duration}

@@ -19,7 +19,9 @@ async function renderRejectedNote() {
 }
 
 test('being offline shows nothing until there is an unsent change', async () => {
-  const { workspace } = await renderWithStore(<SyncIndicator />);
+  const { workspace } = await renderWithStore(
+    <SyncIndicator onPress={jest.fn()} />,
+  );
   expect(screen.queryByRole('button')).toBeNull();
 
   act(() => workspace.actions.deleteTask('id'));
@@ -28,7 +30,9 @@ test('being offline shows nothing until there is an unsent change', async () => 
 });
 
 test('first sync shows its progress after a delay', async () => {
-  const { workspace } = await renderWithStore(<SyncIndicator />);
+  const { workspace } = await renderWithStore(
+    <SyncIndicator onPress={jest.fn()} />,
+  );
   jest.useFakeTimers();
   act(() =>
     workspace.status.setState({ firstSyncProgress: 0.42, isConnected: true }),
@@ -41,7 +45,9 @@ test('first sync shows its progress after a delay', async () => {
 });
 
 test('an offline first sync says that it waits for a connection', async () => {
-  const { workspace } = await renderWithStore(<SyncIndicator />);
+  const { workspace } = await renderWithStore(
+    <SyncIndicator onPress={jest.fn()} />,
+  );
   jest.useFakeTimers();
   act(() => workspace.status.setState({ firstSyncProgress: 0 }));
 
@@ -52,7 +58,7 @@ test('an offline first sync says that it waits for a connection', async () => {
 
 test('a failed storage write is shown', async () => {
   const { workspace, controls, store } = await renderWithStore(
-    <SyncIndicator />,
+    <SyncIndicator onPress={jest.fn()} />,
   );
   controls.setState({ isStorageFailing: true });
 

@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Sheet, StatusPill, type IconName } from '../../components';
+import { Pill, type IconName } from '../../components';
 import {
   useRejectedMutations,
   useSyncStatus,
   useRejectedUploads,
 } from '../../store';
 import type { ColorName } from '../../theme';
-import { SyncDetails } from './SyncDetails';
 
 /** Work that ends sooner than this shows no pill. */
 export const PILL_DELAY_MS = 2000;
@@ -73,20 +72,7 @@ function usePillContent(): PillContent | null {
   };
 }
 
-export function SyncIndicator() {
-  const { t } = useTranslation('sync');
+export function SyncIndicator({ onPress }: { onPress: () => void }) {
   const content = usePillContent();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      {content && <StatusPill {...content} onPress={() => setIsOpen(true)} />}
-      <Sheet
-        title={t('title')}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      >
-        <SyncDetails />
-      </Sheet>
-    </>
-  );
+  return content && <Pill {...content} onPress={onPress} />;
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { createStyleHook, type ColorName } from '../theme';
 import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
@@ -5,17 +6,20 @@ import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
 
 type Props = Action & {
-  icon: IconName;
+  icon?: IconName;
   iconColor?: ColorName;
+  /** A small avatar or disc, shown in place of `icon`. */
+  leading?: ReactNode;
   accessibilityLabel?: string;
 };
 
-/** A floating capsule for something in progress, shown on every screen. */
-export function StatusPill({
+/** A capsule that floats above content: a status, or a suggestion while typing. */
+export function Pill({
   icon,
   iconColor,
+  leading,
   label,
-  accessibilityLabel,
+  accessibilityLabel = label,
   onPress,
 }: Props) {
   const styles = useStyles();
@@ -23,9 +27,9 @@ export function StatusPill({
     <SpringPressable
       aria-label={accessibilityLabel}
       onPress={onPress}
-      style={styles.pill}
+      style={[styles.pill, !!leading && styles.withLeading]}
     >
-      <Icon name={icon} size="sm" color={iconColor} />
+      {leading ?? (icon && <Icon name={icon} size="sm" color={iconColor} />)}
       <Text
         variant="section"
         numberOfLines={1}
@@ -41,7 +45,7 @@ export function StatusPill({
 const useStyles = createStyleHook(
   ({ colors, radii, shadows, sizes, spacing }) => ({
     pill: {
-      maxWidth: '100%',
+      maxWidth: sizes.pillMaxWidth,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,
@@ -53,6 +57,7 @@ const useStyles = createStyleHook(
       backgroundColor: colors.surface,
       boxShadow: shadows.menu,
     },
+    withLeading: { gap: spacing.sm, paddingLeft: spacing.sm },
     label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   }),
 );
