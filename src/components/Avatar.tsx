@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { tones } from '../theme';
+import { primaryTone, tones } from '../theme';
 import { IconDisc, useDiscStyle, type DiscSize } from './IconDisc';
 import { Text } from './Text';
 
@@ -28,14 +28,15 @@ function getInitials(name: string, maxCount: number): string {
 
 type Props = {
   name: string;
-  /** Absent for the account's own avatar. */ kind?: keyof typeof entityIcons;
+  /** Absent for the account's own avatar. */
+  kind?: keyof typeof entityIcons;
   size?: DiscSize;
 };
 
 /** Initials for a person or the account; the kind's icon for a project or an organisation. */
 export function Avatar({ name, kind, size = 'md' }: Props) {
-  const tone = kind ?? 'neutral';
-  const discStyle = useDiscStyle(tone, size);
+  const { foreground, fill } = kind ? tones[kind] : primaryTone;
+  const discStyle = useDiscStyle(fill, size);
   if (kind === 'project' || kind === 'organization') {
     return <IconDisc icon={entityIcons[kind]} tone={kind} size={size} />;
   }
@@ -43,7 +44,7 @@ export function Avatar({ name, kind, size = 'md' }: Props) {
     <View aria-hidden style={discStyle}>
       <Text
         variant={textVariantBySize[size]}
-        color={tones[tone].foreground}
+        color={foreground}
         allowFontScaling={false}
       >
         {getInitials(name, size === 'xs' ? 1 : 2)}

@@ -56,7 +56,10 @@ export function Banner({
             onPress={action.onPress}
             style={styles.action}
           >
-            <Text variant="calloutStrong" color={foreground}>
+            <Text
+              variant="calloutStrong"
+              color={tone === 'neutral' ? 'link' : foreground}
+            >
               {action.label}
             </Text>
           </SpringPressable>

@@ -32,6 +32,8 @@ type Props = Action & {
   variant?: keyof typeof variants;
   /** A capsule with smaller text, for use inside rows, cards and headers. */
   isCompact?: boolean;
+  /** For a button in a bar, whose label must leave room for the rest. */
+  isFixedSize?: boolean;
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -43,6 +45,7 @@ export function Button({
   onPress,
   variant = 'primary',
   isCompact,
+  isFixedSize,
   icon,
   isLoading,
   isDisabled,
@@ -75,6 +78,7 @@ export function Button({
         variant={isCompact ? 'calloutStrong' : 'rowStrong'}
         color={foreground}
         align="center"
+        isFixedSize={isFixedSize}
         style={styles.label}
       >
         {label}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   createStyleHook,
+  primaryTone,
   sizes as sizeTokens,
   tones,
   useTheme,
@@ -38,9 +39,7 @@ export function Chip({
 }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { foreground, fill } = isSelected
-    ? ({ foreground: 'onPrimary', fill: 'primary' } as const)
-    : tones[tone];
+  const { foreground, fill } = isSelected ? primaryTone : tones[tone];
   const style = [styles.chip, { backgroundColor: colors[fill] }];
   const content = (
     <>

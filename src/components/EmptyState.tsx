@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyleHook, type Tone } from '../theme';
@@ -13,14 +14,26 @@ type Props = {
   help?: string;
   action?: Action;
   tone?: Tone;
+  /** Shown below the help, such as a progress bar. */
+  children?: ReactNode;
 };
 
 /** Centres itself in the free space of its parent. */
-export function EmptyState({ icon, title, help, action, tone }: Props) {
+export function EmptyState({
+  icon,
+  title,
+  help,
+  action,
+  tone,
+  children,
+}: Props) {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={styles.content}>
+      <View
+        role={tone === 'danger' ? 'alert' : undefined}
+        style={styles.content}
+      >
         <IconDisc icon={icon} tone={tone} size="lg" />
         <Text
           role="heading"
@@ -36,6 +49,7 @@ export function EmptyState({ icon, title, help, action, tone }: Props) {
             {help}
           </Text>
         ) : null}
+        {children ? <View style={styles.extra}>{children}</View> : null}
         {action && (
           <Button
             {...action}
@@ -77,6 +91,11 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
     gap: spacing.xs,
     width: '100%',
     maxWidth: sizes.emptyStateWidth,
+  },
+  extra: {
+    alignSelf: 'stretch',
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.xxxl,
   },
   spaced: { marginTop: spacing.md },
 }));

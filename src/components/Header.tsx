@@ -104,7 +104,6 @@ const useStyles = createStyleHook(
       gap: spacing.sm,
       paddingHorizontal: spacing.gutter,
     },
-
     title: { flex: 1, alignItems: 'center' },
     capsule: {
       flexDirection: 'row',

@@ -4,7 +4,8 @@ import { createStyleHook } from '../theme';
 
 type Props = {
   text: string;
-  /** Folded words. */ terms: readonly string[];
+  /** Folded words. */
+  terms: readonly string[];
   isMarked?: boolean;
 };
 

@@ -4,30 +4,25 @@ import {
   createStyleHook,
   tones,
   useTheme,
+  type ColorName,
   type Tone,
 } from '../theme';
 import { Icon, type IconName } from './Icon';
 
 export type DiscSize = keyof typeof avatarSizes;
 
-const iconSizeByDiscSize = { xs: 'xs', sm: 'sm', md: 'md', lg: 'lg' } as const;
-
 type Props = { icon: IconName; tone?: Tone; size?: DiscSize };
 
 /** An icon on a tinted disc, for the leading edge of a row or the top of a state. */
 export function IconDisc({ icon, tone = 'neutral', size = 'md' }: Props) {
   return (
-    <View style={useDiscStyle(tone, size)}>
-      <Icon
-        name={icon}
-        size={iconSizeByDiscSize[size]}
-        color={tones[tone].foreground}
-      />
+    <View style={useDiscStyle(tones[tone].fill, size)}>
+      <Icon name={icon} size={size} color={tones[tone].foreground} />
     </View>
   );
 }
 
-export function useDiscStyle(tone: Tone, size: DiscSize) {
+export function useDiscStyle(fill: ColorName, size: DiscSize) {
   const { colors } = useTheme();
   const diameter = avatarSizes[size];
   return [
@@ -35,7 +30,7 @@ export function useDiscStyle(tone: Tone, size: DiscSize) {
     {
       width: diameter,
       height: diameter,
-      backgroundColor: colors[tones[tone].fill],
+      backgroundColor: colors[fill],
     },
   ];
 }

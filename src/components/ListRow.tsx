@@ -35,7 +35,7 @@ export function ListRow({
       <View style={styles.body}>
         <Text numberOfLines={2}>{title}</Text>
         {subtitle ? (
-          <Text variant="metadata" color="muted" numberOfLines={1}>
+          <Text variant="metadata" color="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { createStyleHook, useTheme, type ColorName } from '../theme';
 
 type Props = {
-  /** From 0 to 1; other values are clamped. */ progress: number;
+  /** From 0 to 1; other values are clamped. */
+  progress: number;
   label: string;
   color?: ColorName;
 };

@@ -58,7 +58,8 @@ export function CardSection({
   isAttached,
   children,
 }: {
-  /** Continues the row above it. */ isAttached?: boolean;
+  /** Continues the row above it. */
+  isAttached?: boolean;
   children: ReactNode;
 }) {
   const styles = useStyles();

@@ -33,12 +33,14 @@ export function SheetHeader({
         variant="bodyStrong"
         color="heading"
         numberOfLines={2}
+        isFixedSize
         style={styles.title}
       >
         {title}
       </Text>
       <Button
         isCompact
+        isFixedSize
         variant={isSubmit ? 'primary' : 'secondary'}
         label={doneLabel ?? t('done')}
         isDisabled={isDoneDisabled}

@@ -13,10 +13,8 @@ const LINE_WIDTHS: DimensionValue[] = ['72%', '54%', '84%', '62%', '46%'];
 
 type Props = {
   rowCount?: number;
-  /** The shape at the start of the real row. */ leading?:
-    | 'avatar'
-    | 'ring'
-    | 'none';
+  /** The shape at the start of the real row. */
+  leading?: 'avatar' | 'ring' | 'none';
 };
 
 /** Placeholder rows with the geometry of a ListRow or a task row. */

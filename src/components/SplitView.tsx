@@ -17,7 +17,7 @@ type Props = {
   /** The list's Screen. */
   children: ReactNode;
   renderDetail: (id: string) => ReactNode;
-  /** Fills the detail pane while nothing is selected. */
+  /** Fills the detail pane while nothing is selected. Without it, as for an empty list, the list takes the whole width. */
   placeholder: ReactNode;
 };
 
@@ -35,6 +35,7 @@ export function SplitView({
   const { t } = useTranslation();
   const { isSplit, hasSidebar } = useWindowLayout();
   const { floatingControlsHeight } = useScreenFrame();
+  const hasDetailPane = isSplit && (selectedId !== null || !!placeholder);
   const isListCovered = !isSplit && selectedId !== null;
   useBackButton(useIsFocused() && isListCovered, clear);
   const detailFrame = useMemo<ScreenFrame>(
@@ -59,11 +60,11 @@ export function SplitView({
       <View
         collapsable={false}
         aria-hidden={isListCovered}
-        style={isSplit ? styles.listPane : styles.fill}
+        style={hasDetailPane ? styles.listPane : styles.fill}
       >
         {children}
       </View>
-      {(isSplit || isListCovered) && (
+      {(hasDetailPane || isListCovered) && (
         <View
           key={selectedId}
           style={isSplit ? styles.fill : StyleSheet.absoluteFill}

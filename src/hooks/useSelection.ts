@@ -7,10 +7,27 @@ export type Selection = {
   clear: () => void;
 };
 
-/** State for a SplitView. `open` selects in a split window and calls `pushDetail` in a narrow one. */
-export function useSelection(pushDetail: (id: string) => void): Selection {
+type SelectionState = { id: string | null; isDefault: boolean };
+
+/**
+ * State for a SplitView. `open` selects in a split window and calls `pushDetail` in a narrow one.
+ * A split window starts on the first `defaultId` that it is given, and stays there when that changes.
+ */
+export function useSelection(
+  pushDetail: (id: string) => void,
+  defaultId?: string,
+): Selection {
   const { isSplit } = useWindowLayout();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const clear = useCallback(() => setSelectedId(null), []);
-  return { selectedId, open: isSplit ? setSelectedId : pushDetail, clear };
+  const [state, setState] = useState<SelectionState | null>(null);
+  if (state === null && isSplit && defaultId) {
+    setState({ id: defaultId, isDefault: true });
+  }
+  const select = useCallback(
+    (id: string | null) => setState({ id, isDefault: false }),
+    [],
+  );
+  const clear = useCallback(() => select(null), [select]);
+  // In a narrow window, only a detail that the user opened covers the list.
+  const selectedId = state && (isSplit || !state.isDefault) ? state.id : null;
+  return { selectedId, open: isSplit ? select : pushDetail, clear };
 }

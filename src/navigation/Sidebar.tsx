@@ -90,7 +90,7 @@ export function Sidebar({
       <View style={styles.sections}>
         <View style={styles.pills}>{children}</View>
         <Pressable role="button" {...getRowProps('Settings')}>
-          <Avatar name={email} kind="person" size="sm" />
+          <Avatar name={email} size="sm" />
           <Text
             variant="callout"
             color="secondary"

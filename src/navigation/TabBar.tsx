@@ -7,14 +7,14 @@ import {
   IconButton,
   SpringPressable,
   Text,
-  type IconAction,
 } from '../components';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { createStyleHook, spacing as spacingTokens } from '../theme';
 import { destinationIcons, TAB_NAMES } from './destinations';
 import { TAB_BAR_RESERVE } from './tabBarReserve';
+import type { TabAction } from './useTabAction';
 
-type Props = BottomTabBarProps & { action: IconAction | undefined };
+type Props = BottomTabBarProps & { action: TabAction | undefined };
 
 /** The floating tabs and action button. Beside a sidebar, only the action button remains. */
 export function TabBar({
@@ -51,7 +51,7 @@ export function TabBar({
       style={[
         styles.bar,
         hasSidebar && styles.besideSidebar,
-        hasSidebar && TAB_NAMES[state.index] !== 'Today' && styles.overListPane,
+        hasSidebar && !action?.isFullWidth && styles.overListPane,
         { paddingBottom: insets.bottom + spacingTokens.md },
       ]}
     >

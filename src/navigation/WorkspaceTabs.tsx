@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import {
   ScreenFrameContext,
   useScreenFrame,
-  type IconAction,
   type ScreenFrame,
 } from '../components';
 import { useWindowLayout } from '../hooks/useWindowLayout';
@@ -19,7 +18,7 @@ import { MenuSheet } from './MenuSheet';
 import { TabBar } from './TabBar';
 import { TAB_BAR_RESERVE } from './tabBarReserve';
 import type { StackScreenProps, TabParamList } from './types';
-import { SetTabActionContext } from './useTabAction';
+import { SetTabActionContext, type TabAction } from './useTabAction';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -29,11 +28,11 @@ export function WorkspaceTabs({ navigation }: StackScreenProps<'Workspace'>) {
   const stackFrame = useScreenFrame();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [actionsByRouteKey, setActionsByRouteKey] = useState<
-    Record<string, IconAction>
+    Record<string, TabAction>
   >({});
 
   const setTabAction = useCallback(
-    (routeKey: string, action: IconAction) =>
+    (routeKey: string, action: TabAction) =>
       setActionsByRouteKey(actions => ({ ...actions, [routeKey]: action })),
     [],
   );

@@ -3,8 +3,13 @@ import { createContext, useContext, useEffect } from 'react';
 import type { IconAction } from '../components';
 import { useLatestRef } from '../hooks/useLatestRef';
 
+export type TabAction = IconAction & {
+  /** The tab has no detail pane now, so beside the sidebar its button goes to the window's corner. */
+  isFullWidth?: boolean;
+};
+
 export const SetTabActionContext = createContext<
-  ((routeKey: string, action: IconAction) => void) | null
+  ((routeKey: string, action: TabAction) => void) | null
 >(null);
 
 /** Sets the floating action button of the calling tab. Does nothing on a screen outside the tabs. */
@@ -12,8 +17,9 @@ export function useTabAction({
   icon,
   label,
   isDisabled,
+  isFullWidth,
   onPress,
-}: IconAction): void {
+}: TabAction): void {
   const setTabAction = useContext(SetTabActionContext);
   const { key } = useRoute();
   const onPressRef = useLatestRef(onPress);
@@ -22,7 +28,8 @@ export function useTabAction({
       icon,
       label,
       isDisabled,
+      isFullWidth,
       onPress: () => onPressRef.current(),
     });
-  }, [icon, isDisabled, key, label, onPressRef, setTabAction]);
+  }, [icon, isDisabled, isFullWidth, key, label, onPressRef, setTabAction]);
 }

@@ -1,1 +1,5 @@
-export const focusSizes = { ringDiameter: 288, ringStroke: 10 } as const;
+export const focusSizes = {
+  ringDiameter: 288,
+  largeRingDiameter: 420,
+  ringStroke: 10,
+} as const;

@@ -4,7 +4,6 @@ export const meetingSizes = {
   timestampWidth: 52,
   scrubberTrack: 4,
   scrubberThumb: 14,
-  bullet: 5,
 } as const;
 
 /** Each halo rests at `scale` times the recorder's core and grows by `gain` at full level. */

@@ -44,6 +44,7 @@ const pairs: [ColorName, ColorName][] = [
   ['onRecording', 'recording'],
   ['heading', 'highlight'],
   ['muted', 'track'],
+  ['link', 'track'],
 ];
 
 test.each([

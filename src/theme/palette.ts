@@ -18,7 +18,7 @@ export const lightPalette = {
   primary: '#0f172a',
   onPrimary: '#ffffff',
   activeTab: '#ebebee',
-  track: '#eeeff2',
+  track: '#eff0f3',
   link: '#2563eb',
   linkFill: '#eff6ff',
   success: '#0a7b0a',
@@ -101,3 +101,9 @@ export const tones = {
 } as const satisfies Record<string, { foreground: ColorName; fill: ColorName }>;
 
 export type Tone = keyof typeof tones;
+
+/** The inverted pair, for a selected chip and the account's avatar. */
+export const primaryTone = {
+  foreground: 'onPrimary',
+  fill: 'primary',
+} as const;

@@ -100,7 +100,7 @@ function MeetingRows({ meeting }: { meeting: DigestMeeting }) {
             })
           }
         >
-          <Icon name="handshake-outline" size="sm" color="muted" />
+          <Icon name="check-decagram-outline" size="sm" color="muted" />
           <Text
             variant="callout"
             color="secondary"

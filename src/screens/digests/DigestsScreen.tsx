@@ -35,9 +35,6 @@ export function DigestsScreen({ navigation }: StackScreenProps<'Digests'>) {
   const allowance = usage && getAllowance(usage, 'digests', today);
   const isLimitReached = useIsLimitReached('digests');
   const [isFormOpen, setIsFormOpen] = useState(false);
-  const selection = useSelection(digestId =>
-    navigation.navigate('DigestDetail', { digestId }),
-  );
   const sortedDigests = useMemo(
     () =>
       [...digests].sort(
@@ -45,6 +42,10 @@ export function DigestsScreen({ navigation }: StackScreenProps<'Digests'>) {
           Date.parse(right.createdAt) - Date.parse(left.createdAt),
       ),
     [digests],
+  );
+  const selection = useSelection(
+    digestId => navigation.navigate('DigestDetail', { digestId }),
+    sortedDigests.at(0)?.id,
   );
 
   const newDigestAction = {
@@ -64,11 +65,13 @@ export function DigestsScreen({ navigation }: StackScreenProps<'Digests'>) {
       selection={selection}
       renderDetail={digestId => <DigestDetail digestId={digestId} />}
       placeholder={
-        <EmptyState
-          icon="chart-box-outline"
-          title={t('placeholderTitle')}
-          help={t('placeholderHelp')}
-        />
+        digests.length > 0 && (
+          <EmptyState
+            icon="chart-box-outline"
+            title={t('placeholderTitle')}
+            help={t('placeholderHelp')}
+          />
+        )
       }
     >
       <Screen

@@ -28,8 +28,9 @@ export function DocumentsScreen({ navigation }: StackScreenProps<'Documents'>) {
       ),
     [records],
   );
-  const selection = useSelection(documentId =>
-    navigation.navigate('DocumentDetail', { documentId }),
+  const selection = useSelection(
+    documentId => navigation.navigate('DocumentDetail', { documentId }),
+    documents.at(0)?.id,
   );
   const addMenu = useAddMenu(selection.open);
   useRouteAction('capture', addMenu.takePhoto);
@@ -48,15 +49,17 @@ export function DocumentsScreen({ navigation }: StackScreenProps<'Documents'>) {
       selection={selection}
       renderDetail={id => <DocumentDetail documentId={id} />}
       placeholder={
-        <EmptyState
-          icon="draw"
-          title={t('selectTitle')}
-          help={t('selectHelp')}
-          action={{
-            label: t('newCanvas'),
-            onPress: () => navigation.navigate('Canvas'),
-          }}
-        />
+        documents.length > 0 && (
+          <EmptyState
+            icon="draw"
+            title={t('selectTitle')}
+            help={t('selectHelp')}
+            action={{
+              label: t('newCanvas'),
+              onPress: () => navigation.navigate('Canvas'),
+            }}
+          />
+        )
       }
     >
       <Screen
@@ -75,7 +78,7 @@ export function DocumentsScreen({ navigation }: StackScreenProps<'Documents'>) {
             />
           )}
           ListEmptyComponent={
-            <MissingRecordsState type="documents" skeletonLeading="avatar">
+            <MissingRecordsState type="documents">
               {emptyState}
             </MissingRecordsState>
           }

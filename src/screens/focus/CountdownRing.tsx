@@ -4,38 +4,38 @@ import Svg, { Circle } from 'react-native-svg';
 import { createStyleHook, useTheme, type ColorName } from '../../theme';
 import { focusSizes } from '../../theme/focusTokens';
 
-const { ringDiameter, ringStroke } = focusSizes;
-const CENTER = ringDiameter / 2;
-const RADIUS = CENTER - ringStroke / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE = {
-  cx: CENTER,
-  cy: CENTER,
-  r: RADIUS,
-  strokeWidth: ringStroke,
-  fill: 'none',
-};
-
 type Props = {
+  diameter: number;
   /** The part of the ring that is drawn, 0 to 1, clockwise from the top. */
   fraction: number;
   color: ColorName;
   children: ReactNode;
 };
 
-export function CountdownRing({ fraction, color, children }: Props) {
+export function CountdownRing({ diameter, fraction, color, children }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const center = diameter / 2;
+  const radius = center - focusSizes.ringStroke / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circle = {
+    cx: center,
+    cy: center,
+    r: radius,
+    strokeWidth: focusSizes.ringStroke,
+    fill: 'none',
+  };
+  const size = { width: diameter, height: diameter };
   return (
-    <View style={styles.ring}>
+    <View style={[styles.ring, size]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.rotated]}>
-        <Svg width={ringDiameter} height={ringDiameter}>
-          <Circle {...CIRCLE} stroke={colors.track} />
+        <Svg {...size}>
+          <Circle {...circle} stroke={colors.track} />
           <Circle
-            {...CIRCLE}
+            {...circle}
             stroke={colors[color]}
             strokeLinecap="round"
-            strokeDasharray={[CIRCUMFERENCE * fraction, CIRCUMFERENCE]}
+            strokeDasharray={[circumference * fraction, circumference]}
           />
         </Svg>
       </View>
@@ -45,11 +45,6 @@ export function CountdownRing({ fraction, color, children }: Props) {
 }
 
 const useStyles = createStyleHook(() => ({
-  ring: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: ringDiameter,
-    height: ringDiameter,
-  },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   rotated: { transform: [{ rotate: '-90deg' }] },
 }));

@@ -1,31 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Banner,
-  Button,
-  Screen,
-  ScrollContent,
-  showToast,
-  Text,
-} from '../../components';
+import { Banner, Screen, ScrollContent, Text } from '../../components';
 import { AlarmPermissionBanner } from '../../components/AlarmPermissionBanner';
-import {
-  IDLE_TIMER,
-  pauseTimer,
-  PHASE_DURATIONS_MS,
-  startTimer,
-} from '../../domain/pomodoro';
+import { PHASE_DURATIONS_MS } from '../../domain/pomodoro';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { formatDate } from '../../i18n/formatDate';
 import type { StackScreenProps } from '../../navigation';
-import { usePlatform } from '../../platform';
-import {
-  useActions,
-  usePomodoro,
-  usePreferences,
-  useWorkspace,
-} from '../../store';
+import { usePreferences } from '../../store';
 import { createStyleHook } from '../../theme';
+import { focusSizes } from '../../theme/focusTokens';
 import { CountdownRing } from './CountdownRing';
+import { TimerControls } from './TimerControls';
 import { useCountdown } from './useCountdown';
 
 export function FocusScreen({ navigation }: StackScreenProps<'Focus'>) {
@@ -33,6 +18,8 @@ export function FocusScreen({ navigation }: StackScreenProps<'Focus'>) {
   const { t } = useTranslation('focus');
   const { notifyPomodoro } = usePreferences();
   const { phase, status, remainingMs, remainingText } = useCountdown();
+  const { isSplit, isShort } = useWindowLayout();
+  const isLarge = isSplit && !isShort;
   const phaseColor = phase === 'work' ? 'primary' : 'success';
   const ringColors = {
     idle: 'border',
@@ -63,26 +50,37 @@ export function FocusScreen({ navigation }: StackScreenProps<'Focus'>) {
         )}
         <View style={styles.timer}>
           <CountdownRing
+            diameter={
+              isLarge ? focusSizes.largeRingDiameter : focusSizes.ringDiameter
+            }
             fraction={remainingMs / PHASE_DURATIONS_MS[phase]}
             color={ringColors[status]}
           >
-            <Text variant="section" color={phaseColor} isFixedSize>
+            <Text
+              variant={isLarge ? 'heading' : 'section'}
+              color={phaseColor}
+              isFixedSize
+            >
               {t(`phases.${phase}`)}
             </Text>
             <Text
               role="timer"
-              variant="timer"
+              variant={isLarge ? 'timerLarge' : 'timer'}
               color="heading"
               isFixedSize
               style={styles.time}
             >
               {remainingText}
             </Text>
-            <Text variant="callout" color="muted" isFixedSize>
+            <Text
+              variant={isLarge ? 'body' : 'callout'}
+              color="muted"
+              isFixedSize
+            >
               {statusTexts[status]}
             </Text>
           </CountdownRing>
-          <TimerControls />
+          <TimerControls status={status} />
           <Text variant="metadata" color="muted" align="center">
             {t('hint')}
           </Text>
@@ -92,55 +90,7 @@ export function FocusScreen({ navigation }: StackScreenProps<'Focus'>) {
   );
 }
 
-function TimerControls() {
-  const styles = useStyles();
-  const { t } = useTranslation(['focus', 'common']);
-  const { haptics } = usePlatform();
-  const { clock } = useWorkspace();
-  const { setPomodoro } = useActions();
-  const timer = usePomodoro();
-  const { status } = useCountdown();
-  const isRunning = status === 'running';
-  const mainLabels = {
-    idle: t('start'),
-    running: t('pause'),
-    paused: t('resume'),
-  };
-
-  const toggleTimer = () => {
-    haptics.trigger('light');
-    setPomodoro((isRunning ? pauseTimer : startTimer)(timer, clock.getNow()));
-  };
-  const resetTimer = () => {
-    setPomodoro(IDLE_TIMER);
-    showToast({
-      message: t('wasReset'),
-      action: { label: t('common:undo'), onPress: () => setPomodoro(timer) },
-    });
-  };
-
-  return (
-    <View style={styles.controls}>
-      {status !== 'idle' && (
-        <Button
-          variant="secondary"
-          icon="restore"
-          label={t('reset')}
-          onPress={resetTimer}
-          style={styles.control}
-        />
-      )}
-      <Button
-        icon={isRunning ? 'pause' : 'play'}
-        label={mainLabels[status]}
-        onPress={toggleTimer}
-        style={styles.control}
-      />
-    </View>
-  );
-}
-
-const useStyles = createStyleHook(({ sizes, spacing }) => ({
+const useStyles = createStyleHook(({ spacing }) => ({
   timer: {
     flexGrow: 1,
     alignItems: 'center',
@@ -148,12 +98,4 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
     gap: spacing.xxxl,
   },
   time: { fontVariant: ['tabular-nums'] },
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.md,
-    width: '100%',
-    maxWidth: sizes.emptyStateWidth,
-  },
-  control: { flexGrow: 1 },
 }));

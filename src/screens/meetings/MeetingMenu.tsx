@@ -1,30 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Meeting } from '../../api';
-import {
-  ActionMenu,
-  showToast,
-  useConfirm,
-  useScreenFrame,
-  type MenuAction,
-} from '../../components';
+import { ActionMenu, showToast, type MenuAction } from '../../components';
 import { usePlatform } from '../../platform';
 import { useUpload, useWorkspace } from '../../store';
 import { formatMinutes } from './formatMeeting';
 import { RenameSheet } from './RenameSheet';
+import { useDeleteMeeting } from './useDeleteMeeting';
 import { useMeetingTasks } from './useMeetingTasks';
-import { useRecordingController, useRecordingMeetingId } from './useRecording';
 
 type Props = { meeting: Meeting; isOpen: boolean; onClose: () => void };
 
 export function MeetingMenu({ meeting, isOpen, onClose }: Props) {
   const { t } = useTranslation(['meetings', 'common']);
-  const confirm = useConfirm();
-  const frame = useScreenFrame();
   const { sharing, files } = usePlatform();
   const { actions, tables } = useWorkspace();
-  const controller = useRecordingController();
-  const isRecording = useRecordingMeetingId() === meeting.id;
+  const deleteMeeting = useDeleteMeeting(meeting.id);
   const upload = useUpload(meeting.id);
   const tasks = useMeetingTasks(meeting.id);
   const [isRenaming, setIsRenaming] = useState(false);
@@ -35,24 +26,6 @@ export function MeetingMenu({ meeting, isOpen, onClose }: Props) {
     const segments = tables.transcripts.get(meeting.id)?.segments ?? [];
     const text = formatMinutes(meeting, tasks, segments);
     sharing.shareText({ title: meeting.title, text }).catch(showFailure);
-  }
-
-  async function deleteMeeting() {
-    const isConfirmed = await confirm({
-      title: t('delete.title'),
-      message: t('delete.message'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    frame.close();
-    if (isRecording) {
-      controller.discard().catch(showFailure);
-    } else {
-      actions.deleteMeeting(meeting.id);
-    }
   }
 
   const menuActions: MenuAction[] = [

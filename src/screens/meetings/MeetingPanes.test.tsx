@@ -81,6 +81,22 @@ it('retries a failed meeting', async () => {
   expect(workspace.tables.meetings.get(meeting.id)?.status).toBe('processing');
 });
 
+it('says once why a meeting failed, and promises no transcript', async () => {
+  const failed = buildMeeting({
+    status: 'failed',
+    failure: 'processing_error',
+    hasSpeech: false,
+  });
+
+  await renderScreen(<MeetingPanes meeting={failed} />, {
+    records: { meetings: [failed] },
+  });
+
+  expect(
+    screen.getAllByRole('heading').map(({ props }) => props.children),
+  ).toEqual(['Transcript', 'Processing didn’t finish', 'No summary']);
+});
+
 it('formats the minutes without empty sections', () => {
   expect(formatMinutes(meeting, [task], segments).split('\n\n')).toEqual([
     'Launch review\nMonday, 11 January 2027 · 10:00 · 10 min',

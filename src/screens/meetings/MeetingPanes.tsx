@@ -9,7 +9,6 @@ import { createStyleHook } from '../../theme';
 import type { Evidence } from './EvidenceRow';
 import { MeetingNotes } from './MeetingNotes';
 import { MeetingPlayer } from './MeetingPlayer';
-import { StateNotice } from './StateNotice';
 import { SummaryPane } from './SummaryPane';
 import { TranscriptPane } from './TranscriptPane';
 import { useIsSideBySide } from './useIsSideBySide';
@@ -81,7 +80,6 @@ export function MeetingPanes(props: Props) {
     }
   }
 
-  const notice = <StateNotice meeting={meeting} />;
   const transcript = (
     <TranscriptPane
       meeting={meeting}
@@ -99,9 +97,6 @@ export function MeetingPanes(props: Props) {
                 {t('sections.transcript')}
               </Text>
             </View>
-            {meeting.status !== 'ready' && (
-              <View style={styles.notice}>{notice}</View>
-            )}
             {transcript}
           </View>
         )}
@@ -119,7 +114,7 @@ export function MeetingPanes(props: Props) {
           {section === 'summary' && (
             <SummaryPane
               meeting={meeting}
-              notice={!isSideBySide && notice}
+              isBesideTranscript={isSideBySide}
               onOpenEvidence={openEvidence}
             />
           )}
@@ -143,7 +138,7 @@ const useStyles = createStyleHook(({ colors, sizes, spacing }) => ({
   fill: { flex: 1 },
   transcriptColumn: {
     borderRightWidth: StyleSheet.hairlineWidth,
-    borderRightColor: colors.border,
+    borderRightColor: colors.hairline,
   },
   columnHeading: {
     justifyContent: 'center',
@@ -151,6 +146,5 @@ const useStyles = createStyleHook(({ colors, sizes, spacing }) => ({
     marginVertical: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
-  notice: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   tabs: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 }));

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import type { Meeting } from '../../api';
+import { EdgeFade } from '../../components';
 import { useUpload } from '../../store';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, spacing as spacingTokens } from '../../theme';
 import { PlayerBar } from './PlayerBar';
 import type { Playback } from './usePlayback';
 
@@ -15,6 +16,9 @@ export function MeetingPlayer({ meeting, playback }: Props) {
     meeting.durationSec > 0 && (meeting.hasAudio || upload !== undefined);
   return canPlay ? (
     <View style={styles.player}>
+      <View style={styles.fadeAnchor}>
+        <EdgeFade edge="bottom" height={spacingTokens.lg} solidHeight={0} />
+      </View>
       <PlayerBar playback={playback} durationSec={meeting.durationSec} />
     </View>
   ) : null;
@@ -23,7 +27,7 @@ export function MeetingPlayer({ meeting, playback }: Props) {
 const useStyles = createStyleHook(({ spacing }) => ({
   player: {
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  fadeAnchor: { position: 'absolute', top: 0, left: 0, right: 0 },
 }));

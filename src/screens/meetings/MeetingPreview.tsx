@@ -4,7 +4,6 @@ import { Button } from '../../components';
 import { usePushScreen } from '../../navigation';
 import type { Evidence } from './EvidenceRow';
 import { MeetingPlayer } from './MeetingPlayer';
-import { StateNotice } from './StateNotice';
 import { SummaryPane } from './SummaryPane';
 import { usePlayback } from './usePlayback';
 
@@ -24,17 +23,14 @@ export function MeetingPreview({ meeting }: { meeting: Meeting }) {
     <>
       <SummaryPane
         meeting={meeting}
-        notice={
-          <>
-            <Button
-              isCompact
-              variant="secondary"
-              icon="arrow-expand"
-              label={t('openTranscript')}
-              onPress={() => openDetail()}
-            />
-            <StateNotice meeting={meeting} />
-          </>
+        header={
+          <Button
+            isCompact
+            variant="secondary"
+            icon="arrow-expand"
+            label={t('openTranscript')}
+            onPress={() => openDetail()}
+          />
         }
         onOpenEvidence={openEvidence}
       />

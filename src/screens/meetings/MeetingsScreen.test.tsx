@@ -81,6 +81,7 @@ it('refuses an oversized file before uploading it', async () => {
 
 it('shows the status of each meeting', async () => {
   const meetings = [
+    buildMeeting({ startedAt: new Date(2030, 0, 1).toISOString() }),
     buildMeeting({ status: 'processing', progress: 0.4 }),
     buildMeeting({ hasSpeech: false }),
     buildMeeting({ status: 'failed', failure: 'engine_unavailable' }),

@@ -42,12 +42,14 @@ export function MeetingsScreen() {
     icon: 'microphone-outline',
     label: t(isRecording ? 'returnToRecording' : 'record'),
     isDisabled: isMicrophoneDenied,
+    isFullWidth: items.length === 0,
     onPress: startRecording,
   });
 
   const pushScreen = usePushScreen();
-  const selection = useSelection(meetingId =>
-    pushScreen('MeetingDetail', { meetingId }),
+  const selection = useSelection(
+    meetingId => pushScreen('MeetingDetail', { meetingId }),
+    items.find(item => typeof item !== 'string')?.id,
   );
 
   return (
@@ -60,11 +62,13 @@ export function MeetingsScreen() {
         />
       )}
       placeholder={
-        <EmptyState
-          icon="text-box-outline"
-          title={t('placeholder.title')}
-          help={t('placeholder.help')}
-        />
+        items.length > 0 && (
+          <EmptyState
+            icon="text-box-outline"
+            title={t('placeholder.title')}
+            help={t('placeholder.help')}
+          />
+        )
       }
     >
       <Screen

@@ -1,71 +1,56 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Meeting } from '../../api';
-import { Banner, ProgressBar, type Action } from '../../components';
-import type { MeetingProblem } from '../../domain/meetingState';
-import { useActions, useIsLimitReached } from '../../store';
+import { Banner, EmptyState, ProgressBar } from '../../components';
 import { createStyleHook } from '../../theme';
 import { formatState } from './formatMeeting';
 import { STATE_APPEARANCE } from './stateAppearance';
 import { useMeetingState } from './useMeetingState';
+import { useProblemAction } from './useProblemAction';
 
-/** Says what a meeting without a result is waiting for, and offers the way on. */
-export function StateNotice({ meeting }: { meeting: Meeting }) {
-  const state = useMeetingState(meeting);
+type Props = {
+  meeting: Meeting;
+  /** A banner goes above content; a page fills a pane that has none. */
+  variant: 'banner' | 'page';
+};
+
+/** Says what a meeting is waiting for or why it failed, with the action that resolves it. Nothing for a ready meeting. */
+export function StateNotice({ meeting, variant }: Props) {
   const styles = useStyles();
-  const { t } = useTranslation(['meetings', 'common']);
-  const navigation = useNavigation();
-  const actions = useActions();
-  const isLimitReached = useIsLimitReached('meetingMinutes');
-
-  function getRemedy(problem: MeetingProblem): Action | undefined {
-    if (problem === 'limit_reached' && isLimitReached) {
-      return {
-        label: t('allowance.action'),
-        onPress: () =>
-          navigation.navigate('Paywall', { limit: 'meetingMinutes' }),
-      };
-    }
-    if (problem === 'limit_reached' || problem === 'upload_refused') {
-      return {
-        label: t('common:retry'),
-        onPress: () => actions.retryUpload(meeting.id),
-      };
-    }
-    return meeting.hasAudio
-      ? {
-          label: t('common:retry'),
-          onPress: () => actions.processMeeting(meeting.id),
-        }
-      : undefined;
-  }
-
+  const { t } = useTranslation('meetings');
+  const state = useMeetingState(meeting);
+  const getProblemAction = useProblemAction(meeting);
   if (state.kind === 'ready') {
     return null;
   }
-  const content =
+  const { message, ...content } =
     state.kind === 'failed'
       ? {
           title: t(`problems.${state.problem}.title`),
           message: t(`problems.${state.problem}.message`),
-          action: getRemedy(state.problem),
+          action: getProblemAction(state.problem),
         }
       : { title: formatState(state), message: t(`stateHelp.${state.kind}`) };
-  return (
-    <View style={styles.notice}>
-      <Banner {...STATE_APPEARANCE[state.kind]} {...content} />
-      {'progress' in state && (
-        <ProgressBar
-          color="link"
-          label={t(`states.${state.kind}`)}
-          progress={state.progress}
-        />
-      )}
+  const appearance = STATE_APPEARANCE[state.kind];
+  const progressBar = 'progress' in state && (
+    <ProgressBar
+      color="link"
+      label={t(`states.${state.kind}`)}
+      progress={state.progress}
+    />
+  );
+  return variant === 'page' ? (
+    <EmptyState {...appearance} {...content} help={message}>
+      {progressBar}
+    </EmptyState>
+  ) : (
+    <View style={styles.banner}>
+      <Banner {...appearance} {...content} message={message} />
+      {progressBar}
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  notice: { gap: spacing.sm },
+  banner: { gap: spacing.sm },
 }));

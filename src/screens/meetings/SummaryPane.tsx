@@ -1,25 +1,42 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import type { Meeting, MeetingTopic } from '../../api';
+import type { Meeting } from '../../api';
 import { DetailCard, EmptyState, Icon, Text } from '../../components';
+import type { MeetingState } from '../../domain/meetingState';
 import { useIndexedRecords } from '../../store';
 import { createStyleHook } from '../../theme';
-import { meetingSizes } from '../../theme/meetingTokens';
 import { EntityChips } from '../atlas/EntityChips';
 import { MergeSuggestion } from '../atlas/MergeSuggestion';
 import { EvidenceRow, type Evidence } from './EvidenceRow';
 import { MeetingTaskRow } from './MeetingTaskRow';
+import { StateNotice } from './StateNotice';
+import { SummaryTopic } from './SummaryTopic';
 import { useMeetingState } from './useMeetingState';
 import { useMeetingTasks } from './useMeetingTasks';
 
+const EMPTY_KEYS: Partial<
+  Record<MeetingState['kind'], 'summaryEmpty' | 'summaryFailed'>
+> = {
+  ready: 'summaryEmpty',
+  noSpeech: 'summaryEmpty',
+  failed: 'summaryFailed',
+};
+
 type Props = {
   meeting: Meeting;
-  notice: ReactNode;
+  header?: ReactNode;
+  /** The transcript's pane then shows the meeting's state. */
+  isBesideTranscript?: boolean;
   onOpenEvidence: (evidence: Evidence) => void;
 };
 
-export function SummaryPane({ meeting, notice, onOpenEvidence }: Props) {
+export function SummaryPane({
+  meeting,
+  header,
+  isBesideTranscript,
+  onOpenEvidence,
+}: Props) {
   const styles = useStyles();
   const { t } = useTranslation('meetings');
   const tasks = useMeetingTasks(meeting.id);
@@ -30,14 +47,17 @@ export function SummaryPane({ meeting, notice, onOpenEvidence }: Props) {
   );
   const { summary, agreements } = meeting;
   const isEmpty = summary.length + agreements.length + tasks.length === 0;
-  const hasFailed = useMeetingState(meeting).kind === 'failed';
-  const emptyKey =
-    meeting.status === 'ready' ? 'summaryEmpty' : 'summaryPending';
+  const { kind } = useMeetingState(meeting);
+  const hasNotice = !isBesideTranscript && kind !== 'ready';
+  const emptyKey = EMPTY_KEYS[kind] ?? 'summaryPending';
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {notice}
-      {isEmpty && !hasFailed && (
+      {header}
+      {hasNotice && (
+        <StateNotice meeting={meeting} variant={isEmpty ? 'page' : 'banner'} />
+      )}
+      {isEmpty && !hasNotice && (
         <EmptyState
           icon="text-box-outline"
           title={t(`${emptyKey}.title`)}
@@ -47,7 +67,11 @@ export function SummaryPane({ meeting, notice, onOpenEvidence }: Props) {
       {summary.length > 0 && (
         <DetailCard>
           {summary.map((topic, index) => (
-            <Topic key={index} topic={topic} onOpenEvidence={onOpenEvidence} />
+            <SummaryTopic
+              key={index}
+              topic={topic}
+              onOpenEvidence={onOpenEvidence}
+            />
           ))}
         </DetailCard>
       )}
@@ -56,7 +80,7 @@ export function SummaryPane({ meeting, notice, onOpenEvidence }: Props) {
           {agreements.map((agreement, index) => (
             <View key={index} style={styles.agreement}>
               <EvidenceRow evidence={agreement} onOpen={onOpenEvidence}>
-                <Icon name="handshake-outline" color="success" />
+                <Icon name="check-decagram-outline" color="success" />
                 <Text style={styles.statement}>{agreement.text}</Text>
               </EvidenceRow>
             </View>
@@ -82,48 +106,13 @@ export function SummaryPane({ meeting, notice, onOpenEvidence }: Props) {
   );
 }
 
-function Topic({
-  topic,
-  onOpenEvidence,
-}: { topic: MeetingTopic } & Pick<Props, 'onOpenEvidence'>) {
-  const styles = useStyles();
-  return (
-    <View style={styles.topic}>
-      <Text
-        role="heading"
-        variant="bodyStrong"
-        color="heading"
-        style={styles.topicTitle}
-      >
-        {topic.title}
-      </Text>
-      {topic.points.map((point, index) => (
-        <EvidenceRow key={index} evidence={point} onOpen={onOpenEvidence}>
-          <View style={styles.bullet} />
-          <Text color="secondary" style={styles.statement}>
-            {point.text}
-          </Text>
-        </EvidenceRow>
-      ))}
-    </View>
-  );
-}
-
-const useStyles = createStyleHook(({ colors, radii, spacing, typography }) => ({
+const useStyles = createStyleHook(({ spacing }) => ({
   content: {
     flexGrow: 1,
     gap: spacing.xl,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
-  topic: { padding: spacing.sm, paddingTop: spacing.lg },
-  topicTitle: { paddingHorizontal: spacing.sm },
-  bullet: {
-    width: meetingSizes.bullet,
-    height: meetingSizes.bullet,
-    marginTop: (typography.row.lineHeight - meetingSizes.bullet) / 2,
-    borderRadius: radii.full,
-    backgroundColor: colors.controlBorder,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxl,
   },
   agreement: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },
   statement: { flex: 1 },

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Meeting } from '../../api';
-import { EmptyState, Skeleton } from '../../components';
+import { Skeleton } from '../../components';
 import { useIsRecordLoaded, useRecord } from '../../store';
 import { createStyleHook } from '../../theme';
-import { STATE_APPEARANCE } from './stateAppearance';
+import { StateNotice } from './StateNotice';
 import { TranscriptList } from './TranscriptList';
 import type { Playback } from './usePlayback';
 
@@ -19,30 +18,34 @@ export function TranscriptPane(props: Props) {
 }
 
 function TranscriptContent({ meeting, ...listProps }: Props) {
-  const { t } = useTranslation('meetings');
+  const styles = useStyles();
   const transcript = useRecord('transcripts', meeting.id);
   const isLoaded = useIsRecordLoaded('transcripts', meeting.id);
+  const isReady = meeting.status === 'ready';
   if (transcript?.segments.length) {
-    return <TranscriptList segments={transcript.segments} {...listProps} />;
+    return (
+      <>
+        {!isReady && (
+          <View style={styles.banner}>
+            <StateNotice meeting={meeting} variant="banner" />
+          </View>
+        )}
+        <TranscriptList segments={transcript.segments} {...listProps} />
+      </>
+    );
   }
-  if (!isLoaded || meeting.hasSpeech) {
-    return <Skeleton />;
+  if (!isLoaded || (isReady && meeting.hasSpeech)) {
+    return <Skeleton leading="none" />;
   }
-  return meeting.status === 'ready' ? (
-    <EmptyState
-      icon={STATE_APPEARANCE.noSpeech.icon}
-      title={t('states.noSpeech')}
-      help={t('stateHelp.noSpeech')}
-    />
-  ) : (
-    <EmptyState
-      icon="text-long"
-      title={t('transcriptPending.title')}
-      help={t('transcriptPending.help')}
-    />
+  return (
+    <ScrollView contentContainerStyle={styles.page}>
+      <StateNotice meeting={meeting} variant="page" />
+    </ScrollView>
   );
 }
 
-const useStyles = createStyleHook(() => ({
+const useStyles = createStyleHook(({ spacing }) => ({
   pane: { flex: 1, overflow: 'hidden' },
+  banner: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  page: { flexGrow: 1 },
 }));

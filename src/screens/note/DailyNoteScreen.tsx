@@ -45,6 +45,7 @@ export function DailyNoteScreen() {
   useTabAction({
     icon: 'pencil-outline',
     label: t('write'),
+    isFullWidth: true,
     onPress: () => editorRef.current?.focus(),
   });
 

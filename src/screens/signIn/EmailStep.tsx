@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Banner,
   BrandMark,
@@ -11,7 +11,7 @@ import {
 import { parseEmail } from '../../domain/signInInput';
 import { usePlatform } from '../../platform';
 import { useAppStore } from '../../store';
-import { createStyleHook, useTheme } from '../../theme';
+import { breakpoints, createStyleHook, useTheme } from '../../theme';
 import { SignInExample } from './SignInExample';
 import type { SignInRequest } from './useSignInRequest';
 
@@ -33,6 +33,8 @@ export function EmailStep({
   const styles = useStyles();
   const { t } = useTranslation('signIn');
   const { scheme, sizes, radii } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForExample = height / fontScale >= breakpoints.shortHeight;
   const { appleSignIn } = usePlatform();
   const { session } = useAppStore();
   const { pendingCredential, errorKey, setErrorKey, runRequest } = request;
@@ -65,11 +67,8 @@ export function EmailStep({
           {t('tagline')}
         </Text>
       </View>
-      {isSessionExpired ? (
-        <Banner tone="info" message={t('expired')} />
-      ) : (
-        <SignInExample />
-      )}
+      {isSessionExpired && <Banner tone="info" message={t('expired')} />}
+      {!isSessionExpired && hasRoomForExample && <SignInExample />}
       <View style={styles.form}>
         {errorKey && errorKey !== 'email' && (
           <Banner tone="danger" message={t(`errors.${errorKey}`)} />
