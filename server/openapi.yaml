@@ -423,6 +423,7 @@ paths:
       operationId: updateEntity
       tags: [entities]
       summary: Change the given fields; a rename keeps the old name as an alias
+      description: A merged id means its survivor.
       requestBody:
         required: true
         content:
@@ -910,6 +911,9 @@ components:
         message: { type: string }
         requestId: { type: string }
         limit: { $ref: '#/components/schemas/LimitKind' }
+        isAccountDeleted:
+          type: boolean
+          description: 'True in a 401 for a token whose account was deleted.'
     SignInLinkRequest:
       type: object
       required: [email]
@@ -1127,7 +1131,7 @@ components:
       type: object
       required: [contentHtml, baseHtml, updatedAt, writerId, sequence]
       properties:
-        contentHtml: { type: string, maxLength: 500000 }
+        contentHtml: { type: string, maxLength: 1000000 }
         baseHtml:
           type: string
           maxLength: 1000000
@@ -1151,7 +1155,7 @@ components:
       required: [date, contentHtml, baseHtml, updatedAt, writerId, sequence]
       properties:
         date: { type: string, format: date }
-        contentHtml: { type: string, maxLength: 500000 }
+        contentHtml: { type: string, maxLength: 1000000 }
         baseHtml:
           type: string
           maxLength: 1000000
@@ -1287,6 +1291,13 @@ components:
           type: array
           maxItems: 200
           items: { type: string, minLength: 1, maxLength: 200 }
+        baseAliases:
+          type: array
+          maxItems: 1000
+          items: { type: string, maxLength: 200 }
+          description: >-
+            The aliases that the edit started from; the stored ones when absent.
+            Only the differences between them and `aliases` are applied.
         distinctIds:
           type: array
           maxItems: 200
@@ -1468,6 +1479,13 @@ components:
       properties:
         title: { type: string, minLength: 1, maxLength: 500 }
         text: { type: string, maxLength: 500000 }
+        baseText:
+          type: string
+          maxLength: 500000
+          description: >-
+            The text that the edit started from; the stored one when absent.
+            Stored lines that it lacks, such as those read from the file, stay
+            below `text`.
         updatedAt: { type: string, format: date-time }
     StrokeTool:
       type: string

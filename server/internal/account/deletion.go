@@ -48,6 +48,7 @@ func (d *Deleter) DeleteRows(ctx context.Context, userID uuid.UUID) (sessionIDs 
 			tx.Exec(`INSERT INTO account_deletions (id, apple_refresh_tokens, deleted_at)
 				VALUES (?, ARRAY(SELECT refresh_token FROM apple_identities WHERE user_id = ?), ?)`,
 				userID, userID, d.now()).Error,
+			tx.Create(new(model.NewDeletedAccount(userID))).Error,
 			tx.Delete(&model.SignInCode{}, "email = ?", tx.User.Email).Error,
 			tx.Delete(&model.User{}, "id = ?", userID).Error,
 		)

@@ -2,6 +2,7 @@ package api_test
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"net/http"
 	"strings"
@@ -12,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"daymark/server/internal/account"
+	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/apitest"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/model"
@@ -43,7 +45,7 @@ func TestAccountDeletionRemovesEveryRowAndFile(t *testing.T) {
 	server := apitest.StartAPI(t, testutil.NewDependencies(t))
 	owner := seedAccount(t, server)
 	for table, rows := range dumpUserRows(t, server, owner.User) {
-		if table != "account_deletions" {
+		if table != "account_deletions" && table != "deleted_accounts" {
 			require.NotEmpty(t, rows, "seedAccount must store a row in %s", table)
 		}
 	}
@@ -57,6 +59,44 @@ func TestAccountDeletionRemovesEveryRowAndFile(t *testing.T) {
 	for table, rows := range dumpUserRows(t, server, owner.User) {
 		assert.Empty(t, rows, table)
 	}
+}
+
+func readUnauthorizedError(t *testing.T, client *apitest.Client) (body openapi.Error) {
+	t.Helper()
+	response := client.Do(t, http.MethodGet, "/changes", nil)
+	require.Equal(t, http.StatusUnauthorized, response.Status)
+	require.NoError(t, json.Unmarshal(response.Body, &body))
+	return body
+}
+
+func TestTokenOfADeletedAccountIsToldOfTheDeletion(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartAPI(t, testutil.NewDependencies(t))
+	client := server.SignIn(t)
+
+	client.Do(t, http.MethodDelete, "/me", nil).RequireSuccess(t)
+	require.NoError(t, finishDeletions(t, server, &recordingApple{}))
+
+	assert.Equal(t, new(true), readUnauthorizedError(t, client).IsAccountDeleted)
+}
+
+func TestRevokedTokenIsNotToldOfADeletion(t *testing.T) {
+	t.Parallel()
+	client := apitest.StartAPI(t, testutil.NewDependencies(t)).SignIn(t)
+
+	client.Do(t, http.MethodPost, "/auth/sign-out", nil).RequireSuccess(t)
+
+	assert.Nil(t, readUnauthorizedError(t, client).IsAccountDeleted)
+}
+
+func TestAccountThatARestoredBackupLacksIsNotReportedAsDeleted(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartAPI(t, testutil.NewDependencies(t))
+	client := server.SignIn(t)
+
+	require.NoError(t, server.Dependencies.DB.WithContext(t.Context()).Delete(&model.User{}, "id = ?", client.User.ID).Error)
+
+	assert.Nil(t, readUnauthorizedError(t, client).IsAccountDeleted)
 }
 
 func TestFileWrittenByAJobAfterDeletionIsRemoved(t *testing.T) {

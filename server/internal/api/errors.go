@@ -44,6 +44,9 @@ func respondWithError(c *gin.Context, err error) {
 	if appError.Limit != "" {
 		body.Limit = new(openapi.LimitKind(appError.Limit))
 	}
+	if appError.IsAccountDeleted {
+		body.IsAccountDeleted = new(true)
+	}
 	if appError.RetryAfter > 0 {
 		c.Header("Retry-After", strconv.Itoa(int(math.Ceil(appError.RetryAfter.Seconds()))))
 	}
@@ -64,7 +67,7 @@ func classifyError(err error) *apperror.Error {
 	}
 	switch {
 	case errors.Is(err, database.ErrUserNotFound):
-		return &apperror.Error{Code: apperror.CodeUnauthorized, Message: "the account has been deleted"}
+		return classifyError(apperror.AccountDeleted())
 	case errors.Is(err, storage.ErrTooLarge):
 		return &apperror.Error{Code: apperror.CodeTooLarge, Message: "the file is larger than the limit"}
 	case errors.Is(err, storage.ErrFull):

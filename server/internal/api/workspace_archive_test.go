@@ -82,6 +82,29 @@ func TestNoteSurvivesExportThenImportUnchanged(t *testing.T) {
 	assert.Equal(t, entity.ID, state.Entities[0].ID)
 }
 
+func TestNoteOfOverAMegabyteSurvivesExportThenImport(t *testing.T) {
+	source, target := startTwoAccounts(t)
+	html := renderParagraph("a", strings.Repeat("漢", 400_000))
+	source.replaceNote(noteDate, html)
+
+	target.importFiles(source.exportWorkspace())
+
+	assert.Len(t, target.getNote(noteDate).ContentHTML, len(html))
+}
+
+func TestImportOfAnExportDoesNotListItsDataFiles(t *testing.T) {
+	source, target := startTwoAccounts(t)
+	source.replaceNote(noteDate, renderParagraph("a", "first"))
+	files := map[string]string{"data/tasks.json": "[]"}
+	for path, content := range source.exportWorkspace() {
+		files["Daymark export/"+path] = content
+	}
+
+	state := target.importFiles(files)
+
+	assert.Equal(t, []openapi.SkippedFile{{Path: "data/tasks.json", Reason: openapi.SkipReasonNotDailyNote}}, state.Imports[0].SkippedFiles)
+}
+
 func TestMarkdownEditedAfterExportIsImportedAsEdited(t *testing.T) {
 	source, target := startTwoAccounts(t)
 	source.replaceNote(noteDate, renderParagraph("a", "first"))

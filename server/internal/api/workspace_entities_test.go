@@ -68,6 +68,71 @@ func TestAliasEditMadeAfterARenameRemovesTheOldName(t *testing.T) {
 	assert.Equal(t, []string{"HB"}, edited.Aliases)
 }
 
+func TestOfflineAliasEditKeepsTheAliasesThatItsDeviceHadNotSeen(t *testing.T) {
+	phone := startDevice(t)
+	survivor := phone.createEntity("person", "Ana Ruiz")
+	phone.updateEntity(survivor.ID, jsonObject{"aliases": []string{"AR", "Typo"}})
+	phone.mergeEntity(phone.createEntity("person", "Annie").ID, survivor.ID)
+	phone.updateEntity(survivor.ID, jsonObject{"name": "Ana Berg"})
+
+	edited := phone.updateEntity(survivor.ID, jsonObject{"baseAliases": []string{"AR", "Typo"}, "aliases": []string{"AR", "Anita"}})
+
+	assert.Equal(t, []string{"AR", "Annie", "Ana Ruiz", "Anita"}, edited.Aliases)
+}
+
+func TestAliasesAddedOnTwoDevicesAreBothKept(t *testing.T) {
+	phone := startDevice(t)
+	entity := phone.createEntity("project", "Harbor")
+	phone.updateEntity(entity.ID, jsonObject{"baseAliases": []string{}, "aliases": []string{"HB"}})
+
+	edited := phone.updateEntity(entity.ID, jsonObject{
+		"baseAliases": []string{}, "aliases": []string{"Port"}, "updatedAt": time.Now().Add(-time.Hour),
+	})
+
+	assert.Equal(t, []string{"HB", "Port"}, edited.Aliases)
+}
+
+func TestReplayedAliasEditDoesNotUndoALaterRemoval(t *testing.T) {
+	phone := startDevice(t)
+	entity := phone.createEntity("project", "Harbor")
+	addition := jsonObject{"baseAliases": []string{}, "aliases": []string{"HB"}, "updatedAt": time.Now().Add(-time.Minute)}
+	phone.updateEntity(entity.ID, addition)
+	phone.updateEntity(entity.ID, jsonObject{"baseAliases": []string{"HB"}, "aliases": []string{}})
+
+	assert.Empty(t, phone.updateEntity(entity.ID, addition).Aliases)
+}
+
+func TestAliasCanBeRespelled(t *testing.T) {
+	phone := startDevice(t)
+	entity := phone.createEntity("person", "Pepe")
+	phone.updateEntity(entity.ID, jsonObject{"aliases": []string{"jose"}})
+
+	edited := phone.updateEntity(entity.ID, jsonObject{"baseAliases": []string{"jose"}, "aliases": []string{"José"}})
+
+	assert.Equal(t, []string{"José"}, edited.Aliases)
+}
+
+func TestRenameThatLosesToALaterOneBecomesAnAlias(t *testing.T) {
+	phone := startDevice(t)
+	entity := phone.createEntity("project", "Harbor")
+	phone.updateEntity(entity.ID, jsonObject{"name": "Lighthouse"})
+
+	edited := phone.updateEntity(entity.ID, jsonObject{"name": "Beacon", "updatedAt": time.Now().Add(-time.Minute)})
+
+	assert.Equal(t, []string{"Lighthouse", "Harbor", "Beacon"}, append([]string{edited.Name}, edited.Aliases...))
+}
+
+func TestOfflineEditOfAMergedEntityReachesItsSurvivor(t *testing.T) {
+	phone := startDevice(t)
+	merged, survivor := phone.createEntity("person", "Annie"), phone.createEntity("person", "Ana Ruiz")
+	phone.mergeEntity(merged.ID, survivor.ID)
+
+	edited := phone.updateEntity(merged.ID, jsonObject{"baseAliases": []string{}, "aliases": []string{"Anita"}})
+
+	assert.Equal(t, survivor.ID, edited.ID)
+	assert.Equal(t, []string{"Annie", "Anita"}, edited.Aliases)
+}
+
 func TestMergeMovesMentionsAliasesAndTasksToTheSurvivor(t *testing.T) {
 	phone := startDevice(t)
 	merged, survivor := phone.createEntity("person", "Annie"), phone.createEntity("person", "Ana Ruiz")

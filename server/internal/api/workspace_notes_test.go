@@ -89,6 +89,26 @@ func TestMergePastTheStoredSizeLimitIsRefused(t *testing.T) {
 	assert.Len(t, phone.getNote(noteDate).ContentHTML, len(stored.ContentHTML))
 }
 
+func TestNoteThatAMergeMadeLongerThanTheEditorLimitCanBeEdited(t *testing.T) {
+	phone := startDevice(t)
+	text := strings.Repeat("x", 300_000)
+	phone.saveNote(noteDate, "", renderParagraph("a", text), time.Now())
+	base := phone.saveNote(noteDate, "", renderParagraph("b", text)+renderParagraph("c", "tpyo"), time.Now()).ContentHTML
+
+	note := phone.saveNote(noteDate, base, strings.Replace(base, "tpyo", "typo", 1), time.Now())
+
+	assert.True(t, strings.HasSuffix(note.ContentHTML, renderParagraph("c", "typo")))
+}
+
+func TestNoteLimitCountsCharactersAndNotBytes(t *testing.T) {
+	phone := startDevice(t)
+	html := renderParagraph("a", strings.Repeat("漢", 490_000))
+
+	note := phone.saveNote(noteDate, "", html, time.Now())
+
+	assert.Len(t, note.ContentHTML, len(html))
+}
+
 func TestEditAfterProcessingMarksTheNoteAsChanged(t *testing.T) {
 	phone := startDevice(t)
 	phone.processNote(noteDate, renderParagraph("a", "first"))

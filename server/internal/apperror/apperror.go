@@ -38,6 +38,8 @@ type Error struct {
 	Limit string
 	// RetryAfter is the wait that a CodeRateLimited error asks for.
 	RetryAfter time.Duration
+	// IsAccountDeleted marks a CodeUnauthorized error after which a device removes its copy of the account.
+	IsAccountDeleted bool
 }
 
 func (e *Error) Error() string {
@@ -63,6 +65,11 @@ func Invalid(format string, args ...any) error {
 // Unauthorized reports a missing, expired or revoked credential.
 func Unauthorized(format string, args ...any) error {
 	return New(CodeUnauthorized, format, args...)
+}
+
+// AccountDeleted reports a token whose account has been deleted.
+func AccountDeleted() error {
+	return &Error{Code: CodeUnauthorized, Message: "the account has been deleted", IsAccountDeleted: true}
 }
 
 // NotFound reports that the user has no such record.

@@ -111,7 +111,16 @@ func listEntries(files []*zip.File) []entry {
 			isSidecar[current.sidecarFile] = true
 		}
 	}
-	return slices.DeleteFunc(entries, func(candidate entry) bool { return isSidecar[candidate.file] })
+	return slices.DeleteFunc(entries, func(candidate entry) bool {
+		return isSidecar[candidate.file] || isExportData(candidate.path, filesByPath)
+	})
+}
+
+// isExportData reports whether filePath is one of the data/*.json files of an export.
+func isExportData(filePath string, filesByPath map[string]*zip.File) bool {
+	exportDirectory, _ := path.Split(path.Dir(filePath))
+	return path.Base(path.Dir(filePath)) == dataDirectory && path.Ext(filePath) == ".json" &&
+		filesByPath[exportDirectory+accountPath] != nil
 }
 
 // cleanPath returns name with forward slashes, as text that PostgreSQL can store. It is never opened.

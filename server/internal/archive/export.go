@@ -19,7 +19,11 @@ import (
 	"daymark/server/internal/storage"
 )
 
-const exportPageSize = 200
+const (
+	exportPageSize = 200
+	dataDirectory  = "data"
+	accountPath    = dataDirectory + "/account.json"
+)
 
 // exporter reads page by page without a transaction, so a slow download holds no connection.
 type exporter struct {
@@ -38,7 +42,7 @@ func (s *Service) WriteExport(ctx context.Context, user model.User, account open
 		return err
 	}
 	e := &exporter{db: s.db.WithContext(ctx), files: s.files, userID: user.ID, location: location, now: s.now().In(location), output: zip.NewWriter(output)}
-	if err := e.writeJSON("data/account.json", account); err != nil {
+	if err := e.writeJSON(accountPath, account); err != nil {
 		return err
 	}
 	for _, writeSection := range []func(*exporter) error{
@@ -91,7 +95,7 @@ func newTableWriter[Row interface {
 	ToAPI() Result
 }, Result any](table openapi.RecordType) func(*exporter) error {
 	return func(e *exporter) error {
-		writer, err := e.createEntry("data/"+string(table)+".json", zip.Deflate)
+		writer, err := e.createEntry(dataDirectory+"/"+string(table)+".json", zip.Deflate)
 		if err != nil {
 			return err
 		}

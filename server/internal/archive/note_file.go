@@ -20,10 +20,12 @@ import (
 )
 
 const (
-	maxMarkdownBytes = workspace.MaxRichTextBytes
-	maxSidecarBytes  = 4 * workspace.MaxRichTextBytes
-	// maxHTMLLength is the longest contentHtml that the API accepts, so an imported note can be edited.
-	maxHTMLLength = 500_000
+	// maxParsedMarkdownBytes bounds the parser's work. Only an exported note, which is not parsed, may be larger.
+	maxParsedMarkdownBytes = 1_000_000
+	maxMarkdownBytes       = utf8.UTFMax * workspace.MaxRichTextLength
+	maxSidecarBytes        = 2 * maxMarkdownBytes
+	// maxEditorHTMLLength is the length up to which the editor lets a note grow.
+	maxEditorHTMLLength = 500_000
 )
 
 var (
@@ -63,15 +65,18 @@ func (f *noteFile) readContent() openapi.SkipReason {
 	}
 	var blocks []notehtml.Block
 	exported, isExact := f.readSidecar(markdown)
-	if isExact {
+	switch {
+	case isExact:
 		blocks, err = notehtml.Parse(exported.Note.ContentHTML)
 		f.linkedEntities = exported.LinkedEntities
-	} else {
+	case len(markdown) > maxParsedMarkdownBytes:
+		return openapi.SkipReasonTooLarge
+	default:
 		blocks, err = notehtml.ParseMarkdown(removeMetadata(normalizeText(markdown)))
 	}
 	f.html = notehtml.Render(blocks)
-	switch {
-	case err != nil, len(f.html) > workspace.MaxRichTextBytes, !isExact && utf8.RuneCountInString(f.html) > maxHTMLLength:
+	switch length := utf8.RuneCountInString(f.html); {
+	case err != nil, length > workspace.MaxRichTextLength, !isExact && length > maxEditorHTMLLength:
 		return openapi.SkipReasonTooLarge
 	case !slices.ContainsFunc(blocks, notehtml.Block.HasText):
 		return openapi.SkipReasonEmpty

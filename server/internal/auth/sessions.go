@@ -89,7 +89,7 @@ func (s *Sessions) touchSession(ctx context.Context, identity Identity) error {
 	var session model.Session
 	err := s.selectActive(ctx).Take(&session, "id = ? AND user_id = ?", identity.SessionID, identity.UserID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return apperror.Unauthorized("the session has ended")
+		return s.describeEndedSession(ctx, identity.UserID)
 	}
 	if err == nil && s.now().Sub(session.LastSeenAt) > lastSeenInterval {
 		err = s.db.WithContext(ctx).Model(&session).Update("last_seen_at", s.now()).Error
@@ -98,6 +98,20 @@ func (s *Sessions) touchSession(ctx context.Context, identity Identity) error {
 		return fmt.Errorf("check session %s: %w", identity.SessionID, err)
 	}
 	return nil
+}
+
+// describeEndedSession returns the error for a valid token whose session no longer exists.
+func (s *Sessions) describeEndedSession(ctx context.Context, userID uuid.UUID) error {
+	var tombstoneCount int64
+	err := s.db.WithContext(ctx).Model(&model.DeletedAccount{}).
+		Where("user_id_sha256 = ?", model.NewDeletedAccount(userID).UserIDSHA256).Count(&tombstoneCount).Error
+	if err != nil {
+		return fmt.Errorf("find the tombstone of user %s: %w", userID, err)
+	}
+	if tombstoneCount > 0 {
+		return apperror.AccountDeleted()
+	}
+	return apperror.Unauthorized("the session has ended")
 }
 
 func (s *Sessions) selectActive(ctx context.Context) *gorm.DB {

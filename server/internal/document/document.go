@@ -7,8 +7,10 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/server/internal/api/openapi"
+	"daymark/server/internal/apperror"
 	"daymark/server/internal/database"
 	"daymark/server/internal/deps"
+	"daymark/server/internal/document/reader"
 	"daymark/server/internal/model"
 	"daymark/server/internal/record"
 	"daymark/server/internal/workspace"
@@ -71,12 +73,21 @@ func (s *Service) applyPatch(tx *database.Tx, document *model.Document, patch op
 		return err
 	}
 	writer := model.NewFieldWriter(&document.FieldTimes, patch.UpdatedAt, s.Now())
-	previousText := document.Text
 	model.SetField(writer, "title", &document.Title, title)
-	model.SetField(writer, "text", &document.Text, patch.Text)
-	if document.Text == previousText {
+	if patch.Text == nil || !writer.ClaimField("text") {
 		return nil
 	}
+	text := *patch.Text
+	if patch.BaseText != nil {
+		text = appendText(text, findUnseenLines(document.Text, *patch.BaseText, text))
+	}
+	if text == document.Text {
+		return nil
+	}
+	if isTooLong(text) {
+		return apperror.TooLarge("text and the stored lines that baseText lacks have more than %d characters", reader.MaxCharacterCount)
+	}
+	document.Text = text
 	return s.queueProcessing(tx, document)
 }
 

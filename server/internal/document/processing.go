@@ -6,7 +6,6 @@ import (
 	"errors"
 	"regexp"
 	"strconv"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -97,10 +96,12 @@ func (s *Service) readFile(ctx context.Context, unread model.Document) error {
 		if document.IsFileRead {
 			return database.ErrNoChange
 		}
-		document.IsFileRead, document.Failure = failure == nil, failure
-		if content.Text != "" {
-			document.Text = strings.TrimLeft(document.Text+"\n\n"+content.Text, "\n")
+		if text := appendText(document.Text, content.Text); isTooLong(text) {
+			failure = new(openapi.DocumentFailureTooManyPages)
+		} else {
+			document.Text = text
 		}
+		document.IsFileRead, document.Failure = failure == nil, failure
 		if content.Thumbnail == nil {
 			return nil
 		}

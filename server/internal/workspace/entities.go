@@ -18,7 +18,6 @@ import (
 const (
 	fieldKind        = "kind"
 	fieldName        = "name"
-	fieldAliases     = "aliases"
 	fieldDistinctIDs = "distinctIds"
 )
 
@@ -73,10 +72,10 @@ func AddEntity(tx *database.Tx, id uuid.UUID, input openapi.NewEntity, now time.
 	return created, err
 }
 
-// UpdateEntity applies patch. A rename keeps the old name as an alias.
+// UpdateEntity applies patch to the entity id, or to its survivor. A rename keeps the old name as an alias.
 func (s *Service) UpdateEntity(ctx context.Context, userID, id uuid.UUID, patch openapi.EntityPatch) (entity model.Entity, err error) {
 	err = s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
-		if entity, err = record.Find[model.Entity](tx.DB, openapi.RecordTypeEntities, userID, id); err != nil {
+		if entity, err = findSurvivor(tx, id); err != nil {
 			return err
 		}
 		writer := model.NewFieldWriter(&entity.FieldTimes, patch.UpdatedAt, s.now())
@@ -88,46 +87,17 @@ func (s *Service) UpdateEntity(ctx context.Context, userID, id uuid.UUID, patch 
 			if err != nil {
 				return err
 			}
-			entity.DistinctIDs = removeIDs(distinctIDs, id)
+			entity.DistinctIDs = removeIDs(distinctIDs, entity.ID)
 		}
 		previousKind := entity.Kind
 		if model.SetField(writer, fieldKind, &entity.Kind, patch.Kind) && entity.Kind != previousKind {
-			if err := relinkTasks(tx, id, &entity); err != nil {
+			if err := relinkTasks(tx, entity.ID, &entity); err != nil {
 				return err
 			}
 		}
 		return saveEntities(tx, &entity)
 	})
 	return entity, err
-}
-
-func applyNames(entity *model.Entity, patch openapi.EntityPatch, writer model.FieldWriter) error {
-	aliases := entity.Aliases
-	if patch.Aliases != nil && writer.ClaimField(fieldAliases) {
-		// An edit made before the last rename lacks the alias that the rename added, so it removes none.
-		if writer.EditTime.UnixMilli() >= entity.FieldTimes[fieldName] {
-			aliases = nil
-		}
-		for _, alias := range *patch.Aliases {
-			cleaned, err := record.CleanLine(fieldAliases, alias)
-			if err != nil {
-				return err
-			}
-			aliases = append(aliases, cleaned)
-		}
-	}
-	// addAliases drops the previous name again unless it has changed.
-	aliases = append(aliases, entity.Name)
-	if patch.Name != nil {
-		name, err := record.CleanLine(fieldName, *patch.Name)
-		if err != nil {
-			return err
-		}
-		model.SetField(writer, fieldName, &entity.Name, &name)
-	}
-	entity.Aliases = nil
-	addAliases(entity, aliases...)
-	return nil
 }
 
 // DeleteEntity deletes an entity and its mentions, and unlinks it from tasks.

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"slices"
 	"time"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 
@@ -16,8 +17,8 @@ import (
 	"daymark/server/internal/record"
 )
 
-// MaxRichTextBytes keeps a stored note at half of the 2 MB that Android allows for one stored value.
-const MaxRichTextBytes = 1_000_000
+// MaxRichTextLength is the limit, in characters, of stored HTML. It is twice the editor's, which leaves room for merges.
+const MaxRichTextLength = 1_000_000
 
 // EditRichText merges edit into text, which the caller then saves, and updates the tasks of the
 // checkboxes that the edit toggled. It returns database.ErrNoChange for a replayed edit.
@@ -37,8 +38,8 @@ func EditRichText(tx *database.Tx, sourceType openapi.SourceType, sourceID uuid.
 		return err
 	}
 	html := notehtml.Render(merged.Blocks)
-	if len(html) > max(MaxRichTextBytes, len(text.HTML)) {
-		return apperror.TooLarge("the merged HTML has %d bytes; the limit is %d", len(html), MaxRichTextBytes)
+	if length := utf8.RuneCountInString(html); length > MaxRichTextLength {
+		return apperror.TooLarge("the merged HTML has %d characters; the limit is %d", length, MaxRichTextLength)
 	}
 	text.HTML, text.BlockTimes = html, merged.EditTimes
 	text.WriterSequences.Set(writerID, edit.Sequence)
