@@ -29,11 +29,15 @@ func readImage(ctx context.Context, path string) (Content, error) {
 	if err != nil {
 		return Content{}, fmt.Errorf("read image: %w", err)
 	}
+	return readEncodedImage(ctx, data, readOrientation(data))
+}
+
+func readEncodedImage(ctx context.Context, data []byte, orientation uint16) (Content, error) {
 	decoded, err := decodeImage(data)
 	if err != nil {
 		return Content{}, err
 	}
-	upright := drawUpright(decoded, readOrientation(data))
+	upright := drawUpright(decoded, orientation)
 	thumbnail, err := encodeThumbnail(upright)
 	if err != nil {
 		return Content{}, err

@@ -14,10 +14,11 @@ import (
 // every container, and leaves the pixels and all offsets unchanged.
 
 const (
-	orientationTag = 0x0112
-	gpsTag         = 0x8825
-	entryBytes     = 12
-	pngSignature   = "\x89PNG\r\n\x1a\n"
+	orientationTag     = 0x0112
+	uprightOrientation = 1
+	gpsTag             = 0x8825
+	entryBytes         = 12
+	pngSignature       = "\x89PNG\r\n\x1a\n"
 	// maxExifBlockCount is far above a photo's few embedded previews, and bounds the work on a crafted file.
 	maxExifBlockCount = 64
 )
@@ -54,7 +55,7 @@ func readOrientation(data []byte) uint16 {
 			}
 		}
 	}
-	return 1
+	return uprightOrientation
 }
 
 // exifBlock is a TIFF structure; offsets count from the start of data.

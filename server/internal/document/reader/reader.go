@@ -40,7 +40,7 @@ type Content struct {
 	Thumbnail []byte
 }
 
-// CheckPrerequisites names every missing program.
+// CheckPrerequisites names every required program that is missing.
 func CheckPrerequisites() error {
 	var failures []error
 	for _, program := range []string{"tesseract", "pdfinfo", "pdftotext", "pdftoppm"} {
@@ -75,6 +75,8 @@ func ReadFile(ctx context.Context, path, mimeType string) (Content, error) {
 		content, err = readPDF(ctx, path)
 	case mimeType == "text/plain":
 		content, err = readTextFile(path)
+	case mimeType == "image/heic", mimeType == "image/heif":
+		content, err = readHEIF(ctx, path)
 	case strings.HasPrefix(mimeType, "image/"):
 		content, err = readImage(ctx, path)
 	default:
