@@ -1,7 +1,9 @@
+import { setCheckboxState } from '../domain/noteCheckbox';
 import type { AccountStorage } from './accountStorage';
 import type { RecordTable } from './recordTable';
 import {
   getRecordKey,
+  type CheckboxEffect,
   type Effect,
   type RecordKey,
   type RecordUpdate,
@@ -9,12 +11,23 @@ import {
 } from './recordTypes';
 import { createTables } from './tables';
 
+function applyCheckbox(
+  record: { contentHtml?: string; notesHtml?: string },
+  { type, blockId, isChecked }: CheckboxEffect,
+) {
+  const field = type === 'notes' ? 'contentHtml' : 'notesHtml';
+  const html = setCheckboxState(record[field] ?? '', blockId, isChecked);
+  return { ...record, [field]: html };
+}
+
 function applyEffect(record: object | undefined, effect: Effect) {
   switch (effect.kind) {
     case 'create':
       return record ?? effect.record;
     case 'patch':
       return record && { ...record, ...effect.fields };
+    case 'checkbox':
+      return record && applyCheckbox(record, effect);
     case 'remove':
       return undefined;
   }

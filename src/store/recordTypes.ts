@@ -36,14 +36,24 @@ export interface RecordUpdate extends RecordKey {
   record: RecordOf<TableName> | null;
 }
 
-/** What a mutation changes on the device until the server's result is pulled. */
-export type Effect = {
+type RecordEffect = {
   [Type in TableName]: { type: Type; id: string } & (
     | { kind: 'create'; record: RecordOf<Type> }
     | { kind: 'patch'; fields: Partial<RecordOf<Type>> }
     | { kind: 'remove' }
   );
 }[TableName];
+
+export interface CheckboxEffect {
+  type: 'notes' | 'meetings';
+  id: string;
+  kind: 'checkbox';
+  blockId: string;
+  isChecked: boolean;
+}
+
+/** What a mutation changes on the device until the server's result is pulled. */
+export type Effect = RecordEffect | CheckboxEffect;
 
 export function getRecordKey({ type, id }: RecordKey): string {
   return `${type}/${id}`;

@@ -12,6 +12,7 @@ import type { LocalFile } from '../../platform/files';
 import type { HtmlChange } from '../../sync/outbox';
 import type { SyncEngine } from '../../sync/syncEngine';
 import { resolveEntity, type Tables } from '../tables';
+import { listCheckboxEffects } from './checkboxes';
 import * as mutations from './mutations';
 
 interface Options {
@@ -27,10 +28,13 @@ export function createActions({ tables, clock, sync, getNoteId }: Options) {
   const { enqueue } = outbox;
   const { createTimestamp } = clock;
   const listMentions = (id: string) => tables.mentions.list('sourceId', id);
+  const listTasks = (id: string) => tables.tasks.list('sourceId', id);
 
   return {
-    saveNote: (date: CalendarDate, change: HtmlChange) =>
-      mutations.enqueueNoteEdit(outbox, { id: getNoteId(date), date }, change),
+    saveNote(date: CalendarDate, change: HtmlChange) {
+      const id = getNoteId(date);
+      mutations.enqueueNoteEdit(outbox, { id, date }, change, listTasks(id));
+    },
     processNote(date: CalendarDate) {
       const id = getNoteId(date);
       if (tables.notes.get(id)) {
@@ -42,8 +46,13 @@ export function createActions({ tables, clock, sync, getNoteId }: Options) {
       enqueue(mutations.createTask(id, fields, createTimestamp()));
       return id;
     },
-    updateTask: (id: string, fields: mutations.TaskFields) =>
-      enqueue(mutations.updateTask(id, fields, createTimestamp())),
+    updateTask(id: string, fields: mutations.TaskFields) {
+      const mutation = mutations.updateTask(id, fields, createTimestamp());
+      mutation.effects.push(
+        ...listCheckboxEffects(tables.tasks, id, fields.status),
+      );
+      enqueue(mutation);
+    },
     deleteTask: (id: string) => enqueue(mutations.deleteTask(id)),
     restoreTask: (task: Task) => enqueue(mutations.restoreTask(task)),
 
@@ -70,7 +79,7 @@ export function createActions({ tables, clock, sync, getNoteId }: Options) {
     updateMeeting: (id: string, fields: mutations.MeetingFields) =>
       enqueue(mutations.updateMeeting(id, fields, createTimestamp())),
     saveMeetingNotes: (id: string, change: HtmlChange) =>
-      mutations.enqueueMeetingNotesEdit(outbox, id, change),
+      mutations.enqueueMeetingNotesEdit(outbox, id, change, listTasks(id)),
     uploadMeetingAudio: (id: string, file: LocalFile) =>
       uploads.add('meetings', id, file),
     processMeeting: (id: string) => enqueue(mutations.processMeeting(id)),

@@ -40,10 +40,10 @@ export function createDocument(
 
 export function updateDocument(
   id: string,
-  fields: DocumentFields,
+  { baseText, ...fields }: DocumentFields,
   updatedAt: string,
 ): NewMutation {
-  const body = { ...fields, updatedAt };
+  const body = { ...fields, baseText, updatedAt };
   return {
     request: { route: 'PATCH /documents/{id}', id, body },
     target: getTarget(id),

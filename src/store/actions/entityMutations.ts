@@ -35,10 +35,10 @@ export function createEntity(
 
 export function updateEntity(
   id: string,
-  fields: EntityFields,
+  { baseAliases, ...fields }: EntityFields,
   updatedAt: string,
 ): NewMutation {
-  const body = { ...fields, updatedAt };
+  const body = { ...fields, baseAliases, updatedAt };
   return {
     request: { route: 'PATCH /entities/{id}', id, body },
     target: getTarget(id),

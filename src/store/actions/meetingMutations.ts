@@ -1,6 +1,13 @@
-import type { Meeting, MeetingPatch, Mention, NewMeeting } from '../../api';
+import type {
+  Meeting,
+  MeetingPatch,
+  Mention,
+  NewMeeting,
+  Task,
+} from '../../api';
 import type { NewMutation } from '../../sync/mutation';
 import type { HtmlChange, Outbox } from '../../sync/outbox';
+import { listTaskEffects } from './checkboxes';
 import { removeMentions } from './entityMutations';
 
 export type NewMeetingFields = Omit<NewMeeting, 'updatedAt'>;
@@ -55,11 +62,15 @@ export function enqueueMeetingNotesEdit(
   outbox: Outbox,
   id: string,
   change: HtmlChange,
+  tasks: readonly Task[] = [],
 ) {
   const fields = { notesHtml: change.contentHtml };
   outbox.enqueueRichText(getTarget(id), change, body => ({
     request: { route: 'PUT /meetings/{id}/notes', id, body },
-    effects: [{ ...getTarget(id), kind: 'patch', fields }],
+    effects: [
+      { ...getTarget(id), kind: 'patch', fields },
+      ...listTaskEffects(tasks, body),
+    ],
   }));
 }
 

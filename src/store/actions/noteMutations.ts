@@ -1,11 +1,13 @@
-import type { Note } from '../../api';
+import type { Note, Task } from '../../api';
 import type { NewMutation } from '../../sync/mutation';
 import type { HtmlChange, Outbox } from '../../sync/outbox';
+import { listTaskEffects } from './checkboxes';
 
 export function enqueueNoteEdit(
   outbox: Outbox,
   { id, date }: Pick<Note, 'id' | 'date'>,
   change: HtmlChange,
+  tasks: readonly Task[] = [],
 ) {
   const target = { type: 'notes', id } as const;
   outbox.enqueueRichText(target, change, edit => {
@@ -23,6 +25,7 @@ export function enqueueNoteEdit(
       effects: [
         { ...target, kind: 'create', record },
         { ...target, kind: 'patch', fields: { contentHtml, updatedAt } },
+        ...listTaskEffects(tasks, edit),
       ],
     };
   });

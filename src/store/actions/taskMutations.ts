@@ -1,5 +1,6 @@
 import type { NewTask, Task, TaskPatch } from '../../api';
 import type { NewMutation } from '../../sync/mutation';
+import { getStatusFields } from './checkboxes';
 
 export type NewTaskFields = Omit<NewTask, 'updatedAt'>;
 export type TaskFields = Omit<TaskPatch, 'updatedAt'>;
@@ -43,9 +44,7 @@ export function updateTask(
   fields: TaskFields,
   updatedAt: string,
 ): NewMutation {
-  const completion = fields.status && {
-    completedAt: fields.status === 'done' ? updatedAt : null,
-  };
+  const completion = fields.status && getStatusFields(fields.status, updatedAt);
   return {
     request: { route: 'PATCH /tasks/{id}', id, body: { ...fields, updatedAt } },
     target: getTarget(id),
