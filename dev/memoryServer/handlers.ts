@@ -107,7 +107,7 @@ export function createHandlers(
     'POST /digests'({ body }) {
       const { digests, digestLimit } = account.usage;
       if (digestLimit !== null && digests >= digestLimit) {
-        throw new HttpFailure(402, 'limit_reached', 'digests');
+        throw new HttpFailure(402, 'limit_reached', { limit: 'digests' });
       }
       account.usage.digests += 1;
       const createdAt = new Date().toISOString();

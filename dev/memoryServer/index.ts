@@ -53,8 +53,8 @@ export async function startMemoryServer({ pageSize = 500 } = {}) {
       if (!(error instanceof HttpFailure)) {
         throw error;
       }
-      const { status, code, message, limit } = error;
-      return [status, { code, message, limit, requestId: 'memory' }];
+      const { status, code, message, details } = error;
+      return [status, { code, message, ...details, requestId: 'memory' }];
     }
   }
 

@@ -1,7 +1,7 @@
 import type {
   Changes,
+  Error as ErrorBody,
   ErrorCode,
-  LimitKind,
   Pomodoro,
   RecordType,
   Usage,
@@ -13,7 +13,7 @@ export class HttpFailure extends Error {
   constructor(
     readonly status: number,
     readonly code: ErrorCode,
-    readonly limit?: LimitKind,
+    readonly details: Pick<ErrorBody, 'limit' | 'isAccountDeleted'> = {},
   ) {
     super(`${status} ${code}`);
   }

@@ -17,6 +17,7 @@ export class ApiError extends Error {
     message: string,
     readonly status: number | null = null,
     readonly limit: LimitKind | null = null,
+    readonly isAccountDeleted = false,
   ) {
     super(message);
     this.name = 'ApiError';
@@ -30,7 +31,8 @@ function isErrorBody(body: unknown): body is ErrorBody {
 /** A response without the API's error body comes from a proxy or a captive portal. */
 export function createResponseError(status: number, body: unknown): ApiError {
   if (isErrorBody(body)) {
-    return new ApiError(body.code, body.message, status, body.limit);
+    const { code, message, limit, isAccountDeleted } = body;
+    return new ApiError(code, message, status, limit, isAccountDeleted);
   }
   const code = status === 413 ? 'too_large' : 'unreachable';
   return new ApiError(code, `HTTP ${status} without an error body`, status);

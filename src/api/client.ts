@@ -15,7 +15,7 @@ export interface ApiClientOptions {
   clock: ServerClock;
   adapter?: CreateAxiosDefaults['adapter'];
   token?: string;
-  onUnauthorized?: () => void;
+  onUnauthorized?: (error: ApiError) => void;
 }
 
 interface FileResponse {
@@ -51,7 +51,7 @@ export function createApiClient(options: ApiClientOptions) {
     }
     const error = createResponseError(status, body);
     if (error.code === 'unauthorized') {
-      onUnauthorized?.();
+      onUnauthorized?.(error);
     }
     throw error;
   }

@@ -3,19 +3,18 @@ import {
   createApiClient,
   createServerClock,
   type SignInResult,
-  type SignInVerification,
   type User,
 } from '../api';
 import { createTaskQueue } from '../domain/taskQueue';
-import type { AppleCredential } from '../platform/authentication';
 import type { Runtime, StorePlatform } from './environment';
+import { createSignInMethods } from './signIn';
 import { createStoredValue } from './storedValue';
+import { startTokenRevoker, type TokenRevoker } from './tokenRevoker';
 import { wipeWorkspace } from './wipe';
 import { openWorkspace, type Workspace } from './workspace';
 
 const TOKEN_KEY = 'sessionToken';
 const USER_KEY = 'sessionUser';
-const MAX_DEVICE_NAME_LENGTH = 100;
 
 type SessionState =
   | { status: 'loading' }
@@ -49,13 +48,15 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
     adapter: runtime.httpAdapter,
     clock,
   };
-  const publicApi = createApiClient(clientOptions);
   /** Outlives an expired session, so that an editor can still store its last input. */
   let workspace: Workspace | null = null;
+  let revoker: TokenRevoker | null = null;
   /** Transitions run one at a time, because each reads what the previous one stored. */
   const runTransition = createTaskQueue();
 
   const setState = (state: SessionState) => store.setState(state, true);
+  const getRevoker = () =>
+    (revoker ??= startTokenRevoker(platform, clientOptions));
 
   async function closeWorkspace() {
     workspace?.stop();
@@ -76,11 +77,15 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
     const api = createApiClient({
       ...clientOptions,
       token,
-      onUnauthorized: () =>
+      onUnauthorized: ({ isAccountDeleted }) =>
         runTransition(async () => {
-          const state = store.getState();
-          if (state.status === 'signedIn' && state.workspace.api === api) {
-            await endSession(state.workspace, user.email);
+          if (workspace?.api !== api) {
+            return;
+          }
+          if (isAccountDeleted) {
+            await wipeDevice();
+          } else if (store.getState().status === 'signedIn') {
+            await endSession(workspace, user.email);
           }
         }),
     });
@@ -104,6 +109,7 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
       loadPreferences(),
     ]);
     clock.setOffsetMs(offsetMs ?? 0);
+    getRevoker();
     if (token && user) {
       await startSession({ token, user }, true);
     } else {
@@ -122,47 +128,48 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
     });
   }
 
-  function describeDevice() {
-    return {
-      timeZone: runtime.getTimeZone(),
-      deviceName: configuration.deviceName.slice(0, MAX_DEVICE_NAME_LENGTH),
-    };
-  }
-
-  async function verifySignIn(proof: SignInVerification) {
-    const body = { ...proof, ...describeDevice() };
-    await applySignIn(
-      await publicApi.send({ route: 'POST /auth/verify', body }),
-    );
-  }
-
-  function wipeDevice() {
-    return runTransition(async () => {
-      const ended = workspace;
-      if (!ended) {
-        return;
-      }
-      workspace = null;
-      // A keychain or notification failure must not leave the records behind.
-      await endSession(ended, null).finally(async () => {
-        await storedUser.remove();
-        await wipeWorkspace(ended, platform);
-      });
+  async function wipeDevice() {
+    const ended = workspace;
+    if (!ended) {
+      return;
+    }
+    workspace = null;
+    // A keychain or notification failure must not leave the records behind.
+    await endSession(ended, null).finally(async () => {
+      await storedUser.remove();
+      await wipeWorkspace(ended, platform);
     });
   }
 
-  /** Works offline: the token is then discarded without being revoked. */
-  function revokeTokenAfter(transition: Promise<void>) {
-    const api = workspace?.api;
-    return transition.finally(() =>
-      Promise.allSettled([api?.send({ route: 'POST /auth/sign-out' })]),
+  async function queueRevocation() {
+    const token = await secureStore.getItem(TOKEN_KEY);
+    if (token) {
+      await getRevoker().addToken(token);
+    }
+  }
+
+  /** Runs `endLocally`, and revokes the session's token now or when next online. */
+  function revokeSession(endLocally: () => Promise<void>) {
+    return runTransition(() => queueRevocation().finally(endLocally)).finally(
+      () => revoker?.revokeTokens(),
     );
   }
 
   return {
+    ...createSignInMethods({
+      api: createApiClient(clientOptions),
+      deviceName: configuration.deviceName,
+      getTimeZone: runtime.getTimeZone,
+      onSignIn: applySignIn,
+    }),
     store,
     applySignIn,
-    close: () => runTransition(closeWorkspace),
+    close: () =>
+      runTransition(() => {
+        revoker?.stop();
+        revoker = null;
+        return closeWorkspace();
+      }),
     restore: () =>
       runTransition(() =>
         readStoredSession().catch(error => {
@@ -170,29 +177,17 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
           setState({ status: 'failed' });
         }),
       ),
-    sendLink: (email: string) =>
-      publicApi.send({ route: 'POST /auth/link', body: { email } }),
-    verifyCode: (email: string, code: string) => verifySignIn({ email, code }),
-    verifyToken: (token: string) => verifySignIn({ token }),
-    async signInWithApple(credential: AppleCredential) {
-      const body = { ...credential, ...describeDevice() };
-      await applySignIn(
-        await publicApi.send({ route: 'POST /auth/apple', body }),
-      );
-    },
-    signOut: () => revokeTokenAfter(wipeDevice()),
+    signOut: () => revokeSession(wipeDevice),
     /** Returns to sign-in and keeps the account's data, for a user who cannot pass the lock. */
     requireSignIn: () =>
-      revokeTokenAfter(
-        runTransition(async () => {
-          if (workspace) {
-            await endSession(workspace, workspace.getUser().email);
-          }
-        }),
-      ),
+      revokeSession(async () => {
+        if (workspace) {
+          await endSession(workspace, workspace.getUser().email);
+        }
+      }),
     async deleteAccount() {
       await workspace?.api.send({ route: 'DELETE /me' });
-      await wipeDevice();
+      await runTransition(wipeDevice);
     },
   };
 }

@@ -127,10 +127,12 @@ export async function openSyncEngine(options: Options) {
 
   records.tables.user.subscribe(([{ previous, current }]) => {
     if (previous && previous.plan !== current?.plan) {
-      uploads
-        .getUploads()
-        .filter(upload => upload.failure === 'limit_reached')
-        .forEach(upload => uploads.retry(upload.id));
+      uploads.retryOverLimit();
+    }
+  });
+  records.tables.usage.subscribe(([{ previous, current }]) => {
+    if (previous && previous.month !== current?.month) {
+      uploads.retryOverLimit();
     }
   });
   outbox.store.subscribe(updateUnsentCount);

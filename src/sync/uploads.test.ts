@@ -122,6 +122,23 @@ test('a recording refused for the limit uploads after an upgrade', async () => {
   expect(uploads.getUpload(id)).toBeUndefined();
 });
 
+test('a recording refused for the limit uploads in the next month', async () => {
+  const device = await fixture.addDevice();
+  device.controls.setTransferHandler(
+    jest.fn().mockResolvedValueOnce(LIMIT_REACHED).mockResolvedValue(ACCEPTED),
+  );
+  const id = await recordMeeting(device);
+  await waitUntil(() => device.workspace.sync.uploads.getUpload(id)?.failure);
+  await device.close();
+
+  fixture.server.database.account.usage.month = '2999-01';
+  await device.launch();
+  await device.sync();
+  await device.sync();
+
+  expect(device.workspace.sync.uploads.getUpload(id)).toBeUndefined();
+});
+
 test('deleting a meeting removes its unsent recording', async () => {
   const device = await fixture.addOfflineDevice();
   const id = await recordMeeting(device);

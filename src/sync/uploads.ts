@@ -154,6 +154,13 @@ export async function openUploadQueue(options: Options) {
       saveUploads([...others, { type, id, file, progress: 0, failure: null }]);
     },
     retry: (id: string) => saveUploads(patchUpload(id, { failure: null })),
+    /** Sends the files that the plan's limit refused again. */
+    retryOverLimit: () =>
+      saveUploads(
+        getUploads().map(item =>
+          item.failure === 'limit_reached' ? { ...item, failure: null } : item,
+        ),
+      ),
     abortTransfers: () => abortControllers.forEach(item => item.abort()),
     async sendAll() {
       for (
