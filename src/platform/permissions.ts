@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './subscription';
+
 export type PermissionName =
   | 'microphone'
   | 'camera'
@@ -13,5 +15,7 @@ export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
 export interface Permissions {
   getStatus(name: PermissionName): Promise<PermissionStatus>;
   request(name: PermissionName): Promise<PermissionStatus>;
+  /** Calls `listener` after each `request` has been answered. */
+  subscribe(listener: () => void): Unsubscribe;
   openSettings(): Promise<void>;
 }

@@ -1,11 +1,11 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { subscribeToForeground } from './lifecycle';
 import type { PermissionName, PermissionStatus } from './permissions';
 import { usePlatform } from './PlatformProvider';
 
 /**
- * Tracks a permission, reading it again whenever the app becomes active, such
- * as on return from the system settings. `status` is null until first read.
+ * Tracks a permission, reading it again after any prompt and on return from the
+ * system settings. `status` is null until first read.
  */
 export function usePermission(name: PermissionName) {
   const { permissions, lifecycle } = usePlatform();
@@ -14,14 +14,14 @@ export function usePermission(name: PermissionName) {
   useEffect(() => {
     const refreshStatus = () => permissions.getStatus(name).then(setStatus);
     refreshStatus();
-    return subscribeToForeground(lifecycle, refreshStatus);
+    const unsubscribers = [
+      permissions.subscribe(refreshStatus),
+      subscribeToForeground(lifecycle, refreshStatus),
+    ];
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   }, [lifecycle, name, permissions]);
 
-  const request = useCallback(async () => {
-    const result = await permissions.request(name);
-    setStatus(result);
-    return result;
-  }, [name, permissions]);
+  const request = () => permissions.request(name);
 
   return { status, request, openSettings: permissions.openSettings };
 }

@@ -23,6 +23,7 @@ export function createSimulatedDevice(
   const links = createBufferedEmitter<string>();
   const shares = createEmitter();
   const appStatuses = createEmitter<AppStatus>();
+  const permissionAnswers = createEmitter();
   const connections = createEmitter<boolean>();
   let appStatus: AppStatus = 'active';
   let isOnline = true;
@@ -83,8 +84,10 @@ export function createSimulatedDevice(
             permissions: { ...permissions, [name]: permissionAnswer },
           });
         }
+        permissionAnswers.emit();
         return getPermission(name);
       },
+      subscribe: permissionAnswers.subscribe,
       openSettings: async () => append('openedSettings', 'app'),
     },
     calendar: {

@@ -10,6 +10,7 @@ import {
 } from 'react-native-permissions';
 import type { PermissionName, Permissions } from '../permissions';
 import type { KeyValueStorage } from '../storage';
+import { createEmitter } from '../subscription';
 import { readValue } from './storage';
 
 function getSystemPermission(name: Exclude<PermissionName, 'notifications'>) {
@@ -45,6 +46,7 @@ const isGranted = (status: SystemStatus) =>
  */
 export function createPermissions(deviceStorage: KeyValueStorage): Permissions {
   const getBlockedKey = (name: PermissionName) => `blocked:${name}`;
+  const answers = createEmitter();
 
   return {
     async getStatus(name) {
@@ -61,8 +63,10 @@ export function createPermissions(deviceStorage: KeyValueStorage): Permissions {
       if (status === 'blocked' && Platform.OS === 'android') {
         await deviceStorage.setMany({ [getBlockedKey(name)]: 'true' });
       }
+      answers.emit();
       return isGranted(status) ? 'granted' : 'denied';
     },
+    subscribe: answers.subscribe,
     openSettings: () => openSettings('application'),
   };
 }
