@@ -4,7 +4,7 @@ import { usePlatform } from '../platform';
 const MINUTE_MS = 60_000;
 
 function getMinuteStart(): number {
-  return Date.now() - (Date.now() % MINUTE_MS);
+  return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 }
 
 /** Epoch milliseconds of the start of the current minute. */
