@@ -26,6 +26,7 @@ import {
 } from '../theme';
 import { SheetContext } from './SheetContext';
 import { SheetHeader } from './SheetHeader';
+import { hideToast } from './Toast';
 
 type Props = {
   isOpen: boolean;
@@ -67,6 +68,8 @@ function MountedSheet({
     if (isOpen) {
       // Unlike Keyboard.dismiss, this also closes the keyboard of a WebView.
       KeyboardController.dismiss();
+      // A toast is drawn above sheets, where it would take their presses.
+      hideToast();
       modalRef.current?.present();
     } else {
       Keyboard.dismiss();

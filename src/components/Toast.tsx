@@ -6,7 +6,6 @@ import { create } from 'zustand';
 import {
   createStyleHook,
   durationsMs,
-  sizes as sizeTokens,
   spacing as spacingTokens,
 } from '../theme';
 import type { Action } from './action';
@@ -27,21 +26,29 @@ export function showToast(options: ToastOptions): void {
   ToastMessage.show({ type: 'notice', props: options });
 }
 
-const useExtraOffset = create(() => 0);
+export function hideToast(): void {
+  ToastMessage.hide();
+}
 
-/** Raises toasts by `height` while the caller is mounted, clear of controls above the tab bar. */
-export function useToastOffset(height: number): void {
+/** The distances that keep a toast clear of the floating controls and the sidebar. */
+type ToastInsets = { bottom: number; left: number };
+
+const NO_INSETS: ToastInsets = { bottom: 0, left: 0 };
+const useCurrentInsets = create(() => NO_INSETS);
+
+/** Applies the insets to every toast while the caller is mounted. */
+export function useToastInsets({ bottom, left }: ToastInsets): void {
   useEffect(() => {
-    useExtraOffset.setState(height);
-    return () => useExtraOffset.setState(0);
-  }, [height]);
+    useCurrentInsets.setState({ bottom, left });
+    return () => useCurrentInsets.setState(NO_INSETS);
+  }, [bottom, left]);
 }
 
 function ToastCard({ message, action, isError }: ToastOptions) {
   const styles = useStyles();
-  const marginBottom = useExtraOffset();
+  const { bottom: marginBottom, left: marginLeft } = useCurrentInsets();
   return (
-    <View role="status" style={[styles.card, { marginBottom }]}>
+    <View role="status" style={[styles.card, { marginBottom, marginLeft }]}>
       {isError && <Icon name="alert-circle-outline" color="onPrimary" />}
       <Text variant="callout" color="onPrimary" style={styles.message}>
         {message}
@@ -50,7 +57,7 @@ function ToastCard({ message, action, isError }: ToastOptions) {
         <SpringPressable
           style={styles.action}
           onPress={() => {
-            ToastMessage.hide();
+            hideToast();
             action.onPress();
           }}
         >
@@ -75,7 +82,7 @@ export function ToastHost() {
       config={toastConfig}
       type="notice"
       position="bottom"
-      bottomOffset={bottom + sizeTokens.tabBarHeight + spacingTokens.xxl}
+      bottomOffset={bottom + spacingTokens.md}
       visibilityTime={durationsMs.toast}
     />
   );

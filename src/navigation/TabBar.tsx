@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import {
   EdgeFade,
   Icon,
@@ -17,13 +17,7 @@ import type { TabAction } from './useTabAction';
 type Props = BottomTabBarProps & { action: TabAction | undefined };
 
 /** The floating tabs and action button. Beside a sidebar, only the action button remains. */
-export function TabBar({
-  state,
-  descriptors,
-  navigation,
-  insets,
-  action,
-}: Props) {
+export function TabBar({ state, navigation, insets, action }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { hasSidebar } = useWindowLayout();
@@ -37,14 +31,6 @@ export function TabBar({
     });
     navigation.navigate(route.name, route.params);
   };
-
-  // A screen hides the bar with the standard option, as the note does for its toolbar.
-  const { tabBarStyle } = descriptors[state.routes[state.index].key].options;
-  if (
-    StyleSheet.flatten(tabBarStyle as ViewStyle | undefined)?.display === 'none'
-  ) {
-    return null;
-  }
 
   return (
     <View

@@ -11,11 +11,11 @@ import {
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useToastOffset } from '../components/Toast';
+import { useToastInsets } from '../components/Toast';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { SyncSheet } from '../screens/sync/SyncSheet';
 import { TaskSheetsProvider } from '../screens/tasks/TaskSheetsProvider';
-import { createStyleHook, useTheme } from '../theme';
+import { createStyleHook, sizes, useTheme } from '../theme';
 import {
   isDestination,
   isTabName,
@@ -30,7 +30,7 @@ import {
   StatusPillsHeightContext,
 } from './StatusPills';
 import { TAB_BAR_RESERVE } from './tabBarReserve';
-import type { StackParamList } from './types';
+import type { StackName, StackParamList } from './types';
 
 type Props = {
   email: string;
@@ -40,6 +40,15 @@ type Props = {
   /** Components without a view that need the navigation context. */
   children: ReactNode;
 };
+
+/** These have a tab bar, a player or a toolbar, which a toast must not cover. */
+const ROUTES_WITH_BOTTOM_BAR: string[] = [
+  'Workspace',
+  'Note',
+  'MeetingDetail',
+  'Recorder',
+  'Canvas',
+] satisfies StackName[];
 
 function getActiveDestination(state: NavigationState | undefined): Destination {
   const routeNames = state?.routes.map(route => route.name) ?? [];
@@ -67,7 +76,12 @@ export function WorkspaceNavigation({
   const routeName = state?.routes.at(-1)?.name ?? 'Workspace';
   const hasTabBar = routeName === 'Workspace' && !hasSidebar;
   const pillsProps = { routeName, onOpenSync: () => setIsSyncSheetOpen(true) };
-  useToastOffset(hasTabBar ? pillsHeight : 0);
+  useToastInsets({
+    bottom:
+      (ROUTES_WITH_BOTTOM_BAR.includes(routeName) ? TAB_BAR_RESERVE : 0) +
+      (hasSidebar ? 0 : pillsHeight),
+    left: hasSidebar ? sizes.sidebarWidth : 0,
+  });
 
   useEffect(() => {
     if (isReady && linkAction) {
