@@ -97,7 +97,8 @@ test('a canvas reopens for editing on another tablet, and for viewing on a phone
 }) => {
   const tablet = await openDevice(account, viewports.tabletLandscape);
   await openDestination(tablet, 'Documents');
-  await getButton(tablet, 'New canvas').click();
+  await chooseAddAction(tablet, 'New canvas');
+  await tablet.getByRole('dialog').waitFor({ state: 'detached' });
   await drawStroke(tablet, [
     [60, 60, 0.2],
     [120, 80, 0.9],

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   createStyleHook,
@@ -18,6 +19,8 @@ type Props = {
   icon?: IconName;
   action?: Action;
   style?: StyleProp<ViewStyle>;
+  /** Shown below the message, such as a progress bar. */
+  children?: ReactNode;
 };
 
 /** A tinted inline notice: an error, a denied permission, a limit, or waiting for a connection. */
@@ -28,6 +31,7 @@ export function Banner({
   icon,
   action,
   style,
+  children,
 }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -50,6 +54,7 @@ export function Banner({
         <Text variant="callout" color={title ? 'secondary' : 'text'}>
           {message}
         </Text>
+        {children ? <View style={styles.extra}>{children}</View> : null}
         {action && (
           <SpringPressable
             hitSlop={spacingTokens.sm}
@@ -78,5 +83,6 @@ const useStyles = createStyleHook(({ radii, spacing }) => ({
     borderRadius: radii.group,
   },
   body: { flex: 1, gap: spacing.xxs },
+  extra: { paddingVertical: spacing.xs },
   action: { alignSelf: 'flex-start', paddingVertical: spacing.xs },
 }));

@@ -40,7 +40,7 @@ export function ListRow({
           </Text>
         ) : null}
         {excerpt ? (
-          <Text variant="callout" color="secondary" numberOfLines={2}>
+          <Text variant="callout" color="muted" numberOfLines={2}>
             {excerpt}
           </Text>
         ) : null}

@@ -49,6 +49,7 @@ export function MonthCalendar({
           role="heading"
           variant="rowStrong"
           color="heading"
+          isFixedSize
           style={styles.month}
         >
           {formatDate(monthStart, 'monthYear')}

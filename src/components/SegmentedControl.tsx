@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { createStyleHook, spacing as spacingTokens } from '../theme';
 import { Text } from './Text';
 
@@ -14,6 +14,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   return (
     <View role="tablist" style={styles.track}>
       {options.map(option => {
@@ -27,6 +28,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              isTextEnlarged && styles.sizedToLabel,
               isSelected && styles.thumb,
               pressed && styles.pressed,
             ]}
@@ -56,12 +58,15 @@ const useStyles = createStyleHook(
       backgroundColor: colors.track,
     },
     segment: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 0,
       alignItems: 'center',
       justifyContent: 'center',
       paddingHorizontal: spacing.xs,
       borderRadius: radii.full,
     },
+    sizedToLabel: { flexBasis: 'auto' },
     thumb: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
     pressed: { opacity: opacities.pressed },
   }),

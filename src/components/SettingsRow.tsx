@@ -62,12 +62,14 @@ function RowContent({
 type SettingsRowProps = ContentProps & {
   onPress?: () => void;
   accessory?: 'chevron' | 'none';
+  isSelected?: boolean;
 };
 
 /** Label on the left and value on the right, in a SettingsGroup or DetailCard. */
 export function SettingsRow({
   onPress,
   accessory = 'chevron',
+  isSelected,
   ...content
 }: SettingsRowProps) {
   const styles = useStyles();
@@ -81,6 +83,7 @@ export function SettingsRow({
   return (
     <RowPressable
       disabled={content.isDisabled}
+      isSelected={isSelected}
       onPress={onPress}
       style={[styles.row, content.isDisabled && styles.disabled]}
     >

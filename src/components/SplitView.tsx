@@ -12,25 +12,25 @@ import {
   type ScreenFrame,
 } from './ScreenFrame';
 
-type Props = {
-  selection: Selection;
+type Props<Id extends string> = {
+  selection: Selection<Id>;
   /** The list's Screen. */
   children: ReactNode;
-  renderDetail: (id: string) => ReactNode;
+  renderDetail: (id: Id) => ReactNode;
   /** Fills the detail pane while nothing is selected. Without it, as for an empty list, the list takes the whole width. */
-  placeholder: ReactNode;
+  placeholder?: ReactNode;
 };
 
 /**
  * A list beside its detail. When the window narrows, an open detail covers the
  * list without remounting, so it keeps its unsent text.
  */
-export function SplitView({
+export function SplitView<Id extends string>({
   selection: { selectedId, clear },
   children,
   renderDetail,
   placeholder,
-}: Props) {
+}: Props<Id>) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isSplit, hasSidebar } = useWindowLayout();

@@ -135,7 +135,7 @@ function SwipeTile({ action, offset, direction }: TileProps) {
       ]}
     >
       <View style={styles.tileContent}>
-        <Icon name={action.icon} color="onPrimary" />
+        <Icon name={action.icon} size="sm" color="onPrimary" />
         <Text variant="badge" color="onPrimary" numberOfLines={1} isFixedSize>
           {action.label}
         </Text>
@@ -146,7 +146,6 @@ function SwipeTile({ action, offset, direction }: TileProps) {
 
 const useStyles = createStyleHook(({ radii, sizes, spacing }) => ({
   row: { overflow: 'hidden' },
-
   tile: {
     position: 'absolute',
     top: spacing.xxs,

@@ -11,7 +11,7 @@ import {
 } from '../theme';
 
 const THUMB_TRAVEL =
-  sizeTokens.switchWidth - sizeTokens.switchThumb - 2 * spacingTokens.xxs;
+  sizeTokens.switchWidth - sizeTokens.switchThumb - 2 * spacingTokens.xs;
 
 /** The indicator of a SwitchRow, which owns the touch target and the role. */
 export function Switch({ isOn }: { isOn: boolean }) {
@@ -33,16 +33,18 @@ export function Switch({ isOn }: { isOn: boolean }) {
 const useStyles = createStyleHook(({ colors, radii, sizes, spacing }) => ({
   track: {
     width: sizes.switchWidth,
-    padding: spacing.xxs,
+    padding: spacing.xs - sizes.border,
     borderRadius: radii.full,
-    backgroundColor: colors.controlBorder,
+    borderWidth: sizes.border,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.track,
   },
-  trackOn: { backgroundColor: colors.primary },
+  trackOn: { borderColor: colors.primary, backgroundColor: colors.primary },
   thumb: {
     width: sizes.switchThumb,
     height: sizes.switchThumb,
     borderRadius: radii.full,
-    backgroundColor: colors.switchThumb,
+    backgroundColor: colors.controlBorder,
   },
   thumbOn: { backgroundColor: colors.onPrimary },
 }));

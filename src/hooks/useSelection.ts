@@ -1,29 +1,29 @@
 import { useCallback, useState } from 'react';
 import { useWindowLayout } from './useWindowLayout';
 
-export type Selection = {
-  selectedId: string | null;
-  open: (id: string) => void;
+export type Selection<Id extends string = string> = {
+  selectedId: Id | null;
+  open: (id: Id) => void;
   clear: () => void;
 };
 
-type SelectionState = { id: string | null; isDefault: boolean };
+type SelectionState<Id> = { id: Id | null; isDefault: boolean };
 
 /**
  * State for a SplitView. `open` selects in a split window and calls `pushDetail` in a narrow one.
  * A split window starts on the first `defaultId` that it is given, and stays there when that changes.
  */
-export function useSelection(
-  pushDetail: (id: string) => void,
-  defaultId?: string,
-): Selection {
+export function useSelection<Id extends string = string>(
+  pushDetail: (id: Id) => void,
+  defaultId?: NoInfer<Id>,
+): Selection<Id> {
   const { isSplit } = useWindowLayout();
-  const [state, setState] = useState<SelectionState | null>(null);
+  const [state, setState] = useState<SelectionState<Id> | null>(null);
   if (state === null && isSplit && defaultId) {
     setState({ id: defaultId, isDefault: true });
   }
   const select = useCallback(
-    (id: string | null) => setState({ id, isDefault: false }),
+    (id: Id | null) => setState({ id, isDefault: false }),
     [],
   );
   const clear = useCallback(() => select(null), [select]);

@@ -45,7 +45,7 @@ export const sizes = {
   progressHeight: 6,
   dot: 8,
   switchWidth: 48,
-  switchThumb: 24,
+  switchThumb: 20,
   sheetHandleWidth: 36,
   taskRing: 24,
   swipeTile: 70,

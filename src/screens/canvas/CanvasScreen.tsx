@@ -52,7 +52,7 @@ export function CanvasScreen({ route }: StackScreenProps<'Canvas'>) {
   const isNew = documentId === newId && isUntouched;
 
   if (!isNew && isCanvasLoaded && !canvas) {
-    return <MissingDocument />;
+    return <MissingDocument documentId={documentId} />;
   }
   const helpText = canvas ? undefined : t('emptyHelp');
 

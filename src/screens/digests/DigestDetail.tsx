@@ -1,40 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import type { Digest, DigestBody } from '../../api/schema.gen';
 import {
-  EmptyState,
-  ErrorState,
   Screen,
   showToast,
-  Skeleton,
   useConfirm,
   useScreenFrame,
   type IconAction,
 } from '../../components';
 import { usePlatform } from '../../platform';
-import {
-  useActions,
-  useIsRecordLoaded,
-  useIsWaiting,
-  useRecord,
-} from '../../store';
+import { useActions, useRecord } from '../../store';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { DigestReport } from './DigestReport';
+import { DigestStatus } from './DigestStatus';
 import { formatDigestText, formatRange } from './formatDigest';
 
 export function DigestDetail({ digestId }: { digestId: string }) {
   const { t } = useTranslation('digests');
   const digest = useRecord('digests', digestId);
-  const isLoaded = useIsRecordLoaded('digests', digestId);
-  if (digest) {
-    return <LoadedDigest digest={digest} />;
-  }
-  return (
-    <Screen title={t('digest')} isInset>
-      {isLoaded ? (
-        <EmptyState icon="chart-box-outline" title={t('missingTitle')} />
-      ) : (
-        <Skeleton />
-      )}
-    </Screen>
+  return digest ? (
+    <LoadedDigest digest={digest} />
+  ) : (
+    <MissingRecordScreen
+      type="digests"
+      id={digestId}
+      icon="chart-box-outline"
+      title={t('missingTitle')}
+    />
   );
 }
 
@@ -107,42 +98,5 @@ function LoadedDigest({ digest }: { digest: Digest }) {
     >
       <DigestReport body={body} />
     </Screen>
-  );
-}
-
-/** Says why `digest` has no report to show. */
-function DigestStatus({ digest }: { digest: Digest }) {
-  const { t } = useTranslation(['digests', 'common']);
-  const actions = useActions();
-  const isWaiting = useIsWaiting('digests', digest.id);
-  if (digest.body) {
-    return (
-      <EmptyState
-        icon="calendar-blank-outline"
-        title={t('quietTitle')}
-        help={t('quietHelp')}
-      />
-    );
-  }
-  if (digest.processState === 'failed') {
-    return (
-      <ErrorState
-        title={t('failed')}
-        help={t('failedHelp')}
-        onRetry={() =>
-          actions.createDigest({ from: digest.from, to: digest.to }, digest.id)
-        }
-      />
-    );
-  }
-  return isWaiting ? (
-    <EmptyState
-      icon="cloud-off-outline"
-      tone="warning"
-      title={t('common:waitingForConnection')}
-      help={t('waitingHelp')}
-    />
-  ) : (
-    <EmptyState icon="progress-clock" tone="info" title={t('generating')} />
   );
 }

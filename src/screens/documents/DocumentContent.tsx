@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import type { Document } from '../../api';
-import { DetailCard, SettingsRow, showToast } from '../../components';
+import { DetailCard, Icon, SettingsRow, showToast } from '../../components';
 import { findWebLink } from '../../domain/documents';
 import { usePlatform } from '../../platform';
 import { createStyleHook } from '../../theme';
 import { CanvasPreview } from '../canvas/CanvasPreview';
 import { DocumentImage } from './DocumentImage';
 import type { DocumentState } from './useDocumentState';
+import { useSaveCopy } from './useSaveCopy';
 
 const PREVIEW_STROKE_COUNT = 600;
 const BYTES_PER_KILOBYTE = 1024;
@@ -17,19 +18,16 @@ function CanvasCard({ documentId }: { documentId: string }) {
   const styles = useStyles();
   const { t } = useTranslation('canvas');
   const navigation = useNavigation();
+  const openCanvas = () => navigation.navigate('Canvas', { documentId });
   return (
     <DetailCard>
-      <View aria-hidden style={styles.canvas}>
+      <Pressable aria-hidden onPress={openCanvas} style={styles.canvas}>
         <CanvasPreview
           documentId={documentId}
           maxStrokeCount={PREVIEW_STROKE_COUNT}
         />
-      </View>
-      <SettingsRow
-        icon="draw"
-        label={t('open')}
-        onPress={() => navigation.navigate('Canvas', { documentId })}
-      />
+      </Pressable>
+      <SettingsRow icon="draw" label={t('open')} onPress={openCanvas} />
     </DetailCard>
   );
 }
@@ -53,9 +51,15 @@ function LinkCard({ url }: { url: string }) {
   );
 }
 
-function FileCard({ name, byteCount }: { name: string; byteCount: number }) {
+type FileCardProps = {
+  documentId: string;
+  file: NonNullable<DocumentState['file']>;
+};
+
+function FileCard({ documentId, file }: FileCardProps) {
   const { t } = useTranslation('documents');
-  const kilobytes = Math.ceil(byteCount / BYTES_PER_KILOBYTE);
+  const saveCopy = useSaveCopy(documentId);
+  const kilobytes = Math.ceil(file.byteCount / BYTES_PER_KILOBYTE);
   const size =
     kilobytes < BYTES_PER_KILOBYTE
       ? t('kilobytes', { value: kilobytes })
@@ -64,8 +68,11 @@ function FileCard({ name, byteCount }: { name: string; byteCount: number }) {
     <DetailCard>
       <SettingsRow
         icon="file-document-outline"
-        label={name}
+        label={file.name}
         description={size}
+        trailing={<Icon name="tray-arrow-down" color="link" />}
+        accessory="none"
+        onPress={() => saveCopy(file)}
       />
     </DetailCard>
   );
@@ -93,7 +100,7 @@ export function DocumentContent({ record, state: { form, file } }: Props) {
       {record.file?.hasThumbnail && (
         <DocumentImage record={record} isPhoto={false} />
       )}
-      <FileCard name={file.name} byteCount={file.byteCount} />
+      <FileCard documentId={record.id} file={file} />
     </>
   );
 }

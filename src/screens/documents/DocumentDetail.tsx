@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Document } from '../../api';
-import { Screen, ScrollContent, Skeleton } from '../../components';
+import { Screen, ScrollContent } from '../../components';
 import { formatDate } from '../../i18n/formatDate';
-import { useIsRecordLoaded, useRecord } from '../../store';
+import { useRecord } from '../../store';
 import { createStyleHook } from '../../theme';
 import { DocumentContent } from './DocumentContent';
 import { DocumentText, DocumentTitle } from './DocumentFields';
@@ -58,16 +58,10 @@ function LoadedDocument({ record }: { record: Document }) {
 
 export function DocumentDetail({ documentId }: { documentId: string }) {
   const record = useRecord('documents', documentId);
-  const isLoaded = useIsRecordLoaded('documents', documentId);
-  if (record) {
-    return <LoadedDocument record={record} />;
-  }
-  return isLoaded ? (
-    <MissingDocument />
+  return record ? (
+    <LoadedDocument record={record} />
   ) : (
-    <Screen title="" isInset>
-      <Skeleton />
-    </Screen>
+    <MissingDocument documentId={documentId} />
   );
 }
 

@@ -8,8 +8,9 @@ import {
   type MenuAction,
 } from '../../components';
 import { usePlatform } from '../../platform';
-import { useWorkspace } from '../../store';
+import { useActions } from '../../store';
 import type { DocumentState } from './useDocumentState';
+import { useSaveCopy } from './useSaveCopy';
 
 interface Props {
   record: Document;
@@ -20,21 +21,12 @@ interface Props {
 
 export function DocumentMenu({ record, file, isOpen, onClose }: Props) {
   const { t } = useTranslation(['documents', 'common']);
-  const { files, sharing } = usePlatform();
-  const { actions, downloads } = useWorkspace();
+  const { sharing } = usePlatform();
+  const actions = useActions();
   const { close } = useScreenFrame();
   const confirm = useConfirm();
   const { id, title, text } = record;
-
-  async function saveCopy(name: string, mimeType: string) {
-    try {
-      const path = await downloads.getPath('documentFile', id);
-      await files.saveCopy({ path, name, mimeType });
-    } catch (error) {
-      console.warn(`Saving a copy of document ${id} failed`, error);
-      showToast({ message: t('saveCopyFailed'), isError: true });
-    }
-  }
+  const saveCopy = useSaveCopy(id);
 
   async function deleteDocument() {
     const isConfirmed = await confirm({
@@ -66,7 +58,7 @@ export function DocumentMenu({ record, file, isOpen, onClose }: Props) {
     menuActions.push({
       icon: 'tray-arrow-down',
       label: t('saveCopy'),
-      onPress: () => saveCopy(file.name, file.mimeType),
+      onPress: () => saveCopy(file),
     });
   }
   menuActions.push({

@@ -26,13 +26,27 @@ export function DocumentStatusBanner({ record, state }: Props) {
     case 'waiting':
       return (
         <Banner
+          tone="warning"
           icon="cloud-off-outline"
           title={title}
           message={t('waitingHelp')}
         />
       );
     case 'uploading':
-      return <ProgressBar label={title} progress={upload?.progress ?? 0} />;
+      return (
+        <Banner
+          tone="info"
+          icon="cloud-upload-outline"
+          title={title}
+          message={t('uploadingHelp')}
+        >
+          <ProgressBar
+            color="link"
+            label={title}
+            progress={upload?.progress ?? 0}
+          />
+        </Banner>
+      );
     case 'reading':
       return (
         <Banner tone="info" icon="text-search" message={t('readingHelp')} />

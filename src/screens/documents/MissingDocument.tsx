@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, useScreenFrame } from '../../components';
-import { MissingRecordsState } from '../shared/MissingRecordsState';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 
-export function MissingDocument() {
-  const { t } = useTranslation(['documents', 'common']);
-  const { close } = useScreenFrame();
+export function MissingDocument({ documentId }: { documentId: string }) {
+  const { t } = useTranslation('documents');
   return (
-    <Screen title="" isInset>
-      <MissingRecordsState type="documents">
-        <EmptyState
-          icon="file-remove-outline"
-          title={t('missingTitle')}
-          action={{ label: t('common:close'), onPress: close }}
-        />
-      </MissingRecordsState>
-    </Screen>
+    <MissingRecordScreen
+      type="documents"
+      id={documentId}
+      icon="file-remove-outline"
+      title={t('missingTitle')}
+    />
   );
 }

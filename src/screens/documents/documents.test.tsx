@@ -117,7 +117,7 @@ describe('detail', () => {
 
     fireEvent.press(confirmButton);
 
-    await screen.findByText('This document was deleted');
+    await screen.findByText('Document not found');
   });
 });
 

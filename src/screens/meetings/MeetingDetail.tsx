@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Meeting } from '../../api';
-import { EmptyState, Screen, Skeleton } from '../../components';
+import { Screen } from '../../components';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { useToday } from '../../hooks/useToday';
 import { formatRelativeDay } from '../../i18n/formatDate';
-import { useIsRecordLoaded, useRecord } from '../../store';
+import { useRecord } from '../../store';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { formatTiming } from './formatMeeting';
 import { MeetingMenu } from './MeetingMenu';
 
@@ -19,22 +20,16 @@ export function MeetingDetail({ meetingId, renderBody }: Props) {
   const { t } = useTranslation(['meetings', 'common']);
   const today = useToday();
   const meeting = useRecord('meetings', meetingId);
-  const isLoaded = useIsRecordLoaded('meetings', meetingId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   if (!meeting) {
     return (
-      <Screen title="" isInset>
-        {isLoaded ? (
-          <EmptyState
-            icon="microphone-off"
-            title={t('missing.title')}
-            help={t('missing.help')}
-          />
-        ) : (
-          <Skeleton />
-        )}
-      </Screen>
+      <MissingRecordScreen
+        type="meetings"
+        id={meetingId}
+        icon="microphone-off"
+        title={t('missingTitle')}
+      />
     );
   }
   const day = formatRelativeDay(toCalendarDate(meeting.startedAt), today);

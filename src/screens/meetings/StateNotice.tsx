@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Meeting } from '../../api';
 import { Banner, EmptyState, ProgressBar } from '../../components';
-import { createStyleHook } from '../../theme';
 import { formatState } from './formatMeeting';
 import { STATE_APPEARANCE } from './stateAppearance';
 import { useMeetingState } from './useMeetingState';
@@ -16,7 +14,6 @@ type Props = {
 
 /** Says what a meeting is waiting for or why it failed, with the action that resolves it. Nothing for a ready meeting. */
 export function StateNotice({ meeting, variant }: Props) {
-  const styles = useStyles();
   const { t } = useTranslation('meetings');
   const state = useMeetingState(meeting);
   const getProblemAction = useProblemAction(meeting);
@@ -44,13 +41,8 @@ export function StateNotice({ meeting, variant }: Props) {
       {progressBar}
     </EmptyState>
   ) : (
-    <View style={styles.banner}>
-      <Banner {...appearance} {...content} message={message} />
+    <Banner {...appearance} {...content} message={message}>
       {progressBar}
-    </View>
+    </Banner>
   );
 }
-
-const useStyles = createStyleHook(({ spacing }) => ({
-  banner: { gap: spacing.sm },
-}));

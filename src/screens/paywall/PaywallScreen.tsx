@@ -128,9 +128,9 @@ export function Paywall({ limit }: { limit?: LimitKind }) {
             isDisabled={operation === 'purchase'}
             onPress={restore}
           />
-          <LegalLinks />
         </View>
         <UsageGroup />
+        <LegalLinks />
       </ScrollContent>
     </Screen>
   );

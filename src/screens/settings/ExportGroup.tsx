@@ -1,20 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import {
   Banner,
-  Button,
-  CardSection,
   SettingsGroup,
+  SettingsRow,
   showToast,
-  Text,
 } from '../../components';
 import { getToday } from '../../domain/calendarDate';
 import { usePlatform } from '../../platform';
 import { useSyncStatus, useWorkspace } from '../../store';
+import { useTheme } from '../../theme';
 import { describeRequestError } from './requestErrors';
 
 export function ExportGroup() {
   const { t } = useTranslation('account');
+  const { colors } = useTheme();
   const { files } = usePlatform();
   const { downloads } = useWorkspace();
   const unsentCount = useSyncStatus(status => status.unsentCount);
@@ -40,25 +41,30 @@ export function ExportGroup() {
   }
 
   return (
-    <SettingsGroup
-      caption={t('export.caption')}
-      footer={
-        unsentCount > 0 ? t('export.unsent', { count: unsentCount }) : undefined
-      }
-    >
-      <CardSection>
-        <Text variant="callout" color="secondary">
-          {t('export.description')}
-        </Text>
-        {errorMessage && <Banner tone="danger" message={errorMessage} />}
-        <Button
-          variant="secondary"
+    <>
+      <SettingsGroup
+        caption={t('export.caption')}
+        footer={t('export.description')}
+      >
+        <SettingsRow
           icon="tray-arrow-up"
           label={t(isExporting ? 'export.progress' : 'export.action')}
-          isLoading={isExporting}
+          description={
+            unsentCount > 0
+              ? t('export.unsent', { count: unsentCount })
+              : undefined
+          }
+          trailing={
+            isExporting && (
+              <ActivityIndicator aria-hidden color={colors.muted} />
+            )
+          }
+          accessory={isExporting ? 'none' : 'chevron'}
+          isDisabled={isExporting}
           onPress={exportWorkspace}
         />
-      </CardSection>
-    </SettingsGroup>
+      </SettingsGroup>
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+    </>
   );
 }

@@ -1,96 +1,82 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Avatar,
   Screen,
   ScrollContent,
   SettingsGroup,
   SettingsRow,
+  SplitView,
   Text,
 } from '../../components';
+import { useSelection } from '../../hooks/useSelection';
+import type { StackScreenProps } from '../../navigation';
 import { usePlatform } from '../../platform';
-import { usePreferences, useUser } from '../../store';
-import { createStyleHook } from '../../theme';
+import { usePreferences } from '../../store';
 import { LegalLinks } from '../paywall/LegalLinks';
+import { AccountSettingsScreen } from './AccountSettingsScreen';
+import { AppearanceSettingsScreen } from './AppearanceSettingsScreen';
+import { DataSettingsScreen } from './DataSettingsScreen';
+import { IdentityGroup } from './IdentityGroup';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
-export function SettingsScreen() {
-  const styles = useStyles();
+const PAGES = {
+  AccountSettings: <AccountSettingsScreen />,
+  NotificationSettings: <NotificationSettingsScreen />,
+  AppearanceSettings: <AppearanceSettingsScreen />,
+  DataSettings: <DataSettingsScreen />,
+};
+
+type PageName = keyof typeof PAGES;
+
+export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
   const { t } = useTranslation(['account', 'common']);
-  const { navigate } = useNavigation();
   const { appVersion } = usePlatform().configuration;
-  const { email, plan } = useUser();
   const { appearance } = usePreferences();
+  const selection = useSelection<PageName>(
+    name => navigation.navigate(name),
+    'AccountSettings',
+  );
+  const getRowProps = (name: PageName) => ({
+    isSelected: name === selection.selectedId,
+    onPress: () => selection.open(name),
+  });
 
   return (
-    <Screen title={t('common:destinations.Settings')}>
-      <ScrollContent>
-        <SettingsGroup>
-          <View style={styles.identity}>
-            <Avatar name={email} size="lg" />
-            <View style={styles.names}>
-              <Text
-                variant="bodyStrong"
-                color="heading"
-                align="center"
-                numberOfLines={1}
-                ellipsizeMode="middle"
-              >
-                {email}
-              </Text>
-              <Text variant="callout" color="muted" align="center">
-                {t('planName', { plan: t(`plans.${plan}`) })}
-              </Text>
-            </View>
-          </View>
-          {plan === 'free' && (
+    <SplitView selection={selection} renderDetail={name => PAGES[name]}>
+      <Screen title={t('common:destinations.Settings')}>
+        <ScrollContent>
+          <IdentityGroup />
+          <SettingsGroup>
             <SettingsRow
-              icon="arrow-up-circle-outline"
-              label={t('settings.upgrade')}
-              description={t('settings.upgradeHint')}
-              onPress={() => navigate('Paywall')}
+              icon="shield-account-outline"
+              label={t('settings.account')}
+              {...getRowProps('AccountSettings')}
             />
-          )}
-        </SettingsGroup>
-        <SettingsGroup>
-          <SettingsRow
-            icon="shield-account-outline"
-            label={t('settings.account')}
-            onPress={() => navigate('AccountSettings')}
-          />
-          <SettingsRow
-            icon="bell-outline"
-            label={t('settings.notifications')}
-            onPress={() => navigate('NotificationSettings')}
-          />
-          <SettingsRow
-            icon="circle-half-full"
-            label={t('settings.appearance')}
-            value={t(`appearance.${appearance}`)}
-            onPress={() => navigate('AppearanceSettings')}
-          />
-          <SettingsRow
-            icon="folder-zip-outline"
-            label={t('settings.data')}
-            onPress={() => navigate('DataSettings')}
-          />
-        </SettingsGroup>
-        <View>
-          <LegalLinks />
-          <Text variant="metadata" color="muted" align="center">
-            {t('settings.version', { version: appVersion })}
-          </Text>
-        </View>
-      </ScrollContent>
-    </Screen>
+            <SettingsRow
+              icon="bell-outline"
+              label={t('settings.notifications')}
+              {...getRowProps('NotificationSettings')}
+            />
+            <SettingsRow
+              icon="circle-half-full"
+              label={t('settings.appearance')}
+              value={t(`appearance.${appearance}`)}
+              {...getRowProps('AppearanceSettings')}
+            />
+            <SettingsRow
+              icon="folder-zip-outline"
+              label={t('settings.data')}
+              {...getRowProps('DataSettings')}
+            />
+          </SettingsGroup>
+          <View>
+            <LegalLinks />
+            <Text variant="metadata" color="muted" align="center">
+              {t('settings.version', { version: appVersion })}
+            </Text>
+          </View>
+        </ScrollContent>
+      </Screen>
+    </SplitView>
   );
 }
-
-const useStyles = createStyleHook(({ spacing }) => ({
-  identity: {
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.xl,
-  },
-  names: { maxWidth: '100%', gap: spacing.xxs },
-}));
