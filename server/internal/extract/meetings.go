@@ -8,16 +8,12 @@ import (
 )
 
 func writeMinutes(parsed *document.Document, found []tasks.Task, model *linear.Model) ([]Statement, []Topic) {
-	agreements := minutes.FindAgreements(parsed, model)
-	taskLines := make([]minutes.Line, len(found))
-	for index, task := range found {
-		taskLines[index] = minutes.Line{Text: task.Title, Sentence: task.Sentence}
-	}
+	written := minutes.Write(parsed, found, model)
 	var topics []Topic
-	for _, topic := range minutes.Summarize(parsed, agreements, taskLines) {
+	for _, topic := range written.Topics {
 		topics = append(topics, Topic{Title: topic.Title, Points: convertLines(topic.Points)})
 	}
-	return convertLines(agreements), topics
+	return convertLines(written.Agreements), topics
 }
 
 func convertLines(lines []minutes.Line) []Statement {

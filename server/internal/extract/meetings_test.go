@@ -50,8 +50,8 @@ func TestSummaryGroupsCleanPointsByAnnouncedTopic(t *testing.T) {
 			{Text: "Agreed: Launch the website next month", BlockID: "speech2"},
 		}},
 		{Title: "Budget", Points: []extract.Statement{
-			{Text: "We have spent seventy percent of the money", BlockID: "speech4"},
-			{Text: "To do: Send the figures", BlockID: "speech5"},
+			{Text: "We have spent 70% of the money", BlockID: "speech4"},
+			{Text: "To do: Send the figures (due Jan 15)", BlockID: "speech5"},
 		}},
 	}, result.Topics)
 }

@@ -10,103 +10,114 @@ import (
 
 const (
 	minAgreementProbability = 0.33
-	// minUncuedProbability applies to a sentence without any wording of decision.
+	// minUncuedProbability applies to a clause without any wording of decision.
 	minUncuedProbability = 0.5
-	// referenceWindow is the number of sentences that a pronoun may reach back.
-	referenceWindow = 20
-	// minAlignmentScore is the similarity from which a sentence stands for a labelled agreement.
-	minAlignmentScore = 0.3
 )
 
-// FindAgreements returns the decisions that the meeting settled. model classifies sentences.
-func FindAgreements(parsed *document.Document, model *linear.Model) []Line {
-	utterances, talkFactor := buildUtterances(parsed), parsed.GetTalkFactor()
-	probabilities := make([]float64, len(utterances))
-	var candidates, accepted []int
-	for index, current := range utterances {
-		if !mayStateDecision(current) {
-			continue
-		}
-		probabilities[index] = linear.Dilute(model.Predict(buildFeatures(utterances, index)), talkFactor)
+// findAgreements returns the decisions that the meeting settled, the spoken ones first.
+func (v *conversation) findAgreements(typed []*clause, model *linear.Model, talkFactor float64) []*point {
+	probabilities := v.rateDecisions(model, talkFactor)
+	var candidates, accepted []*point
+	for index, probability := range probabilities {
 		minProbability := minAgreementProbability
-		if role := describeRole(current); role == "none" || role == cueAssent {
+		if role := describeRole(v.clauses[index]); role == roleNone || role == cueAssent {
 			minProbability = minUncuedProbability
 		}
-		if isRecordedDecision(current) {
+		if probability >= minProbability {
+			candidates = append(candidates, newPoint(kindAgreed, wordAgreement(v.clauses, index), v.clauses[index]))
+		}
+	}
+	slices.SortStableFunc(candidates, func(left, right *point) int {
+		return cmp.Or(cmp.Compare(countIf(findAnaphor(left.text) >= 0), countIf(findAnaphor(right.text) >= 0)),
+			cmp.Compare(probabilities[right.first.index], probabilities[left.first.index]))
+	})
+	accept := func(candidate *point) {
+		if len(candidate.stems) > 0 && !slices.ContainsFunc(accepted, func(other *point) bool { return isSameDecision(candidate, other) }) {
+			accepted = append(accepted, candidate)
+		}
+	}
+	for _, candidate := range candidates {
+		if !v.isLong || isClearDecision(candidate) {
+			accept(candidate)
+		}
+	}
+	accepted = sortByPosition(accepted)
+	for index, current := range typed {
+		isLabelled := index > 0 && typed[index-1].sentence == current.sentence && typed[index-1].isReaction() && typed[index-1].hasCue(cueSettled)
+		if len(current.stems) > 1 && !current.isQuestion && (isLabelled || isDeclaredDecision(current) || current.words[0] == "agreed" || current.words[0] == "decided") {
+			accept(newPoint(kindAgreed, wordAction(current.gist), current))
+		}
+	}
+	return accepted
+}
+
+// rateDecisions returns for each clause the probability that it states a decision. A remark such as
+// "that's settled" shows that one was made, so it confirms the likeliest clause near it.
+func (v *conversation) rateDecisions(model *linear.Model, talkFactor float64) []float64 {
+	const lookBehind, lookAhead, minConfirmedProbability = 6, 2, 0.07
+	probabilities := make([]float64, len(v.clauses))
+	for index, c := range v.clauses {
+		switch {
+		case !mayStateDecision(v.clauses, index) || v.isTurnedDown(c):
+		case isDeclaredDecision(c):
 			probabilities[index] = 1
-		} else if !current.IsSpeech() {
+		default:
+			probabilities[index] = linear.Dilute(model.Predict(buildFeatures(v.clauses, index)), talkFactor)
+		}
+	}
+	rated := slices.Clone(probabilities)
+	for index, c := range v.clauses {
+		if !c.isReaction() || !confirmations.Find(c.words).Exists() || hasNegation(c.text) {
 			continue
 		}
-		if probabilities[index] >= minProbability {
-			candidates = append(candidates, index)
+		start := max(0, index-lookBehind)
+		nearby := rated[start:min(len(rated), index+1+lookAhead)]
+		if best := slices.Max(nearby); best >= minConfirmedProbability {
+			probabilities[start+slices.Index(nearby, best)] = max(best, minUncuedProbability)
 		}
 	}
-	slices.SortStableFunc(candidates, func(left, right int) int { return cmp.Compare(probabilities[right], probabilities[left]) })
-	for _, index := range candidates {
-		if !slices.ContainsFunc(accepted, func(other int) bool { return isSameDecision(utterances[index], utterances[other]) }) {
-			accepted = append(accepted, index)
-		}
-	}
-	slices.Sort(accepted)
-	lines := make([]Line, len(accepted))
-	for position, index := range accepted {
-		lines[position] = Line{Text: addContext(wordAgreement(utterances[index]), utterances[max(0, index-referenceWindow):index]).String(), Sentence: utterances[index].Sentence}
-	}
-	return lines
+	return probabilities
 }
 
-// mayStateDecision excludes open questions, and the sentences that are too long or too vague for minutes.
-func mayStateDecision(u utterance) bool {
+// isTurnedDown reports whether c is a proposal that the first reply refuses or puts off.
+func (v *conversation) isTurnedDown(c *clause) bool {
+	replies := v.listReplies(c)
+	isProposal := c.leadIn == leadInProposal && c.text[0].Word != "let" && !hasNegation(c.gist)
+	stance := getStance(findVerdict(replies))
+	return isProposal && (stance == stanceNo || stance == stanceOpen && replies[0].stance != stanceYes)
+}
+
+// isClearDecision reports whether p is an action of the group that reads well alone. In a long
+// meeting, most other candidates are broken remarks.
+func isClearDecision(p *point) bool {
+	c := p.first
+	isOfGroup := c.leadIn == leadInDecision || c.leadIn == leadInPoll || c.leadIn == leadInProposal || c.gist[0].Word == "we"
+	return isOfGroup && (isImperative(p.text) || isDeclaredDecision(c)) && isFluent(p.text) && findAnaphor(p.text) < 0 && len(listNounPhrases(p.text)) > 0 && !c.hasCue(cueProcedure) && !isEmbedding(p.text[0])
+}
+
+// mayStateDecision excludes open questions, and the clauses that are too long, too vague or broken.
+func mayStateDecision(clauses []*clause, index int) bool {
 	const maxLength = 24
-	if len(u.stems) == 0 || len(u.text) < 2 {
+	c := clauses[index]
+	if len(c.stems) == 0 || !isWellFormed(c.gist) || c.stance == stanceOpen || c.leadIn == leadInDecision && slices.Contains(c.words, "last") && findVerb(c.gist) < 0 && !isImperative(c.gist) {
 		return false
 	}
-	isOpenQuestion := describeForm(u) == formQuestion && !u.hasCue(cueProposal) && !u.hasCue(cueSettled)
-	return isRecordedDecision(u) || (!isOpenQuestion && len(u.text) <= maxLength && !musings.Find(listWords(u.text)).Exists())
+	isConcluded := c.leadIn != "" || slices.Contains(c.words, "then") || slices.Contains(c.words, "so") || describeResponse(clauses, index, 1) == cueSettled || describeResponse(clauses, index, -1) != roleNone
+	isOpenQuestion := describeForm(c) == formQuestion && !c.hasCue(cueProposal) && !c.hasCue(cueSettled)
+	isPlain := !isOpenQuestion && len(c.gist) <= maxLength && !musings.Find(listWords(c.gist)).Exists() && !c.isSmallTalk() && (isConcluded || !isChoice(c.gist))
+	return isDeclaredDecision(c) || isPlain
 }
 
-// isRecordedDecision reports whether u says in so many words that something was decided in this meeting.
-func isRecordedDecision(u utterance) bool {
-	declaration := declarations.Find(u.Words)
-	isLabelled := !u.IsSpeech() && len(u.cues) > 0 && u.cues[0].Class == cueSettled && u.cues[0].Start == 0
-	isDeclared := declaration.Exists() && u.Tokens[declaration.Start].Start < u.text[0].Start && !slices.Contains(u.Words, "last")
-	return len(u.stems) > 1 && (isLabelled || isDeclared) && !u.isAsking() && !slices.Contains(u.Words[:declaration.Start], "if")
+// isDeclaredDecision reports whether c says in so many words that something was decided in this meeting.
+func isDeclaredDecision(c *clause) bool {
+	declaration := declarations.Find(c.words)
+	isDeclared := declaration.Exists() && declaration.End <= len(c.words)-len(c.closing)-len(c.gist) && !slices.Contains(c.words, "last")
+	return isDeclared && len(c.stems) > 1 && !c.isQuestion && !slices.Contains(c.words[:declaration.Start], "if")
 }
 
-func isSameDecision(left, right utterance) bool {
+func isSameDecision(left, right *point) bool {
 	const minDistantSimilarity = 0.5
-	distance := max(left.Index-right.Index, right.Index-left.Index)
-	if isRecordedDecision(left) && isRecordedDecision(right) {
-		distance = contextWindow + 1
-	}
-	return (distance <= contextWindow && left.IsSpeech() && document.CountSharedStems(left.stems, right.stems) > 0) ||
-		document.CompareStems(left.stems, right.stems) >= minDistantSimilarity
-}
-
-// BuildExamples returns a training example for each sentence with content. The positive ones are
-// those closest to one of agreements; other sentences that word an agreement are left out.
-func BuildExamples(parsed *document.Document, agreements []string) []linear.Example {
-	const minParaphraseScore, settledBonus = 0.45, 0.15
-	utterances := buildUtterances(parsed)
-	isPositive, isParaphrase := map[int]bool{}, map[int]bool{}
-	for _, agreement := range agreements {
-		scores := make([]float64, len(utterances))
-		for index, current := range utterances {
-			scores[index] = document.CompareStems(document.CollectStems(wordAgreement(current).String()), document.CollectStems(agreement))
-			isParaphrase[index] = isParaphrase[index] || scores[index] >= minParaphraseScore
-			if scores[index] >= minParaphraseScore && (current.hasCue(cueSettled) || current.hasCue(cuePlan)) {
-				scores[index] += settledBonus
-			}
-		}
-		if len(scores) > 0 && slices.Max(scores) >= minAlignmentScore {
-			isPositive[slices.Index(scores, slices.Max(scores))] = true
-		}
-	}
-	var examples []linear.Example
-	for index, current := range utterances {
-		if len(current.stems) > 0 && (isPositive[index] || !isParaphrase[index]) {
-			examples = append(examples, linear.Example{Features: buildFeatures(utterances, index), IsPositive: isPositive[index]})
-		}
-	}
-	return examples
+	distance := max(left.first.index-right.first.index, right.first.index-left.first.index)
+	isNear := distance <= contextWindow && left.first.sentence.IsSpeech() && !(isDeclaredDecision(left.first) && isDeclaredDecision(right.first))
+	return isNear && document.CountSharedStems(left.stems, right.stems) > 0 || document.CompareStems(left.stems, right.stems) >= minDistantSimilarity
 }

@@ -10,92 +10,91 @@ import (
 	"daymark/server/internal/extract/linear"
 )
 
-// The classes of cue that code refers to; words.txt holds the rest.
+// The classes of cue that code refers to; cues.txt holds the rest.
 const (
-	cueSettled  = "settled"
-	cueProposal = "proposal"
-	cueDeferral = "deferral"
-	cueAssent   = "assent"
-	cuePlan     = "plan"
-	cuePoll     = "poll"
+	cueSettled   = "settled"
+	cueProposal  = "proposal"
+	cueDeferral  = "deferral"
+	cueAssent    = "assent"
+	cuePlan      = "plan"
+	cuePoll      = "poll"
+	cueProcedure = "procedure"
+	cuePersonal  = "personal"
 )
 
-const formQuestion = "question"
+const (
+	formQuestion = "question"
+	roleNone     = "none"
+)
 
-// contextWindow is the number of sentences on each side that bear on a decision.
-const contextWindow = 4
+// contextWindow is the number of clauses on each side that bear on a decision.
+const contextWindow = 5
 
-// isAsking reports whether u is a question, by its mark or by its word order.
-func (u utterance) isAsking() bool {
-	words := u.Words[grammar.Openers.SkipForward(u.Words, 0):]
-	if len(words) > 0 && words[0] == "," {
-		words = words[grammar.Openers.SkipForward(words, 1):]
-	}
-	isInverted := len(words) > 2 && (grammar.Auxiliaries.Has(words[0]) || words[0] == "do") && words[1] != "not"
-	return u.isQuestion() || isInverted || (len(words) > 0 && questionWords.Has(words[0]))
-}
-
-// describeRole returns the strongest class of cue in u.
-func describeRole(u utterance) string {
-	for _, class := range []string{"personal", cueDeferral, cueSettled, cuePoll, cueProposal, "procedure", cuePlan, "choice", "dissent", cueAssent} {
-		if u.hasCue(class) {
+// describeRole returns the strongest class of cue in c.
+func describeRole(c *clause) string {
+	for _, class := range [...]string{cuePersonal, cueDeferral, cueSettled, cuePoll, cueProposal, cueProcedure, cuePlan, "choice", "dissent", cueAssent} {
+		if c.hasCue(class) {
 			return class
 		}
 	}
-	return "none"
+	return roleNone
 }
 
-// describeForm tells how u is put: as a conclusion ("so we …", "… then"), a question or a plain statement.
-func describeForm(u utterance) string {
-	first, last := u.text[0].Start, u.text[len(u.text)-1].Start
-	isConclusion := slices.ContainsFunc(u.Tokens, func(token document.Token) bool {
-		return (token.Start < first || token.Start > last) && conclusionMarkers.Has(token.Word)
-	})
+// describeForm tells how c is put: as a conclusion ("so we …", "… then"), a question or a plain statement.
+func describeForm(c *clause) string {
 	switch {
-	case u.hasCue(cuePoll):
+	case c.hasCue(cuePoll):
 		return cuePoll
-	case u.isAsking():
+	case c.isQuestion:
 		return formQuestion
-	case isConclusion:
+	case slices.ContainsFunc(c.opening, conclusionMarkers.Has) || slices.ContainsFunc(c.closing, conclusionMarkers.Has):
 		return "conclusion"
 	}
 	return "statement"
 }
 
-// describeResponse returns how the sentences at direction 1 (after) or -1 (before) of index react.
-func describeResponse(utterances []utterance, index, direction int) string {
-	const maxReplyStemCount = 1
-	response := "none"
-	for position := index + direction; position >= 0 && position < len(utterances) && max(position-index, index-position) <= 3; position += direction {
-		other := utterances[position]
-		role := describeRole(other)
+// describeResponse returns how the clauses at direction 1 (after) or -1 (before) of index react.
+func describeResponse(clauses []*clause, index, direction int) string {
+	const maxReplyStemCount, maxDistance = 1, 4
+	response := roleNone
+	for position := index + direction; position >= 0 && position < len(clauses) && max(position-index, index-position) <= maxDistance; position += direction {
+		other := clauses[position]
+		role, isShort := describeRole(other), len(other.stems) <= maxReplyStemCount
 		opensWith := func(class string) bool {
 			return slices.ContainsFunc(other.cues, func(cue lexicon.Match) bool { return cue.Class == class && cue.Start <= 1 })
 		}
 		switch {
-		case role == cueDeferral || opensWith("dissent") && !other.hasCue(cueAssent):
-			if response == "none" {
+		case role == cuePoll && isShort:
+		case role == cueDeferral || other.stance == stanceOpen || opensWith("dissent") && !other.hasCue(cueAssent):
+			if response == roleNone {
 				return "doubt"
 			}
 			return response
-		case role == cueSettled && (len(other.stems) <= maxReplyStemCount || opensWith(cueSettled)):
+		case role == cueSettled && (isShort || opensWith(cueSettled)):
 			return cueSettled
-		case other.hasCue(cueAssent) && len(other.stems) <= maxReplyStemCount && !other.hasCue("personal"):
+		case other.hasCue(cueAssent) && isShort && role != cuePersonal:
 			response = cueAssent
-		case response == "none" && opensWith(cueAssent):
+		case response == roleNone && opensWith(cueAssent):
 			return "partial assent"
-		default:
+		case other.sentence != clauses[index].sentence || response != roleNone:
 			return response
 		}
 	}
 	return response
 }
 
-func buildFeatures(utterances []utterance, index int) linear.Features {
-	current := utterances[index]
+// isPresentAction reports whether the verb of text is in the simple present, which states a rule: "the lamb stays".
+func isPresentAction(text grammar.Text) bool {
+	verb := pieceAt(text, findVerb(text))
+	return (verb.Tag == "VBZ" || verb.Tag == "VBP") && !isAuxiliary(verb) && !isEmbedding(verb) && text[0].Word != "i"
+}
+
+func buildFeatures(clauses []*clause, index int) linear.Features {
+	current := clauses[index]
 	var features linear.Features
 	role, form := describeRole(current), describeForm(current)
-	after, before := describeResponse(utterances, index, 1), describeResponse(utterances, index, -1)
+	after, before := describeResponse(clauses, index, 1), describeResponse(clauses, index, -1)
+	shape := strconv.FormatBool(findVerb(current.gist) > 0) + strconv.FormatBool(isImperative(current.gist))
 	features.Add("bias")
 	features.Add("role", role)
 	features.Add("form", form)
@@ -105,27 +104,39 @@ func buildFeatures(utterances []utterance, index int) linear.Features {
 	features.Add("after form", after, form)
 	features.Add("before form", before, form)
 	features.Add("after role", after, role)
+	features.Add("lead-in", current.leadIn)
+	features.Add("lead-in after", current.leadIn, after)
+	features.AddIf(isAnnouncedChoice(current.gist), "announced choice")
+	features.AddIf(current.gist[0].Word == "we" && len(current.gist) > 1 && current.gist[1].Tag == "VBP" && lexicon.IsActionVerb(current.gist[1].Word), "we act")
+	features.AddIf(current.gist.WordAt(0) == "we" && current.gist.WordAt(1) == "are", "we are", strconv.FormatBool(grammar.IsGerund(pieceAt(current.gist, skipAdverbs(current.gist, 2)).Token)))
+	features.AddIf(isPresentAction(current.gist), "present action", form)
+	features.AddIf(findAnaphor(current.gist) >= 0, "anaphor")
+	features.AddIf(slices.ContainsFunc(clauses[max(0, index-2*contextWindow):index], func(other *clause) bool {
+		return (other.leadIn == leadInProposal || other.isQuestion) && document.CountSharedStems(current.stems, other.stems) > 0
+	}), "answers", form)
+	features.Add("stance", current.stance)
+	features.Add("shape", shape, form)
 	features.Add("content", strconv.Itoa(min(len(current.stems), 3)+min(len(current.stems)/9, 1)))
-	features.Add("opening", current.WordAt(0))
-	features.Add("first", current.text[0].Word)
-	features.Add("first tag", current.text[0].Tag)
+	features.Add("opening", current.words[0])
+	features.Add("first", current.gist[0].Word)
+	features.Add("first tag", current.gist[0].Tag)
 	for _, cue := range current.cues {
 		features.Add("cue", cue.Class)
 		features.Add("cue form", cue.Class, form)
-		features.Add("cue words", current.Words[cue.Start:cue.End]...)
+		features.Add("cue words", current.words[cue.Start:cue.End]...)
 	}
-	words := listWords(current.text)
+	words := listWords(current.gist)
 	for _, word := range []string{"i", "you", "we", "was", "were", "would", "because", "have"} {
 		features.AddIf(slices.Contains(words, word), "word", word)
 	}
-	features.AddIf(slices.ContainsFunc(current.text, func(piece grammar.Piece) bool { return piece.Tag == "VBD" }), "past")
-	features.AddIf(current.findAnnouncedTitle() != nil, "announcement")
-	features.AddIf(index < 2 || index >= len(utterances)-1, "edge")
-	for offset := -contextWindow; offset <= contextWindow; offset++ {
-		if position := index + offset; offset != 0 && position >= 0 && position < len(utterances) {
-			other, side := utterances[position], strconv.FormatBool(offset > 0)
-			isRepeated := document.CountSharedStems(current.stems, other.stems) > 0
-			features.AddIf(offset == 1 || offset == -1, "neighbor", side, describeRole(other))
+	features.AddIf(slices.ContainsFunc(current.gist, func(piece grammar.Piece) bool { return piece.Tag == "VBD" }), "past")
+	features.AddIf(current.announcement != nil, "announcement")
+	features.AddIf(index < 2 || index >= len(clauses)-1, "edge")
+	for position := max(0, index-contextWindow); position < min(len(clauses), index+contextWindow+1); position++ {
+		if other, side := clauses[position], strconv.FormatBool(position > index); position != index {
+			isRepeated, isAdjacent := document.CountSharedStems(current.stems, other.stems) > 0, position == index+1 || position == index-1
+			features.AddIf(isAdjacent, "neighbor", side, describeRole(other))
+			features.AddIf(other.sentence == current.sentence && other.isReaction(), "same sentence", describeRole(other))
 			features.AddIf(isRepeated, "repeats", side, describeRole(other))
 			features.AddIf(isRepeated, "repeats form", side, form)
 		}

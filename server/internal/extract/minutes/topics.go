@@ -5,183 +5,175 @@ import (
 	"slices"
 
 	"daymark/server/internal/extract/document"
-	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
 )
 
 const (
 	// maxTopicCount bounds the summary of a long meeting.
-	maxTopicCount = 10
-	// minTopicLength is the fewest sentences in a topic that no phrase announces.
-	minTopicLength = 4
-	// minBoundaryScore is the score from which a sentence starts a topic.
-	minBoundaryScore = 1.15
+	maxTopicCount = 7
+	// maxLeadUpLength is the most clauses before a point that count as talk about it.
+	maxLeadUpLength = 8
 )
 
-// splitTopics divides the spoken utterances where a topic is announced or the vocabulary changes.
-// isOutcome holds the sentences that state an agreement or a task, which tend to close a topic.
-func splitTopics(utterances []utterance, isOutcome map[*document.Sentence]bool) [][]utterance {
-	minLength := max(minTopicLength, len(utterances)/(2*maxTopicCount))
-	scores := make([]float64, len(utterances))
-	var candidates []int
-	for index := 1; index < len(utterances); index++ {
-		if scores[index] = scoreBoundary(utterances, index, minLength, isOutcome); scores[index] >= minBoundaryScore {
-			candidates = append(candidates, index)
-		}
-	}
-	slices.SortStableFunc(candidates, func(left, right int) int { return cmp.Compare(scores[right], scores[left]) })
-	boundaries := []int{0, len(utterances)}
-	for _, index := range candidates {
-		minDistance := minLength
-		if utterances[index].findAnnouncedTitle() != nil {
-			minDistance = minLength / 2
-		}
-		isCrowded := slices.ContainsFunc(boundaries, func(other int) bool { return max(index-other, other-index) < minDistance })
-		if !isCrowded && len(boundaries) <= maxTopicCount {
-			boundaries = append(boundaries, index)
-		}
-	}
-	slices.Sort(boundaries)
-	segments := make([][]utterance, len(boundaries)-1)
-	for position := range segments {
-		segments[position] = utterances[boundaries[position]:boundaries[position+1]]
-	}
-	return segments
+// thread is a run of points about one matter, with the talk that led to them.
+type thread struct {
+	points  []*point
+	clauses []*clause
+	// announcement is the topic that a speaker gave the thread, or nil.
+	announcement grammar.Text
+	// isShift is true when a speaker marked the thread's start as a change of subject.
+	isShift bool
+	nouns   []string
 }
 
-// scoreBoundary adds the signs that a topic starts at index to the lexical distance across it, which is at most 1.
-func scoreBoundary(utterances []utterance, index, window int, isOutcome map[*document.Sentence]bool) float64 {
-	const announcedBonus, openerBonus, afterOutcomeBonus, sharedStemCost = 1, 0.4, 0.35, 0.6
-	current := utterances[index]
-	if len(current.listNounPhrases()) == 0 {
-		return 0
+func (t *thread) absorb(other *thread) {
+	t.points, t.clauses = append(t.points, other.points...), append(t.clauses, other.clauses...)
+	t.nouns = sortStems(slices.Concat(t.nouns, other.nouns))
+}
+
+func (t *thread) hasKind(kinds ...pointKind) bool {
+	return slices.ContainsFunc(t.points, func(p *point) bool { return slices.Contains(kinds, p.kind) })
+}
+
+// buildTopics groups the points into titled topics.
+func (v *conversation) buildTopics() []Topic {
+	threads := limitThreads(dropAsides(mergeThreads(v.splitThreads(v.selectPoints()))))
+	titles := newTitler(v)
+	var topics []Topic
+	for _, current := range threads {
+		topic := Topic{Title: titles.chooseTitle(current)}
+		for _, selected := range v.limitFacts(current) {
+			topic.Points = append(topic.Points, selected.buildLine())
+		}
+		if earlier := slices.IndexFunc(topics, func(other Topic) bool { return other.Title == topic.Title }); earlier >= 0 {
+			topics[earlier].Points = append(topics[earlier].Points, topic.Points...)
+		} else {
+			topics = append(topics, topic)
+		}
 	}
-	before, after := mergeStems(utterances[max(0, index-window):index]), mergeStems(utterances[index:min(len(utterances), index+window)])
-	score := 1 - document.CompareStems(before, after)
+	if len(topics) == 0 {
+		return v.selectExcerpt()
+	}
+	return topics
+}
+
+// startThread returns a thread of one point. previous is the point before it, or nil.
+func (v *conversation) startThread(current, previous *point) *thread {
+	start := max(0, current.first.index-maxLeadUpLength)
+	if previous != nil {
+		start = min(max(start, previous.last.index+1), current.first.index)
+	}
+	started := &thread{points: []*point{current}, nouns: collectNounStems(current.text)}
+	for _, c := range v.clauses[start : current.last.index+1] {
+		isBefore := c.index <= current.first.index
+		if c.announcement != nil && isBefore && (!v.isLong || document.CountSharedStems(collectNounStems(c.announcement), current.stems) > 0) {
+			started.announcement, started.clauses = c.announcement, nil
+		}
+		if isBefore && c.isTopicShift() && c.announcement == nil {
+			started.isShift, started.announcement, started.clauses = true, nil, nil
+		}
+		if !c.isSmallTalk() && (c.index >= current.first.index || c.isQuestion || c.announcement != nil || document.CountSharedStems(c.stems, current.stems) > 0) {
+			started.clauses = append(started.clauses, c)
+		}
+	}
+	for _, c := range started.clauses {
+		started.nouns = append(started.nouns, collectNounStems(c.gist)...)
+	}
+	started.nouns = sortStems(started.nouns)
+	return started
+}
+
+// splitThreads cuts points where a speaker changes the subject, and where talk goes on after an outcome.
+func (v *conversation) splitThreads(points []*point) []*thread {
+	const maxGap = 30
+	var threads []*thread
+	var previous *point
+	for _, current := range points {
+		next := v.startThread(current, previous)
+		if previous == nil || next.announcement != nil || next.isShift || current.first.index-previous.last.index > maxGap || isBreak(threads[len(threads)-1], next) {
+			threads = append(threads, next)
+		} else {
+			threads[len(threads)-1].absorb(next)
+		}
+		previous = current
+	}
+	return threads
+}
+
+// isBreak reports whether next, a thread of one point, is about something else than last.
+func isBreak(last, next *thread) bool {
+	previous, current := last.points[len(last.points)-1], next.points[0]
+	hasLeadUp := slices.ContainsFunc(next.clauses, func(c *clause) bool { return c.index < current.first.index && len(collectNounStems(c.gist)) > 0 })
+	isClosed := previous.isOutcome() || previous.kind == kindOpen
 	switch {
-	case current.findAnnouncedTitle() != nil:
-		score += announcedBonus
-	case topicOpeners.Find(current.Words).Exists():
-		score += openerBonus
-	case isOutcome[current.Sentence] || dependentOpenings.Has(current.text.WordAt(0)) && !current.isAsking():
-		return 0
+	case current.kind == kindTask:
+		return isClosed && (hasLeadUp && previous.kind == kindTask || previous.kind == kindOpen)
+	case isClosed:
+		return current.first.sentence != previous.first.sentence || current.kind != kindFact
+	case current.kind == kindAgreed || current.first.leadIn == leadInProposal:
+		return false
 	}
-	if slices.ContainsFunc(utterances[max(0, index-2):index], func(u utterance) bool { return isOutcome[u.Sentence] || u.hasCue(cueDeferral) && len(u.stems) <= 2 }) {
-		score += afterOutcomeBonus
-	}
-	return score - sharedStemCost*float64(document.CountSharedStems(current.stems, before))/float64(max(1, len(current.stems)))
+	isAsked := current.first.isQuestion || hasLeadUp && next.clauses[0].isQuestion
+	return isAsked && len(last.points) > 1 && document.CountSharedStems(next.nouns, last.nouns) == 0
 }
 
-func mergeStems(utterances []utterance) []string {
-	var stems []string
-	for _, u := range utterances {
-		stems = append(stems, u.stems...)
+// measureOverlap counts the nouns that two threads share. A name counts half, since a project or a
+// client runs through several topics.
+func measureOverlap(left, right *thread) float64 {
+	overlap := 0.0
+	for _, stem := range left.nouns {
+		if _, isShared := slices.BinarySearch(right.nouns, stem); isShared {
+			overlap += 1 - 0.5*float64(countIf(stem == document.Capitalize(stem)))
+		}
 	}
-	slices.Sort(stems)
-	return slices.Compact(stems)
+	return overlap
 }
 
-// listNounPhrases returns the noun phrases of u that can title a topic.
-func (u utterance) listNounPhrases() []document.Span {
-	if smallTalk.Find(u.Words).Exists() && !topicOpeners.Find(u.Words).Exists() {
-		return nil
-	}
-	var phrases []document.Span
-	for _, phrase := range grammar.FindNounPhrases(u.Sentence, document.Span{End: len(u.Words)}) {
-		if u.Tokens[phrase.End-1].Tag == "CD" || (u.TokenAt(phrase.Start-1).Word == "it" && u.Tokens[phrase.Start].BaseVerb != "") {
-			continue
-		}
-		for phrase.Length() > 1 && (u.Tokens[phrase.Start].Tag == "CD" && u.Tokens[phrase.End-1].Tag == "NNS" || vagueNouns.Has(u.Words[phrase.Start]) || u.Words[phrase.Start] == "'s") {
-			phrase.Start++
-		}
-		head := u.Tokens[phrase.End-1]
-		isVague := vagueNouns.Has(head.Word) || grammar.IsAbstractNoun(head.Word) || cues.Has(head.Word) || duedate.IsDateWord(head.Word)
-		if u.NameAt(phrase.End-1) != nil || (!isVague && len(head.Word) > 2 && (head.Entry.NounCategory > 0 || !head.Entry.IsCommonWord() || head.BaseVerb != "")) {
-			phrases = append(phrases, phrase)
-		}
-	}
-	return phrases
-}
-
-// findAnnouncedTitle returns the X of "the next topic is X", or of a sentence that opens with "X, …".
-func (u utterance) findAnnouncedTitle() grammar.Text {
-	const maxGap, maxLabelEnd = 3, 5
-	phrases := u.listNounPhrases()
-	for _, opener := range slices.Backward(topicOpeners.FindAll(u.Words)) {
-		position := slices.IndexFunc(phrases, func(phrase document.Span) bool { return phrase.End > opener.End && phrase.Start <= opener.End+maxGap })
-		if position >= 0 && u.Words[opener.Start] != "what" && u.Words[opener.Start] != "by" {
-			phrase := phrases[position]
-			phrase.Start = max(phrase.Start, opener.End)
-			if position+1 < len(phrases) && u.WordAt(phrase.End) == "of" && phrases[position+1].Start <= phrase.End+2 {
-				phrase.End = phrases[position+1].End
+// mergeThreads joins each thread that no speaker set apart to the earlier one that it shares most nouns with.
+func mergeThreads(threads []*thread) []*thread {
+	var merged []*thread
+	for _, current := range threads {
+		// The more a thread settles by itself, the more it must share.
+		minOverlap := 1 + 0.5*float64(countIf(current.hasKind(kindAgreed, kindOpen))+countIf(len(current.points) > 2)+countIf(current.isShift))
+		var best *thread
+		for position, earlier := range merged {
+			overlap := measureOverlap(current, earlier) + 0.5*float64(countIf(position == len(merged)-1 && !current.hasKind(kindAgreed, kindOpen, kindFact)))
+			isApart := position < len(merged)-1 && overlap < 2 && (len(current.points) > 1 || !current.hasKind(kindTask))
+			if overlap >= minOverlap && current.announcement == nil && !isApart {
+				best, minOverlap = earlier, overlap
 			}
-			return u.copyPhrase(phrase)
+		}
+		if best == nil {
+			merged = append(merged, current)
+		} else {
+			best.absorb(current)
 		}
 	}
-	if len(phrases) == 0 || phrases[0].End > maxLabelEnd || grammar.IsPerson(u.Sentence, phrases[0].End-1) {
-		return nil
-	}
-	isLabel := !slices.ContainsFunc(u.Words[:phrases[0].Start], func(word string) bool {
-		return word != "the" && word != "," && (!grammar.Openers.Has(word) && !grammar.Fillers.Has(word) || word == "no" || word == "yeah" || word == "yes")
+	return merged
+}
+
+// dropAsides removes the threads of one slight remark, unless the meeting has little else.
+func dropAsides(threads []*thread) []*thread {
+	const minThreadCount = 2
+	kept := slices.DeleteFunc(slices.Clone(threads), func(t *thread) bool {
+		only := t.points[0]
+		return len(t.points) == 1 && only.kind == kindFact && t.announcement == nil && !hasFigureOrProblem(only.text)
 	})
-	next := u.WordAt(phrases[0].End)
-	isAlone := next == "." && (phrases[0].Start > 0 && topicMarkers.Has(u.Words[0]))
-	if isLabel && (isAlone || next == "," && phrases[0].End+2 < len(u.Words)) {
-		return u.copyPhrase(phrases[0])
+	if len(kept) < minThreadCount && !slices.ContainsFunc(kept, func(t *thread) bool { return t.hasKind(kindAgreed, kindTask) }) {
+		return threads
 	}
-	return nil
+	return kept
 }
 
-func (u utterance) copyPhrase(phrase document.Span) grammar.Text {
-	return grammar.CopySpan(u.Sentence, phrase, func(int) bool { return false }).RemoveRepetitions()
-}
-
-// chooseTitle returns the announced title of segment, or the noun phrase that is most particular to it.
-// sentenceCounts holds the number of the meeting's sentences that contain each stem.
-func chooseTitle(segment []utterance, points []Line, sentenceCounts map[string]int, isUsed map[string]bool) string {
-	const announcementWindow, compoundBonus, positionCost, personFactor = 4, 0.7, 0.8, 0.5
-	for _, u := range slices.Backward(segment[:min(len(segment), announcementWindow)]) {
-		isOpening := u.Index == segment[0].Index || topicOpeners.Find(u.Words).Exists()
-		if title := u.findAnnouncedTitle().String(); title != "" && isOpening && !isUsed[title] {
-			return title
-		}
+// limitThreads joins the smallest thread to the one before it until maxTopicCount are left.
+func limitThreads(threads []*thread) []*thread {
+	for len(threads) > maxTopicCount {
+		smallest := slices.MinFunc(threads[1:], func(left, right *thread) int {
+			return cmp.Or(cmp.Compare(len(left.announcement), len(right.announcement)), cmp.Compare(len(left.points), len(right.points)))
+		})
+		position := slices.Index(threads, smallest)
+		threads[position-1].absorb(smallest)
+		threads = slices.Delete(threads, position, position+1)
 	}
-	// A word of the selected points counts again, so that the title fits what stands under it.
-	localCounts := countStems(segment)
-	for _, line := range points {
-		for _, stem := range document.CollectStems(line.Text) {
-			localCounts[stem]++
-		}
-	}
-	bestTitle, bestScore := "", 0.0
-	for position, u := range segment {
-		for _, phrase := range u.listNounPhrases() {
-			title := u.copyPhrase(phrase).String()
-			stems, score := document.CollectStems(title), 0.0
-			for _, stem := range stems {
-				score += float64(localCounts[stem]*localCounts[stem]) / float64(max(1, sentenceCounts[stem])) / float64(len(stems))
-			}
-			if len(stems) > 1 && u.Tokens[phrase.Start].HasTag("NN") {
-				score *= 1 + compoundBonus
-			}
-			if grammar.IsPerson(u.Sentence, phrase.End-1) {
-				score *= personFactor
-			}
-			score *= 1 - positionCost*float64(position)/float64(2*len(segment))
-			if score > bestScore && !isUsed[title] {
-				bestTitle, bestScore = title, score
-			}
-		}
-	}
-	return bestTitle
-}
-
-func countStems(utterances []utterance) map[string]int {
-	counts := map[string]int{}
-	for _, u := range utterances {
-		for _, stem := range u.stems {
-			counts[stem]++
-		}
-	}
-	return counts
+	return threads
 }

@@ -2,84 +2,158 @@ package minutes
 
 import (
 	"slices"
-	"strconv"
+	"strings"
 
 	"daymark/server/internal/extract/document"
-	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/lexicon"
 )
 
-// wordAgreement turns "we're going with the tab bar" into "Go with the tab bar".
-func wordAgreement(u utterance) grammar.Text {
-	text := writeDaysAsDigits(slices.Clone(u.text))
-	switch {
-	case len(text) > 2 && text[0].Word == "we" && text[1].Word == "are" && grammar.IsGerund(text[2].Token):
-		text = slices.Concat(grammar.Text{grammar.NewWord(text[2].BaseVerb)}, text[3:])
-	case len(text) > 2 && text[0].Word == "we" && !grammar.Auxiliaries.Has(text[1].Word) && text[1].Word != "need":
-		text = trimEdges(text[1:], leadIns)
-	case len(text) > 2 && text[len(text)-2].Word == "it" && text[len(text)-1].Word == "is":
-		text = slices.Concat(grammar.Text{grammar.NewWord("go"), grammar.NewWord("with")}, text[:len(text)-2].Trim())
-		text[min(2, len(text)-1)].HasSpaceBefore = true
-	case len(text) > 1 && text[0].Word == "not":
-		text = slices.Concat(grammar.Text{grammar.NewWord("do"), grammar.NewWord("not")}, text[1:])
+// wordAction turns what the group does or may do into an imperative: "we are going with the tab bar"
+// into "go with the tab bar". It returns other statements as they are.
+func wordAction(gist grammar.Text) grammar.Text {
+	text := gist
+	if len(text) > 2 && isInverted(text) && text[1].Word == "we" {
+		text = slices.Concat(text[1:2], text[:1], text[2:])
 	}
-	if len(text) == 0 {
-		return u.text
-	}
-	if grammar.IsGerund(text[0].Token) && text[0].Tag == "VBG" {
-		text[0] = grammar.NewWord(text[0].BaseVerb)
-	}
-	return text
-}
-
-// addContext names what a pronoun stands for, and what a bare choice such as "five pounds" is about.
-// earlier holds the sentences before the agreement.
-func addContext(text grammar.Text, earlier []utterance) grammar.Text {
-	const maxBareLength = 3
-	for index, piece := range text {
-		next := text.WordAt(index + 1)
-		isObject := index > 0 && (next == "" || grammar.IsFunctionWord(next) || grammar.Particles.Has(next))
-		kind := document.KindPerson
-		if piece.Word == "it" {
-			kind = document.KindProject
+	if text.WordAt(0) == "we" {
+		verb := skipAdverbs(text, 1)
+		main := skipAdverbs(text, verb+1)
+		isProgressive := text.WordAt(verb) == "are" && grammar.IsGerund(pieceAt(text, main).Token)
+		switch {
+		case main < len(text) && (isProgressive || text.WordAt(verb) == "do" && canBeVerb(text[main]) && text[main].HasTag("VB")):
+			text = keepNegation(text[:main], text[main:])
+		case verb < len(text) && !grammar.Auxiliaries.Has(text[verb].Word) && text[verb].Word != "need":
+			text = keepNegation(text[:verb], text[verb:])
 		}
-		if isObject && (piece.Word == "him" || piece.Word == "her" || piece.Word == "it" && index == 1) {
-			if entity := findLastEntity(earlier, kind); entity != nil {
-				return slices.Concat(text[:index], grammar.Text{grammar.NewName(entity)}, text[index+1:])
-			}
-		}
+	} else if text.WordAt(0) == "not" && len(text) > 1 && canBeVerb(text[1]) {
+		text = keepNegation(text[:1], text[1:])
 	}
-	if len(text) > maxBareLength || lexicon.IsActionVerb(text[0].Word) || text[0].Word == "no" || hasStatement(text) {
+	head := 2 * countIf(text.WordAt(0) == "do" && text.WordAt(1) == "not")
+	first := pieceAt(text, head)
+	if len(text) < len(gist) && canBeVerb(first) && !grammar.IsPastForm(first.Token) && !grammar.IsGerund(first.Token) && !isAuxiliary(first) {
+		text = slices.Clone(text)
+		text[head].Tag = "VB"
 		return text
 	}
-	stems := document.CollectStems(text.String())
-	for _, u := range slices.Backward(earlier[max(0, len(earlier)-contextWindow):]) {
-		for _, phrase := range u.listNounPhrases() {
-			subject := u.copyPhrase(phrase)
-			if (u.isAsking() || u.findAnnouncedTitle() != nil) && document.CountSharedStems(stems, document.CollectStems(subject.String())) == 0 {
-				return slices.Concat(subject, grammar.Text{{Token: document.Token{Text: ":", Word: ":"}}}, text)
-			}
+	if first.BaseVerb == "" || findVerb(text[head:]) > 0 && !first.HasTag("VB") || !first.HasTag("VB") && len(text) == len(gist) && !isArticle(pieceAt(text, 1)) || isCopula(first) {
+		return text
+	}
+	text = slices.Clone(text)
+	for index := head; index < len(text); index++ {
+		if index == head || text[index-1].Word == "and" && text[index].Tag == first.Tag {
+			text[index] = convertToBaseForm(text[index])
 		}
 	}
 	return text
 }
 
-func findLastEntity(utterances []utterance, kind document.EntityKind) *document.Entity {
-	for _, u := range slices.Backward(utterances) {
-		if position := slices.IndexFunc(u.Names, func(name document.Name) bool { return name.Entity.Kind == kind }); position >= 0 {
-			return u.Names[position].Entity
+// keepNegation returns action, after "do not" if the words that are dropped before it negate it.
+func keepNegation(dropped, action grammar.Text) grammar.Text {
+	if hasNegation(dropped) {
+		return slices.Concat(grammar.Text{newPiece("do", "VB"), newPiece("not", "RB")}, action)
+	}
+	return action
+}
+
+// wordAgreement returns the decision in clauses[index] in words that need no context.
+func wordAgreement(clauses []*clause, index int) grammar.Text {
+	const referenceWindow = 24
+	current, earlier := clauses[index], clauses[max(0, index-referenceWindow):index]
+	text := wordAction(current.gist)
+	if isAnnouncedChoice(text) {
+		text = text[:len(text)-2].Trim()
+	}
+	if proposal := findFullerProposal(text, earlier); proposal != nil {
+		return proposal
+	}
+	text = restoreThousands(resolveObject(text, earlier), earlier)
+	if len(text) == 0 {
+		return current.gist
+	}
+	if end := len(text) - 2; end > 0 && isCopula(text[end]) && cues.GetClass(text[end+1].Word) == cueSettled {
+		text = text[:end]
+	}
+	if words := listWords(text); len(text) > 3 && words[0] == "do" && words[1] == "not" && (words[2] == "do" || words[2] == "have") && isNoun(text[3]) {
+		text = slices.Concat(grammar.Text{newPiece("no", "DT")}, text[3:])
+	}
+	if isChoice(text) {
+		text = slices.Concat(grammar.Text{newPiece("go", "VB"), newPiece("with", "IN")}, convertToInnerCase(text))
+	}
+	if previous := len(earlier) - 1; previous >= 0 && len(listNounPhrases(text)) == 0 && earlier[previous].sentence == current.sentence && isNounPhrase(earlier[previous].text) {
+		opening, label := newPiece("(", "("), convertToInnerCase(earlier[previous].text)
+		label[0].HasSpaceBefore = false
+		text = slices.Concat(text, grammar.Text{opening}, label, grammar.Text{newMark(")")})
+	}
+	return text
+}
+
+// isAnnouncedChoice reports whether text has the form of "Tuesday it is".
+func isAnnouncedChoice(text grammar.Text) bool {
+	return len(text) > 2 && text[len(text)-2].Word == "it" && text[len(text)-1].Word == "is"
+}
+
+// isChoice reports whether text names an option and has no verb: "the church hall", "September 25".
+func isChoice(text grammar.Text) bool {
+	isVerb := lexicon.IsActionVerb(text[0].Word) && grammar.IsFunctionWord(text.WordAt(1)) || text[0].Word == "a" && len(text) > 5
+	return !isVerb && !hasNegation(text) && !slices.ContainsFunc(text, func(piece grammar.Piece) bool { return piece.HasTag("VB") || piece.Tag == "MD" })
+}
+
+// findFullerProposal returns the earlier proposal that a short decision repeats a part of:
+// "keep tickets at 5 pounds" for "5 pounds". It returns nil if there is none.
+func findFullerProposal(text grammar.Text, earlier []*clause) grammar.Text {
+	stems := collectContentStems(text)
+	if len(stems) == 0 || len(stems) > 3 || len(listNounPhrases(text)) > 0 && !isChoice(text) {
+		return nil
+	}
+	for _, c := range slices.Backward(earlier[max(0, len(earlier)-2*contextWindow):]) {
+		isProposal := c.leadIn == leadInProposal || c.leadIn == leadInPoll || c.isQuestion && c.gist.WordAt(1) == "we"
+		if !isProposal || document.CountSharedStems(stems, c.stems) < len(stems) || len(c.stems) <= len(stems) || slices.Contains(c.words, "or") {
+			continue
+		}
+		if action := wordAction(c.gist); isImperative(action) && hasNegation(action) == hasNegation(text) && isWellFormed(action) && findAnaphor(action) < 0 {
+			return action
 		}
 	}
 	return nil
 }
 
-// writeDaysAsDigits turns "February fifteenth" into "February 15".
-func writeDaysAsDigits(text grammar.Text) grammar.Text {
-	words := listWords(text)
-	for index := len(text) - 1; index > 0; index-- {
-		if day, length := duedate.ReadSpelledDay(words, index); length > 0 {
-			text = slices.Concat(text[:index], grammar.Text{grammar.NewWord(strconv.Itoa(day))}, text[index+length:])
+// restoreThousands turns "the 18" into "the 18,000" when that amount was said before.
+func restoreThousands(text grammar.Text, earlier []*clause) grammar.Text {
+	for index, piece := range text {
+		if piece.IsNumber() && !isNoun(pieceAt(text, index+1)) && slices.ContainsFunc(earlier, func(c *clause) bool { return slices.Contains(c.words, piece.Word+",000") }) {
+			text = slices.Concat(text[:index], grammar.Text{newPiece(piece.Word+",000", "CD")}, text[index+1:])
+		}
+	}
+	return text
+}
+
+// convertToInnerCase returns a copy of text for use inside a sentence: its first word keeps a capital only as a name.
+func convertToInnerCase(text grammar.Text) grammar.Text {
+	text = slices.Clone(text)
+	if len(text) == 0 {
+		return text
+	}
+	first := &text[0]
+	if first.HasSpaceBefore = true; first.Entity == nil && !first.HasTag("NNP") && (first.Entry.IsWord() || first.Start == first.End || first.Entry.NounCategory > 0 && first.Entry.Flags == "") && first.Text == document.Capitalize(strings.ToLower(first.Text)) {
+		first.Text = strings.ToLower(first.Text)
+	}
+	return text
+}
+
+// formatRemark returns text as it reads inside brackets.
+func formatRemark(text grammar.Text) string {
+	return strings.TrimPrefix(slices.Concat(grammar.Text{newMark("(")}, convertToInnerCase(text)).String(), "( ")
+}
+
+// convertToPlural returns text in the voice of the group: "they owe us" for "they owe me".
+func convertToPlural(text grammar.Text) grammar.Text {
+	text = slices.Clone(text)
+	for index, piece := range text {
+		if plural := pluralPronouns[piece.Word]; plural != "" {
+			text[index] = newPiece(plural, piece.Tag)
+		} else if piece.Word == "your" {
+			text[index] = newPiece("the", "DT")
 		}
 	}
 	return text

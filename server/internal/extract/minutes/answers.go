@@ -1,0 +1,147 @@
+package minutes
+
+import (
+	"slices"
+	"strconv"
+
+	"daymark/server/internal/extract/grammar"
+)
+
+// maxAnswerLength is the most words in an answer that is no sentence.
+const maxAnswerLength = 10
+
+// findFragmentAnswer returns the phrase that directly answers c, such as "about 2%", or nil.
+func (v *conversation) findFragmentAnswer(c *clause) *clause {
+	for _, reply := range v.listAfter(c, 1) {
+		words := listWords(reply.text)
+		isFragment := !hasVerbTag(reply.text) && !isImperative(reply.text) && reply.leadIn == "" && reply.announcement == nil && (reply.stance == "" || reply.stance == stanceYes)
+		isPersonal := slices.ContainsFunc(reply.text, func(piece grammar.Piece) bool { return piece.HasTag("PRP") })
+		if isFragment && !isPersonal && v.pointOf[reply] == nil && len(words) <= maxAnswerLength && isWellFormed(reply.text) && !musings.Find(words).Exists() && !reply.isSmallTalk() {
+			return reply
+		}
+	}
+	return nil
+}
+
+// addDetail adds to fact the amount that answers c, a question about it such as "how many?".
+func (v *conversation) addDetail(fact *point, c *clause) bool {
+	const maxDistance = 3
+	if c.text.WordAt(0) != "how" && (!c.isReaction() || len(c.text) > 1) || slices.Contains(c.words, "last") || !c.isQuestion || c.index-fact.last.index > maxDistance || fact.remark != "" {
+		return false
+	}
+	answer := v.findFragmentAnswer(c)
+	if answer == nil || !hasNumber(answer.text) {
+		return false
+	}
+	fact.remark, fact.last = formatRemark(answer.text), answer
+	v.pointOf[c], v.pointOf[answer] = fact, fact
+	return true
+}
+
+// correctFigure replaces the figure that ends fact when c is another figure and a speaker accepts it as a correction.
+func (v *conversation) correctFigure(fact *point, c *clause) bool {
+	end := len(fact.text) - 1
+	isFigure := !slices.ContainsFunc(c.text, func(piece grammar.Piece) bool { return piece.Tag != "CD" })
+	if !isFigure || len(c.text) == 0 || fact.text[end].Tag != "CD" || c.index != fact.last.index+1 || c.isQuestion {
+		return false
+	}
+	isAccepted := func(reply *clause) bool { return slices.Contains(reply.words, "sorry") }
+	if c.stance != stanceNo && !slices.ContainsFunc(v.listAfter(c, 2), isAccepted) {
+		return false
+	}
+	figure := c.text
+	// After "two hundred", "two forty" is 240.
+	if hundreds := numberValues[figure[0].Word] * 100; len(figure) > 1 && strconv.Itoa(hundreds) == fact.text[end].Word {
+		figure = grammar.Text{newPiece(strconv.Itoa(hundreds+parseSmallNumber(figure, 1).value), "CD")}
+	}
+	fact.text, fact.last = slices.Concat(fact.text[:end], convertToInnerCase(figure)), c
+	return true
+}
+
+// wordAnswer returns the fact that the question or the topic in c makes with its answer, or nil.
+func (v *conversation) wordAnswer(c *clause) *point {
+	if c.leadIn != "" || c.isSmallTalk() || v.isLong {
+		return nil
+	}
+	if c.isQuestion && isInverted(c.text) {
+		return v.wordPolarAnswer(c)
+	}
+	answer := v.findFragmentAnswer(c)
+	subject := c.announcement
+	if isOpenQuestion(c.text) {
+		subject = findQuestionSubject(c.text)
+	}
+	if answer == nil || subject == nil || slices.Contains(answer.words, "or") || !hasNumber(answer.text) && !slices.ContainsFunc(answer.text, isDate) {
+		return nil
+	}
+	fact := newPoint(kindFact, slices.Concat(subject, grammar.Text{newMark(":")}, convertToInnerCase(answer.text)), c)
+	fact.last, v.pointOf[answer] = answer, fact
+	return fact
+}
+
+func isDate(piece grammar.Piece) bool {
+	return weekdays.Has(piece.Word) || months.Has(piece.Word) && piece.Tag == "NNP"
+}
+
+// findQuestionSubject returns the X of "what is X" and "how much is X", or nil.
+func findQuestionSubject(text grammar.Text) grammar.Text {
+	verb := slices.IndexFunc(text, isFinite)
+	if verb < 0 || verb > 2 || !isCopula(text[verb]) || !isNounPhrase(text[verb+1:]) {
+		return nil
+	}
+	return text[verb+1:]
+}
+
+// wordPolarAnswer turns "did the parcel arrive" and "no" into "the parcel did not arrive".
+func (v *conversation) wordPolarAnswer(c *clause) *point {
+	replies := v.listReplies(c)
+	if len(replies) == 0 || replies[0].stance != stanceYes && replies[0].stance != stanceNo || findVerdict(replies) != replies[0] {
+		return nil
+	}
+	words := listWords(c.text)
+	if slices.ContainsFunc(words, func(word string) bool { return word == "you" || word == "i" || word == "or" || word == "not" }) || c.text[0].Tag == "MD" && words[0] != "will" {
+		return nil
+	}
+	text := convertToStatement(c.text, replies[0].stance == stanceNo)
+	if text == nil || findAnaphor(text) >= 0 || !isWellFormed(text) || !isInformative(text) || len(c.stems) < 2 {
+		return nil
+	}
+	fact := newPoint(kindFact, text, c)
+	fact.last = replies[0]
+	return fact
+}
+
+// convertToStatement undoes the inversion of question. It returns nil where the subject's end is unclear.
+func convertToStatement(question grammar.Text, isNegative bool) grammar.Text {
+	end := 2
+	if phrases := listNounPhrases(question); question[1].Tag != "PRP" && question[1].Word != "there" && !vagueWords.Has(question[1].Word) {
+		if len(phrases) == 0 || phrases[0].Start > 2 {
+			return nil
+		}
+		end = phrases[0].End
+	}
+	auxiliary, subject, predicate := convertToInnerCase(question[:1]), question[1:end], question[end:]
+	if predicate.WordAt(0) == "still" && isNegative || predicate.WordAt(0) == "ever" {
+		predicate = predicate[1:]
+	}
+	if len(predicate) == 0 || isDoSupport(question[0]) && !canBeVerb(pieceAt(predicate, skipAdverbs(predicate, 0))) || predicate[0].Word == "of" {
+		return nil
+	}
+	switch isIndefinite := slices.Contains([]string{"anyone", "anybody", "someone", "somebody"}, subject[0].Word); {
+	case isIndefinite && isNegative:
+		subject = grammar.Text{newPiece("nobody", "NN")}
+	case isNegative:
+		return slices.Concat(subject, auxiliary, grammar.Text{newPiece("not", "RB")}, predicate)
+	case isIndefinite || slices.Contains(listWords(predicate), "any") || slices.Contains(listWords(predicate), "yet"):
+		return nil
+	}
+	switch {
+	case question[0].Word == "did" && canBeVerb(predicate[0]):
+		return slices.Concat(subject, grammar.Text{convertToPastTense(predicate[0])}, predicate[1:])
+	case question[0].Word == "does":
+		return slices.Concat(subject, convertToSingular(predicate))
+	case question[0].Word == "do":
+		return slices.Concat(subject, predicate)
+	}
+	return slices.Concat(subject, auxiliary, predicate)
+}

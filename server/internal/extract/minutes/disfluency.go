@@ -1,0 +1,74 @@
+package minutes
+
+import (
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/grammar"
+)
+
+// cleanSentence returns sentence in written style: without fillers and restarts, with full words and digits.
+func cleanSentence(sentence *document.Sentence) grammar.Text {
+	text := grammar.CopySpan(sentence, document.Span{End: len(sentence.Words)}, func(int) bool { return false })
+	return repairTags(expandContractions(writeNumbers(removeFillers(text).RemoveRepetitions())))
+}
+
+// measureFiller returns the number of words of the filler or the hedge at index, or 0.
+func measureFiller(text grammar.Text, words []string, index int) int {
+	word, previous, next := words[index], pieceAt(text, index-1), pieceAt(text, index+1)
+	switch {
+	case word == "what" && next.Word == "," && (previous.Word == "," || parseNumber(text, index+2).end > 0):
+		return 1
+	case word == "like":
+		isComparison := previous.HasTag("PRP") || previous.Word == "not" || clauseHeads.Has(previous.BaseVerb) || clauseHeads.Has(previous.Word)
+		return countIf(!isComparison && (previous.Word == "," || next.Word == "," || text[index].Tag == "IN" && previous.HasTag("VB") && !isCopula(previous)))
+	case word == "you" && next.Word == "know":
+		return 2 * countIf(!grammar.Auxiliaries.Has(previous.Word) && previous.Word != "do" && previous.Word != "let" && previous.Word != "as" && previous.Word != "if")
+	case (word == "sort" || word == "kind") && next.Word == "of":
+		return 2 * countIf(!grammar.Determiners.Has(previous.Word) && previous.Word != "what")
+	case word == "just" || word == "really" || word == "quite" || word == "totally":
+		return countIf(previous.Word != "not" && next.Word != "about" && next.Word != "over" && next.Word != "under" && next.Word != "a" && next.IsWord())
+	case word == "pretty":
+		return countIf(next.HasTag("JJ") && next.Word != "much")
+	}
+	match := grammar.Fillers.MatchAt(words, index)
+	if !match.Exists() {
+		match = hedges.MatchAt(words, index)
+	}
+	return match.End - match.Start
+}
+
+// removeFillers drops hesitations and hedges with their commas. "Like" before a number becomes "about".
+func removeFillers(text grammar.Text) grammar.Text {
+	words, result := listWords(text), make(grammar.Text, 0, len(text))
+	for index := 0; index < len(text); index++ {
+		if words[index] == "like" && (parseNumber(text, index+1).end > 0 || pieceAt(text, index+1).IsNumber() || text.WordAt(index+1) == "half") && !pieceAt(text, index-1).HasTag("PRP") && text.WordAt(index-1) != "would" {
+			if previous := result.WordAt(len(result) - 1); previous == "more" || previous == "something" || previous == "about" {
+				result = result[:len(result)-1]
+			}
+			result = append(result, newPiece("about", "RB"))
+			continue
+		}
+		length := measureFiller(text, words, index)
+		if length == 0 {
+			result = append(result, text[index])
+			continue
+		}
+		index += length - 1
+		if text.WordAt(index+1) == "," && (len(result) == 0 || result[len(result)-1].Word == ",") {
+			index++
+			// Both commas go where the filler interrupts a phrase, as in "needs, uh, two days".
+			if before := pieceAt(result, len(result)-2); isDangling(before) || before.HasTag("VB") || pieceAt(text, index+1).HasTag("VB") && before.HasTag("NN") {
+				result = result[:len(result)-1]
+			}
+		} else if text.WordAt(index+1) == "," && isDangling(result[len(result)-1]) {
+			index++
+		}
+	}
+	return result
+}
+
+func countIf(condition bool) int {
+	if condition {
+		return 1
+	}
+	return 0
+}

@@ -1,0 +1,114 @@
+package minutes
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/grammar"
+)
+
+const (
+	// maxPointCount bounds a summary, and maxFactCount the facts and proposals under one topic.
+	maxPointCount = 32
+	maxFactCount  = 4
+	// maxPointSimilarity is the similarity from which a point repeats another.
+	maxPointSimilarity = 0.6
+	// minLongMeetingScore is the score that a point needs in a long meeting, where most talk is not worth keeping.
+	minLongMeetingScore = 3.2
+)
+
+// scorePoint rates how much a reader would miss p. clauseCounts holds the number of clauses with each stem.
+func scorePoint(p *point, clauseCounts map[string]int) float64 {
+	const outcomeScore, numberBonus, nameBonus, problemBonus, verdictBonus = 100, 1.5, 0.5, 0.7, 0.7
+	if p.isOutcome() {
+		return outcomeScore
+	}
+	score := 0.0
+	for _, stem := range collectNounStems(p.text) {
+		score += 1 + math.Log(float64(max(1, clauseCounts[stem])))/2
+	}
+	score *= 2 / math.Sqrt(float64(len(p.text)))
+	score += numberBonus * float64(countIf(hasNumber(p.text) || slices.ContainsFunc(p.text, isDate)))
+	score += nameBonus * float64(countIf(slices.ContainsFunc(p.text, func(piece grammar.Piece) bool { return piece.Entity != nil })))
+	score += problemBonus * float64(countIf(hasNegation(p.text) || slices.ContainsFunc(listWords(p.text), problemWords.Has)))
+	return score + verdictBonus*float64(countIf(p.kind == kindRejected || p.kind == kindOpen))
+}
+
+func hasFigureOrProblem(text grammar.Text) bool {
+	return hasNumber(text) || hasNegation(text) || slices.ContainsFunc(text, func(piece grammar.Piece) bool { return isDate(piece) || problemWords.Has(piece.Word) })
+}
+
+// selectPoints returns the best points that repeat no other, in spoken order.
+func (v *conversation) selectPoints() []*point {
+	clauseCounts := v.countStems()
+	for _, p := range v.points {
+		p.score = scorePoint(p, clauseCounts)
+	}
+	var selected []*point
+	for _, candidate := range sortByScore(v.points) {
+		if len(selected) == maxPointCount || v.isLong && candidate.score < minLongMeetingScore {
+			break
+		}
+		isRepeated := slices.ContainsFunc(selected, func(other *point) bool {
+			return document.CompareStems(candidate.stems, other.stems) >= maxPointSimilarity || document.CountSharedStems(candidate.stems, other.stems) == len(candidate.stems)
+		})
+		if candidate.isOutcome() || !isRepeated && !isChat(candidate, selected) {
+			selected = append(selected, candidate)
+		}
+	}
+	return sortByPosition(selected)
+}
+
+// isChat reports whether p is about the weather, lunch or the like, and no outcome is.
+func isChat(p *point, selected []*point) bool {
+	return slices.ContainsFunc(p.text, func(piece grammar.Piece) bool {
+		return chatNouns.Has(piece.Word) && !hasNumber(p.text) && len(listNounPhrases(p.text)) < 3 && !slices.ContainsFunc(selected, func(other *point) bool { return other.isOutcome() && slices.Contains(other.stems, getStem(piece)) })
+	})
+}
+
+// limitFacts returns the outcomes of t and its best other points, in spoken order.
+func (v *conversation) limitFacts(t *thread) []*point {
+	var kept []*point
+	factCount := 0
+	for _, candidate := range sortByScore(t.points) {
+		if factCount += countIf(!candidate.isOutcome()); factCount <= maxFactCount {
+			kept = append(kept, candidate)
+		}
+	}
+	return sortByPosition(kept)
+}
+
+// selectExcerpt returns the first clauses with content, for a recording in which nothing reads as a point.
+func (v *conversation) selectExcerpt() []Topic {
+	const maxLineCount = 2
+	excerpt := Topic{Title: defaultTitle}
+	for _, c := range v.clauses {
+		if len(excerpt.Points) < maxLineCount && len(c.stems) >= 2 && !c.isSmallTalk() {
+			excerpt.Points = append(excerpt.Points, Line{Text: c.text.String(), Sentence: c.sentence})
+		}
+	}
+	if len(excerpt.Points) == 0 {
+		return nil
+	}
+	return []Topic{excerpt}
+}
+
+func (v *conversation) countStems() map[string]int {
+	counts := map[string]int{}
+	for _, c := range v.clauses {
+		for _, stem := range c.stems {
+			counts[stem]++
+		}
+	}
+	return counts
+}
+
+func sortByScore(points []*point) []*point {
+	return slices.SortedStableFunc(slices.Values(points), func(left, right *point) int { return cmp.Compare(right.score, left.score) })
+}
+
+func sortByPosition(points []*point) []*point {
+	return slices.SortedStableFunc(slices.Values(points), func(left, right *point) int { return cmp.Compare(left.first.index, right.first.index) })
+}

@@ -1,0 +1,68 @@
+package minutes
+
+import "slices"
+
+// The classes of stance, from the weakest to the strongest; cues.txt holds their phrases.
+const (
+	stanceYes   = "yes"
+	stanceDoubt = "doubt"
+	stanceNo    = "no"
+	stanceOpen  = "open"
+)
+
+var stanceRanks = []string{"", stanceYes, stanceDoubt, stanceNo, stanceOpen}
+
+// classifyStance returns how c answers what came before, or "".
+func classifyStance(c *clause) string {
+	const maxOffset = 3
+	stance := ""
+	for _, match := range stances.FindAll(c.words) {
+		offset, isWord := match.Start-len(c.opening), match.End-match.Start == 1
+		isMarker := offset < 0 || offset >= len(c.text) || len(c.text) == 1
+		isAnswer := isMarker || match.Class == stanceOpen || !isWord && offset <= maxOffset || match.Class == stanceDoubt && offset == 0
+		if isAnswer && slices.Index(stanceRanks, match.Class) > slices.Index(stanceRanks, stance) {
+			stance = match.Class
+		}
+	}
+	// "No, not now" refuses more than it puts off.
+	if stance == stanceOpen && slices.Contains(c.opening, "no") && c.text.WordAt(0) == "not" {
+		return stanceNo
+	}
+	return stance
+}
+
+// listReplies returns the clauses that answer c: those after it, up to the next question, proposal, topic or task.
+func (v *conversation) listReplies(c *clause) []*clause {
+	const maxReplyCount = 10
+	replies := v.listAfter(c, maxReplyCount)
+	end := slices.IndexFunc(replies, func(reply *clause) bool {
+		isNewMatter := reply.announcement != nil || reply.isTopicShift() || (reply.isQuestion || reply.leadIn == leadInProposal) && len(listNounPhrases(reply.gist)) > 0
+		isNewMatter = isNewMatter || isInverted(reply.text) && reply.isSameBlock(c)
+		return reply.stance != stanceOpen && (isNewMatter || v.pointOf[reply] != nil)
+	})
+	if end < 0 {
+		return replies
+	}
+	return replies[:end]
+}
+
+// findVerdict returns the reply that settles the matter: a deferral, else the first stance, else nil.
+func findVerdict(replies []*clause) *clause {
+	const maxDelay = 5
+	if index := slices.IndexFunc(replies, func(reply *clause) bool { return reply.stance == stanceOpen }); index >= 0 {
+		return replies[index]
+	}
+	if index := slices.IndexFunc(replies, func(reply *clause) bool { return reply.stance != "" }); index >= 0 && index < maxDelay {
+		return replies[index]
+	}
+	return nil
+}
+
+func getStance(verdict *clause) string {
+	if verdict == nil {
+		return ""
+	}
+	return verdict.stance
+}
+
+func (c *clause) isTopicShift() bool { return topicShifts.Find(c.words).Exists() }

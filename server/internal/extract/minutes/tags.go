@@ -1,0 +1,186 @@
+package minutes
+
+import (
+	"slices"
+	"strings"
+
+	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/lexicon"
+)
+
+// repairTags corrects the tagger, which was trained on newspapers: first by the dictionary, then by
+// the neighbors of each word, and last by giving a verb to each clause that seems to lack one.
+func repairTags(text grammar.Text) grammar.Text {
+	for _, chooseTag := range [...]func(grammar.Text, int) string{chooseLexicalTag, chooseContextualTag, chooseClauseTag} {
+		for index := range text {
+			if piece := &text[index]; piece.Entity == nil && piece.IsWord() && piece.Tag != "CD" && piece.Start < piece.End {
+				piece.Tag = chooseTag(text, index)
+			}
+		}
+	}
+	return text
+}
+
+// chooseLexicalTag replaces a tag that the dictionary does not allow for the word.
+func chooseLexicalTag(text grammar.Text, index int) string {
+	piece := text[index]
+	entry, word := piece.Entry, piece.Word
+	isVerb := canBeVerb(piece) || piece.BaseVerb != ""
+	switch {
+	case len(word) == 1 && word != "i" && index > 0 && piece.IsCapitalized():
+		text[index].Text = strings.TrimSuffix(piece.Text, ".")
+		return "NNP"
+	case piece.Text == "IT" || weekdays.Has(word) || months.Has(word) && (piece.IsCapitalized() && index > 0 || pieceAt(text, index+1).IsNumber() || text.WordAt(index-1) == "in"):
+		return "NNP"
+	case adverbs.Has(word):
+		return "RB"
+	case ordinalValues[word] > 0:
+		return "JJ"
+	case grammar.IsFunctionWord(word) || grammar.Particles.Has(word) || word == "do" || piece.HasTag("NNP") && piece.IsCapitalized():
+		return piece.Tag
+	case isNoun(piece) && entry.IsWord() && entry.NounCategory == 0 && !grammar.IsGerund(piece.Token) && entry.Rarity <= 2:
+		if isVerb && (!entry.IsAdjective() || piece.BaseVerb != "") {
+			return chooseInflectedTag(piece, "VB")
+		}
+		if entry.IsAdjective() || strings.HasSuffix(word, "er") || strings.HasSuffix(word, "est") {
+			return "JJ"
+		}
+	case entry.NounCategory > 0 && (piece.HasTag("VB") && !isVerb || piece.HasTag("JJ") && !entry.IsAdjective() && piece.BaseVerb == "" || piece.Tag == "ADD" || piece.Tag == "FW"):
+		return chooseNounTag(piece)
+	}
+	return piece.Tag
+}
+
+// findHost returns the index of the last word before index that is no adverb.
+func findHost(text grammar.Text, index int) int {
+	for index--; adverbs.Has(text.WordAt(index)); {
+		index--
+	}
+	return index
+}
+
+func chooseContextualTag(text grammar.Text, index int) string {
+	piece, previous, next, hostIndex := text[index], pieceAt(text, index-1), pieceAt(text, index+1), findHost(text, index)
+	host, beforeHost := pieceAt(text, hostIndex), pieceAt(text, findHost(text, hostIndex))
+	isObjectForm := host.Word == "it" || host.Word == "you" || host.Word == "there"
+	isAfterSubject := grammar.SubjectPronouns.Has(host.Word) && host.Tag != "NNP" && !isAuxiliary(beforeHost) && (!isObjectForm || !beforeHost.HasTag("VB") && !grammar.Prepositions.Has(beforeHost.Word))
+	isInPhrase := isArticle(previous) || previous.HasTag("JJ") && isArticle(pieceAt(text, index-2))
+	isModifying := isNoun(next) || next.HasTag("JJ") || next.Tag == "CD" || next.Word == "one"
+	switch {
+	case isAuxiliary(piece):
+		return chooseAuxiliaryTag(piece, host)
+	case grammar.IsFunctionWord(piece.Word) || grammar.Particles.Has(piece.Word) || adverbs.Has(piece.Word) || piece.Tag == "NNP" && piece.IsCapitalized():
+	case isAfterSubject && piece.BaseVerb != "" && !grammar.IsGerund(piece.Token) && !canBeVerb(piece):
+		return chooseInflectedTag(piece, "VBP")
+	case isAfterSubject && canBeVerb(piece) && host.Word != "it" && host.Word != "there" && piece.Tag != "VBD":
+		return "VBP"
+	case canBeVerb(piece) && (host.Tag == "MD" || host.Word == "us" && beforeHost.Word == "let" || host.Tag == "PRP" && (beforeHost.Tag == "MD" || isDoSupport(beforeHost)) && host.Word != "it"):
+		return "VB"
+	case isInPhrase && (piece.HasTag("VB") || piece.HasTag("JJ") && !isModifying && ordinalValues[piece.Word] == 0):
+		if piece.Entry.NounCategory > 0 || grammar.IsGerund(piece.Token) && !isModifying {
+			return chooseNounTag(piece)
+		}
+		return "JJ"
+	case piece.HasTag("JJ") && piece.Entry.NounCategory > 0 && previous.Tag == "NN" && isArticle(pieceAt(text, index-2)) && startsPhrase(text, index-2) && !next.IsWord():
+		return "NN"
+	case isFinite(piece) && (isAuxiliary(host) || !next.IsWord() && slices.ContainsFunc(text[max(0, index-3):index], isAuxiliary)) && grammar.IsPastForm(piece.Token):
+		return "VBN"
+	case isNoun(piece) && isCopula(host) && !isAuxiliary(pieceAt(text, 0)) && piece.Entry.IsAdjective() && !isNoun(next):
+		return "JJ"
+	case (piece.HasTag("VB") || piece.HasTag("JJ")) && piece.Entry.NounCategory > 0 && startsPhrase(text, index) && isSubjectOf(text, index):
+		return "NN"
+	}
+	return piece.Tag
+}
+
+func startsPhrase(text grammar.Text, index int) bool {
+	previous := pieceAt(text, index-1)
+	return !previous.IsWord() || discourseMarkers.Has(previous.Word)
+}
+
+// isSubjectOf reports whether a verb follows the word at index, directly or after one more noun: "crash rate is".
+func isSubjectOf(text grammar.Text, index int) bool {
+	next, after := pieceAt(text, index+1), pieceAt(text, index+2)
+	isThirdPerson := next.BaseVerb != "" && strings.HasSuffix(next.Word, "s") && (next.BaseUsage == lexicon.VerbMostly || !lexicon.IsActionVerb(text[index].Word)) && after.IsWord()
+	return isAuxiliary(next) || isThirdPerson && !text[index].HasTag("JJ") || isNoun(next) && isAuxiliary(after) && !text[index].HasTag("JJ")
+}
+
+// chooseClauseTag makes the word after a noun the verb of a clause that has none,
+// as in "the date clashes with the match" and "does the effect hold".
+func chooseClauseTag(text grammar.Text, index int) string {
+	piece, next, host := text[index], pieceAt(text, index+1), pieceAt(text, findHost(text, index))
+	if isFinite(piece) || !isNoun(host) && host.Tag != "CD" || !canBeVerb(piece) && piece.BaseVerb == "" || grammar.IsGerund(piece.Token) || grammar.IsFunctionWord(piece.Word) || grammar.Particles.Has(piece.Word) {
+		return piece.Tag
+	}
+	start, end := index, index
+	for !startsPhrase(text, start) {
+		start--
+	}
+	for end < len(text) && text[end].IsWord() && !grammar.Coordinators.Has(text[end].Word) && !grammar.Subordinators.Has(text[end].Word) && !grammar.SubjectPronouns.Has(text[end].Word) {
+		end++
+	}
+	isVerb := func(other grammar.Piece) bool { return other.HasTag("VB") || other.Tag == "MD" }
+	if isDoSupport(text[start]) && start+1 < index && piece.BaseVerb == "" && !isNoun(next) && !slices.ContainsFunc(text[start+1:end], func(other grammar.Piece) bool { return other.Tag == "VB" }) && text[start].Word != "do" {
+		return "VB"
+	}
+	if hasVerbTag(text[start:end]) || slices.ContainsFunc(text[start:index], isVerb) || !isVerbInPlace(piece, host, next) {
+		return piece.Tag
+	}
+	return chooseInflectedTag(piece, "VBP")
+}
+
+// isVerbInPlace reports whether piece reads as a verb between the noun host and next.
+func isVerbInPlace(piece, host, next grammar.Piece) bool {
+	hasObject := isArticle(next) && next.Word != "'s" || next.Tag == "CD" || next.Tag == "PRP"
+	hasComplement := hasObject || next.IsWord() && !isNoun(next) && next.Word != "of"
+	switch {
+	case isNumberWord(host) && piece.Tag == "NNS":
+		return false
+	case grammar.IsPastForm(piece.Token):
+		return hasObject || isNoun(next) && isPlural(host) || hasComplement && next.Word != "by" && strings.HasSuffix(piece.Word, "ed")
+	case piece.BaseVerb != "":
+		return hasObject || hasComplement && (piece.BaseUsage == lexicon.VerbMostly || piece.BaseUsage == lexicon.VerbOften && (next.Word == "to" || next.Word == "with" || grammar.Particles.Has(next.Word)))
+	}
+	isPluralSubject := host.Tag == "NNS" || host.Entity != nil || host.Tag == "CD"
+	return isPluralSubject && (hasObject && !isNumberWord(host) || hasComplement && (piece.Tag == "VB" || piece.Entry.VerbUsage == lexicon.VerbMostly))
+}
+
+func chooseAuxiliaryTag(piece, host grammar.Piece) string {
+	switch piece.Word {
+	case "have", "do":
+		if host.Word == "to" || isAuxiliary(host) || piece.Tag == "VB" && !grammar.SubjectPronouns.Has(host.Word) && host.Tag != "NNS" {
+			return "VB"
+		}
+		return "VBP"
+	case "had":
+		if isAuxiliary(host) {
+			return "VBN"
+		}
+		return "VBD"
+	case "was", "were", "did":
+		return "VBD"
+	case "is", "has", "does":
+		return "VBZ"
+	case "are", "am":
+		return "VBP"
+	}
+	return "MD"
+}
+
+// chooseInflectedTag returns the tag of piece as a finite verb, or baseTag if it has no ending.
+func chooseInflectedTag(piece grammar.Piece, baseTag string) string {
+	switch {
+	case piece.BaseVerb == "":
+		return baseTag
+	case strings.HasSuffix(piece.Word, "s"):
+		return "VBZ"
+	}
+	return "VBD"
+}
+
+func chooseNounTag(piece grammar.Piece) string {
+	if strings.HasSuffix(piece.Word, "s") && !strings.HasSuffix(piece.Word, "ss") {
+		return "NNS"
+	}
+	return "NN"
+}
