@@ -1,6 +1,7 @@
 package document
 
 import (
+	"strings"
 	"unicode"
 	"unicode/utf8"
 )
@@ -14,7 +15,7 @@ func (e *languageEvidence) add(sentence *Sentence) {
 	for index, token := range sentence.Tokens {
 		first, _ := utf8.DecodeRuneInString(token.Word)
 		switch {
-		case !unicode.IsLetter(first) || (token.IsCapitalized() && index > 0):
+		case !unicode.IsLetter(first) || (token.IsCapitalized() && index > 0) || strings.ContainsAny(token.Word, "@./0123456789"):
 		case foreignWords.Has(token.Word) || !unicode.Is(unicode.Latin, first):
 			e.foreignCount += 2
 		case token.Entry.IsCommonWord():

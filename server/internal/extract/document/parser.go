@@ -82,15 +82,24 @@ func (p *Parser) isBoundary(source string, tokens []Token, next Token) bool {
 	if !last.IsWord() {
 		return strings.ContainsAny(last.Text, ".!?。！？") && (next.IsCapitalized() || !strings.HasPrefix(last.Text, ".."))
 	}
-	if !strings.HasSuffix(last.Text, ".") || titles.Has(last.Word) || !next.IsCapitalized() {
+	if !strings.HasSuffix(last.Text, ".") || titles.Has(last.Word) || !next.IsCapitalized() || p.endsWithMiddleInitial(tokens, next) {
 		return false
 	}
 	return p.dictionary.Lookup(next.Word).IsCommonWord() && !isInitial(strings.TrimSuffix(last.Text, ".")) ||
 		len(p.segmenter.Segment(source[tokens[0].Start:next.End])) > 1
 }
 
-// restoreApostrophes splits the words whose missing apostrophe only the next word reveals:
-// "ill call" and "tashas coat".
+// endsWithMiddleInitial reports whether tokens end with a given name and an initial, and next is a family name.
+func (p *Parser) endsWithMiddleInitial(tokens []Token, next Token) bool {
+	if len(tokens) < 2 {
+		return false
+	}
+	first, initial := tokens[len(tokens)-2], strings.TrimSuffix(tokens[len(tokens)-1].Text, ".")
+	return isInitial(initial) && first.IsCapitalized() && p.dictionary.Lookup(first.Word).IsGivenName() && p.dictionary.Lookup(next.Word).IsFamilyName()
+}
+
+// restoreApostrophes resolves the contractions that only the next word reveals:
+// "ill call", "tashas coat" and "Ana's going".
 func (p *Parser) restoreApostrophes(tokens []Token) []Token {
 	restored := make([]Token, 0, len(tokens)+1)
 	for index, token := range tokens {
@@ -101,6 +110,9 @@ func (p *Parser) restoreApostrophes(tokens []Token) []Token {
 		switch expansion := shorthandBeforeVerb[token.Word]; {
 		case expansion != "" && token.Text != "ID" && p.dictionary.Lookup(next.Word).VerbUsage > lexicon.VerbRarely:
 			restored = appendExpansion(restored, token, expansion)
+		case token.Word == "'s" && auxiliaryFollowers.Has(next.Word):
+			token.Word = "is"
+			restored = append(restored, token)
 		case p.isBarePossessive(token) && p.dictionary.Lookup(next.Word).NounCategory > 0 && len(next.Word) > 2:
 			token.Text, token.Word, token.End = token.Text[:len(token.Text)-1], token.Word[:len(token.Word)-1], token.End-1
 			restored = append(restored, token, Token{Text: "'s", Word: "'s", Start: token.End, End: token.End + 1})

@@ -17,6 +17,7 @@ func TestTokenizeExpandsContractionsAndShorthand(t *testing.T) {
 		"can't, dont":              "can not , do not",
 		"f/u w/Zoë tmrw":           "follow up with zoe tomorrow",
 		"3/4 inch—at 3:30pm!!":     "3/4 inch — at 3:30pm !!",
+		"to Ana.Ruiz@Acme.Org.":    "to ana.ruiz@acme.org .",
 		"see https://a.example/b.": "see https://a.example/b .",
 	} {
 		t.Run(text, func(t *testing.T) {
@@ -38,6 +39,7 @@ func TestParseSplitsSentences(t *testing.T) {
 		"met at 3. call ana":            {"met at 3.", "call ana"},
 		"Saw Dr. Lee. Good news.":       {"Saw Dr. Lee.", "Good news."},
 		"Paid Acme Inc. Call the bank.": {"Paid Acme Inc.", "Call the bank."},
+		"Nora T. Wells agreed.":         {"Nora T. Wells agreed."},
 		"first line\nsecond line":       {"first line", "second line"},
 	} {
 		t.Run(text, func(t *testing.T) {
@@ -48,6 +50,17 @@ func TestParseSplitsSentences(t *testing.T) {
 			assert.Equal(t, expected, sentences)
 		})
 	}
+}
+
+func TestAddressesAndCodesAreNoEvidenceOfAnotherLanguage(t *testing.T) {
+	dictionary, err := lexicon.LoadDictionary()
+	require.NoError(t, err)
+	parser, err := document.NewParser(dictionary)
+	require.NoError(t, err)
+
+	parsed := parser.Parse([]document.Block{{Text: "Ana Ruiz ana@a.example ruiz@b.example www.a.example x4471"}})
+
+	assert.True(t, parsed.Sentences[0].IsEnglish)
 }
 
 func FuzzTokenize(f *testing.F) {

@@ -64,7 +64,7 @@ func isConnector(word string, character rune, rest string) bool {
 	case ':', ',':
 		return isBetweenDigits
 	case '.':
-		return !unicode.IsLower(previous) || !unicode.IsUpper(next)
+		return !unicode.IsLower(previous) || !unicode.IsUpper(next) || isInAddress(word, rest)
 	case '/':
 		if strings.EqualFold(word, "w") {
 			return len(rest)-len(strings.TrimLeftFunc(rest, isWordRune)) == 1 && (next == 'o' || next == 'c')
@@ -72,6 +72,11 @@ func isConnector(word string, character rune, rest string) bool {
 		return len(word) == 1 || unicode.IsDigit(next) || unicode.IsDigit(previous)
 	}
 	return false
+}
+
+// isInAddress reports whether the period between word and rest is inside an email address.
+func isInAddress(word, rest string) bool {
+	return strings.Contains(word, "@") || strings.HasPrefix(strings.TrimLeftFunc(rest, isWordRune), "@")
 }
 
 // keepsPeriod reports whether the period between word and rest belongs to an abbreviation or an initial.

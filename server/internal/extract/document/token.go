@@ -19,6 +19,8 @@ var (
 	clitics             = spelling.Map("clitics")
 	negatedStems        = spelling.Map("negated stems")
 	pronounHosts        = spelling.Set("pronoun hosts")
+	auxiliaryFollowers  = spelling.Set("auxiliary followers")
+	domainEndings       = spelling.Set("domain endings")
 	shorthand           = spelling.Map("shorthand")
 	shorthandBeforeVerb = spelling.Map("shorthand before verb")
 	foreignWords        = spelling.Set("foreign words")
@@ -55,6 +57,13 @@ func (t Token) IsCapitalized() bool {
 
 // IsNumber reports whether the token starts with a digit.
 func (t Token) IsNumber() bool { return t.Word != "" && t.Word[0] >= '0' && t.Word[0] <= '9' }
+
+// IsLink reports whether the token is a URL or a host name.
+func (t Token) IsLink() bool {
+	host, _, _ := strings.Cut(t.Word, "/")
+	period := strings.LastIndexByte(host, '.')
+	return strings.Contains(t.Word, "://") || (period > 0 && domainEndings.Has(host[period+1:]))
+}
 
 // HasTag reports whether the part of speech starts with prefix: "NN" covers every noun.
 func (t Token) HasTag(prefix string) bool { return strings.HasPrefix(t.Tag, prefix) }

@@ -166,7 +166,7 @@ func (p parser) extend(start int, found match, minStart int) Expression {
 // isAttributive reports whether the date modifies a noun, as in "the Friday report".
 func (p parser) isAttributive(start, end int) bool {
 	previous, next := p.TokenAt(start-1), p.TokenAt(end)
-	hasDeterminer := previous.Word == "the" || previous.Word == "a" || previous.Word == "'s" || previous.Tag == "PRP$" && previous.Word != "her"
+	hasDeterminer := previous.Word == "the" || previous.Word == "a" || previous.Word == "for" || previous.Word == "'s" || previous.Tag == "PRP$" && previous.Word != "her"
 	isBareHoliday := holidays.MatchAt(p.Words, start).Exists() || p.Words[start] == "weekend"
 	return (hasDeterminer || isBareHoliday) && next.IsWord() && !followers.Has(next.Word)
 }

@@ -87,3 +87,6 @@ func FindClauseStart(sentence *document.Sentence, end int) int {
 	}
 	return 0
 }
+
+// IsQuotationMark reports whether word opens or closes a quotation.
+func IsQuotationMark(word string) bool { return word == `"` || word == "“" || word == "”" }

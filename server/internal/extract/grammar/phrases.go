@@ -11,7 +11,7 @@ func isNoun(sentence *document.Sentence, index int) bool {
 	if sentence.NameAt(index) != nil {
 		return true
 	}
-	if !token.IsWord() || IsFunctionWord(token.Word) || Fillers.Has(token.Word) || Openers.Has(token.Word) {
+	if !token.IsWord() || (token.Entry.IsAdjective() && token.Entry.NounCategory == 0 && token.Tag == "NN") || IsFunctionWord(token.Word) || Fillers.Has(token.Word) || Openers.Has(token.Word) {
 		return false
 	}
 	followsDeterminer := previous.Word == "the" || previous.Word == "a" || previous.Word == "my" || previous.Word == "our"

@@ -1,6 +1,7 @@
 package grammar
 
 import (
+	"slices"
 	"strings"
 
 	"daymark/server/internal/extract/document"
@@ -105,6 +106,9 @@ func (t Text) isRepeated(first, second, length int) bool {
 func (t Text) Trim() Text {
 	isLoose := func(piece Piece) bool {
 		return IsSeparator(piece.Token) || Coordinators.Has(piece.Word) || piece.Word == "but" || piece.Word == "so"
+	}
+	if last := len(t) - 1; last > 0 && IsQuotationMark(t[last].Word) && !slices.ContainsFunc(t[:last], func(piece Piece) bool { return IsQuotationMark(piece.Word) }) {
+		t = t[:last]
 	}
 	for len(t) > 0 && isLoose(t[0]) && t[0].Word != "(" {
 		t = t[1:]

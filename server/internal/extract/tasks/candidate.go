@@ -21,22 +21,6 @@ const (
 	formFragment   form = "fragment"   // deck for Ana
 )
 
-// The frame classes that code refers to; frames.txt holds the rest.
-const (
-	frameStart       = "start"
-	frameComma       = "comma"
-	frameAnd         = "and"
-	frameBare        = "bare"
-	frameInfinitive  = "infinitive"
-	frameReminder    = "reminder"
-	frameTransparent = "transparent"
-	frameNeeded      = "needed"
-	framePriority    = "priority"
-	frameDue         = "due"
-	frameRequest     = "request"
-	frameRequested   = "requested"
-)
-
 // candidate is a word that may head a task.
 type candidate struct {
 	*passage
@@ -50,7 +34,9 @@ type candidate struct {
 	subject       subject
 	// reading caches describeReading.
 	reading string
-	isTask  bool
+	// clauseEnd caches findClauseEnd.
+	clauseEnd int
+	isTask    bool
 }
 
 // findCandidates fills p.candidates, in token order.
@@ -94,16 +80,24 @@ func (p *passage) matchVerb(position int) *candidate {
 	if !token.IsWord() || token.IsNumber() || (grammar.IsFunctionWord(token.Word) && token.Word != "do" && token.Word != "have") {
 		return nil
 	}
-	if own := verbFrames.MatchAt(p.skeleton, position); own.Exists() && (p.isVerbAt(own.End) || token.Word == "need") {
+	if own := verbFrames.MatchAt(p.skeleton, position); own.Exists() && own.Class != frameCopula && (p.isVerbAt(own.End) || token.Word == "need") {
 		return nil
 	}
-	isLabel := p.WordAt(p.tokenIndexes[position]+1) == ":" && !lexicon.IsActionVerb(token.Word)
+	isPerfect := token.Word == "have" && grammar.IsPastForm(p.TokenAt(adverbs.SkipForward(p.Words, p.tokenIndexes[position]+1)))
+	if isPerfect || (token.Word == "let" && p.TokenAt(p.tokenIndexes[position]+1).Text != "us" && p.WordAt(p.tokenIndexes[position]+1) == "us") {
+		return nil
+	}
+	isLabel := p.WordAt(p.tokenIndexes[position]+1) == ":" && (!lexicon.IsActionVerb(token.Word) || token.Word == "do")
 	if isLabel || verbFrames.MatchBefore(p.skeleton, position+1).Class == frameReminder {
 		return nil
 	}
 	frame := p.matchFrame(position)
-	isCued := frame.Exists() && frame.Class != frameAnd && frame.Class != frameInfinitive && frame.Class != "or" && frame.Class != "negated"
-	isUnlistedVerb := token.BaseVerb == "" && (isCued && (!token.Entry.IsWord() || token.Tag == "VB") || grammar.Determiners.Has(p.WordAt(p.tokenIndexes[position]+1)) && position == 0)
+	if frame.Exists() && p.skeleton[position-1] == "go" && grammar.Particles.Has(token.Word) {
+		return nil
+	}
+	isCued := frame.Exists() && frame.Class != frameAnd && frame.Class != frameInfinitive && frame.Class != "or" && frame.Class != frameNegated && p.skeleton[position-1] != "is"
+	opensWithObject := position == 0 && grammar.Determiners.Has(p.WordAt(p.tokenIndexes[position]+1)) && !token.Entry.IsCommonWord() && !strings.HasSuffix(token.Word, "ed") && token.Entry.NounCategory == 0
+	isUnlistedVerb := token.BaseVerb == "" && (isCued && (!token.Entry.IsWord() || token.Tag == "VB") || opensWithObject)
 	isIrregularPast := token.Tag == "VBD" && grammar.IsPastForm(token) || token.Word == "found"
 	if (token.Entry.VerbUsage == lexicon.VerbNever && !isUnlistedVerb) || frame.Class == "" || isIrregularPast {
 		return nil
@@ -119,55 +113,31 @@ func (p *passage) isVerbAt(position int) bool {
 	return token.Entry.VerbUsage > lexicon.VerbRarely && !grammar.Particles.Has(token.Word)
 }
 
-// matchFrame returns the frame that ends before position. A clause start is an empty frame with a class.
-func (p *passage) matchFrame(position int) lexicon.Match {
-	frame := verbFrames.MatchBefore(p.skeleton, position)
-	if frame.Class == frameReminder || frame.Class == frameTransparent {
-		outer := p.matchFrame(frame.Start)
-		if frame.Class == frameTransparent || (outer.Exists() && outer.Class != frameAnd && outer.Class != "negated") {
-			frame.Start, frame.Class = outer.Start, outer.Class
-		}
-	}
-	if frame.Exists() {
-		return frame
-	}
-	frame = lexicon.Match{Start: position, End: position}
-	if position == 0 {
-		frame.Class = frameStart
-		return frame
-	}
-	previous := p.Tokens[p.tokenIndexes[position-1]]
-	isAfterAdverbial := p.tokenIndexes[position]-p.tokenIndexes[position-1] > 1 && p.skeleton[position-1] != namePlaceholder
-	switch {
-	case previous.Word == ",":
-		frame.Class = frameComma
-	case grammar.IsSeparator(previous) || (position == 1 && !previous.IsWord()):
-		frame.Class = frameStart
-	case grammar.SubjectPronouns.Has(previous.Word) && previous.Word != "it":
-		frame.Class = "present"
-	case previous.Word == "but" || (isAfterAdverbial && !grammar.Auxiliaries.Has(previous.Word) && !grammar.Determiners.Has(previous.Word)):
-		frame.Class = frameComma
-	case lexicon.IsActionVerb(p.skeleton[position]) && !grammar.IsFunctionWord(previous.Word):
-		frame.Class = frameBare
-	}
-	return frame
-}
-
 func (p *passage) matchInflectedVerb(position int) *candidate {
 	token := p.Tokens[p.tokenIndexes[position]]
 	if frame := gerundFrames.MatchBefore(p.skeleton, position); frame.Exists() && grammar.IsGerund(token) && token.Word != "going" {
 		return p.newCandidate(formGerund, position, frame)
 	}
 	// "Booking the hall is top priority" has its verb as its subject.
-	if position == 0 && grammar.IsGerund(token) && slices.ContainsFunc(p.urgencyCues, func(cue lexicon.Match) bool {
-		return slices.Contains(p.Words[max(0, cue.Start-3):cue.Start], "is") && cue.Start < p.findSeparator(0)
-	}) {
+	if grammar.IsGerund(token) && (position == 0 || p.skeleton[position-1] == "means" || grammar.IsSeparator(p.Tokens[p.tokenIndexes[position-1]])) && p.isCalledTask(p.tokenIndexes[position]) {
 		return p.newCandidate(formGerund, position, lexicon.Match{Class: framePriority})
 	}
 	if frame := participleFrames.MatchBefore(p.skeleton, position); frame.Exists() && grammar.IsPastForm(token) {
 		return p.newCandidate(formParticiple, position, frame)
 	}
 	return nil
+}
+
+// isCalledTask reports whether the clause from start goes on with "is urgent" or "is on my list".
+func (p *passage) isCalledTask(start int) bool {
+	for index, end := start, p.findSeparator(start); index < end; index++ {
+		if p.Words[index] == "is" {
+			next := adverbs.SkipForward(p.Words, index+1)
+			isUrgent := slices.ContainsFunc(p.urgencyCues, func(cue lexicon.Match) bool { return cue.Start > index && cue.Start <= next+2 })
+			return isUrgent || listPredicates.MatchAt(p.Words, next).Exists()
+		}
+	}
+	return false
 }
 
 // matchNoun finds "owe Ana the deck", "Ana needs the deck" and "the deck is due". The head is the cue's last word.
@@ -177,7 +147,8 @@ func (p *passage) matchNoun(position int) *candidate {
 		return nil
 	}
 	next := p.TokenAt(p.tokenIndexes[position] + 1)
-	takesClause := verbFrames.MatchAt(p.skeleton, frame.Start).End > frame.End || next.Word == "to" || next.Word == "me" || next.Word == "us" || next.Word == "from"
+	takesClause := verbFrames.MatchAt(p.skeleton, frame.Start).End > frame.End || next.Word == "to" || next.Word == "me" || next.Word == "us" || next.Word == "from" ||
+		verbFrames.MatchAt(p.skeleton, frame.Start).Class == frameReminder && p.isVerbAt(position+1)
 	if frame.Class != frameDue && (takesClause || grammar.IsGerund(next) || !next.IsWord()) {
 		return nil
 	}

@@ -74,7 +74,7 @@ func (c *candidate) isVolunteering() bool {
 
 // findAddressee returns the person who is asked in "Ana, can you …" or "can you …, Ana?".
 func (c *candidate) findAddressee() *document.Entity {
-	isAddressed := c.frame == "ask" || c.subject.class == "you" || c.frame == frameComma || c.frame == frameReminder || c.frame == frameBare
+	isAddressed := c.frame == frameAsk || c.subject.class == "you" || c.frame == frameComma || c.frame == frameReminder || c.frame == frameBare
 	if !isAddressed {
 		return nil
 	}
@@ -85,6 +85,9 @@ func (c *candidate) findAddressee() *document.Entity {
 		if name.Entity.Kind == document.KindPerson && (isBefore || isAfter) {
 			return name.Entity
 		}
+	}
+	if name := c.NameAt(0); name != nil && name.Entity.Kind == document.KindPerson && c.frame == frameAsk && c.WordAt(name.End) == "you" {
+		return name.Entity
 	}
 	if previous := c.previous; previous != nil && len(previous.skeleton) <= 3 && len(previous.Names) == 1 && c.isSameBlock(previous) &&
 		previous.Names[0].Entity.Kind == document.KindPerson {
@@ -118,17 +121,17 @@ func (c *candidate) acceptsRequest() bool {
 	}
 	request := requests[len(requests)-1]
 	hasPronoun := grammar.ObjectPronouns.Has(c.WordAt(c.head+1)) || c.WordAt(c.head+1) == "that" || c.WordAt(c.head+2) == "it"
-	return hasPronoun && (request.getVerb() == c.getVerb() || (request.frame == "ask" || request.subject.class == subjectOther) && c.classifyReply() != "")
+	return hasPronoun && (request.getVerb() == c.getVerb() || (request.frame == frameAsk || request.subject.class == subjectOther) && c.classifyReply() != "")
 }
 
 // isFirmlyAssigned reports whether a spoken action has a date, a named owner, or a speaker who says "I will".
 func (c *candidate) isFirmlyAssigned() bool {
-	isPromise := c.frame == "commitment" && c.subject.class == "i" && lexicon.IsActionVerb(c.getVerb())
+	isPromise := c.frame == frameCommitment && c.subject.class == "i" && lexicon.IsActionVerb(c.getVerb())
 	return isPromise || c.hasDueDate() || c.findAssignee() != nil
 }
 
 // isMusing reports whether a spoken action without a date is vague, or is about people in general.
 func (c *candidate) isMusing(own []string) bool {
-	isGeneral := c.subject.class == "you" && c.frame != "ask" && c.findAddressee() == nil && c.getReplyClass() != replyVolunteer
+	isGeneral := c.subject.class == "you" && c.frame != frameAsk && c.findAddressee() == nil && c.getReplyClass() != replyVolunteer
 	return c.IsSpeech() && !c.hasDueDate() && (isGeneral || musings.Find(own).Exists())
 }

@@ -76,8 +76,9 @@ func (c *candidate) findDueDate(area scope, today time.Time) *duedate.Expression
 	introduces := func(date duedate.Expression) bool {
 		isAdjacent := !slices.ContainsFunc(c.tokenIndexes, func(index int) bool { return index >= date.End && index < leadStart && c.Tokens[index].IsWord() })
 		clauseStart := grammar.FindClauseStart(c.Sentence, date.Start)
-		startsClause := date.Start <= clauseStart+1 || date.Start >= leadStart || c.Words[clauseStart] == "before"
-		return isAdjacent && startsClause && c.frame != frameRequest && c.frame != "promise"
+		startsClause := date.Start <= clauseStart+1 || c.findUrgencyAt(date.Start-1).Exists() || date.Start >= leadStart || c.Words[clauseStart] == "before"
+		isFronted := date.Role == duedate.RoleDeadline && date.Start == clauseStart && c.Words[date.Start] == "before"
+		return (isAdjacent || isFronted) && startsClause && c.frame != frameRequest && c.frame != framePromise
 	}
 	if date := c.findDate(area.title, acceptAnyDate); date != nil {
 		return date
@@ -86,6 +87,9 @@ func (c *candidate) findDueDate(area scope, today time.Time) *duedate.Expression
 		return date
 	}
 	if date := c.findDate(area.after, c.isBareDeadline); date != nil {
+		return date
+	}
+	if date := c.findLimitDate(area); date != nil {
 		return date
 	}
 	if date := c.findDate(area.before, c.getBackwardFilter(c.passage, area)); date != nil {
@@ -114,6 +118,24 @@ func (c *candidate) findDueDate(area scope, today time.Time) *duedate.Expression
 	return c.findSectionDate(today)
 }
 
+// findLimitDate reads the date of what the task must precede: "before they shut tonight", or "before then".
+func (c *candidate) findLimitDate(area scope) *duedate.Expression {
+	limit := area.title.End
+	if c.WordAt(limit) == "then" {
+		limit--
+	}
+	if word := c.WordAt(limit); word != "before" && word != "by" {
+		return nil
+	}
+	if c.WordAt(limit+1) != "then" {
+		return c.findDate(document.Span{Start: limit, End: min(area.after.End, c.findSeparator(limit))}, acceptAnyDate)
+	}
+	if date := c.findDate(area.before, acceptAnyDate); date != nil || !c.isSameBlock(c.previous) {
+		return date
+	}
+	return c.previous.findDate(document.Span{End: len(c.previous.Words)}, acceptAnyDate)
+}
+
 // getBackwardFilter accepts the deadlines in earlier, which precedes the task, that can be the task's own.
 func (c *candidate) getBackwardFilter(earlier *passage, area scope) func(duedate.Expression) bool {
 	if !c.refersBack(area) {
@@ -139,27 +161,6 @@ func (c *candidate) findNeighborDate(area scope) *duedate.Expression {
 		}
 	}
 	return nil
-}
-
-// listNeighbors returns the sentences without a task of their own that may add details to c.
-func (c *candidate) listNeighbors() []*passage {
-	var neighbors []*passage
-	isRow := c.Block.Kind == document.BlockTableRow
-	tasks := c.listTasks()
-	for next := c.next; next != nil && len(next.listTasks()) == 0 && (tasks[len(tasks)-1] == c || isRow); next = next.next {
-		isContinuation := c.isSameBlock(next) && (isRow || next == c.next && !next.StartsLine)
-		if !isContinuation && !(c.IsSpeech() && next.IsSpeech() && len(neighbors) < replyWindow && next.BlockIndex <= c.BlockIndex+2) {
-			break
-		}
-		neighbors = append(neighbors, next)
-	}
-	for previous := c.previous; c.isSameBlock(previous) && len(previous.listTasks()) == 0; previous = previous.previous {
-		if !isRow && (previous != c.previous || c.StartsLine || tasks[0] != c) {
-			break
-		}
-		neighbors = append(neighbors, previous)
-	}
-	return neighbors
 }
 
 // findSectionDate reads "Tomorrow:" above a list. A heading that gives the note's own date is only a title.

@@ -12,6 +12,14 @@ import (
 // maxTitleLength is the token count after which a title ends at the next preposition or conjunction.
 const maxTitleLength = 14
 
+// findClauseEnd returns where the action ends when no other task follows it.
+func (c *candidate) findClauseEnd() int {
+	if c.clauseEnd == 0 {
+		c.clauseEnd = c.findTitleEnd(len(c.Words))
+	}
+	return c.clauseEnd
+}
+
 // findTitleEnd returns the index, at most limit, where the action that starts at the head ends.
 func (c *candidate) findTitleEnd(limit int) int {
 	takesClause := clauseVerbs.Has(c.getVerb())
@@ -57,7 +65,7 @@ func (c *candidate) isTitleBoundary(index int, takesClause bool) bool {
 	token, next := c.Tokens[index], c.TokenAt(index+1)
 	switch {
 	case token.Word == ",":
-		return !c.continuesList(index) && !c.isPause(index) && !(index == c.head+1 && lexicon.IsActionVerb(next.Word))
+		return !c.continuesList(index) && !c.isPause(index) && !c.startsApposition(index) && !(index == c.head+1 && lexicon.IsActionVerb(next.Word))
 	case token.Word == ":":
 		return c.Words[index-1] != "re" && index > c.head+1
 	case grammar.IsSeparator(token):
@@ -96,7 +104,7 @@ func (c *candidate) startsClause(index int, takesClause bool) bool {
 	if word == "it" || word == "you" || word == "there" {
 		return grammar.Auxiliaries.Has(c.WordAt(index + 1))
 	}
-	if word == "the" || word == "my" {
+	if word == "the" || word == "my" || word == "these" || word == "this" {
 		const maxSubjectLength = 4
 		subject := document.Span{Start: index, End: min(c.findSeparator(index), index+maxSubjectLength)}
 		return index > c.head+2 && c.Tokens[index-1].HasTag("NN") && c.hasFiniteVerb(subject)
@@ -104,7 +112,7 @@ func (c *candidate) startsClause(index int, takesClause bool) bool {
 	if name := c.NameAt(index); name != nil {
 		return index > c.head+1 && !grammar.Prepositions.Has(previous) && grammar.IsFiniteVerb(c.Sentence, name.End)
 	}
-	return grammar.SubjectPronouns.Has(word) || (grammar.Auxiliaries.Has(word) && c.NameAt(index) == nil && index > c.head+1 && previous != "to" && !grammar.Determiners.Has(previous))
+	return grammar.SubjectPronouns.Has(word) || (grammar.Auxiliaries.Has(word) && c.NameAt(index) == nil && index > c.head+1 && !grammar.Prepositions.Has(previous) && !grammar.Determiners.Has(previous))
 }
 
 // startsPredicate reports whether a clause or a verb phrase, rather than a noun, starts at index.
@@ -141,6 +149,12 @@ func (c *candidate) continuesList(index int) bool {
 	}
 	isAfterItem := c.WordAt(grammar.FindClauseStart(c.Sentence, index)-1) == "," && grammar.FindClauseStart(c.Sentence, index) > c.head
 	return isAfterItem || grammar.Coordinators.Has(c.WordAt(end)) || (c.WordAt(end) == "," && c.continuesList(end))
+}
+
+// startsApposition reports whether the comma at index precedes the name of a role: "call the vet, Ana Ruiz,".
+func (c *candidate) startsApposition(index int) bool {
+	role, name := c.Tokens[index-1], c.NameAt(index+1)
+	return (role.Entry.IsPersonNoun() || roles.Has(role.Word)) && c.NameAt(index-1) == nil && name != nil && !c.TokenAt(name.End).IsWord() && !c.IsSpeech()
 }
 
 // isPause reports whether the comma at index is a hesitation inside a phrase: "send the, um, the deck".

@@ -48,10 +48,10 @@ func (c *candidate) getConstruction() string {
 }
 
 // buildFeatures describes c. Earlier candidates must be decided.
-func (c *candidate) buildFeatures() linear.Features {
+func (c *candidate) buildFeatures(support string, objections []string) linear.Features {
 	set := &featureSet{source: strconv.FormatBool(c.IsSpeech()), construction: c.getConstruction()}
 	set.add("bias")
-	c.addVerdictFeatures(set)
+	c.addVerdictFeatures(set, support, objections)
 	c.addFrameFeatures(set)
 	c.addHeadFeatures(set)
 	c.addClauseFeatures(set)
@@ -63,10 +63,9 @@ func (c *candidate) buildFeatures() linear.Features {
 	return set.Features
 }
 
-func (c *candidate) addVerdictFeatures(set *featureSet) {
+func (c *candidate) addVerdictFeatures(set *featureSet, support string, objections []string) {
 	// A feature that is repeated learns faster and survives dropout, which makes it the default.
 	const verdictRepeatCount = 4
-	support, objections := c.getSupport(), c.listObjections()
 	isOpposed := strconv.FormatBool(len(objections) > 0)
 	for repeat := range verdictRepeatCount {
 		set.Add("verdict", support, isOpposed, set.source, strconv.Itoa(repeat))
@@ -112,7 +111,7 @@ func (c *candidate) addFrameFeatures(set *featureSet) {
 func (c *candidate) findEarlierVerb() *candidate {
 	var earlier *candidate
 	for _, other := range c.candidates {
-		isClearVerb := other.form != formFragment && other.frame != frameBare && other.frame != "present" && other.describeReading() == readingVerb
+		isClearVerb := other.form != formFragment && other.frame != frameBare && other.frame != framePresent && other.describeReading() == readingVerb
 		if other.head < c.head && (other.isTask || isClearVerb && c.frameText != "and to") {
 			earlier = other
 		}
@@ -138,17 +137,39 @@ func (c *candidate) addHeadFeatures(set *featureSet) {
 	set.Add("usage", strconv.Itoa(int(token.Entry.VerbUsage)), isAction, set.construction)
 	set.Add("next", next, set.construction)
 	set.Add("tag", token.Tag, set.construction)
+	if set.construction == constructionImperative {
+		c.addShapeFeatures(set)
+	}
 	set.addIf(token.BaseVerb != "" && c.form == formVerb, "inflected")
 	set.addIf(token.IsCapitalized() && c.head > 0, "capitalized")
 }
 
+// addShapeFeatures describes the words after a head that no frame marks as a verb.
+func (c *candidate) addShapeFeatures(set *featureSet) {
+	const maxShapeLength = 4
+	token, end, reading := c.Tokens[c.head], c.findClauseEnd(), c.describeReading()
+	shape := ""
+	for index := c.head + 1; index < min(end, c.head+1+maxShapeLength); index++ {
+		shape += c.Tokens[index].Tag + " "
+		set.Add("shape", shape)
+	}
+	set.Add("last tag", c.Tokens[end-1].Tag, reading)
+	set.Add("head category", strconv.Itoa(int(token.Entry.NounCategory)), strconv.FormatBool(token.Entry.IsAdjective()))
+	set.Add("next category", strconv.Itoa(int(c.TokenAt(c.head+1).Entry.NounCategory)), reading)
+	set.Add("ending", c.WordAt(end), c.TokenAt(end+1).Tag)
+	set.Add("verb imperative", token.Word)
+	for index := c.head + 1; index < min(len(c.Words), end+maxShapeLength); index++ {
+		set.AddIf(c.NameAt(index) == nil, "word", c.Words[index], strconv.FormatBool(index < end))
+	}
+}
+
 func (c *candidate) addClauseFeatures(set *featureSet) {
-	end := c.findTitleEnd(len(c.Words))
+	end := c.findClauseEnd()
 	before, clause, after := c.Words[:c.head], c.Words[c.head:end], c.Words[end:]
 	set.addIf(c.isQuestion(), "question", c.frame)
 	set.addIf(conditions.Find(after).Exists() && len(c.urgencyCues) == 0, "condition after")
 	set.addIf(slices.Contains(after, "but"), "but after")
-	set.addIf(slices.ContainsFunc(before, func(word string) bool { return word == "\"" || word == "“" }), "quoted")
+	set.addIf(slices.ContainsFunc(before, grammar.IsQuotationMark), "quoted")
 	set.addIf(len(c.urgencyCues) > 0, "urgency")
 	set.add("length", strconv.Itoa(min(len(clause), 4)+min(len(clause)/9, 1)))
 	set.addIf(slices.ContainsFunc(c.Names, func(name document.Name) bool { return name.Start > c.head && name.Start < end }), "name")
@@ -159,6 +180,7 @@ func (c *candidate) addClauseFeatures(set *featureSet) {
 	if c.form == formNoun || c.form == formFragment {
 		set.AddIf(slices.Contains(c.Words, "my") || slices.Contains(c.Words, "me") || slices.Contains(c.Words, "i"), "first person", c.frame)
 		set.AddIf(len(c.dates) > 0, "dated", c.frame, c.subject.class)
+		set.AddIf(slices.ContainsFunc(c.Words, isDeliverable), "deliverable", c.frame)
 		set.AddIf(c.hasLaterVerb(), "verb later", c.frame)
 	}
 }
@@ -174,6 +196,7 @@ func (c *candidate) hasLaterVerb() bool {
 func (c *candidate) addLayoutFeatures(set *featureSet) {
 	section := c.getSection(c.head)
 	set.add("section", section)
+	set.addIf(c.isJotting(), "jotting")
 	set.add("block", string(c.Block.Kind), strconv.FormatBool(c.StartsLine && c.framePosition == 0))
 	if c.previous != nil && (c.isSameBlock(c.previous) || c.previous.Block.Kind == c.Block.Kind) {
 		set.add("previous line", c.previous.describeOpening(), strconv.FormatBool(len(c.previous.listTasks()) > 0))

@@ -15,9 +15,11 @@ import (
 
 const (
 	// minTaskProbability is above one half because a false task costs more than a missed one.
-	minTaskProbability = 0.6
-	// minSupportedProbability applies to a plain obligation or imperative that nothing speaks against.
-	minSupportedProbability = 0.35
+	minTaskProbability = 0.75
+	// minSupportedProbability applies to a plain imperative or spoken commitment that nothing speaks against.
+	minSupportedProbability = 0.5
+	// minFramedProbability applies to a written obligation that nothing speaks against.
+	minFramedProbability = 0.15
 )
 
 // Task is an action that is still to be done.
@@ -66,15 +68,21 @@ func (c *candidate) decide(model *linear.Model, talkFactor float64) bool {
 	if c.isRedundant() {
 		return false
 	}
-	objections, minProbability := c.listObjections(), minTaskProbability
-	if len(objections) == 0 && c.getSupport() == supportStrong {
-		minProbability = minSupportedProbability
+	support, objections := c.getSupport(), c.listObjections()
+	if slices.ContainsFunc(objections, vetoes.Has) {
+		return false
 	}
-	probability := model.Predict(c.buildFeatures())
+	probability := model.Predict(c.buildFeatures(support, objections))
 	if c.IsSpeech() && !c.isFirmlyAssigned() {
 		probability = linear.Dilute(probability, talkFactor)
 	}
-	return probability >= minProbability && !slices.ContainsFunc(objections, vetoes.Has)
+	switch {
+	case support != supportStrong || len(objections) > 0:
+		return probability >= minTaskProbability
+	case c.getConstruction() == constructionFramed && !c.IsSpeech():
+		return probability >= minFramedProbability
+	}
+	return probability >= minSupportedProbability
 }
 
 // isRedundant reports whether another task covers c: the second verb of "print and sign the form",

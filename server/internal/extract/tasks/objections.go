@@ -6,7 +6,6 @@ import (
 
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
-	"daymark/server/internal/extract/lexicon"
 )
 
 // maxCellCount bounds the search of a table row for an owner or a status.
@@ -14,27 +13,36 @@ const maxCellCount = 12
 
 // listObjections returns the reasons why c may be no task despite its construction.
 func (c *candidate) listObjections() []string {
-	end := c.findTitleEnd(len(c.Words))
+	end := c.findClauseEnd()
 	// Without punctuation a clause has no clear start, so only the nearest words count.
 	const maxLeadLength = 4
 	clauseStart := max(grammar.FindClauseStart(c.Sentence, c.getLeadStart()), c.getLeadStart()-maxLeadLength)
 	lead, own, after := c.Words[max(0, clauseStart-1):c.head], c.Words[c.head:end], c.Words[end:]
 	isExplicit := c.getConstruction() == constructionFramed || c.hasDueDate() || len(c.urgencyCues) > 0
+	isOthers := !c.IsSpeech() && c.form == formVerb && c.subject.class == subjectOther && c.getConstruction() != constructionImperative && !c.isOwnedBySpeaker()
 	checks := []struct {
 		name    string
 		applies bool
 	}{
-		{"question", c.isQuestion() && !c.IsSpeech() && c.frame != frameRequest && c.frame != "ask" && !slices.Contains(after, ",") && !c.isAnswered()},
+		{"question", c.isQuestion() && !c.IsSpeech() && !c.isJotting() && c.frame != frameRequest && c.frame != frameAsk && !slices.Contains(after, ",") && !c.isAnswered()},
 		{"hedge", hedges.Find(lead).Exists() || hedges.MatchBefore(c.Words, end).Exists()},
-		{"condition", conditions.Find(c.Words[:c.head]).Exists() && c.WordAt(c.getLeadStart()-1) != "so" && len(c.urgencyCues) == 0 && c.frame != frameRequest && c.frame != "ask"},
-		{"negation", c.frame != frameReminder && c.frame != "overdue" && c.frame != "ask" && slices.ContainsFunc(lead, negations.Has)},
+		{"condition", c.followsCondition() && c.WordAt(c.getLeadStart()-1) != "so" && len(c.urgencyCues) == 0 && c.frame != frameRequest && c.frame != frameAsk},
+		{"negation", c.frame != frameReminder && c.frame != frameOverdue && c.frame != frameAsk && slices.ContainsFunc(lead, negations.Has)},
 		{"withdrawal", c.isWithdrawn(end)},
+		{"involuntary", c.form == formVerb && verbClasses.GetClass(c.getVerb()) == "involuntary"},
+		{"fact", c.form == formFragment && c.statesFact()},
+		{"idiom", idioms.MatchAt(c.Words, c.head).Exists() || c.getVerb() == "find" && (slices.Contains(own, "attached") || slices.Contains(own, "enclosed"))},
+		{"delegation", isOthers && !c.subject.isInherited && c.frame != frameInfinitive},
+		{"other subject", isOthers},
+		{"subordinate", c.frame == framePresent && grammar.Subordinators.Has(c.WordAt(c.getLeadStart()-1))},
+		{"continuation", c.continuesRejectedVerb()},
 		{"state verb", c.form == formVerb && verbClasses.GetClass(c.getVerb()) == "state" && !c.hasDueDate()},
 		{"habit", !c.IsSpeech() && (habits.Find(lead).Exists() || habits.MatchBefore(c.Words, end).Exists() || slices.Contains(own, "every")) && !c.hasDueDate()},
-		{"procedure", c.IsSpeech() && meetingProcedure.MatchAt(c.Words, c.head).Exists() && !c.hasDueDate()},
+		{"procedure", c.IsSpeech() && (meetingProcedure.MatchAt(c.Words, c.head).Exists() || meetingObjects.Find(c.Words[c.head:]).Exists()) && !c.hasDueDate()},
+		{"outsider", c.IsSpeech() && c.subject.class == subjectOther && c.subject.person == nil && c.getConstruction() == constructionFramed && c.frame != frameRequest && !c.isDelivery()},
 		{"musing", c.isMusing(own)},
 		{"decision", c.isDecision()},
-		{"refusal", c.IsSpeech() && (c.frame == "ask" || c.frame == "suggestion" || c.frame == "offer") && c.getReplyClass() == replyRefuse},
+		{"refusal", c.IsSpeech() && (c.frame == frameAsk || c.frame == frameSuggestion || c.frame == frameOffer) && c.getReplyClass() == replyRefuse},
 		{"section", !isExplicit && excludedSections.Has(c.getSection(c.head))},
 		{"owner", c.hasOtherOwner(own)},
 		{"past", !isExplicit && c.isPastTense()},
@@ -49,6 +57,29 @@ func (c *candidate) listObjections() []string {
 	return objections
 }
 
+// followsCondition reports whether "if" or an inverted "had" or "were" opens an earlier clause of the sentence.
+func (c *candidate) followsCondition() bool {
+	const maxDistance = 16
+	before := c.Words[max(0, c.head-maxDistance):c.head]
+	isInverted := (c.Words[0] == "had" || c.Words[0] == "were") && c.frame == frameHypothetical
+	return isInverted || conditions.Find(before).Exists() && !concessions.Find(before).Exists()
+}
+
+// continuesRejectedVerb reports whether c shares a frame that is no task: "they want to redo it and launch".
+func (c *candidate) continuesRejectedVerb() bool {
+	isLinked := c.frame == frameAnd || c.frame == "or" || (c.frame == frameComma && c.WordAt(c.head-1) == "then")
+	if !isLinked {
+		return false
+	}
+	var earlier *candidate
+	for _, other := range c.candidates {
+		if other.head < c.head && other.form != formFragment && (other.isTask || other.getConstruction() == constructionFramed || other.frame == frameInfinitive) {
+			earlier = other
+		}
+	}
+	return earlier != nil && len(c.listTasks()) == 0 && !c.hasFiniteVerb(document.Span{Start: earlier.head + 1, End: c.head})
+}
+
 // isDecision reports whether c is what a group settled, which is an agreement rather than a task.
 func (c *candidate) isDecision() bool {
 	if c.IsSpeech() {
@@ -58,37 +89,8 @@ func (c *candidate) isDecision() bool {
 }
 
 // isAnswered reports whether the sentence after a question accepts it: "Can I send it? Yes."
-func (c *candidate) isAnswered() bool {
-	return c.isSameBlock(c.next) && c.next.classifyReply() != "" && c.next.classifyReply() != replyRefuse
-}
-
-// isWithdrawn reports whether the words after end, the next sentence or another cell say that c is done or off.
-func (c *candidate) isWithdrawn(end int) bool {
-	limit := len(c.Words)
-	if later := slices.IndexFunc(c.candidates, func(other *candidate) bool {
-		return other.head > end && bindingFrames.Has(other.frame)
-	}); later >= 0 {
-		limit = c.candidates[later].head
-	}
-	isStatus := func(p *passage, span document.Span) bool {
-		return slices.ContainsFunc(withdrawals.FindAll(p.Words[:span.End]), func(cue lexicon.Match) bool {
-			isShortClause := cue.Start-grammar.FindClauseStart(p.Sentence, cue.Start) <= 1 && !p.TokenAt(cue.End).IsWord()
-			hasOtherObject := p.Words[cue.Start] == "already" && p.TokenAt(cue.End).IsWord() && !grammar.ObjectPronouns.Has(p.Words[cue.End]) && p.Words[cue.End] != "that"
-			isNegated := p.WordAt(cue.Start-1) == "not" || p.findUrgencyAt(cue.End-1).Exists()
-			return cue.Start >= span.Start && (cue.Class == "withdrawal phrases" || isShortClause) && !isNegated && !hasOtherObject
-		})
-	}
-	if isStatus(c.passage, document.Span{Start: end, End: limit}) || checkMarks.Has(c.Words[0]) ||
-		slices.Contains(c.Words[grammar.FindClauseStart(c.Sentence, c.head):c.head], "already") {
-		return true
-	}
-	for next := c.next; c.isSameBlock(next) && !c.IsSpeech() && next.Index-c.Index <= maxCellCount; next = next.next {
-		isRemark := next == c.next && !next.StartsLine && len(next.Words) <= 2*maxLabelLength
-		if (isRemark || c.Block.Kind == document.BlockTableRow) && isStatus(next, document.Span{End: min(len(next.Words), maxLabelLength)}) {
-			return true
-		}
-	}
-	return false
+func (p *passage) isAnswered() bool {
+	return p.isSameBlock(p.next) && p.next.classifyReply() != "" && p.next.classifyReply() != replyRefuse
 }
 
 // hasOtherOwner reports whether a label or an owner column gives the action to a named person.
@@ -97,7 +99,7 @@ func (c *candidate) hasOtherOwner(own []string) bool {
 		return false
 	}
 	if c.Block.Kind != document.BlockTableRow {
-		return c.getSection(c.head) == string(document.KindPerson) && c.frame != frameRequest
+		return c.getSection(c.head) == string(document.KindPerson) && c.frame != frameRequest && c.frame != frameAsk && !slices.Contains(c.Words, "please")
 	}
 	cell := c.passage
 	for c.isSameBlock(cell.previous) && c.Index-cell.Index < maxCellCount {
@@ -106,18 +108,8 @@ func (c *candidate) hasOtherOwner(own []string) bool {
 	for ; c.isSameBlock(cell) && cell.Index-c.Index <= maxCellCount; cell = cell.next {
 		if cell.introduction != nil && ownerColumns.Find(cell.introduction.Words).Exists() {
 			isObject := slices.ContainsFunc(c.Names, func(name document.Name) bool { return len(cell.Names) > 0 && name.Entity == cell.Names[0].Entity })
-			return cell != c.passage && !isObject && !slices.Contains(cell.Words, "me") && !slices.Contains(cell.Words, "i") && !slices.Contains(cell.Words, "myself")
+			return cell != c.passage && !isObject && !selfWords.Find(cell.Words).Exists()
 		}
 	}
 	return false
-}
-
-// isPastTense reports whether a verb such as "put" or "read" stands among past verbs.
-func (c *candidate) isPastTense() bool {
-	if verbClasses.GetClass(c.getVerb()) != "same past" || c.form != formVerb || c.getSection(c.head) == sectionTodo {
-		return false
-	}
-	opensInPast := func(p *passage) bool { return p != nil && p.describeOpening() == "past" }
-	return opensInPast(c.previous) || opensInPast(c.next) || opensInPast(c.passage) ||
-		slices.ContainsFunc(c.Tokens, func(token document.Token) bool { return token.Tag == "VBD" && grammar.IsPastForm(token) })
 }

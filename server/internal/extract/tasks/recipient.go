@@ -57,7 +57,7 @@ func (c *candidate) addRequester(text grammar.Text) grammar.Text {
 	hasRecipient := slices.ContainsFunc(text, func(piece grammar.Piece) bool {
 		return piece.Word == "to" || (piece.Entity != nil && piece.Entity.Kind != document.KindProject)
 	})
-	isToRequester := c.frame == frameRequest || (c.frame == "promise" && strings.Contains(c.frameText, namePlaceholder))
+	isToRequester := c.frame == frameRequest || (c.frame == framePromise && strings.Contains(c.frameText, namePlaceholder))
 	if hasRecipient || !isToRequester || !transferVerbs.Has(text[0].Word) || len(text) < 2 {
 		return text
 	}

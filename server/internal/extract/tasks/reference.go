@@ -48,6 +48,14 @@ func (c *candidate) findReferent(kind document.EntityKind, pronoun string) gramm
 	return referent
 }
 
+// findGroup returns the organization that "them" stands for, or else the things when allowsThings is true.
+func (c *candidate) findGroup(allowsThings bool) grammar.Text {
+	if organization := c.findReferent(document.KindOrganization, "them"); organization != nil || !allowsThings {
+		return organization
+	}
+	return c.findAntecedent(true)
+}
+
 func (p *passage) isOtherGender(name document.Name, pronoun string) bool {
 	entry, titleGender := p.Tokens[name.Start].Entry, titleGenders.GetClass(p.WordAt(name.Start-1))
 	switch pronoun {
@@ -71,64 +79,6 @@ func (p *passage) findRole(span document.Span) grammar.Text {
 	return nil
 }
 
-// findAntecedent returns the noun phrase that "it", "them" or a missing object stands for.
-func (c *candidate) findAntecedent(isPlural bool) grammar.Text {
-	var antecedent grammar.Text
-	c.walkBack(func(p *passage, span document.Span) bool {
-		for end := span.End; end > 0 && antecedent == nil; {
-			start := grammar.FindClauseStart(p.Sentence, end)
-			if earlier := p.findTaskBefore(end); earlier != nil && earlier.form != formFragment {
-				start = earlier.head + 1
-			}
-			antecedent = p.findThing(document.Span{Start: start, End: end}, isPlural)
-			end = min(start, end) - 1
-		}
-		return antecedent != nil || (c.isListItem() && !c.isSameBlock(p.previous))
-	})
-	return antecedent
-}
-
-func (p *passage) findTaskBefore(end int) *candidate {
-	for _, other := range slices.Backward(p.candidates) {
-		if other.isTask && other.head+1 < end {
-			return other
-		}
-	}
-	return nil
-}
-
-// findThing returns the first noun phrase of span that is no person and no time.
-func (p *passage) findThing(span document.Span, isPlural bool) grammar.Text {
-	var fallback grammar.Text
-	for _, phrase := range grammar.FindNounPhrases(p.Sentence, span) {
-		last := phrase.End - 1
-		token, name := p.Tokens[last], p.NameAt(last)
-		isAgent := grammar.IsPerson(p.Sentence, last) || roles.Has(token.Word) || (name != nil && name.Entity.Kind == document.KindOrganization)
-		isCandidateVerb := slices.ContainsFunc(p.candidates, func(other *candidate) bool {
-			return other.head == last && other.form != formFragment && other.frame != frameBare && other.frame != frameStart
-		})
-		if isAgent || isCandidateVerb || grammar.IsAbstractNoun(token.Word) || p.skipAdverbial(last) > last || (isPlural && token.Tag != "NNS" && name == nil) {
-			continue
-		}
-		if name != nil && name.Start == phrase.Start {
-			fallback = p.copyText(phrase)
-			continue
-		}
-		// "Abstract for Tidepool" keeps its complement.
-		if link := p.WordAt(phrase.End); link == "for" || link == "of" {
-			complements := grammar.FindNounPhrases(p.Sentence, document.Span{Start: phrase.End + 1, End: span.End})
-			if len(complements) > 0 && complements[0].Start <= phrase.End+2 && p.findDateAt(complements[0].Start) == nil {
-				phrase.End = complements[0].End
-			}
-		}
-		if possessive := p.WordAt(phrase.Start - 1); possessive == "her" || possessive == "his" {
-			phrase.Start--
-		}
-		return lowercaseStart(p.copyText(phrase))
-	}
-	return fallback
-}
-
 // resolvePronouns replaces the object and possessive pronouns of text, which starts with its verb.
 func (c *candidate) resolvePronouns(text grammar.Text) grammar.Text {
 	var resolved grammar.Text
@@ -146,7 +96,7 @@ func (c *candidate) resolvePronouns(text grammar.Text) grammar.Text {
 				replacement = addPossessive(replacement)
 			}
 		case word == "them" && (index > 1 || contactVerbs.Has(text[0].Word) || c.isRecipient(text, index)):
-			replacement = c.findReferent(document.KindOrganization, word)
+			replacement = c.findGroup(index > 1 && !contactVerbs.Has(text[0].Word) && text[index-1].Word != "to" && isObject)
 		case isObject && (word == "them" || endsPhrase && (word == "those" || word == "these" || word == "some" || word == "both")):
 			replacement = c.findAntecedent(true)
 		case isObject && (word == "it" || endsPhrase && (word == "that" || word == "this" || word == "one" || word == "more")):

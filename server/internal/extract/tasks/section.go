@@ -73,7 +73,7 @@ func (p *passage) isLabel() bool {
 func (p *passage) findInlineLabel(index int) document.Span {
 	for colon := index - 1; colon > 0; colon-- {
 		word := p.Words[colon]
-		isDash := grammar.IsSeparator(p.Tokens[colon]) && (word == "-" || word == "–" || word == "—") && colon <= 3
+		isDash := grammar.IsSeparator(p.Tokens[colon]) && (word == "-" || word == "–" || word == "—") && colon < maxLabelLength
 		if (word == ":" && p.Words[colon-1] != "re") || isDash {
 			return document.Span{Start: max(0, colon-2*maxLabelLength), End: colon}
 		}
@@ -92,7 +92,7 @@ func (p *passage) classifySection(span document.Span) string {
 	switch {
 	case cue.Class == sectionTodo && isOwned:
 		return string(document.KindPerson)
-	case cue.Class == sectionTodo && slices.Contains(words, "not") && !slices.Contains(words, "forget") && !slices.Contains(words, "urgent"):
+	case (cue.Class == sectionTodo || p.WordAt(span.Start) == "not") && slices.Contains(words, "not") && !slices.Contains(words, "forget") && !slices.Contains(words, "urgent"):
 		return "ideas"
 	case cue.Exists() && cue.Class != "done" && sectionCues.MatchBefore(words, len(words)).Class == sectionShopping:
 		return sectionShopping

@@ -1,6 +1,8 @@
 package tasks
 
 import (
+	"slices"
+
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/lexicon"
@@ -37,23 +39,47 @@ func (p *passage) findSubject(frame lexicon.Match) subject {
 	for position >= 0 && (grammar.Auxiliaries.Has(p.skeleton[position]) || p.skeleton[position] == "do" || p.skeleton[position] == "been") {
 		position--
 	}
+	// Only a third person "has promised to", whether or not its subject is found.
+	isThirdPerson := frame.Class != frameRequest && slices.ContainsFunc(p.skeleton[position+1:min(frame.Start+1, frame.End)], thirdPersonVerbs.Has)
 	if position < 0 {
 		return subject{class: subjectNone}
 	}
 	word := p.skeleton[position]
+	if p.isClauseBreak(position, frame) {
+		return subject{class: subjectNone, position: position + 1}
+	}
 	if word == "and" || word == "but" || word == "&" || word == "+" || word == "," {
 		inherited := p.findEarlierSubject(position)
 		inherited.position, inherited.isInherited = position+1, true
+		if isThirdPerson && inherited.class != subjectThing {
+			inherited.class = subjectOther
+		}
 		return inherited
 	}
 	found := p.classifySubject(position)
-	if word == ")" || (found.class == "word" && position == 0) {
+	if word == ")" || (found.class == "word" && (position == 0 || isThirdPerson && p.skeleton[position+1] == "has")) {
 		found.class = subjectOther
 	}
 	if found.class == subjectNone {
 		found.position = position + 1
 	}
 	return found
+}
+
+// isClauseBreak reports whether the word at position ends an earlier clause, and so is not the subject of frame:
+// "met Ana so will call", or the run-on "lunch with Ana need to call".
+func (p *passage) isClauseBreak(position int, frame lexicon.Match) bool {
+	index := p.tokenIndexes[position]
+	if grammar.SubjectPronouns.Has(p.Words[index]) && p.Words[index] != "it" {
+		return false
+	}
+	word, next := p.Words[index], p.skeleton[position+1]
+	if word == "," {
+		return frame.Class == frameObligation && !thirdPersonVerbs.Has(next)
+	}
+	isSingular := grammar.IsPerson(p.Sentence, index) || p.Tokens[index].Tag == "NN" || word == "him" || word == "her" || word == "it"
+	isMismatch := isSingular && (position < 2 || p.skeleton[position-1] != "and") && (next == "need" || next == "have") && frame.Class == frameObligation
+	return isMismatch || slices.Contains(p.Words[index:p.tokenIndexes[position+1]], "so")
 }
 
 func (p *passage) classifySubject(position int) subject {

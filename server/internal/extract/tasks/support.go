@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strings"
 
+	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/lexicon"
@@ -28,10 +29,12 @@ func (c *candidate) getSupport() string {
 		return supportStrong
 	case c.getConstruction() == constructionImperative || c.frame == frameAnd:
 		return c.getImperativeSupport()
-	case (bindingFrames.Has(c.frame) || c.IsSpeech() && c.frame == "offer" && c.hasDueDate()) && c.isOwnedBySpeaker():
+	case (bindingFrames.Has(c.frame) || c.IsSpeech() && c.frame == frameOffer && c.hasDueDate()) && c.isOwnedBySpeaker():
 		return supportStrong
-	case c.isOwnedBySpeaker() && (c.hasDueDate() || c.IsSpeech() && c.frame == "offer") && c.frame != frameInfinitive && c.frame != "negated" && c.frame != "past":
+	case c.isOwnedBySpeaker() && (c.hasDueDate() || c.IsSpeech() && c.frame == frameOffer) && c.frame != frameInfinitive && c.frame != frameNegated && c.frame != "past":
 		return supportWeak
+	case c.frame == frameInfinitive && c.isPendingObject():
+		return supportStrong
 	case c.frame == frameInfinitive && c.hasDueDate() && (c.subject.class == subjectThing || c.IsSpeech()):
 		return supportWeak
 	}
@@ -44,15 +47,15 @@ func (c *candidate) isOwnedBySpeaker() bool {
 	case "i", "we", subjectNone, "word":
 		return true
 	case "you", subjectOther:
-		return c.IsSpeech() || c.frame == frameRequest || c.frame == frameReminder || strings.Contains(c.frameText, " i ")
+		return c.IsSpeech() || (c.subject.class == "you" && bindingFrames.Has(c.frame) && c.frame != frameCommitment) || c.frame == frameRequest || c.frame == frameReminder || strings.Contains(c.frameText, " i ")
 	}
-	return c.frame == frameRequest || c.frame == frameReminder || c.frame == "ask" || ownFrames.Find(strings.Fields(c.frameText)).Exists()
+	return c.frame == frameRequest || c.frame == frameReminder || c.frame == frameAsk || c.followsTaskNoun() || ownFrames.Find(strings.Fields(c.frameText)).Exists()
 }
 
 // isDelivery reports whether c is the verb of "the contract has to go out".
 func (c *candidate) isDelivery() bool {
 	next := c.WordAt(c.head + 1)
-	return c.Words[c.head] == "go" && c.frame == "obligation" && c.subject.class != "i" && c.subject.class != "we" && c.subject.class != subjectNone && c.subject.person == nil && !c.subject.isInherited &&
+	return c.Words[c.head] == "go" && c.frame == frameObligation && c.subject.class != "i" && c.subject.class != "we" && c.subject.class != subjectNone && c.subject.person == nil && !c.subject.isInherited &&
 		(next == "out" || next == "to" || next == "back" || next == "in" || next == "off")
 }
 
@@ -63,7 +66,7 @@ func (p *passage) hasDeadline() bool {
 }
 
 func (c *candidate) hasDueDate() bool {
-	end := c.findTitleEnd(len(c.Words))
+	end := c.findClauseEnd()
 	return slices.ContainsFunc(c.dates, func(date duedate.Expression) bool {
 		return date.Role != duedate.RolePast && date.Role != duedate.RoleReference && date.Start <= end && date.End >= c.getLeadStart()-1
 	})
@@ -104,9 +107,11 @@ func (c *candidate) getNounSupport() string {
 	switch {
 	case c.frame == frameDue:
 		return supportNone
-	case c.frame == "owed" && c.frameText == "owe" && isWriter:
+	case c.frame == frameRemembered:
+		return supportWeak
+	case c.frame == frameOwed && c.frameText == "owe" && isWriter:
 		return supportStrong
-	case c.frame == "owed":
+	case c.frame == frameOwed:
 		if isWriter && c.hasDueDate() {
 			return supportStrong
 		}
@@ -124,8 +129,52 @@ func (c *candidate) getFragmentSupport() string {
 	switch {
 	case section == sectionTodo || (c.isListItem() && c.frame != frameDue && c.hasDeadline() && !slices.ContainsFunc(c.Tokens, grammar.IsPastForm)):
 		return supportStrong
-	case c.frame == frameDue || c.isListItem() && c.previous == nil && c.next == nil:
+	case c.isJotting() && !c.statesFact():
+		return supportStrong
+	case c.frame == frameDue:
 		return supportWeak
 	}
 	return supportNone
+}
+
+// followsTaskNoun reports whether the frame is the "is to" of "the next step is to".
+func (c *candidate) followsTaskNoun() bool {
+	return c.frame == frameObligation && verbFrames.MatchAt(c.skeleton, c.framePosition).Class == frameCopula
+}
+
+// isJotting reports whether p is one list item with nothing around it, which people write to get something done.
+func (p *passage) isJotting() bool {
+	return p.isListItem() && p.previous == nil && (p.next == nil || p.isSameBlock(p.next) && p.next.next == nil)
+}
+
+// statesFact reports whether a fragment is a bookmark, or says how something is or was: "sales up 4%", "slept badly", "no news".
+func (c *candidate) statesFact() bool {
+	end := c.findSeparator(c.head)
+	if slices.ContainsFunc(c.Tokens, document.Token.IsLink) {
+		return true
+	}
+	for index := c.head; index < end; index++ {
+		isPast := grammar.IsPastForm(c.Tokens[index]) && (index == c.head || !c.isBeforeNoun(index)) && c.NameAt(index) == nil
+		isOpinion := index == c.head && (statusWords.Has(c.Words[index]) || negations.Has(c.Words[index]))
+		if isPast || isOpinion || c.isStatusAt(index, end) {
+			return !complementVerbs.Has(c.Words[c.head])
+		}
+	}
+	return false
+}
+
+// isPendingObject reports whether c is the verb of "I have three essays to mark".
+func (c *candidate) isPendingObject() bool {
+	const maxObjectLength = 6
+	start := max(0, c.framePosition-maxObjectLength)
+	verb := possessionVerbs.Find(c.skeleton[start:c.framePosition])
+	if !verb.Exists() || start+verb.End == c.framePosition || !lexicon.IsActionVerb(c.getVerb()) {
+		return false
+	}
+	object, next := c.skeleton[start+verb.End:c.framePosition], c.describeNext()
+	isSimple := !slices.ContainsFunc(object, func(word string) bool {
+		return grammar.IsAbstractNoun(word) || negations.Has(word) || word == namePlaceholder || word == "lots" || grammar.IsFunctionWord(word) && !grammar.Determiners.Has(word)
+	})
+	hasNoObject := next == "end" || next == "date" || next == "for" || next == "before" || next == "and" || grammar.Particles.Has(next)
+	return isSimple && hasNoObject && (start+verb.Start == 0 || c.classifySubject(start+verb.Start-1).class != subjectOther)
 }

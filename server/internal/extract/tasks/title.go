@@ -7,7 +7,6 @@ import (
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
-	"daymark/server/internal/extract/lexicon"
 )
 
 // copyText returns span without its due dates, urgency cues and fillers.
@@ -64,7 +63,7 @@ func trimTitle(text grammar.Text) grammar.Text {
 			words[index] = piece.Word
 		}
 		switch filler := trailingFillers.MatchBefore(words, len(words)); {
-		case filler.Exists() && filler.Start > 0:
+		case filler.Exists() && filler.Start > 0 && (words[filler.Start-1] != "is" && words[filler.Start-1] != "are" || filler.End-filler.Start > 1):
 			text = text[:filler.Start]
 		case len(text) > 1 && danglingWords.Has(words[len(words)-1]) && !(len(text) == 2 && words[1] == "that"):
 			text = text[:len(text)-1]
@@ -89,17 +88,26 @@ func (c *candidate) fillObject(text grammar.Text) grammar.Text {
 		return slices.Concat(grammar.Text{grammar.NewWord("send")}, c.copySubject(), text[1:])
 	case c.frame == frameNeeded || (c.frame == frameInfinitive && (len(text) == objectIndex || text[1].Word == "for")):
 		return slices.Insert(text, objectIndex, c.copySubject()...)
+	case c.followsTopic() && personPhrases[phrase] == "" && (len(text) == objectIndex || text[1].Word == "with" && !phrasalVerbs.MatchAt(c.Words, c.head).Exists()):
+		return slices.Insert(text, objectIndex, lowercaseStart(trimTitle(c.copyText(c.findInlineLabel(c.head))))...)
 	case len(text) > objectIndex:
 		return text
-	case c.findInlineLabel(c.head).End == c.head-1 && c.head > 2 && !c.hasFiniteVerb(document.Span{End: c.head}) && personPhrases[phrase] == "":
-		return slices.Insert(text, objectIndex, lowercaseStart(trimTitle(c.copyText(c.findInlineLabel(c.head))))...)
 	case personPhrases[phrase] != "":
 		if person := c.findReferent(document.KindPerson, ""); person != nil {
 			return slices.Concat(grammar.Text{grammar.NewWord(personPhrases[phrase])}, person)
 		}
 		return text
 	}
+	if intransitiveVerbs.Has(text[0].Word) {
+		return text
+	}
 	return slices.Insert(text, objectIndex, c.findAntecedent(false)...)
+}
+
+// followsTopic reports whether the head comes directly after a label that names its object: "Q4 report: finish".
+func (c *candidate) followsTopic() bool {
+	label := c.findInlineLabel(c.head)
+	return label.End == c.head-1 && label.Length() > 1 && !c.hasFiniteVerb(label) && c.classifySection(label) != sectionTodo
 }
 
 // copySubject returns the words of the clause before the frame, or what they stand for.
@@ -107,6 +115,9 @@ func (c *candidate) copySubject() grammar.Text {
 	const maxSubjectLength = 8
 	end := c.tokenIndexes[min(c.subject.position+1, c.framePosition)]
 	span := document.Span{Start: adverbs.SkipForward(c.Words, grammar.FindClauseStart(c.Sentence, end)), End: end}
+	if verb := possessionVerbs.Find(c.Words[span.Start:max(span.Start, end)]); verb.Exists() {
+		span.Start += verb.End
+	}
 	if span.Length() <= 0 || span.Length() > maxSubjectLength || c.hasFiniteVerb(span) || grammar.IsFunctionWord(c.Words[end-1]) {
 		return c.findAntecedent(false)
 	}
@@ -122,71 +133,15 @@ func lowercaseStart(text grammar.Text) grammar.Text {
 	return text
 }
 
-// buildNounTitle words "owe Ana the deck" and "Ana needs the deck" as sending it, and "need a deck" as getting it.
-func (c *candidate) buildNounTitle(end int) grammar.Text {
-	if c.frame == frameDue {
-		return addImpliedVerb(c.findAntecedent(false), "Finish")
-	}
-	object := trimTitle(c.copyText(document.Span{Start: c.head + 1, End: end}))
-	if len(object) == 0 {
-		return nil
-	}
-	if c.frame != frameRequested {
-		if slices.ContainsFunc(object, func(piece grammar.Piece) bool { return piece.Word == "$" || piece.Word == "£" || piece.Word == "€" }) {
-			return slices.Insert(object, 0, grammar.NewWord("pay"))
-		}
-		return slices.Insert(object, 0, grammar.NewWord("send"))
-	}
-	if c.subject.class != subjectOther {
-		return slices.Insert(object, 0, grammar.NewWord("get"))
-	}
-	if from := slices.IndexFunc(object, func(piece grammar.Piece) bool { return piece.Word == "from" }); from > 0 {
-		object = object[:from]
-	}
-	recipient := c.findReferent(document.KindPerson, c.skeleton[c.subject.position])
-	if name := c.NameAt(c.tokenIndexes[c.subject.position]); name != nil {
-		recipient = grammar.Text{grammar.NewName(name.Entity)}
-	}
-	if recipient != nil {
-		object = slices.Concat(dropArticle(object), grammar.Text{grammar.NewWord("to")}, recipient)
-	}
-	return slices.Insert(object, 0, grammar.NewWord("send"))
-}
-
-func (c *candidate) buildFragmentTitle(end int) grammar.Text {
-	text := trimTitle(c.copyText(document.Span{Start: c.head, End: end}))
-	switch {
-	case c.Block.Kind == document.BlockCheckbox && c.getSection(c.head) != sectionShopping:
-		return text
-	case c.frame == frameDue:
-		return addImpliedVerb(dropArticle(text), "Finish")
-	case c.hasDeadline() && len(text) > 0 && impliedVerbs.Has(text[len(text)-1].Word) && !lexicon.IsActionVerb(text[0].Word):
-		return addImpliedVerb(text, "Finish")
-	case c.getSection(c.head) == sectionShopping:
-		return addImpliedVerb(text, "Buy")
-	}
-	return text
-}
-
-// addImpliedVerb puts the verb that suits object before it, or defaultVerb.
-func addImpliedVerb(object grammar.Text, defaultVerb string) grammar.Text {
-	if len(object) == 0 {
-		return nil
-	}
-	verb := defaultVerb
-	if implied := impliedVerbs.GetClass(object[len(object)-1].Word); implied != "" && defaultVerb != "Buy" {
-		verb = implied
-	}
-	return slices.Concat(grammar.Text{grammar.NewWord(verb)}, lowercaseStart(object))
-}
-
-// polishTitle spells out "re" and "@".
+// polishTitle spells out "re" and "@", and drops the participle in "sign the signed form".
 func polishTitle(text grammar.Text) grammar.Text {
 	var polished grammar.Text
 	for index, piece := range text {
 		switch {
 		case piece.Word == "re":
 			piece = grammar.NewWord("about")
+		case index > 0 && index < 3 && index+1 < len(text) && grammar.IsPastForm(piece.Token) && piece.BaseVerb == text[0].Word:
+			continue
 		case piece.Word == ":" && text.WordAt(index-1) == "re":
 			continue
 		case piece.Word == "@" && index+1 < len(text) && text[index+1].HasSpaceBefore:

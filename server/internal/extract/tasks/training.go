@@ -40,7 +40,7 @@ func BuildExamples(parsed *document.Document, today time.Time, titles []string) 
 		if c.isRedundant() || (isAmbiguous[c] && !isPositive[c]) {
 			continue
 		}
-		examples = append(examples, linear.Example{Features: c.buildFeatures(), IsPositive: isPositive[c]})
+		examples = append(examples, linear.Example{Features: c.buildFeatures(c.getSupport(), c.listObjections()), IsPositive: isPositive[c]})
 		c.isTask = isPositive[c]
 	}
 	return examples
@@ -49,7 +49,7 @@ func BuildExamples(parsed *document.Document, today time.Time, titles []string) 
 // scoreAlignment returns the similarity of c's wording to title, with a bonus for the same verb.
 func (c *candidate) scoreAlignment(title string) float64 {
 	const sameVerbBonus, verblessPenalty = 0.4, 0.1
-	text := c.buildTitle(c.findTitleEnd(len(c.Words)))
+	text := c.buildTitle(c.findClauseEnd())
 	if len(text) == 0 || c.isRedundant() {
 		return 0
 	}

@@ -65,8 +65,8 @@ func (c *candidate) findTaskUrgency(area scope) Urgency {
 		}
 	}
 	const maxRemarkLength = 8
-	for _, neighbor := range append(c.listNeighbors(), c.introduction, c.heading) {
-		if neighbor == nil || len(neighbor.urgencyCues) == 0 {
+	for _, neighbor := range append(c.listNeighbors(), c.findSpokenLeadIn(), c.introduction, c.heading) {
+		if neighbor == nil || len(neighbor.urgencyCues) == 0 || (c.IsSpeech() && neighbor.Index > c.Index+1 && neighbor.classifyReply() == "") {
 			continue
 		}
 		isExclamation := strings.Contains(neighbor.Words[neighbor.urgencyCues[0].Start], "!")
