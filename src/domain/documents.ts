@@ -36,3 +36,7 @@ export function findWebLink(text: string): string | null {
 export function isImageType(mimeType = ''): boolean {
   return /^image\/(jpeg|png|webp|gif|bmp)$/.test(mimeType);
 }
+
+export function isHeicType(mimeType = ''): boolean {
+  return /^image\/hei[cf]$/.test(mimeType);
+}

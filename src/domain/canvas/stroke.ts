@@ -72,6 +72,17 @@ export function getUnionBounds(strokes: readonly StrokeShape[]): Bounds {
   }));
 }
 
+/** The rectangle around `strokes`, which is not empty, with a margin. */
+export function getCropRectangle(strokes: readonly StrokeShape[]) {
+  const { left, top, right, bottom } = getUnionBounds(strokes);
+  return {
+    x: left - PAGE_MARGIN,
+    y: top - PAGE_MARGIN,
+    width: right - left + 2 * PAGE_MARGIN,
+    height: bottom - top + 2 * PAGE_MARGIN,
+  };
+}
+
 /** The width of the page up to its rightmost stroke, with a margin. */
 export function getUsedWidth(strokes: readonly StrokeShape[]) {
   const right = strokes.length > 0 ? getUnionBounds(strokes).right : PAGE_WIDTH;

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import Svg from 'react-native-svg';
-import { getUnionBounds, PAGE_MARGIN } from '../../domain/canvas/stroke';
+import { getCropRectangle } from '../../domain/canvas/stroke';
 import { compareDrawingOrder, groupIntoTiles } from '../../domain/canvas/tiles';
 import { useIndexedRecords } from '../../store';
 import { StrokePath } from './StrokePath';
@@ -27,15 +27,9 @@ export function CanvasPreview({ documentId, maxStrokeCount }: Props) {
   if (strokes.length === 0) {
     return null;
   }
-  const { left, top, right, bottom } = getUnionBounds(strokes);
-  const viewBox = [
-    left - PAGE_MARGIN,
-    top - PAGE_MARGIN,
-    right - left + 2 * PAGE_MARGIN,
-    bottom - top + 2 * PAGE_MARGIN,
-  ];
+  const { x, y, width, height } = getCropRectangle(strokes);
   return (
-    <Svg width="100%" height="100%" viewBox={viewBox.join(' ')}>
+    <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>
       {strokes.map(stroke => (
         <StrokePath key={stroke.id} stroke={stroke} />
       ))}

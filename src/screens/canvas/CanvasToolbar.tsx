@@ -6,11 +6,8 @@ import type { StrokeColor } from '../../api';
 import { Icon, SpringPressable, type IconName } from '../../components';
 import type { CanvasEditor, CanvasTool } from '../../domain/canvas/editor';
 import { createStyleHook, useTheme } from '../../theme';
-import {
-  documentSizes,
-  highlighterColors,
-  strokeColors,
-} from '../../theme/documentTokens';
+import { documentSizes } from '../../theme/documentTokens';
+import { getStrokeFill } from './strokeFill';
 
 const TOOLS: { tool: CanvasTool; icon: IconName }[] = [
   { tool: 'pen', icon: 'fountain-pen' },
@@ -52,9 +49,10 @@ export function CanvasToolbar({ editor }: { editor: CanvasEditor }) {
     tool === 'pen' || tool === 'highlighter' ? byTool[tool] : null,
   );
   const getSwatchColor = (color: StrokeColor) =>
-    currentTool === 'highlighter'
-      ? highlighterColors[color]
-      : colors[strokeColors[color]];
+    getStrokeFill(
+      { tool: currentTool === 'highlighter' ? 'highlighter' : 'pen', color },
+      colors,
+    ).fill;
 
   return (
     <View style={styles.toolbar}>

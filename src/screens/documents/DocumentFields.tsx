@@ -14,19 +14,19 @@ import {
   MAX_DOCUMENT_TITLE_LENGTH,
 } from '../../domain/documents';
 import { useAutosavedText } from '../../hooks/useAutosavedText';
-import { useWorkspace } from '../../store';
+import { useWorkspace, type Actions } from '../../store';
 import { createStyleHook } from '../../theme';
 import { documentSizes } from '../../theme/documentTokens';
 
 /** A text input lays out all of its text, so a long document opens as an excerpt. */
 const EXCERPT_LENGTH = 10_000;
 
-function useFieldSaver(id: string, field: 'title' | 'text') {
+/** Returns a function that updates the document, unless it has been deleted meanwhile. */
+function useUpdateDocument(id: string) {
   const { actions, tables } = useWorkspace();
-  return (value: string) => {
-    const record = tables.documents.get(id);
-    if (record && record[field] !== value) {
-      actions.updateDocument(id, { [field]: value });
+  return (fields: Parameters<Actions['updateDocument']>[1]) => {
+    if (tables.documents.get(id)) {
+      actions.updateDocument(id, fields);
     }
   };
 }
@@ -35,10 +35,13 @@ function useFieldSaver(id: string, field: 'title' | 'text') {
 export function DocumentTitle({ record }: { record: Document }) {
   const styles = useStyles();
   const { t } = useTranslation('documents');
-  const saveTitle = useFieldSaver(record.id, 'title');
-  const inputProps = useAutosavedText(record.title, text =>
-    saveTitle(collapseWhitespace(text) || record.title),
-  );
+  const updateDocument = useUpdateDocument(record.id);
+  const inputProps = useAutosavedText(record.title, text => {
+    const title = collapseWhitespace(text);
+    if (title !== '' && title !== record.title) {
+      updateDocument({ title });
+    }
+  });
   return (
     <BareTextInput
       {...inputProps}
@@ -59,8 +62,12 @@ export function DocumentText({ record }: { record: Document }) {
   const styles = useStyles();
   const { t } = useTranslation('documents');
   const [isExpanded, setIsExpanded] = useState(false);
-  const saveText = useFieldSaver(record.id, 'text');
-  const inputProps = useAutosavedText(record.text, saveText);
+  const updateDocument = useUpdateDocument(record.id);
+  const inputProps = useAutosavedText(record.text, (text, baseText) => {
+    if (text !== baseText) {
+      updateDocument({ text, baseText });
+    }
+  });
 
   if (!isExpanded && record.text.length > EXCERPT_LENGTH) {
     return (

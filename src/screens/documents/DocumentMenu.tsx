@@ -9,6 +9,7 @@ import {
 } from '../../components';
 import { usePlatform } from '../../platform';
 import { useActions } from '../../store';
+import { useSaveCanvasImage } from '../canvas/useSaveCanvasImage';
 import type { DocumentState } from './useDocumentState';
 import { useSaveCopy } from './useSaveCopy';
 
@@ -20,13 +21,14 @@ interface Props {
 }
 
 export function DocumentMenu({ record, file, isOpen, onClose }: Props) {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation(['documents', 'canvas', 'common']);
   const { sharing } = usePlatform();
   const actions = useActions();
   const { close } = useScreenFrame();
   const confirm = useConfirm();
   const { id, title, text } = record;
   const saveCopy = useSaveCopy(id);
+  const saveCanvasImage = useSaveCanvasImage(record);
 
   async function deleteDocument() {
     const isConfirmed = await confirm({
@@ -59,6 +61,13 @@ export function DocumentMenu({ record, file, isOpen, onClose }: Props) {
       icon: 'tray-arrow-down',
       label: t('saveCopy'),
       onPress: () => saveCopy(file),
+    });
+  }
+  if (record.kind === 'canvas') {
+    menuActions.push({
+      icon: 'tray-arrow-down',
+      label: t('canvas:saveImage'),
+      onPress: saveCanvasImage,
     });
   }
   menuActions.push({

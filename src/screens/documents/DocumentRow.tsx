@@ -3,6 +3,7 @@ import type { Document } from '../../api';
 import { ListRow, Text } from '../../components';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { collapseWhitespace } from '../../domain/collapseWhitespace';
+import { findWebLink, getTitleFromText } from '../../domain/documents';
 import { formatRelativeDay } from '../../i18n/formatDate';
 import { DocumentThumbnail } from './DocumentThumbnail';
 import { useDocumentState } from './useDocumentState';
@@ -24,8 +25,12 @@ interface Props {
   onOpen: (id: string) => void;
 }
 
+/** The start of the text, without what the title repeats. */
 function getExcerpt({ title, text }: Document) {
   const start = collapseWhitespace(text.slice(0, EXCERPT_LENGTH));
+  if (findWebLink(start) === start && getTitleFromText(start) === title) {
+    return '';
+  }
   return start.startsWith(title) ? start.slice(title.length).trim() : start;
 }
 

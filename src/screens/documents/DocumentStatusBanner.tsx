@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Document } from '../../api';
 import { Banner, ProgressBar } from '../../components';
+import { isHeicType } from '../../domain/documents';
 import { useActions } from '../../store';
 import type { DocumentState } from './useDocumentState';
 
@@ -64,8 +65,13 @@ export function DocumentStatusBanner({ record, state }: Props) {
       );
     }
     case 'unread': {
-      const failure = record.failure ?? 'processing_error';
-      const canRetry = failure === 'processing_error';
+      const isUnreadHeic =
+        record.failure === 'unsupported_type' &&
+        isHeicType(record.file?.mimeType);
+      const failure = isUnreadHeic
+        ? 'heic'
+        : record.failure ?? 'processing_error';
+      const canRetry = failure === 'processing_error' || isUnreadHeic;
       return (
         <Banner
           tone="warning"

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDocument, buildTask } from '../../../test/builders';
+import { buildHandwriting } from '../../../test/handwriting';
 import { renderScreen } from '../../../test/renderScreen';
 import type { Document } from '../../api';
 import { ActionMenu, Button } from '../../components';
@@ -79,6 +80,66 @@ describe('detail', () => {
     unmount();
 
     expect(workspace.tables.documents.get(ID)?.text).toBe('New');
+  });
+
+  test('each save of the text says what the input showed before it', async () => {
+    const { workspace, controls } = await renderDetail({ text: '' });
+    const updateDocument = jest.spyOn(workspace.actions, 'updateDocument');
+    fireEvent.changeText(screen.getByLabelText('Text'), 'Mine');
+    act(() =>
+      workspace.actions.updateDocument(ID, { text: 'Read from the file' }),
+    );
+    updateDocument.mockClear();
+
+    act(() => controls.setAppStatus('background'));
+    fireEvent.changeText(screen.getByLabelText('Text'), 'Mine too');
+    fireEvent(screen.getByLabelText('Text'), 'blur');
+
+    expect(updateDocument.mock.calls).toEqual([
+      [ID, { text: 'Mine', baseText: '' }],
+      [ID, { text: 'Mine too', baseText: 'Mine' }],
+    ]);
+  });
+
+  test('an unread HEIC photo names its format', async () => {
+    await renderDetail({
+      processState: 'failed',
+      failure: 'unsupported_type',
+      file: {
+        name: 'IMG_1.heic',
+        mimeType: 'image/heic',
+        byteCount: 100,
+        hasThumbnail: false,
+      },
+    });
+
+    expect(screen.getByText(/HEIC format/)).toBeTruthy();
+    expect(screen.getByText('Try again')).toBeTruthy();
+  });
+
+  test('a canvas is saved as an SVG image', async () => {
+    const { platform } = await renderScreen(
+      <DocumentDetail documentId={ID} />,
+      {
+        records: {
+          documents: [buildDocument({ id: ID, kind: 'canvas', title: 'Plan' })],
+          strokes: buildHandwriting(2).map(stroke => ({
+            ...stroke,
+            documentId: ID,
+          })),
+        },
+      },
+    );
+    const writeText = jest.spyOn(platform.files, 'writeText');
+    const saveCopy = jest.spyOn(platform.files, 'saveCopy');
+    fireEvent.press(screen.getByLabelText('More'));
+
+    fireEvent.press(await screen.findByText('Save as image'));
+
+    await waitFor(() =>
+      expect(saveCopy.mock.calls).toMatchObject([[{ name: 'Plan.svg' }]]),
+    );
+    expect(writeText.mock.calls[0][1].match(/<path /g)).toHaveLength(2);
   });
 
   test('an emptied title keeps the saved one', async () => {
