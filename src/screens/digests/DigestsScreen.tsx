@@ -112,7 +112,12 @@ export function DigestsScreen({ navigation }: StackScreenProps<'Digests'>) {
           }
         />
         <Sheet isOpen={isFormOpen} onClose={() => setIsFormOpen(false)}>
-          <NewDigestForm onGenerate={generateDigest} />
+          <NewDigestForm
+            remainingCount={
+              allowance?.limit ? allowance.limit - allowance.used : null
+            }
+            onGenerate={generateDigest}
+          />
         </Sheet>
       </Screen>
     </SplitView>

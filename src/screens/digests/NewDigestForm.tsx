@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Banner,
   Chip,
@@ -23,10 +24,14 @@ import { useToday } from '../../hooks/useToday';
 import { useHasNote } from '../note/useHasNote';
 import { formatRange } from './formatDigest';
 
-type Props = { onGenerate: (range: DateRange) => void };
+type Props = {
+  /** Digests left this month; null without a limit. */
+  remainingCount: number | null;
+  onGenerate: (range: DateRange) => void;
+};
 
 /** Picks a preset, or any range with two taps on the calendar. */
-export function NewDigestForm({ onGenerate }: Props) {
+export function NewDigestForm({ remainingCount, onGenerate }: Props) {
   const { t } = useTranslation('digests');
   const today = useToday();
   const hasNote = useHasNote();
@@ -81,15 +86,17 @@ export function NewDigestForm({ onGenerate }: Props) {
         onSelect={selectDate}
       />
       {isValid ? (
-        <Text
-          variant="callout"
-          color="secondary"
-          align="center"
-          aria-live="polite"
-        >
-          {formatRange(range)} ·{' '}
-          {isPickingEnd ? t('pickEnd') : t('dayCount', { count: dayCount })}
-        </Text>
+        <View>
+          <Text variant="calloutStrong" align="center" aria-live="polite">
+            {formatRange(range)} ·{' '}
+            {isPickingEnd ? t('pickEnd') : t('dayCount', { count: dayCount })}
+          </Text>
+          {!!remainingCount && (
+            <Text variant="metadata" color="muted" align="center">
+              {t('remaining', { count: remainingCount })}
+            </Text>
+          )}
+        </View>
       ) : (
         <Banner
           tone="danger"

@@ -7,6 +7,7 @@ import { getToday } from '../../domain/calendarDate';
 import type { DateRange } from '../../domain/digestRange';
 import { i18n } from '../../i18n';
 import { formatDate } from '../../i18n/formatDate';
+import { formatLength } from '../../i18n/formatLength';
 
 const t = i18n.getFixedT(null, 'digests');
 
@@ -39,9 +40,9 @@ export function formatMeetingDetails({
   date,
   durationSec,
 }: DigestMeeting): string {
-  return `${formatDate(date, 'weekdayDayMonth')} · ${t('minuteCount', {
-    count: Math.ceil(durationSec / 60),
-  })}`;
+  return `${formatDate(date, 'weekdayDayMonth')} · ${formatLength(
+    durationSec,
+  )}`;
 }
 
 function formatItem(text: string, detail?: string): string {

@@ -21,6 +21,8 @@ export const MeetingRow = memo(({ meeting, isSelected, onOpen }: Props) => {
   const state = useMeetingState(meeting);
   const taskCount = useIndexedRecords('tasks', 'sourceId', meeting.id).length;
   const { icon, tone } = STATE_APPEARANCE[state.kind];
+  // A tone's colour has too little contrast on a selected row.
+  const stateColor = isSelected ? 'secondary' : tones[tone].foreground;
   const excerpt =
     state.kind === 'failed'
       ? t(`problems.${state.problem}.title`)
@@ -35,7 +37,7 @@ export const MeetingRow = memo(({ meeting, isSelected, onOpen }: Props) => {
           {`${formatTiming(meeting)} · `}
           <Text
             variant={tone === 'neutral' ? 'metadata' : 'metadataStrong'}
-            color={tone === 'neutral' ? 'muted' : tones[tone].foreground}
+            color={tone === 'neutral' ? 'muted' : stateColor}
           >
             {formatState(state)}
           </Text>

@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components';
+import { showToast, useConfirm } from '../../components';
 import { MAX_AUDIO_HOURS } from '../../domain/meeting';
 import { usePlatform } from '../../platform';
 import { useAppStore } from '../../store';
@@ -9,18 +10,30 @@ import { useRecordingController } from './useRecording';
 
 /** Recovers interrupted recordings, and ends one that is too long or has lost its account. */
 export function MeetingsBackground() {
-  const { t } = useTranslation('meetings');
+  const { t } = useTranslation(['meetings', 'common']);
+  const navigation = useNavigation();
+  const confirm = useConfirm();
   const { recorder } = usePlatform();
   const { session } = useAppStore();
   const controller = useRecordingController();
 
+  // A dialog, because a user who misses a toast believes that the recording goes on.
+  const reportRecovery = useEffectEvent(async ([meetingId]: string[]) => {
+    if (
+      meetingId &&
+      (await confirm({
+        title: t('recovered.title'),
+        message: t('recovered.message'),
+        confirmLabel: t('recovered.open'),
+        cancelLabel: t('common:dismiss'),
+      }))
+    ) {
+      navigation.navigate('MeetingDetail', { meetingId });
+    }
+  });
   useEffect(() => {
-    controller.recover().then(count => {
-      if (count > 0) {
-        showToast({ message: t('recorder.recovered', { count }) });
-      }
-    }, console.error);
-  }, [controller, t]);
+    controller.recover().then(ids => reportRecovery(ids), console.error);
+  }, [controller]);
 
   useEffect(
     () =>

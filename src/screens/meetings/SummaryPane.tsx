@@ -64,17 +64,6 @@ export function SummaryPane({
           help={t(`${emptyKey}.help`)}
         />
       )}
-      {summary.length > 0 && (
-        <DetailCard>
-          {summary.map((topic, index) => (
-            <SummaryTopic
-              key={index}
-              topic={topic}
-              onOpenEvidence={onOpenEvidence}
-            />
-          ))}
-        </DetailCard>
-      )}
       {agreements.length > 0 && (
         <DetailCard caption={t('sections.agreements')}>
           {agreements.map((agreement, index) => (
@@ -93,6 +82,17 @@ export function SummaryPane({
             <MeetingTaskRow
               key={task.id}
               task={task}
+              onOpenEvidence={onOpenEvidence}
+            />
+          ))}
+        </DetailCard>
+      )}
+      {summary.length > 0 && (
+        <DetailCard caption={t('sections.topics')}>
+          {summary.map((topic, index) => (
+            <SummaryTopic
+              key={index}
+              topic={topic}
               onOpenEvidence={onOpenEvidence}
             />
           ))}

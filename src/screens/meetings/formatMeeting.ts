@@ -4,21 +4,9 @@ import type { MeetingState } from '../../domain/meetingState';
 import { convertNoteToText } from '../../domain/noteHtml';
 import { i18n } from '../../i18n';
 import { formatDate } from '../../i18n/formatDate';
+import { formatLength } from '../../i18n/formatLength';
 
 const t = i18n.getFixedT(null, 'meetings');
-
-/** "45 s", "32 min" or "1 h 5 min". */
-function formatLength(seconds: number): string {
-  const totalMinutes = Math.round(seconds / 60);
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  if (seconds < 60) {
-    return t('duration.seconds', { seconds });
-  }
-  return hours > 0
-    ? t('duration.hours', { hours, minutes })
-    : t('duration.minutes', { minutes });
-}
 
 /** The start time, and the length once it is known. */
 export function formatTiming({ startedAt, durationSec }: Meeting): string {

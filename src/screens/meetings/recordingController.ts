@@ -30,7 +30,7 @@ export function createRecordingController(
   const getPath = (id: string) => `${directory}/${id}.${RECORDING_EXTENSION}`;
   const getTimestamp = () => new Date(clock.getNow()).toISOString();
 
-  /** Gives a finished file to the upload queue, under a new meeting if its own is gone. */
+  /** Gives a finished file to the upload queue, under a new meeting if its own is gone. Resolves to that meeting's id. */
   async function submitRecording(recordedId: string, durationMs: number) {
     const path = getPath(recordedId);
     const byteCount = (await files.getByteCount(path)) ?? 0;
@@ -49,6 +49,7 @@ export function createRecordingController(
       mimeType: RECORDING_MIME_TYPE,
       byteCount,
     });
+    return meetingId;
   }
 
   async function start() {
@@ -71,7 +72,7 @@ export function createRecordingController(
   }
 
   async function finish(
-    handleFile: (meetingId: string, durationMs: number) => Promise<void>,
+    handleFile: (meetingId: string, durationMs: number) => Promise<unknown>,
   ) {
     const { meetingId } = store.getState();
     if (meetingId !== null) {
@@ -98,11 +99,11 @@ export function createRecordingController(
       );
   }
 
-  async function recover() {
+  async function recover(): Promise<string[]> {
     const activeId = store.getState().meetingId;
     const ids = (await listUnclaimedIds()).filter(id => id !== activeId);
     if (ids.length === 0) {
-      return 0;
+      return [];
     }
     await tables.meetings.whenHydrated();
     // Android can destroy the activity while its service goes on recording.
@@ -111,18 +112,17 @@ export function createRecordingController(
       ids.sort((left, right) => compareText(getStart(left), getStart(right)));
       store.setState({ meetingId: ids.pop() });
     }
-    let recoveredCount = 0;
+    const recoveredIds = [];
     for (const id of ids) {
       const isEmpty = !(await files.getByteCount(getPath(id)));
       const meeting = tables.meetings.get(id);
       if (meeting ? meeting.hasAudio : isEmpty) {
         await files.remove(getPath(id));
       } else {
-        await submitRecording(id, 0);
-        recoveredCount += 1;
+        recoveredIds.push(await submitRecording(id, 0));
       }
     }
-    return recoveredCount;
+    return recoveredIds;
   }
 
   return {
@@ -131,7 +131,7 @@ export function createRecordingController(
     start: () => enqueue(start),
     stop: () => enqueue(() => finish(submitRecording)),
     discard: () => enqueue(() => finish(deleteRecording)),
-    /** Uploads what a killed app left behind, and resolves to the number of recordings. */
+    /** Uploads what a killed app left behind, and resolves to the ids of their meetings. */
     recover: () => enqueue(recover),
   };
 }

@@ -30,7 +30,7 @@ export function AccountSettingsScreen() {
   return (
     <Screen title={t('settings.account')}>
       <ScrollContent>
-        <SettingsGroup>
+        <SettingsGroup footer={paidUntil}>
           <SettingsRow
             icon="email-outline"
             label={t('account.email')}
@@ -40,7 +40,6 @@ export function AccountSettingsScreen() {
             icon="star-outline"
             label={t('account.plan')}
             value={t(`plans.${plan}`)}
-            description={paidUntil}
             onPress={() => navigate('Paywall')}
           />
           {isPaid && (
