@@ -102,7 +102,7 @@ test('Autocomplete: "Har" offers Harbor, and selecting it inserts a link', async
   ).toBeVisible();
 });
 
-test('open suggestions take no key, and @ creates an entity', async ({
+test('Enter after a capitalised word stays a new line, and @ creates an entity', async ({
   page,
   account,
 }) => {
@@ -118,6 +118,35 @@ test('open suggestions take no key, and @ creates an entity', async ({
   expect((await account.getChanges()).entities).toContainEqual(
     expect.objectContaining({ name: 'Nia Cole', kind: 'person' }),
   );
+});
+
+test('a hardware keyboard selects, creates and dismisses suggestions', async ({
+  page,
+  account,
+}) => {
+  await account.createEntity('project', 'Harbor');
+  await account.createEntity('person', 'Nia Cole');
+  await signIn(page, account);
+  const suggestions = page.getByRole('group', { name: 'Suggestions' });
+  const highlighted = suggestions.getByTestId('highlighted-suggestion');
+
+  await typeInNote(page, '@Harbor');
+  await expect(suggestions).toHaveText(/Harbor$/);
+  await expect(highlighted).toBeVisible();
+  await page.keyboard.type('\nby @Nia');
+  await expect(getButton(page, 'New person: Nia')).toBeVisible();
+  await expect(highlighted).toContainText('Nia Cole');
+  await page.keyboard.press('ArrowDown');
+  await expect(highlighted).toContainText('New person');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type(', @Harbor');
+  await expect(suggestions).toHaveText(/Harbor$/);
+  await expect(highlighted).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  await expect(suggestions).toBeHidden();
+  await expectSavedText(account, 'Harbor by Nia, @Harbor');
+  await expect(getEditor(page).getByRole('link')).toHaveText(['Harbor', 'Nia']);
 });
 
 test('the first-run example gives a task and an underline that opens its page', async ({

@@ -118,6 +118,18 @@ describe('saving', () => {
 
     expect(harness.html).toHaveLength(length - 1);
   });
+
+  test('a box can be unchecked in a note past the size limit', () => {
+    const harness = new EditorHarness(
+      `<ul data-type="taskList"><li data-type="taskItem" data-checked="true"><p>${'x'.repeat(
+        MAX_NOTE_HTML_LENGTH,
+      )}</p></li></ul>`,
+    );
+
+    document.querySelector('input')?.click();
+
+    expect(harness.html.includes('data-checked="false"')).toBe(true);
+  });
 });
 
 describe('a killed page', () => {

@@ -14,7 +14,8 @@ import {
   setAnnotations,
 } from './extensions/annotations';
 import { addPointerHandlers } from './pointerHandling';
-import { getEditorStatus } from './selectionState';
+import { getSelectionStatus } from './selectionState';
+import { SuggestionKeys } from './SuggestionKeys';
 
 /** ProseMirror reads the committed text 20 ms after `compositionend`. */
 const COMPOSITION_SETTLE_MS = 40;
@@ -23,6 +24,7 @@ const COMPOSITION_SETTLE_MS = 40;
 export class EditorPage {
   readonly editor: Editor;
   private readonly sync: DocumentSync;
+  private readonly suggestionKeys: SuggestionKeys;
   private readonly placeholder = document.createElement('div');
   private labels: PageConfiguration['labels'] | null = null;
   private deferredAnnotations: Annotations | null = null;
@@ -41,11 +43,20 @@ export class EditorPage {
       onSizeLimitReached: () => send({ type: 'sizeLimitReached' }),
     });
     this.sync = new DocumentSync(this.editor, send);
+    this.suggestionKeys = new SuggestionKeys(this.editor, {
+      onSelect: suggestion => send({ type: 'suggestionSelected', suggestion }),
+      onStatusChange: () => this.reportStatus(),
+    });
 
     this.editor.on('transaction', () => this.reportStatus());
     this.editor.on('update', () => this.updatePlaceholder());
     this.editor.view.dom.addEventListener('compositionend', () =>
       setTimeout(() => this.finishComposition(), COMPOSITION_SETTLE_MS),
+    );
+    scroller.addEventListener(
+      'keydown',
+      event => this.suggestionKeys.handleKeyDown(event),
+      { capture: true },
     );
     addPointerHandlers(scroller, this.editor, send);
   }
@@ -68,6 +79,8 @@ export class EditorPage {
         return editor.isEditable && setLink(editor, message.href);
       case 'insertMention':
         return editor.isEditable && insertMention(editor, message);
+      case 'suggest':
+        return this.suggestionKeys.setList(message.list);
       case 'reveal':
         return this.revealBlock(message.blockId);
     }
@@ -149,6 +162,12 @@ export class EditorPage {
   }
 
   private reportStatus() {
-    this.send({ type: 'status', status: getEditorStatus(this.editor) });
+    this.send({
+      type: 'status',
+      status: {
+        ...getSelectionStatus(this.editor),
+        ...this.suggestionKeys.status,
+      },
+    });
   }
 }

@@ -18,6 +18,11 @@ function createIconUrl(path: string, color: string): string {
   return `url("data:image/svg+xml,${encodeURIComponent(svg)}")`;
 }
 
+/** A heading grows by as many points as the body, as the system's titles do; doubled, one word would fill a line. */
+function scaleFontSize(size: number, fontScale: number): number {
+  return size + Math.min(size, noteTypography.body) * (fontScale - 1);
+}
+
 /** Publishes the theme tokens as the custom properties that styles.css reads. */
 export function applyAppearance({ scheme, fontScale }: PageConfiguration) {
   const { style } = document.documentElement;
@@ -50,7 +55,7 @@ export function applyAppearance({ scheme, fontScale }: PageConfiguration) {
   setProperties(
     'font',
     { ...fontSizes, chip: typography.metadata.fontSize },
-    size => formatPixels(size * fontScale),
+    size => formatPixels(scaleFontSize(size, fontScale)),
   );
   style.setProperty('--line-height', String(lineHeightRatio));
   style.colorScheme = scheme;

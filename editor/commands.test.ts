@@ -79,6 +79,25 @@ test.each([
   expect(harness.htmlWithoutIds).toBe(expected);
 });
 
+test.each([
+  [', he said', ', he said'],
+  ["'s plan", "'s plan"],
+  ["'soon'", " 'soon'"],
+])('typing %j after an inserted entity link gives %j', (text, expected) => {
+  const harness = new EditorHarness();
+  harness.typeText('@Har');
+  harness.send({
+    type: 'insertMention',
+    entityId: ENTITY_ID,
+    name: 'Harbor',
+    replacedText: '@Har',
+  });
+
+  harness.typeText(text);
+
+  expect(harness.htmlWithoutIds).toBe(`<p>${MENTION}${expected}</p>`);
+});
+
 test('a link without a selection inserts its address, and later text is not linked', () => {
   const harness = new EditorHarness();
 

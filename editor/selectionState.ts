@@ -1,7 +1,10 @@
 import type { Editor } from '@tiptap/core';
 import { redoDepth, undoDepth } from '@tiptap/pm/history';
 import type { EditorState } from '@tiptap/pm/state';
-import type { EditorStatus } from '../src/components/richText/bridgeProtocol';
+import type {
+  EditorStatus,
+  SuggestionStatus,
+} from '../src/components/richText/bridgeProtocol';
 import { isAllowedLink } from '../src/domain/linkAddress';
 import { getEntityIdAtCursor } from './extensions/annotations';
 import { getOffsetText } from './extensions/blockDecorations';
@@ -39,7 +42,9 @@ function getCompletionText(state: EditorState): string {
   return isInsideWord ? '' : getTextBeforeCursor(state);
 }
 
-export function getEditorStatus(editor: Editor): EditorStatus {
+export function getSelectionStatus(
+  editor: Editor,
+): Omit<EditorStatus, keyof SuggestionStatus> {
   const href: string = editor.getAttributes('link').href ?? '';
   return {
     isFocused: editor.isFocused,

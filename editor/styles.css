@@ -222,7 +222,7 @@ table {
 
 th,
 td {
-  min-width: 7em;
+  min-width: min(7em, 40vw);
   padding: var(--space-sm) var(--space-md);
   border: var(--size-border) solid var(--color-border);
   text-align: start;

@@ -123,9 +123,6 @@ function parseBlockId(element: HTMLElement): string | null {
   return id && BLOCK_ID_PATTERN.test(id) ? id : createBlockId();
 }
 
-/** Marks the transaction that only assigns ids. */
-export const BLOCK_ID_META = 'blockIds';
-
 export const BlockIds = Extension.create({
   name: 'blockIds',
 
@@ -158,9 +155,7 @@ export const BlockIds = Extension.create({
           traceBlockIds(previousState.doc, state.doc, mapping),
         );
         return transaction.docChanged
-          ? transaction
-              .setStoredMarks(state.storedMarks)
-              .setMeta(BLOCK_ID_META, true)
+          ? transaction.setStoredMarks(state.storedMarks)
           : null;
       },
     }),

@@ -1,9 +1,35 @@
 import { Node } from '@tiptap/core';
+import { Plugin } from '@tiptap/pm/state';
+import type { EditorView } from '@tiptap/pm/view';
 import type { Annotations } from '../../src/components/richText/bridgeProtocol';
+import { getOffsetText } from './blockDecorations';
 
-export type LinkedEntity = Annotations['linkedEntities'][string];
+type LinkedEntity = Annotations['linkedEntities'][string];
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+
+const SPACED_PUNCTUATION_PATTERN = /\ufffc ([,.;:!?)]|['’]s )$/;
+
+/** Removes the space that was inserted after an entity link when punctuation follows it. */
+function attachPunctuation(
+  view: EditorView,
+  from: number,
+  to: number,
+  text: string,
+): boolean {
+  const { parent, parentOffset } = view.state.doc.resolve(from);
+  const punctuation = SPACED_PUNCTUATION_PATTERN.exec(
+    getOffsetText(parent, 0, parentOffset) + text,
+  )?.[1];
+  if (punctuation === undefined) {
+    return false;
+  }
+  const spaceEnd = from + text.length - punctuation.length;
+  view.dispatch(
+    view.state.tr.insertText(text, from, to).delete(spaceEnd - 1, spaceEnd),
+  );
+  return true;
+}
 
 /** An entity link. It stores the name at insertion and shows the current one, which a decoration supplies. */
 export const Mention = Node.create({
@@ -41,6 +67,10 @@ export const Mention = Node.create({
     extension.name === 'mention'
       ? { leafText: (node: { attrs: { name: string } }) => node.attrs.name }
       : {},
+
+  addProseMirrorPlugins: () => [
+    new Plugin({ props: { handleTextInput: attachPunctuation } }),
+  ],
 
   addNodeView:
     () =>

@@ -1,8 +1,8 @@
 import { Extension } from '@tiptap/core';
 import { Plugin } from '@tiptap/pm/state';
+import { AttrStep } from '@tiptap/pm/transform';
 import { MAX_NOTE_HTML_LENGTH } from '../../src/domain/noteHtml';
 import { serializeDocument } from '../noteDocument';
-import { BLOCK_ID_META } from './blockIds';
 
 /** Marks a transaction that applies HTML from the app and is not a local change. */
 export const REMOTE_META = 'remote';
@@ -15,9 +15,9 @@ export function createSizeLimit(onLimitReached: () => void) {
       new Plugin({
         filterTransaction(transaction, state) {
           if (
-            !transaction.docChanged ||
-            transaction.getMeta(REMOTE_META) ||
-            transaction.getMeta(BLOCK_ID_META)
+            // An attribute step assigns a block id or toggles a checkbox.
+            transaction.steps.every(step => step instanceof AttrStep) ||
+            transaction.getMeta(REMOTE_META)
           ) {
             return true;
           }

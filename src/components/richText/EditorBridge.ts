@@ -12,7 +12,9 @@ import { EditSession, type RichTextDocument } from './EditSession';
 /** Messages that the component acts on. */
 export type PageRequest = Extract<
   PageMessage,
-  { type: 'openEntity' | 'openLink' | 'sizeLimitReached' }
+  {
+    type: 'openEntity' | 'openLink' | 'sizeLimitReached' | 'suggestionSelected';
+  }
 >;
 
 const INITIAL_STATUS: EditorStatus = {
@@ -23,6 +25,8 @@ const INITIAL_STATUS: EditorStatus = {
   href: null,
   entityId: null,
   textBeforeCursor: '',
+  suggestionIndex: null,
+  isSuggestionDismissed: false,
 };
 
 /** Keeps the page in step with the app across document changes and page reloads. */

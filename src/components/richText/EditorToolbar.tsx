@@ -1,15 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, sizes as sizeTokens } from '../../theme';
 import { FadingScrollRow } from '../FadingScrollRow';
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import type { EditorCommand, EditorStatus } from './bridgeProtocol';
 import type { EditorBridge } from './EditorBridge';
 
-type Tool = Exclude<EditorCommand, 'focus' | 'blur'> | 'link';
+type Tool = Exclude<EditorCommand, 'focus' | 'blur' | 'undo'> | 'link';
 
 const ICONS: Record<Tool, IconName> = {
   mention: 'at',
@@ -30,7 +31,6 @@ const ICONS: Record<Tool, IconName> = {
   deleteRow: 'table-row-remove',
   deleteColumn: 'table-column-remove',
   deleteTable: 'table-remove',
-  undo: 'undo',
   redo: 'redo',
 };
 
@@ -50,7 +50,6 @@ function listTools(
       'deleteTable',
       'mention',
       ...TEXT_TOOLS,
-      'undo',
       'redo',
     ];
   }
@@ -64,13 +63,24 @@ function listTools(
     ...(isInList ? (['outdent', 'indent'] as const) : (['heading'] as const)),
     ...TEXT_TOOLS,
     'table',
-    'undo',
     'redo',
   ];
 }
 
 function listActiveTools({ activeCommands, href }: EditorStatus) {
   return href ? [...activeCommands, 'link'] : activeCommands;
+}
+
+/** How much of the last visible tool is shown, so that its icon fades out at the edge. */
+const LAST_TOOL_FRACTION = 0.8;
+
+/** Widens the tools so that a row of `rowWidth` ends inside one, which shows that it scrolls. */
+function getToolWidth(rowWidth: number, toolCount: number): number {
+  const { touchTarget } = sizeTokens;
+  const wholeCount = Math.floor(rowWidth / touchTarget - LAST_TOOL_FRACTION);
+  return wholeCount < 1 || wholeCount + 1 >= toolCount
+    ? touchTarget
+    : rowWidth / (wholeCount + LAST_TOOL_FRACTION);
 }
 
 type Props = {
@@ -89,31 +99,42 @@ export function EditorToolbar({ bridge, hasReminders, onEditLink }: Props) {
   const activeTools = useStore(bridge.status, useShallow(listActiveTools));
   const canUndo = useStore(bridge.status, status => status.canUndo);
   const canRedo = useStore(bridge.status, status => status.canRedo);
+  const [rowWidth, setRowWidth] = useState(0);
+  const toolWidth = getToolWidth(rowWidth, tools.length);
   const runCommand = (command: EditorCommand) =>
     bridge.send({ type: 'command', command });
 
   return (
     <View role="toolbar" aria-label={t('toolbar.label')} style={styles.toolbar}>
-      <FadingScrollRow
-        // A new set of tools starts at its first one.
-        key={tools[0]}
-        background="surface"
+      <View
         style={styles.tools}
+        onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
       >
-        {tools.map(tool => (
-          <IconButton
-            key={tool}
-            icon={ICONS[tool]}
-            label={t(`toolbar.${tool}`)}
-            isSelected={activeTools.includes(tool)}
-            isDisabled={
-              (tool === 'undo' && !canUndo) || (tool === 'redo' && !canRedo)
-            }
-            onPress={tool === 'link' ? onEditLink : () => runCommand(tool)}
-          />
-        ))}
-      </FadingScrollRow>
+        <FadingScrollRow
+          // A new set of tools starts at its first one.
+          key={tools[0]}
+          background="surface"
+        >
+          {tools.map(tool => (
+            <View key={tool} style={[styles.tool, { width: toolWidth }]}>
+              <IconButton
+                icon={ICONS[tool]}
+                label={t(`toolbar.${tool}`)}
+                isSelected={activeTools.includes(tool)}
+                isDisabled={tool === 'redo' && !canRedo}
+                onPress={tool === 'link' ? onEditLink : () => runCommand(tool)}
+              />
+            </View>
+          ))}
+        </FadingScrollRow>
+      </View>
       <View style={styles.divider} />
+      <IconButton
+        icon="undo"
+        label={t('toolbar.undo')}
+        isDisabled={!canUndo}
+        onPress={() => runCommand('undo')}
+      />
       <IconButton
         icon="keyboard-close-outline"
         label={t('toolbar.blur')}
@@ -129,18 +150,20 @@ const useStyles = createStyleHook(
       flexDirection: 'row',
       alignItems: 'center',
       alignSelf: 'center',
-      maxWidth: '100%',
+      width: '100%',
+      maxWidth: sizes.readingWidth,
       padding: spacing.xxs,
       borderRadius: radii.full,
       backgroundColor: colors.surface,
       boxShadow: shadows.menu,
     },
     tools: {
-      flexShrink: 1,
+      flex: 1,
       overflow: 'hidden',
       borderTopLeftRadius: radii.full,
       borderBottomLeftRadius: radii.full,
     },
+    tool: { alignItems: 'center' },
     divider: {
       width: sizes.border,
       height: spacing.xxl,

@@ -14,18 +14,17 @@ import type { CalendarDate } from '../../domain/calendarDate';
 import { isAllowedLink } from '../../domain/linkAddress';
 import { MAX_NOTE_HTML_LENGTH } from '../../domain/noteHtml';
 import { usePlatform } from '../../platform';
-import { useWorkspace } from '../../store';
 import { createStyleHook, spacing as spacingTokens } from '../../theme';
 import { Banner } from '../Banner';
 import { EdgeFade } from '../EdgeFade';
 import { editorPageHtml } from './editorPage.gen';
 import { EditorToolbar } from './EditorToolbar';
 import type { RichTextDocument } from './EditSession';
-import { createEntityCompletion } from './entityCompletion';
 import { LinkSheet } from './LinkSheet';
 import { SuggestionBar } from './SuggestionBar';
 import { useAnnotations } from './useAnnotations';
 import { useEditorBridge } from './useEditorBridge';
+import { useEntitySuggestions } from './useEntitySuggestions';
 import { usePageRequests } from './usePageRequests';
 
 export interface RichTextEditorHandle {
@@ -62,8 +61,8 @@ export function RichTextEditor({
   const styles = useStyles();
   const { t } = useTranslation(['note', 'common']);
   const { WebViewHost } = usePlatform();
-  const { tables } = useWorkspace();
-  const [insertedEntityIds, setInsertedEntityIds] = useState<string[]>([]);
+  const { listSuggestions, acceptSuggestion, insertedEntityIds } =
+    useEntitySuggestions();
   const annotations = useAnnotations({
     document,
     insertedEntityIds,
@@ -77,10 +76,12 @@ export function RichTextEditor({
   });
   const isFocused = useStore(bridge.status, status => status.isFocused);
   const href = useStore(bridge.status, status => status.href);
-  const [entityCompletion] = useState(() => createEntityCompletion(tables));
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
   const [fullDocumentId, setFullDocumentId] = useState<string>();
-  const handleRequest = usePageRequests(() => setFullDocumentId(document?.id));
+  const handleRequest = usePageRequests({
+    onSizeLimitReached: () => setFullDocumentId(document?.id),
+    onSuggestionSelected: acceptSuggestion,
+  });
 
   const finishEditing = useCallback(() => {
     bridge.save();
@@ -136,11 +137,8 @@ export function RichTextEditor({
         {isFocused && (
           <SuggestionBar
             bridge={bridge}
-            entityCompletion={entityCompletion}
-            onInsert={entityId =>
-              setInsertedEntityIds(ids => [...ids, entityId])
-            }
-            onOpen={handleRequest}
+            listSuggestions={listSuggestions}
+            onRequest={handleRequest}
           />
         )}
       </View>
@@ -179,6 +177,6 @@ export function RichTextEditor({
 const useStyles = createStyleHook(({ colors, spacing }) => ({
   fill: { flex: 1 },
   cover: { backgroundColor: colors.canvas },
-  banner: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
-  toolbar: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  toolbar: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 }));

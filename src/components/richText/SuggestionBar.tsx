@@ -1,129 +1,146 @@
-import { useMemo } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
-import { ENTITY_KINDS } from '../../domain/entityList';
-import { useActions, useEntity } from '../../store';
-import { createStyleHook } from '../../theme';
+import { useEntity } from '../../store';
+import { createStyleHook, spacing as spacingTokens } from '../../theme';
 import { Avatar } from '../Avatar';
 import { IconDisc } from '../IconDisc';
 import { Pill } from '../Pill';
+import type { Suggestion, SuggestionList } from './bridgeProtocol';
 import type { EditorBridge, PageRequest } from './EditorBridge';
-import type { EntityCompletion } from './entityCompletion';
+
+/** Keeps the end of the previous suggestion in view. */
+const SCROLL_MARGIN = spacingTokens.xxxl * 2;
 
 type Props = {
   bridge: EditorBridge;
-  entityCompletion: EntityCompletion;
-  onInsert: (entityId: string) => void;
-  onOpen: (request: PageRequest) => void;
+  listSuggestions: (textBeforeCursor: string) => SuggestionList | null;
+  onRequest: (request: PageRequest) => void;
 };
 
-/** Completions, or a way to open the link at the cursor. Only a press selects one: no key is taken from the text. */
-export function SuggestionBar({
-  bridge,
-  entityCompletion,
-  onInsert,
-  onOpen,
-}: Props) {
+function SuggestionPill({
+  suggestion: { name, kind, isNew },
+  onPress,
+}: {
+  suggestion: Suggestion;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation('note');
+  const action = t(`suggestions.create.${kind}`);
+  return isNew ? (
+    <Pill
+      leading={<IconDisc icon="plus" tone={kind} size="sm" />}
+      label={action}
+      accessibilityLabel={t('suggestions.createLabel', { action, name })}
+      onPress={onPress}
+    />
+  ) : (
+    <Pill
+      leading={<Avatar name={name} kind={kind} size="sm" />}
+      label={name}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Completions, or a way to open the link at the cursor. The page gets the list too, for keyboard control. */
+export function SuggestionBar({ bridge, listSuggestions, onRequest }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('note');
-  const actions = useActions();
-  const { textBeforeCursor, entityId, href } = useStore(bridge.status);
-  const entityAtCursor = useEntity(entityId);
-  const completion = useMemo(
-    () =>
-      entityAtCursor || href
-        ? null
-        : entityCompletion.complete(textBeforeCursor),
-    [entityAtCursor, entityCompletion, href, textBeforeCursor],
+  const {
+    textBeforeCursor,
+    entityId,
+    href,
+    suggestionIndex,
+    isSuggestionDismissed,
+  } = useStore(bridge.status);
+  const entity = useEntity(entityId);
+  const isOnLink = entity !== undefined || href !== null;
+  const list = useMemo(
+    () => (isOnLink ? null : listSuggestions(textBeforeCursor)),
+    [isOnLink, listSuggestions, textBeforeCursor],
   );
-  const newName = completion?.newName;
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetsRef = useRef<number[]>([]);
 
-  const insertEntity = (id: string, name: string) => {
-    if (completion) {
-      entityCompletion.recordSelection(id);
-      onInsert(id);
-      bridge.send({
-        type: 'insertMention',
-        entityId: id,
-        name,
-        replacedText: completion.replacedText,
-      });
-    }
+  useLayoutEffect(() => bridge.send({ type: 'suggest', list }), [bridge, list]);
+
+  useEffect(() => {
+    const offset = suggestionIndex ? offsetsRef.current[suggestionIndex] : 0;
+    scrollRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
+  }, [suggestionIndex]);
+
+  const selectSuggestion = (suggestion: Suggestion, replacedText: string) => {
+    const { entityId: id, name } = suggestion;
+    onRequest({ type: 'suggestionSelected', suggestion });
+    bridge.send({ type: 'insertMention', entityId: id, name, replacedText });
   };
 
-  if (!entityAtCursor && !href && !newName && !completion?.entities.length) {
+  if (!isOnLink && (!list || isSuggestionDismissed)) {
     return null;
   }
   return (
     <ScrollView
-      key={completion?.replacedText}
+      key={list?.replacedText}
+      ref={scrollRef}
       horizontal
       role="group"
       aria-label={t('suggestions.label')}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={styles.pills}
     >
-      {entityAtCursor && (
+      {entity && (
         <Pill
-          leading={
-            <Avatar
-              name={entityAtCursor.name}
-              kind={entityAtCursor.kind}
-              size="sm"
-            />
-          }
-          label={t('suggestions.open', { name: entityAtCursor.name })}
-          onPress={() =>
-            onOpen({ type: 'openEntity', entityId: entityAtCursor.id })
-          }
+          leading={<Avatar name={entity.name} kind={entity.kind} size="sm" />}
+          label={t('suggestions.open', { name: entity.name })}
+          onPress={() => onRequest({ type: 'openEntity', entityId: entity.id })}
         />
       )}
       {href && (
         <Pill
           leading={<IconDisc icon="open-in-new" tone="info" size="sm" />}
           label={t('link.open')}
-          onPress={() => onOpen({ type: 'openLink', href })}
+          onPress={() => onRequest({ type: 'openLink', href })}
         />
       )}
-      {completion?.entities.map(({ id, name, kind }) => (
-        <Pill
-          key={id}
-          leading={<Avatar name={name} kind={kind} size="sm" />}
-          label={name}
-          onPress={() => insertEntity(id, name)}
-        />
-      ))}
-      {newName &&
-        ENTITY_KINDS.map(kind => (
-          <Pill
-            key={kind}
-            leading={<IconDisc icon="plus" tone={kind} size="sm" />}
-            label={t(`suggestions.create.${kind}`)}
-            accessibilityLabel={t('suggestions.createLabel', {
-              action: t(`suggestions.create.${kind}`),
-              name: newName,
-            })}
-            onPress={() =>
-              insertEntity(
-                actions.createEntity({ kind, name: newName }),
-                newName,
-              )
-            }
+      {list?.suggestions.map((suggestion, index) => (
+        <View
+          key={index}
+          onLayout={({ nativeEvent }) => {
+            offsetsRef.current[index] = nativeEvent.layout.x;
+          }}
+          testID={
+            index === suggestionIndex ? 'highlighted-suggestion' : undefined
+          }
+        >
+          <SuggestionPill
+            suggestion={suggestion}
+            onPress={() => selectSuggestion(suggestion, list.replacedText)}
           />
-        ))}
+          {index === suggestionIndex && <View style={styles.highlight} />}
+        </View>
+      ))}
     </ScrollView>
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
+const useStyles = createStyleHook(({ colors, radii, sizes, spacing }) => ({
   bar: { position: 'absolute', left: 0, bottom: 0, maxWidth: '100%' },
-  chips: {
+  pills: {
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
+  },
+  highlight: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.full,
+    borderWidth: sizes.borderThick,
+    borderColor: colors.primary,
+    pointerEvents: 'none',
   },
 }));

@@ -67,10 +67,28 @@ const annotationsSchema = z.object({
   elapsedMinute: z.number().nullable(),
 });
 
+const suggestionSchema = z.object({
+  entityId: z.string(),
+  name: z.string().min(1),
+  kind: entityKindSchema,
+  /** Selecting it creates the entity. */
+  isNew: z.boolean(),
+});
+
+const suggestionListSchema = z.object({
+  /** The status text that the list answers. */
+  textBeforeCursor: z.string(),
+  replacedText: z.string().min(1),
+  suggestions: z.array(suggestionSchema).min(1),
+});
+
 const statusSchema = z.object({
   isFocused: z.boolean(),
   /** The input of autocomplete. */
   textBeforeCursor: z.string(),
+  /** The suggestion that Enter selects. */
+  suggestionIndex: z.number().int().nullable(),
+  isSuggestionDismissed: z.boolean(),
   activeCommands: z.array(commandSchema),
   canUndo: z.boolean(),
   canRedo: z.boolean(),
@@ -107,6 +125,10 @@ const hostMessageSchema = z.discriminatedUnion('type', [
     name: z.string().min(1),
     replacedText: z.string().min(1),
   }),
+  z.object({
+    type: z.literal('suggest'),
+    list: suggestionListSchema.nullable(),
+  }),
   z.object({ type: z.literal('reveal'), blockId: z.string() }),
 ]);
 
@@ -124,12 +146,23 @@ const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('openEntity'), entityId: z.string() }),
   z.object({ type: z.literal('openLink'), href: linkSchema }),
   z.object({ type: z.literal('sizeLimitReached') }),
+  // Selected with a key; the page inserts its link.
+  z.object({
+    type: z.literal('suggestionSelected'),
+    suggestion: suggestionSchema,
+  }),
 ]);
 
 export type EditorCommand = z.infer<typeof commandSchema>;
 export type PageConfiguration = z.infer<typeof configurationSchema>;
 export type Annotations = z.infer<typeof annotationsSchema>;
+export type Suggestion = z.infer<typeof suggestionSchema>;
+export type SuggestionList = z.infer<typeof suggestionListSchema>;
 export type EditorStatus = z.infer<typeof statusSchema>;
+export type SuggestionStatus = Pick<
+  EditorStatus,
+  'suggestionIndex' | 'isSuggestionDismissed'
+>;
 export type HostMessage = z.infer<typeof hostMessageSchema>;
 export type PageMessage = z.infer<typeof pageMessageSchema>;
 

@@ -1,8 +1,8 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { usePlatform, type WebViewHandle } from '../../platform';
-import { fontScaleLimits, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import type { Annotations } from './bridgeProtocol';
 import { EditorBridge } from './EditorBridge';
 import type { RichTextDocument } from './EditSession';
@@ -23,7 +23,7 @@ export function useEditorBridge({
 }: Options) {
   const { t } = useTranslation('note');
   const { scheme } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { lifecycle } = usePlatform();
   const webViewRef = useRef<WebViewHandle>(null);
   const [bridge] = useState(
@@ -39,7 +39,7 @@ export function useEditorBridge({
   useLayoutEffect(() => {
     bridge.setConfiguration({
       scheme,
-      fontScale: Math.min(fontScale, fontScaleLimits.content),
+      fontScale,
       labels: {
         editor: label,
         placeholder,
