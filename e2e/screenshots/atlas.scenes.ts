@@ -36,3 +36,27 @@ test('atlas: empty, and a likely duplicate', async ({ page, account }) => {
   await getButton(page, 'Merge').click();
   await captureScene(page, 'atlas-merge');
 });
+
+test('atlas: a long name, and no match', async ({ page, account }) => {
+  const name = 'International Association of Ports and Harbors';
+  await account.createEntity('organization', name);
+  await account.createEntity('organization', 'Northwind');
+  await signIn(page, account);
+  await openDestination(page, 'Atlas');
+  await page.getByLabel('Find a name').fill('zeppelin');
+  await expect(page.getByText('No names match')).toBeVisible();
+  await captureScene(page, 'atlas-no-match');
+
+  await page.getByLabel('Find a name').clear();
+  await getButton(page, 'Add to Atlas').click();
+  await getButton(page, 'Add').click();
+  await captureScene(page, 'atlas-add-error');
+  await page.keyboard.press('Escape');
+
+  await page.getByTestId('entity-row').filter({ hasText: name }).click();
+  await captureScene(page, 'atlas-entity-long');
+  await getButton(page, 'More').click();
+  await getButton(page, 'Merge into…').click();
+  await expect(page.getByRole('checkbox', { name: 'Northwind' })).toBeVisible();
+  await captureScene(page, 'atlas-merge-picker');
+});

@@ -14,3 +14,18 @@ test('search', async ({ page }) => {
   await expect(page.getByText('Nothing found')).toBeVisible();
   await captureScene(page, 'search-none');
 });
+
+test('search: first sync, loading and offline', async ({
+  page,
+  context,
+  account,
+}) => {
+  await page.route('**/changes*', () => {});
+  await signIn(page, account);
+  await openDestination(page, 'Search');
+  await page.getByLabel('Search everything').fill('harbor');
+  await captureScene(page, 'search-loading');
+  await context.setOffline(true);
+  await expect(page.getByText('Not on this device yet')).toBeVisible();
+  await captureScene(page, 'search-not-downloaded');
+});

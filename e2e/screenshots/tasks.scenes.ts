@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import {
   addDays,
   dragRow,
@@ -6,6 +7,7 @@ import {
   getButton,
   getToday,
   openDestination,
+  openLink,
   signIn,
   test,
 } from '../support';
@@ -40,10 +42,17 @@ test('tasks: empty, and a new task', async ({ page, account }) => {
   await openDestination(page, 'Tasks');
   await expect(page.getByText('No tasks yet')).toBeVisible();
   await captureScene(page, 'tasks-empty');
+  await account.createEntity('project', 'Harbor');
   await getButton(page, 'New task').click();
-  await page.getByLabel('Task title').fill('Book the venue');
-  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await page.getByLabel('Task title').fill('Book the Harbor venue');
   await captureScene(page, 'tasks-new');
+  await getButton(page, 'Add').click();
+  await getTaskRows(page).getByRole('checkbox').click();
+  await expect(page.getByText('All done')).toBeVisible();
+  await captureScene(page, 'tasks-all-done');
+  await openLink(page, `daymark://task/${randomUUID()}`);
+  await expect(page.getByText('This task is gone')).toBeVisible();
+  await captureScene(page, 'tasks-missing');
 });
 
 test('tasks: long names and swipes', async ({ page, account }) => {

@@ -1,6 +1,7 @@
 import { buildEntity, buildMeeting, buildMention } from '../../test/builders';
 import {
   createTimeline,
+  findLatestMentions,
   findRecentAgreements,
   findRelatedEntityIds,
 } from './entityBrief';
@@ -14,6 +15,20 @@ test('the timeline is newest first', () => {
     '2027-01-11',
     '2027-01-04',
     '2026-12-30',
+  ]);
+});
+
+test('the latest mentions have one past mention for each entity', () => {
+  const mentions = [
+    buildMention({ entityId: 'ana', sourceDate: '2027-01-04' }),
+    buildMention({ entityId: 'ana', sourceDate: '2027-01-08' }),
+    buildMention({ entityId: 'ana', sourceDate: '2027-01-20' }),
+    buildMention({ entityId: 'harbor', sourceDate: '2027-01-10' }),
+  ];
+
+  expect(findLatestMentions(mentions, '2027-01-11')).toEqual([
+    mentions[3],
+    mentions[1],
   ]);
 });
 

@@ -1,9 +1,17 @@
-import type { Entity, Meeting, MeetingPoint, Mention } from '../api/schema.gen';
+import type {
+  Entity,
+  Meeting,
+  MeetingPoint,
+  Mention,
+  Task,
+} from '../api/schema.gen';
+import type { CalendarDate } from './calendarDate';
 import { compareText } from './compareText';
 import { containsPhrase } from './words';
 
 const MAX_AGREEMENT_COUNT = 3;
 const MAX_RELATED_COUNT = 6;
+const MAX_LATEST_COUNT = 20;
 
 function compareNewestMentionFirst(left: Mention, right: Mention): number {
   return (
@@ -25,6 +33,51 @@ export function createTimeline(mentions: readonly Mention[]): Mention[] {
   return [...mentionsBySentence.values()].sort(compareNewestMentionFirst);
 }
 
+/** The latest mention of each of the most recently mentioned entities, up to `today`. */
+export function findLatestMentions(
+  mentions: readonly Mention[],
+  today: CalendarDate,
+): Mention[] {
+  const latestByEntityId = new Map<string, Mention>();
+  for (const mention of mentions) {
+    const latest = latestByEntityId.get(mention.entityId);
+    if (
+      mention.sourceDate <= today &&
+      (!latest || compareNewestMentionFirst(mention, latest) < 0)
+    ) {
+      latestByEntityId.set(mention.entityId, mention);
+    }
+  }
+  return [...latestByEntityId.values()]
+    .sort(compareNewestMentionFirst)
+    .slice(0, MAX_LATEST_COUNT);
+}
+
+/** Returns a test of whether a text has the entity's name, an alias, or a form in which it was mentioned. */
+function createNameTest(
+  entity: Entity,
+  timeline: readonly Mention[],
+): (text: string) => boolean {
+  const names = [
+    ...new Set([
+      entity.name,
+      ...entity.aliases,
+      ...timeline.map(mention => mention.matchedText),
+    ]),
+  ];
+  return text => names.some(name => containsPhrase(text, name));
+}
+
+/** The tasks whose title names `entity`. A task has no field that links an organisation. */
+export function findTasksNaming(
+  entity: Entity,
+  timeline: readonly Mention[],
+  tasks: readonly Task[],
+): Task[] {
+  const hasName = createNameTest(entity, timeline);
+  return tasks.filter(task => hasName(task.title));
+}
+
 export type Agreement = { meeting: Meeting; point: MeetingPoint };
 
 /** The agreements of the latest meetings in `timeline`. Within a meeting, those that name the entity come first. */
@@ -38,15 +91,8 @@ export function findRecentAgreements(
       .filter(mention => mention.sourceType === 'meeting')
       .map(mention => mention.sourceId),
   );
-  const names = [
-    ...new Set([
-      entity.name,
-      ...entity.aliases,
-      ...timeline.map(mention => mention.matchedText),
-    ]),
-  ];
-  const countName = (point: MeetingPoint) =>
-    Number(names.some(name => containsPhrase(point.text, name)));
+  const hasName = createNameTest(entity, timeline);
+  const countName = (point: MeetingPoint) => Number(hasName(point.text));
   const agreements: Agreement[] = [];
   for (const meetingId of meetingIds) {
     const meeting = findMeeting(meetingId);

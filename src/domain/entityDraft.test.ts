@@ -20,3 +20,10 @@ test('a change of case adds no alias', () => {
     name: 'ANA RUIZ',
   });
 });
+
+test('changed aliases are sent with those that the edit started from', () => {
+  expect(getEntityChanges(entity, { ...entity, aliases: ['Annie'] })).toEqual({
+    aliases: ['Annie'],
+    baseAliases: ['Ana'],
+  });
+});

@@ -27,7 +27,10 @@ export function getEntityChanges(
   return {
     ...(draft.name !== entity.name && { name: draft.name }),
     ...(draft.kind !== entity.kind && { kind: draft.kind }),
-    ...(aliases.join('\n') !== entity.aliases.join('\n') && { aliases }),
+    ...(aliases.join('\n') !== entity.aliases.join('\n') && {
+      aliases,
+      baseAliases: entity.aliases,
+    }),
   };
 }
 

@@ -1,5 +1,9 @@
 import { buildEntity } from '../../test/builders';
-import { filterEntities, sortEntitiesByName } from './entityList';
+import {
+  filterEntities,
+  listMergeTargets,
+  sortEntitiesByName,
+} from './entityList';
 
 const entities = [
   buildEntity({ name: 'Zoë Park' }),
@@ -23,4 +27,18 @@ test.each([
   expect(filterEntities(entities, query).map(entity => entity.name)).toEqual([
     expectedName,
   ]);
+});
+
+test('merge targets start with the same kind and a similar name', () => {
+  const duplicate = buildEntity({ kind: 'person', name: 'Tomek' });
+  const candidates = [
+    duplicate,
+    buildEntity({ kind: 'organization', name: 'Tomek Ltd' }),
+    buildEntity({ kind: 'person', name: 'Ana' }),
+    buildEntity({ kind: 'person', name: 'Dr Tomasz Nowak' }),
+  ];
+
+  expect(
+    listMergeTargets(candidates, duplicate).map(({ name }) => name),
+  ).toEqual(['Dr Tomasz Nowak', 'Ana', 'Tomek Ltd']);
 });

@@ -29,6 +29,39 @@ export function filterEntities(entities: Entity[], query: string): Entity[] {
   });
 }
 
+function getCommonPrefixLength(left: string, right: string): number {
+  let length = 0;
+  while (length < left.length && left[length] === right[length]) {
+    length += 1;
+  }
+  return length;
+}
+
+/** The entities other than `duplicate`: its own kind first, and within a kind those with a word that starts like its name. */
+export function listMergeTargets(
+  entities: readonly Entity[],
+  duplicate: Entity,
+): Entity[] {
+  const foldedName = foldText(duplicate.name);
+  return sortEntitiesByName(entities)
+    .filter(entity => entity.id !== duplicate.id)
+    .map(entity => ({
+      entity,
+      kindRank: Number(entity.kind === duplicate.kind),
+      prefixLength: Math.max(
+        ...foldText(entity.name)
+          .split(' ')
+          .map(word => getCommonPrefixLength(word, foldedName)),
+      ),
+    }))
+    .sort(
+      (left, right) =>
+        right.kindRank - left.kindRank ||
+        right.prefixLength - left.prefixLength,
+    )
+    .map(({ entity }) => entity);
+}
+
 /** Whether `name` is the entity's name or one of its aliases, ignoring case and accents. */
 export function hasName(
   entity: Pick<Entity, 'name' | 'aliases'>,

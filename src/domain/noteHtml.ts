@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 
-/** Maximum length of a note's HTML in characters; the server enforces the same. */
+/** The length in characters past which the editor refuses to grow a note's HTML. A merge on the server can exceed it. */
 export const MAX_NOTE_HTML_LENGTH = 500_000;
 
 export type NoteBlockKind =

@@ -1,4 +1,4 @@
-import { cropSnippet, findBestPassage, highlightTerms } from './snippet';
+import { cropSnippet, findExcerptPassage, highlightTerms } from './snippet';
 
 test('highlighting keeps the original case and accents', () => {
   expect(
@@ -26,7 +26,19 @@ test('the best passage has the most terms', () => {
   ];
 
   expect(
-    findBestPassage(passages, ['harbor', 'budget', 'friday'])?.blockId,
+    findExcerptPassage('', passages, ['harbor', 'budget', 'friday'])?.blockId,
+  ).toBe('b');
+});
+
+test('the excerpt shows a term that the title lacks', () => {
+  const passages = [
+    { text: 'Harbor', blockId: 'a' },
+    { text: 'The budget', blockId: 'b' },
+  ];
+
+  expect(
+    findExcerptPassage('Harbor review', passages, ['harbor', 'budget'])
+      ?.blockId,
   ).toBe('b');
 });
 

@@ -46,6 +46,20 @@ export function findBestPassage(
   return best.passage;
 }
 
+/** As `findBestPassage`, but prefers the terms that `title` does not show already. */
+export function findExcerptPassage(
+  title: string,
+  passages: readonly Passage[],
+  terms: readonly string[],
+): Passage | undefined {
+  const titleWords = splitFoldedWords(title);
+  const hiddenTerms = terms.filter(term => !titleWords.includes(term));
+  return findBestPassage(
+    passages,
+    hiddenTerms.length > 0 ? hiddenTerms : terms,
+  );
+}
+
 /** A line of `text` that starts at a word shortly before the first of `terms`. */
 export function cropSnippet(text: string, terms: readonly string[]): string {
   const line = collapseWhitespace(text);

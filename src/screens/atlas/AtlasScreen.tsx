@@ -1,16 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, SplitView } from '../../components';
+import { Screen, SplitView } from '../../components';
 import { useSelection } from '../../hooks/useSelection';
-import {
-  destinationIcons,
-  usePushScreen,
-  useSearchAction,
-  useTabAction,
-} from '../../navigation';
+import { usePushScreen, useSearchAction, useTabAction } from '../../navigation';
+import { useTableSelector } from '../../store';
 import { EntityFormSheet } from './EntityFormSheet';
 import { EntityList } from './EntityList';
 import { EntityPage } from './EntityPage';
+import { RecentMentions } from './RecentMentions';
 
 export function AtlasScreen() {
   const { t } = useTranslation('atlas');
@@ -19,10 +16,15 @@ export function AtlasScreen() {
     pushScreen('Entity', { entityId }),
   );
   const [isAdding, setIsAdding] = useState(false);
+  const hasEntities = useTableSelector(
+    'entities',
+    entities => entities.getAll().length > 0,
+  );
   const searchAction = useSearchAction();
   useTabAction({
     icon: 'plus',
     label: t('form.addTitle'),
+    isFullWidth: !hasEntities,
     onPress: () => setIsAdding(true),
   });
 
@@ -30,13 +32,7 @@ export function AtlasScreen() {
     <SplitView
       selection={selection}
       renderDetail={entityId => <EntityPage entityId={entityId} />}
-      placeholder={
-        <EmptyState
-          icon={destinationIcons.Atlas}
-          title={t('empty.selectTitle')}
-          help={t('empty.selectHelp')}
-        />
-      }
+      placeholder={hasEntities && <RecentMentions onOpen={selection.open} />}
     >
       <Screen title={t('title')} actions={[searchAction]}>
         <EntityList selection={selection} />

@@ -22,7 +22,7 @@ export function EntityChips({
     return null;
   }
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, isAmongListSections && styles.listSection]}>
       <Text
         role="heading"
         variant={isAmongListSections ? 'section' : 'metadataStrong'}
@@ -46,6 +46,7 @@ export function EntityChips({
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
+const useStyles = createStyleHook(({ sizes, spacing }) => ({
   section: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  listSection: { paddingHorizontal: sizes.rowPaddingHorizontal },
 }));

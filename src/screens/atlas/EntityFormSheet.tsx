@@ -24,7 +24,8 @@ import { useWorkspace } from '../../store';
 type FormState = EntityDraft & { typedAlias: string; initial: EntityDraft };
 
 type FormProps = {
-  /** Absent when adding one. */ entity?: Entity;
+  /** Absent when adding one. */
+  entity?: Entity;
   onClose: () => void;
   onCreate?: (entityId: string) => void;
 };
@@ -62,7 +63,7 @@ function EntityForm({
   const draft = {
     kind: form.kind,
     name,
-    aliases: addAliases(name, form.aliases, [form.typedAlias]),
+    aliases: addAliases(name, form.aliases, form.typedAlias.split(',')),
   };
 
   const save = () => {

@@ -5,11 +5,17 @@ import { EmptyState, List, SectionHeader, TextLink } from '../../components';
 import {
   createTimeline,
   findRecentAgreements,
+  findTasksNaming,
   type Agreement,
 } from '../../domain/entityBrief';
 import { compareOpenTasks } from '../../domain/taskGroups';
 import { useToday } from '../../hooks/useToday';
-import { useEntityMentions, useEntityTasks, useRecords } from '../../store';
+import {
+  useEntityMentions,
+  useEntityTasks,
+  useIndexedRecords,
+  useRecords,
+} from '../../store';
 import { avatarSizes, typography } from '../../theme';
 import { MissingRecordsState } from '../shared/MissingRecordsState';
 import { TaskRow } from '../tasks/TaskRow';
@@ -50,14 +56,27 @@ export function EntityHistory({ entity, onNameHiddenChange }: Props) {
   const { t } = useTranslation('atlas');
   const today = useToday();
   const mentions = useEntityMentions(entity.id);
-  const tasks = useEntityTasks(entity.id);
+  const linkedTasks = useEntityTasks(entity.id);
+  const candidateTasks = useIndexedRecords(
+    'tasks',
+    'status',
+    entity.kind === 'organization' ? 'open' : null,
+  );
   const meetings = useRecords('meetings');
   const [isExpanded, setIsExpanded] = useState(false);
 
   const timeline = useMemo(() => createTimeline(mentions), [mentions]);
   const openTasks = useMemo(
-    () => tasks.filter(task => task.status === 'open').sort(compareOpenTasks),
-    [tasks],
+    () =>
+      [
+        ...new Set([
+          ...linkedTasks,
+          ...findTasksNaming(entity, timeline, candidateTasks),
+        ]),
+      ]
+        .filter(task => task.status === 'open')
+        .sort(compareOpenTasks),
+    [candidateTasks, entity, linkedTasks, timeline],
   );
   const items = useMemo(() => {
     const shownTasks = isExpanded

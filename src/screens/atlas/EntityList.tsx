@@ -76,6 +76,11 @@ export function EntityList({ selection }: { selection: Selection }) {
         icon="magnify"
         title={t('empty.noMatchTitle')}
         help={t('empty.noMatchHelp')}
+        action={
+          kindFilter === 'all'
+            ? undefined
+            : { label: t('empty.showAll'), onPress: () => setKindFilter('all') }
+        }
       />
     ) : (
       <MissingRecordsState type="entities">

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildEntity, buildMention } from '../../../test/builders';
+import { buildEntity, buildMention, buildTask } from '../../../test/builders';
 import { renderScreen } from '../../../test/renderScreen';
 import { EntityPage } from './EntityPage';
 
@@ -47,6 +47,23 @@ test('after a merge, the page shows the survivor with the merged mentions', asyn
   expect(screen.getByText('Lunch with Ana.')).toBeOnTheScreen();
 });
 
+test('an organisation lists the open tasks that name it', async () => {
+  const acme = buildEntity({ kind: 'organization', name: 'Acme Print' });
+  const tasks = [
+    buildTask({ title: 'Order badges from Acme Print' }),
+    buildTask({ title: 'Pay Acme Print', status: 'done' }),
+    buildTask({ title: 'Print the agenda' }),
+  ];
+
+  await renderScreen(<EntityPage entityId={acme.id} />, {
+    records: { entities: [acme], tasks },
+  });
+
+  expect(screen.getAllByRole('checkbox')).toEqual([
+    screen.getByRole('checkbox', { name: 'Order badges from Acme Print' }),
+  ]);
+});
+
 test('keeping both withdraws the suggestion', async () => {
   await renderAna();
 
@@ -74,14 +91,14 @@ test('a rename to another entity’s name is refused', async () => {
   expect(getAna()).toEqual(ana);
 });
 
-test('saving adds an alias that was typed but not submitted', async () => {
+test('saving adds the comma-separated aliases that were typed but not submitted', async () => {
   const { getAna } = await renderAna();
   await press('More', 'Edit details');
 
-  fireEvent.changeText(screen.getByLabelText('Other names'), 'Annie');
+  fireEvent.changeText(screen.getByLabelText('Other names'), 'Annie, AR');
   await press('Save');
 
-  expect(getAna()?.aliases).toEqual(['Annie']);
+  expect(getAna()?.aliases).toEqual(['Annie', 'AR']);
 });
 
 test.each([

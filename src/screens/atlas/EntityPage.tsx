@@ -118,7 +118,7 @@ function ExistingEntityPage({ entity }: { entity: Entity }) {
       <EntityPickerSheet
         isOpen={openSheet === 'merge'}
         title={t('merge.pickerTitle', { name: entity.name })}
-        excludedId={entity.id}
+        duplicate={entity}
         onSelect={mergeInto}
         onClose={closeSheet}
       />

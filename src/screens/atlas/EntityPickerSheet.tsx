@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EntityKind } from '../../api';
+import type { Entity, EntityKind } from '../../api';
 import {
   Avatar,
   ChoiceRow,
@@ -15,6 +15,7 @@ import { collapseWhitespace } from '../../domain/collapseWhitespace';
 import {
   filterEntities,
   hasName,
+  listMergeTargets,
   MAX_ENTITY_NAME_LENGTH,
   sortEntitiesByName,
 } from '../../domain/entityList';
@@ -23,10 +24,11 @@ import { useRecords, useWorkspace } from '../../store';
 const MAX_ROW_COUNT = 8;
 
 type PickerProps = {
-  /** Lists this kind and can create it. Without it, lists every kind and creates none. */
+  /** Lists this kind and can create it. */
   kind?: EntityKind;
   selectedIds?: readonly string[];
-  excludedId?: string;
+  /** Lists the entities that this one can be merged into. */
+  duplicate?: Entity;
   onSelect: (entityId: string) => void;
 };
 
@@ -52,7 +54,7 @@ export function EntityPickerSheet({
 function EntityPicker({
   kind,
   selectedIds = [],
-  excludedId,
+  duplicate,
   onSelect,
 }: PickerProps) {
   const { t } = useTranslation('atlas');
@@ -63,16 +65,17 @@ function EntityPicker({
   const [pinnedIds, setPinnedIds] = useState(selectedIds);
 
   const candidates = useMemo(() => {
+    if (duplicate) {
+      return listMergeTargets(entities, duplicate);
+    }
     const getRank = (id: string) =>
       pinnedIds.includes(id)
         ? Number.MAX_SAFE_INTEGER
         : tables.mentions.list('entityId', id).length;
     return sortEntitiesByName(
-      entities.filter(
-        entity => entity.id !== excludedId && (!kind || entity.kind === kind),
-      ),
+      entities.filter(entity => entity.kind === kind),
     ).sort((left, right) => getRank(right.id) - getRank(left.id));
-  }, [entities, excludedId, kind, pinnedIds, tables]);
+  }, [duplicate, entities, kind, pinnedIds, tables]);
   const matches = filterEntities(candidates, query);
   const name = collapseWhitespace(query);
   const canCreate =

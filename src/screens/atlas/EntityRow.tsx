@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import type { Entity } from '../../api';
 import { Avatar, ListRow } from '../../components';
 import type { CalendarDate } from '../../domain/calendarDate';
+import { createTimeline } from '../../domain/entityBrief';
 import { formatRelativeDay } from '../../i18n/formatDate';
 import { useEntityMentions } from '../../store';
-import { createTimeline } from '../../domain/entityBrief';
 
 type Props = {
   entity: Entity;

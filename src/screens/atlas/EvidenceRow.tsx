@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconDisc, RowPressable, Text, type IconName } from '../../components';
+import { useFirstLineOffset } from '../../hooks/useFontScale';
 import { createStyleHook, type Tone } from '../../theme';
 
 type Props = {
@@ -25,9 +26,10 @@ export function EvidenceRow({
   children,
 }: Props) {
   const styles = useStyles();
+  const railOffset = useFirstLineOffset('metadata');
   return (
     <RowPressable onPress={onPress} style={styles.row}>
-      <View style={styles.rail}>
+      <View style={[styles.rail, { marginTop: railOffset }]}>
         <IconDisc icon={icon} tone={tone} size="sm" />
         {isConnected && <View style={styles.line} />}
       </View>

@@ -12,6 +12,7 @@ import {
   findDuplicatePairs,
   type DuplicatePair,
 } from '../../domain/duplicateEntities';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useRecords } from '../../store';
 import { createStyleHook } from '../../theme';
 import { useEntityCommands } from './useEntityCommands';
@@ -35,6 +36,7 @@ export function MergeSuggestion({
   const styles = useStyles();
   const { t } = useTranslation('atlas');
   const { mergeEntities, markDistinct } = useEntityCommands();
+  const isLargeText = useIsLargeText();
   const pairs = useDuplicatePairs().filter(
     ({ duplicate, survivor }) =>
       !entityIds ||
@@ -50,7 +52,9 @@ export function MergeSuggestion({
       <SettingsGroup>
         <CardSection>
           <View style={styles.row}>
-            <IconDisc icon="call-merge" tone={pair.survivor.kind} />
+            {!isLargeText && (
+              <IconDisc icon="call-merge" tone={pair.survivor.kind} />
+            )}
             <View style={styles.fill}>
               <Text variant="metadata" color="muted">
                 {t('merge.suggestion', { count: pairs.length })}

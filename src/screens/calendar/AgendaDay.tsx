@@ -10,7 +10,7 @@ import { describeDayEvents } from './describeEvents';
 import { TaskRows } from './DueTasks';
 import { EventRow } from './EventRow';
 import { NotePreview } from './NotePreview';
-import { SectionHint } from './SectionHint';
+import { SectionHint } from '../shared/SectionHint';
 
 type Props = {
   date: CalendarDate;

@@ -9,15 +9,17 @@ import { useToday } from '../../hooks/useToday';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { formatDate } from '../../i18n/formatDate';
 import type { StackScreenProps } from '../../navigation';
+import { useTableSelector } from '../../store';
 import { createStyleHook, spacing as spacingTokens } from '../../theme';
+import { NoteCalendar } from '../note/NoteCalendar';
 import { useHasNote } from '../note/useHasNote';
 import { AgendaDay } from './AgendaDay';
 import { CalendarAccessBanner } from './CalendarAccessBanner';
 import { DaySummary } from './DaySummary';
 import { DueTasks } from './DueTasks';
 import { NotePreview } from './NotePreview';
-import { SectionHint } from './SectionHint';
-import { SidePanel } from './SidePanel';
+import { SectionHint } from '../shared/SectionHint';
+import { SidePanel } from '../shared/SidePanel';
 import { Timeline } from './Timeline';
 import { useCalendarEvents } from './useCalendarEvents';
 import { WeekStrip, type CalendarView } from './WeekStrip';
@@ -36,6 +38,10 @@ export function CalendarScreen() {
   const calendar = useCalendarEvents(
     weekDates[0],
     weekDates[weekDates.length - 1],
+  );
+
+  const datesWithTasks = useTableSelector('tasks', tasks =>
+    weekDates.filter(day => tasks.list('dueDate', day).length > 0),
   );
 
   const hasEvents = (day: CalendarDate) => {
@@ -111,7 +117,9 @@ export function CalendarScreen() {
             today={today}
             view={view}
             hasTimeGutter={isSplit}
-            hasActivity={day => hasNote(day) || hasEvents(day)}
+            hasActivity={day =>
+              hasNote(day) || hasEvents(day) || datesWithTasks.includes(day)
+            }
             onSelectDay={openDay}
             onSelectWeek={setDate}
             onSelectView={setView}
@@ -130,6 +138,9 @@ export function CalendarScreen() {
       </Screen>
       {isSplit && view === 'day' && (
         <SidePanel>
+          <View style={styles.month}>
+            <NoteCalendar date={date} onSelect={setDate} />
+          </View>
           <SectionHeader title={formatDate(date, 'long')} />
           <NotePreview date={date} lineCount={12} />
           <DueTasks date={date} />
@@ -141,5 +152,6 @@ export function CalendarScreen() {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   columns: { flex: 1, flexDirection: 'row' },
+  month: { paddingHorizontal: spacing.sm },
   content: { paddingTop: spacing.sm },
 }));

@@ -8,7 +8,7 @@ import { compareOpenTasks } from '../../domain/taskGroups';
 import { useIndexedRecords } from '../../store';
 import { createStyleHook } from '../../theme';
 import { TaskRow } from '../tasks/TaskRow';
-import { SectionHint } from './SectionHint';
+import { SectionHint } from '../shared/SectionHint';
 
 const COLLAPSED_TASK_COUNT = 4;
 

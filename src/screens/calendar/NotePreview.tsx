@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Icon, SpringPressable, Text } from '../../components';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { convertNoteToText } from '../../domain/noteHtml';
+import { useFirstLineOffset } from '../../hooks/useFontScale';
 import { usePushScreen } from '../../navigation';
 import { useNote } from '../../store';
 import { createStyleHook } from '../../theme';
@@ -17,6 +19,7 @@ export function NotePreview({ date, lineCount }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('calendar');
   const pushScreen = usePushScreen();
+  const iconOffset = useFirstLineOffset('callout');
   const html = useNote(date).note?.contentHtml ?? '';
   const text = useMemo(
     () =>
@@ -32,7 +35,12 @@ export function NotePreview({ date, lineCount }: Props) {
       onPress={() => pushScreen('Note', { date })}
       style={styles.card}
     >
-      <Icon name={text ? 'notebook-outline' : 'pencil-outline'} color="muted" />
+      <View style={{ marginTop: iconOffset }}>
+        <Icon
+          name={text ? 'notebook-outline' : 'pencil-outline'}
+          color="muted"
+        />
+      </View>
       <Text
         variant="callout"
         color={text ? 'secondary' : 'muted'}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components';
 import { toCalendarDate, type CalendarDate } from '../../domain/calendarDate';
 import {
@@ -11,8 +11,9 @@ import {
 } from '../../domain/calendarEvents';
 import { formatMinuteOfDay } from '../../domain/reminderSyntax';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { CalendarEvent } from '../../platform';
-import { createStyleHook, fontScaleLimits } from '../../theme';
+import { createStyleHook } from '../../theme';
 import { noteSizes } from '../../theme/noteTokens';
 import { describeAllDayEvent } from './describeEvents';
 import { TimelineColumn } from './TimelineColumn';
@@ -30,15 +31,13 @@ export function Timeline({ dates, events, renderSummary }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('calendar');
   const now = useCurrentMinute();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale('fixed');
   const days = dates.map(date => {
     const { allDay, timed } = getDayEvents(events, date);
     return { date, allDay, segments: positionSegments(timed) };
   });
   const hours = listVisibleHours(days.flatMap(day => day.segments));
-  const hourHeight =
-    noteSizes.hourHeight *
-    Math.max(1, Math.min(fontScale, fontScaleLimits.fixed));
+  const hourHeight = noteSizes.hourHeight * Math.max(1, fontScale);
   const getOffset = (minute: number) =>
     Math.max(0, Math.min(minute / 60 - hours[0], hours.length)) * hourHeight;
   const currentMinute = getMinuteOfDay(now);

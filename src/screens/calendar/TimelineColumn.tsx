@@ -16,16 +16,30 @@ type Props = {
 };
 
 function getEventLayout(
-  { startMinute, endMinute, columnCount }: PositionedSegment,
+  { startMinute, endMinute, columnIndex }: PositionedSegment,
   isNarrow: boolean,
 ) {
   if (endMinute - startMinute < TWO_LINE_MINUTES) {
     return isNarrow ? 'title' : 'inline';
   }
   if (isNarrow) {
-    return columnCount > 1 ? 'title' : 'wrapped';
+    return columnIndex > 0 ? 'title' : 'wrapped';
   }
   return 'stacked';
+}
+
+/** A narrow column cascades overlapping events, because side by side their titles would not fit. */
+function getHorizontalFrame(
+  { columnIndex, columnCount }: PositionedSegment,
+  isNarrow: boolean,
+) {
+  const leftPercent = (100 * columnIndex) / (columnCount + (isNarrow ? 1 : 0));
+  const widthPercent = isNarrow ? 100 - leftPercent : 100 / columnCount;
+  return {
+    left: `${leftPercent}%`,
+    width: `${widthPercent}%`,
+    zIndex: columnIndex,
+  } as const;
 }
 
 /** One day's timed events, and the line that marks the current time. */
@@ -47,13 +61,17 @@ export function TimelineColumn({
             top: getOffset(segment.startMinute),
             height:
               getOffset(segment.endMinute) - getOffset(segment.startMinute),
-            left: `${(100 * segment.columnIndex) / segment.columnCount}%`,
-            width: `${100 / segment.columnCount}%`,
+            ...getHorizontalFrame(segment, isNarrow),
           }}
         />
       ))}
       {currentMinute !== null && (
-        <View style={[styles.nowLine, { top: getOffset(currentMinute) }]}>
+        <View
+          style={[
+            styles.nowLine,
+            { top: getOffset(currentMinute), zIndex: segments.length },
+          ]}
+        >
           <View style={styles.nowDot} />
         </View>
       )}

@@ -9,7 +9,7 @@ type Props = {
   /** `title` and `wrapped` omit the time; `inline` puts it beside the title and `stacked` below. */
   layout: 'title' | 'wrapped' | 'inline' | 'stacked';
   /** The absolute position in a timeline column. */
-  frame?: Pick<ViewStyle, 'top' | 'left' | 'width' | 'height'>;
+  frame?: Pick<ViewStyle, 'top' | 'left' | 'width' | 'height' | 'zIndex'>;
 };
 
 export function TimelineEvent({ event, layout, frame }: Props) {

@@ -1,7 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { CalendarDate } from '../../domain/calendarDate';
-import { usePlatform, type CalendarEvent, type Platform } from '../../platform';
+import {
+  subscribeToForeground,
+  usePlatform,
+  type CalendarEvent,
+  type Platform,
+} from '../../platform';
 
 type Result = {
   status: 'loading' | 'ready' | 'failed' | 'undetermined' | 'denied';
@@ -47,8 +52,9 @@ export function useCalendarEvents(
           next => isCurrent && setResult(next),
         );
       refreshEvents();
-      const unsubscribe = platform.lifecycle.subscribe(
-        status => status === 'active' && refreshEvents(),
+      const unsubscribe = subscribeToForeground(
+        platform.lifecycle,
+        refreshEvents,
       );
       return () => {
         isCurrent = false;

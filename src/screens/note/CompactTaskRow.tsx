@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Task } from '../../api';
 import { RowPressable, Text } from '../../components';
 import type { CalendarDate } from '../../domain/calendarDate';
+import { useFirstLineOffset } from '../../hooks/useFontScale';
 import { formatRelativeDay } from '../../i18n/formatDate';
 import { usePushScreen } from '../../navigation';
 import { createStyleHook } from '../../theme';
@@ -13,8 +14,9 @@ type Props = {
   task: Task;
   today: CalendarDate;
   excerpt?: string;
-  /** Limits the title to one line. */
+  /** Limits the excerpt to one line. */
   isDense?: boolean;
+  isDateHidden?: boolean;
   trailing?: ReactNode;
   /** Replaces the usual completion, which offers Undo. */
   onToggle?: () => void;
@@ -28,6 +30,7 @@ export function CompactTaskRow({
   today,
   excerpt,
   isDense,
+  isDateHidden,
   trailing,
   onToggle,
   onOpen,
@@ -35,6 +38,8 @@ export function CompactTaskRow({
   const styles = useStyles();
   const pushScreen = usePushScreen();
   const { isDone, toggleTask } = useTaskToggle(task);
+  const firstLineStyle = { marginTop: useFirstLineOffset('callout') };
+  const dueDate = isDateHidden ? null : task.dueDate;
 
   const openTask = () => {
     onOpen?.();
@@ -44,6 +49,7 @@ export function CompactTaskRow({
   return (
     <View style={styles.row}>
       <TaskRing
+        textVariant="callout"
         title={task.title}
         urgency={task.urgency}
         isDone={isDone}
@@ -53,19 +59,23 @@ export function CompactTaskRow({
         <Text
           variant="callout"
           color={isDone ? 'muted' : 'text'}
-          numberOfLines={isDense ? 1 : 2}
+          numberOfLines={2}
           style={isDone && styles.done}
         >
           {task.title}
         </Text>
-        {(excerpt || task.dueDate) && (
-          <Text variant="metadata" color="muted" numberOfLines={2}>
-            {task.dueDate && (
+        {(excerpt || dueDate) && (
+          <Text
+            variant="metadata"
+            color="muted"
+            numberOfLines={isDense ? 1 : 2}
+          >
+            {dueDate && (
               <Text
                 variant="metadataStrong"
-                color={!isDone && task.dueDate < today ? 'danger' : 'secondary'}
+                color={!isDone && dueDate < today ? 'danger' : 'secondary'}
               >
-                {formatRelativeDay(task.dueDate, today)}
+                {formatRelativeDay(dueDate, today)}
                 {excerpt ? ' · ' : ''}
               </Text>
             )}
@@ -73,7 +83,7 @@ export function CompactTaskRow({
           </Text>
         )}
       </RowPressable>
-      {trailing}
+      <View style={firstLineStyle}>{trailing}</View>
     </View>
   );
 }

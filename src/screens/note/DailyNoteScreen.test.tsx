@@ -1,4 +1,6 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildDailyNote } from '../../../test/accountBuilders';
 import { buildTask } from '../../../test/builders';
 import { renderScreen } from '../../../test/renderScreen';
@@ -6,6 +8,11 @@ import type { TestStoreOptions } from '../../../test/testStore';
 import type { HostMessage } from '../../components/richText/bridgeProtocol';
 import { DailyNoteScreen } from './DailyNoteScreen';
 
+jest.mock('@gorhom/bottom-sheet', () =>
+  require('../../../test/bottomSheetMock'),
+);
+
+const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 };
 const TODAY = '2027-01-11';
 const HTML = '<p data-id="a">Need to call Ana</p>';
 const NOTE = buildDailyNote(TODAY, { contentHtml: HTML, processState: 'idle' });
@@ -20,11 +27,24 @@ async function renderNote(
   const result = await renderScreen(<DailyNoteScreen />, options);
   sendFromPage({ type: 'ready' });
   sendFromPage({ type: 'applied', sessionId: 1, html: HTML });
-  const getLoadedHtml = () =>
-    result.controls.webViewMessages
-      .map((data): HostMessage => JSON.parse(data))
-      .flatMap(message => (message.type === 'load' ? message.html : []));
-  return { ...result, getLoadedHtml, tables: result.workspace.tables };
+  const listMessages = () =>
+    result.controls.webViewMessages.map(
+      (data): HostMessage => JSON.parse(data),
+    );
+  return {
+    ...result,
+    tables: result.workspace.tables,
+    getLoadedHtml: () =>
+      listMessages().flatMap(message =>
+        message.type === 'load' ? message.html : [],
+      ),
+    getLatestConfiguration: () =>
+      listMessages()
+        .flatMap(message =>
+          message.type === 'configure' ? message.configuration : [],
+        )
+        .at(-1),
+  };
 }
 
 const pressButton = (name: string) =>
@@ -32,7 +52,10 @@ const pressButton = (name: string) =>
 const advanceTime = (durationMs: number) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(`${TODAY}T23:58:00`) }));
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(`${TODAY}T23:58:00`) });
+  Dimensions.set({ window: PHONE_WINDOW });
+});
 afterEach(() => jest.useRealTimers());
 
 test('today rolls over at midnight in the same editor', async () => {
@@ -42,6 +65,19 @@ test('today rolls over at midnight in the same editor', async () => {
 
   expect(screen.getByText('Tue 12 Jan')).toBeOnTheScreen();
   expect(getLoadedHtml()).toEqual([HTML, '']);
+});
+
+test('a note that was opened from a link keeps its day at midnight', async () => {
+  const Stack = createNativeStackNavigator();
+  await renderScreen(
+    <Stack.Navigator>
+      <Stack.Screen name="Note" component={DailyNoteScreen} />
+    </Stack.Navigator>,
+  );
+
+  await advanceTime(121_000);
+
+  expect(screen.getByText('Mon 11 Jan')).toBeOnTheScreen();
 });
 
 test('midnight does not take the note away during typing', async () => {
@@ -136,7 +172,7 @@ test('one press carries over overdue tasks and recent undated ones', async () =>
   ];
   const { tables } = await renderNote({ records: { tasks } });
 
-  await pressButton('Carry over');
+  await pressButton('Move to today');
 
   expect(tasks.map(task => tables.tasks.get(task.id)?.dueDate)).toEqual([
     TODAY,
@@ -145,6 +181,47 @@ test('one press carries over overdue tasks and recent undated ones', async () =>
     '2027-01-15',
     '2027-01-10',
   ]);
+});
+
+test('a phone counts and lists the open tasks that are due on the day', async () => {
+  const tasks = [
+    buildTask({ title: 'Order samples', dueDate: TODAY }),
+    buildTask({ dueDate: TODAY, status: 'done' }),
+    buildTask({ dueDate: '2027-01-10' }),
+  ];
+  await renderNote({ records: { tasks } });
+
+  await pressButton('1 due today · 1 from earlier');
+
+  expect(
+    screen.getByRole('checkbox', { name: 'Order samples' }),
+  ).toBeOnTheScreen();
+});
+
+test('the events chip asks for calendar access in place', async () => {
+  await renderNote({ device: { permissions: { calendar: 'undetermined' } } });
+
+  await pressButton('Show my events');
+
+  expect(screen.getByText('No events')).toBeOnTheScreen();
+});
+
+test('the page follows the system font scale up to 200%', async () => {
+  const { getLatestConfiguration } = await renderNote();
+
+  act(() => Dimensions.set({ window: { ...PHONE_WINDOW, fontScale: 3 } }));
+
+  expect(getLatestConfiguration()?.fontScale).toBe(2);
+});
+
+test('before the first sync, an empty note does not claim to be new', async () => {
+  const { workspace, getLatestConfiguration } = await renderNote({});
+
+  act(() => workspace.status.setState({ firstSyncProgress: 0 }));
+
+  expect(getLatestConfiguration()?.labels.placeholder).toMatch(
+    /aren’t on this device yet/,
+  );
 });
 
 test('warns that a reminder will not ring while notifications are denied', async () => {

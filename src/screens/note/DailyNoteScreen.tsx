@@ -1,20 +1,29 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Chip, Screen, Sheet, showToast } from '../../components';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Banner,
+  Chip,
+  Screen,
+  Sheet,
+  showToast,
+  useContentInsets,
+} from '../../components';
 import type { RichTextDocument } from '../../components/richText/EditSession';
 import {
   RichTextEditor,
   type RichTextEditorHandle,
 } from '../../components/richText/RichTextEditor';
 import type { CalendarDate } from '../../domain/calendarDate';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useSearchAction, useTabAction } from '../../navigation';
 import { useActions, useNote, useWorkspace } from '../../store';
 import { createStyleHook } from '../../theme';
 import { useCalendarEvents } from '../calendar/useCalendarEvents';
-import { CarryOverBar } from './CarryOverBar';
 import { DateHeader } from './DateHeader';
+import { DayTasksBar } from './DayTasksBar';
 import { EventChips } from './EventChips';
 import { NoteBar } from './NoteBar';
 import { NoteCalendar } from './NoteCalendar';
@@ -29,7 +38,10 @@ import { usePlaceholder } from './usePlaceholder';
 export function DailyNoteScreen() {
   const styles = useStyles();
   const { t } = useTranslation(['note', 'common']);
-  const { isSplit, isShort } = useWindowLayout();
+  const { isSplit, isShort, hasSidebar } = useWindowLayout();
+  const isLargeText = useIsLargeText();
+  const insets = useContentInsets();
+  const safeArea = useSafeAreaInsets();
   const actions = useActions();
   const { tables } = useWorkspace();
   const editorRef = useRef<RichTextEditorHandle>(null);
@@ -41,7 +53,8 @@ export function DailyNoteScreen() {
   const hasEvents = calendar.events.length > 0;
   const placeholder = usePlaceholder(date, today);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const [isStripExpanded, setIsStripExpanded] = useState(!isShort);
+  const [stripChoice, setStripChoice] = useState<boolean>();
+  const isStripExpanded = stripChoice ?? !(isShort || isLargeText);
   useTabAction({
     icon: 'pencil-outline',
     label: t('write'),
@@ -74,7 +87,7 @@ export function DailyNoteScreen() {
     // Read after the save above, which may have created the note.
     if (tables.notes.get(noteId)) {
       actions.processNote(date);
-      setIsStripExpanded(true);
+      setStripChoice(true);
     } else {
       showToast({ message: t('process.empty') });
     }
@@ -82,25 +95,27 @@ export function DailyNoteScreen() {
 
   const footer = (
     <>
-      <CarryOverBar date={date} today={today} />
+      <DayTasksBar date={date} today={today} />
       {tasks.length > 0 && (
         <NoteTaskStrip
           key={noteId}
           tasks={tasks}
           today={today}
           isExpanded={isStripExpanded}
-          onToggle={() => setIsStripExpanded(!isStripExpanded)}
+          onToggle={() => setStripChoice(!isStripExpanded)}
         />
       )}
     </>
   );
+
+  // Beside a sidebar, the only floating control is over the side panel.
+  const bottomInset = hasSidebar ? safeArea.bottom : insets.bottom;
 
   // The editor has one position in this tree for every layout, so rotation keeps its text and cursor.
   return (
     <View style={styles.columns}>
       <Screen
         title=""
-        isInset
         titleContent={
           <DateHeader
             date={date}
@@ -111,45 +126,55 @@ export function DailyNoteScreen() {
         }
         actions={[useSearchAction()]}
       >
-        <NoteBar
-          hasDivider={hasEvents}
-          action={
-            <ProcessButton
-              noteId={noteId}
-              note={note}
-              isCompact={hasEvents}
-              onPress={processNote}
-            />
-          }
+        <View
+          style={[
+            styles.body,
+            { paddingTop: insets.top, paddingBottom: bottomInset },
+          ]}
         >
-          {date !== today && (
-            <Chip
-              isFixedSize
-              tone="info"
-              icon="calendar-today-outline"
-              label={t('backToToday')}
-              onPress={() => selectDate(today)}
+          <NoteBar
+            hasDivider={hasEvents}
+            action={
+              <ProcessButton
+                noteId={noteId}
+                note={note}
+                isCompact={hasEvents}
+                onPress={processNote}
+              />
+            }
+          >
+            {date !== today && (
+              <Chip
+                isFixedSize
+                tone="info"
+                icon="undo-variant"
+                label={t('common:today')}
+                accessibilityLabel={t('backToToday')}
+                onPress={() => selectDate(today)}
+              />
+            )}
+            {(hasEvents || !isSplit) && (
+              <EventChips date={date} calendar={calendar} />
+            )}
+          </NoteBar>
+          {note?.processState === 'failed' && (
+            <Banner
+              tone="danger"
+              message={t('process.failed')}
+              action={{ label: t('common:retry'), onPress: processNote }}
+              style={styles.banner}
             />
           )}
-          <EventChips date={date} calendar={calendar} />
-        </NoteBar>
-        {note?.processState === 'failed' && (
-          <Banner
-            tone="danger"
-            message={t('process.failed')}
-            action={{ label: t('common:retry'), onPress: processNote }}
-            style={styles.banner}
+          {note && <ReminderBanner note={note} style={styles.banner} />}
+          <RichTextEditor
+            ref={editorRef}
+            document={isLoaded ? document : null}
+            label={t('editorLabel')}
+            placeholder={placeholder}
+            reminderDate={date}
+            footer={!isSplit && footer}
           />
-        )}
-        {note && <ReminderBanner note={note} style={styles.banner} />}
-        <RichTextEditor
-          ref={editorRef}
-          document={isLoaded ? document : null}
-          label={t('editorLabel')}
-          placeholder={placeholder}
-          reminderDate={date}
-          footer={!isSplit && footer}
-        />
+        </View>
       </Screen>
       {isSplit && (
         <NoteSidePanel
@@ -174,5 +199,6 @@ export function DailyNoteScreen() {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   columns: { flex: 1, flexDirection: 'row' },
+  body: { flex: 1 },
   banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
 }));

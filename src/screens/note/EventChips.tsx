@@ -14,7 +14,7 @@ const HIT_SLOP = (sizeTokens.touchTarget - sizeTokens.chipHeight) / 2;
 /** The day's events as chips for a horizontal row; each opens the calendar. */
 export function EventChips({
   date,
-  calendar: { status, events },
+  calendar: { status, events, resolveStatus },
 }: {
   date: CalendarDate;
   calendar: CalendarEvents;
@@ -30,7 +30,7 @@ export function EventChips({
         isFixedSize
         icon="calendar-blank-outline"
         label={t('showEvents')}
-        onPress={openCalendar}
+        onPress={resolveStatus}
       />
     );
   }

@@ -36,6 +36,6 @@ const useStyles = createStyleHook(({ colors, sizes, spacing }) => ({
     marginRight: spacing.md,
     backgroundColor: colors.border,
   },
-  scroller: { flex: 1, alignSelf: 'stretch' },
+  scroller: { flex: 1, alignSelf: 'stretch', marginRight: spacing.xs },
   chips: { gap: spacing.sm, paddingLeft: spacing.gutter },
 }));

@@ -9,10 +9,10 @@ import { CalendarAccessBanner } from '../calendar/CalendarAccessBanner';
 import { describeDayEvents } from '../calendar/describeEvents';
 import { DueTasks } from '../calendar/DueTasks';
 import { EventRow } from '../calendar/EventRow';
-import { SectionHint } from '../calendar/SectionHint';
-import { SidePanel } from '../calendar/SidePanel';
+import { SectionHint } from '../shared/SectionHint';
+import { SidePanel } from '../shared/SidePanel';
 import type { CalendarEvents } from '../calendar/useCalendarEvents';
-import { CarryOverBar } from './CarryOverBar';
+import { DayTasksBar } from './DayTasksBar';
 import { NoteCalendar } from './NoteCalendar';
 import { NoteTaskRow } from './NoteTaskRow';
 
@@ -55,7 +55,7 @@ export function NoteSidePanel({
         {noteTasks.length === 0 && <SectionHint text={t('tasks.help')} />}
       </View>
       <DueTasks date={date} excludedSourceId={noteId} />
-      <CarryOverBar date={date} today={today} />
+      <DayTasksBar isDueHidden date={date} today={today} />
       <SectionHeader title={t('calendar:events')} />
       <CalendarAccessBanner calendar={calendar} />
       {events.map(event => (

@@ -33,7 +33,7 @@ export function NoteTaskRow({ task, today, isDense }: Props) {
       task={task}
       today={today}
       onToggle={toggleTask}
-      isDense={isDense && !isRedundant}
+      isDense={isDense}
       excerpt={isRedundant ? undefined : t('tasks.source', { sentence })}
       trailing={
         <IconButton

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Task } from '../../api';
 import { Icon, RowPressable, Text } from '../../components';
 import type { CalendarDate } from '../../domain/calendarDate';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createStyleHook, spacing as spacingTokens } from '../../theme';
 import { noteSizes } from '../../theme/noteTokens';
 import { NoteTaskRow } from './NoteTaskRow';
@@ -18,7 +19,13 @@ type Props = {
 export function NoteTaskStrip({ tasks, today, isExpanded, onToggle }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('note');
-  const isSingle = tasks.length === 1;
+  const maxWidth = useWindowDimensions().width - 2 * spacingTokens.gutter;
+  const scaledWidth = noteSizes.taskCardWidth * useFontScale();
+  // The edge of the next card stays in view.
+  const cardWidth =
+    tasks.length === 1
+      ? maxWidth
+      : Math.min(scaledWidth, maxWidth - spacingTokens.md);
   return (
     <View role="region" aria-label={t('tasks.fromNote')}>
       <RowPressable
@@ -38,15 +45,12 @@ export function NoteTaskStrip({ tasks, today, isExpanded, onToggle }: Props) {
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          snapToInterval={noteSizes.taskCardWidth + spacingTokens.sm}
+          snapToInterval={cardWidth + spacingTokens.sm}
           decelerationRate="fast"
-          contentContainerStyle={[styles.cards, isSingle && styles.fullWidth]}
+          contentContainerStyle={styles.cards}
         >
           {tasks.map(task => (
-            <View
-              key={task.id}
-              style={[styles.card, isSingle && styles.fullWidth]}
-            >
+            <View key={task.id} style={[styles.card, { width: cardWidth }]}>
               <NoteTaskRow task={task} today={today} isDense />
             </View>
           ))}
@@ -72,12 +76,10 @@ const useStyles = createStyleHook(
       paddingBottom: spacing.md,
     },
     card: {
-      width: noteSizes.taskCardWidth,
       paddingLeft: spacing.xxs,
       borderRadius: radii.dialog,
       backgroundColor: colors.surface,
       boxShadow: shadows.card,
     },
-    fullWidth: { width: '100%' },
   }),
 );

@@ -18,12 +18,15 @@ import type { NoteParams } from '../../navigation';
 /** Midnight leaves the note open when it was changed this recently. */
 const TYPING_TIMEOUT_MS = 5000;
 
-type NoteRoute = RouteProp<{ Note: Partial<NoteParams> | undefined }>;
+type NoteRoute = RouteProp<
+  Record<'Today' | 'Note', Partial<NoteParams> | undefined>
+>;
 
-/** The day that the note shows. It follows links, and follows midnight while it is today. */
+/** The day that the note shows. It follows links, and the Today tab follows midnight while it shows today. */
 export function useNoteDate(editorRef: RefObject<RichTextEditorHandle | null>) {
   const navigation = useNavigation();
-  const { date: linkedDate, blockId } = useRoute<NoteRoute>().params ?? {};
+  const route = useRoute<NoteRoute>();
+  const { date: linkedDate, blockId } = route.params ?? {};
   const today = useToday();
   const previousTodayRef = useRef(today);
   const [date, setDate] = useState(linkedDate ?? today);
@@ -45,7 +48,12 @@ export function useNoteDate(editorRef: RefObject<RichTextEditorHandle | null>) {
 
   const handleDayChange = useEffectEvent(() => {
     const idleMs = Date.now() - (editorRef.current?.getLastInputAt() ?? 0);
-    if (date === previousTodayRef.current && idleMs > TYPING_TIMEOUT_MS) {
+    const isPushed = route.name === 'Note';
+    if (
+      !isPushed &&
+      date === previousTodayRef.current &&
+      idleMs > TYPING_TIMEOUT_MS
+    ) {
       setDate(today);
     }
     previousTodayRef.current = today;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../domain/calendarDate';
-import { useTableSelector } from '../../store';
+import { useSyncStatus, useTableSelector } from '../../store';
 
 /** The text of an empty note. While the Atlas is empty, it explains the app. */
 export function usePlaceholder(
@@ -8,10 +8,16 @@ export function usePlaceholder(
   today: CalendarDate,
 ): string {
   const { t } = useTranslation('note');
+  const isFirstSyncPending = useSyncStatus(
+    status => status.firstSyncProgress !== null,
+  );
   const isFirstRun = useTableSelector(
     'entities',
     entities => entities.isHydrated() && entities.getAll().length === 0,
   );
+  if (isFirstSyncPending) {
+    return t('placeholder.notDownloaded');
+  }
   if (date === today) {
     return t(isFirstRun ? 'placeholder.firstRun' : 'placeholder.today');
   }

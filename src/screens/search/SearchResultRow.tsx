@@ -8,7 +8,7 @@ import {
   getSearchTitle,
   type Passage,
 } from '../../domain/search/searchRecords';
-import { cropSnippet, findBestPassage } from '../../domain/search/snippet';
+import { cropSnippet, findExcerptPassage } from '../../domain/search/snippet';
 import { formatDate, formatRelativeDay } from '../../i18n/formatDate';
 import { destinationIcons, sourceIcons, usePushScreen } from '../../navigation';
 
@@ -66,7 +66,11 @@ export const SearchResultRow = memo(function SearchResultRowView({
   const { t } = useTranslation(['search', 'common']);
   const pushScreen = usePushScreen();
   const { terms } = hit;
-  const passage = findBestPassage(getSearchPassages(hit), terms);
+  const passage = findExcerptPassage(
+    getSearchTitle(hit),
+    getSearchPassages(hit),
+    terms,
+  );
   const date = getDate(hit);
   const isDoneTask = hit.kind === 'task' && hit.record.status === 'done';
   const kindName =

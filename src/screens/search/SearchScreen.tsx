@@ -59,7 +59,7 @@ export function SearchScreen() {
     return (
       <MissingRecordsState type="notes">
         <EmptyState
-          icon="magnify-close"
+          icon="magnify-remove-outline"
           title={t('noMatch.title')}
           help={t('noMatch.help')}
           action={action}

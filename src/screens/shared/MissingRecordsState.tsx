@@ -7,7 +7,8 @@ import type { TableName } from '../../store/recordTypes';
 type Props = {
   type: TableName;
   skeletonLeading?: 'avatar' | 'ring' | 'none';
-  /** The empty state. */ children: ReactNode;
+  /** The empty state. */
+  children: ReactNode;
 };
 
 /** For a screen with no records to show: loading, not downloaded yet, or really empty. */

@@ -7,6 +7,7 @@ import {
   SettingsGroup,
   SettingsRow,
   Sheet,
+  SheetHeader,
   SpringPressable,
   Text,
 } from '../../components';
@@ -42,6 +43,7 @@ export function DueDateSheet({
   dueDate,
   onSelect,
 }: Props) {
+  const { t } = useTranslation();
   const selectDate = (date: CalendarDate | null) => {
     onClose();
     if (date !== dueDate) {
@@ -49,7 +51,13 @@ export function DueDateSheet({
     }
   };
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose}>
+    <Sheet isOpen={isOpen} onClose={onClose}>
+      <SheetHeader
+        title={title}
+        doneLabel={t('cancel')}
+        isSubmit={false}
+        onDone={onClose}
+      />
       <DueDatePicker dueDate={dueDate} onSelect={selectDate} />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import type { RefObject } from 'react';
+import { useMemo, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BareTextInput,
@@ -13,35 +13,39 @@ import {
   getDateShortcuts,
   MAX_TASK_TITLE_LENGTH,
 } from '../../domain/taskGroups';
+import { createNameIndex, findTitleEntities } from '../../domain/titleEntities';
 import { useRetainedDraft } from '../../hooks/useRetainedDraft';
 import { useToday } from '../../hooks/useToday';
+import { useRecords } from '../../store';
+import type { NewTaskFields } from '../../store/actions/taskMutations';
 import { createStyleHook } from '../../theme';
 import { TaskFieldsCard, type TaskFields } from './TaskFieldsCard';
 
-export type TaskDraft = TaskFields & { title: string };
-
-export const EMPTY_TASK_DRAFT: TaskDraft = {
-  title: '',
-  dueDate: null,
-  urgency: 'normal',
-  projectId: null,
-  personIds: [],
-};
+/** A field is absent until the user chooses it; until then it follows the title. */
+export type TaskDraft = Partial<TaskFields> & { title: string };
 
 type Props = {
   draftRef: RefObject<TaskDraft | null>;
-  onSubmit: (draft: TaskDraft) => void;
+  onSubmit: (fields: NewTaskFields) => void;
 };
 
 export function NewTaskForm({ draftRef, onSubmit }: Props) {
   const { t } = useTranslation(['tasks', 'common']);
   const styles = useStyles();
   const today = useToday();
-  const [draft, updateDraft] = useRetainedDraft(draftRef, EMPTY_TASK_DRAFT);
+  const entities = useRecords('entities');
+  const nameIndex = useMemo(() => createNameIndex(entities), [entities]);
+  const [draft, updateDraft] = useRetainedDraft(draftRef, { title: '' });
   const title = collapseWhitespace(draft.title);
+  const fields: TaskFields = {
+    dueDate: null,
+    urgency: 'normal',
+    ...findTitleEntities(title, nameIndex),
+    ...draft,
+  };
   const submit = () => {
     if (title !== '') {
-      onSubmit({ ...draft, title });
+      onSubmit({ ...fields, title });
     }
   };
 
@@ -80,7 +84,7 @@ export function NewTaskForm({ draftRef, onSubmit }: Props) {
           </ChipGroup>
         </CardSection>
       </DetailCard>
-      <TaskFieldsCard fields={draft} onChange={updateDraft} />
+      <TaskFieldsCard fields={fields} onChange={updateDraft} />
     </>
   );
 }

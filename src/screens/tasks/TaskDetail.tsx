@@ -75,6 +75,7 @@ function TaskEditor({ task }: { task: Task }) {
       <ScrollContent>
         <View style={styles.titleRow}>
           <TaskRing
+            textVariant="heading"
             title={t('completed')}
             urgency={task.urgency}
             isDone={isDone}
@@ -84,6 +85,7 @@ function TaskEditor({ task }: { task: Task }) {
         </View>
         <TaskFieldsCard
           fields={task}
+          isDone={isDone}
           onChange={changes => actions.updateTask(task.id, changes)}
         />
         <TaskOrigin task={task} />

@@ -21,16 +21,20 @@ export type TaskFields = Pick<
 
 type Props = {
   fields: TaskFields;
+  isDone?: boolean;
   onChange: (changes: Partial<TaskFields>) => void;
 };
 
 /** The due date, project, people and urgency of a new or an existing task. */
-export function TaskFieldsCard({ fields, onChange }: Props) {
+export function TaskFieldsCard({ fields, isDone, onChange }: Props) {
   const { t } = useTranslation(['tasks', 'common']);
   const today = useToday();
   const project = useEntity(fields.projectId);
   const people = useEntities(fields.personIds);
   const personIds = people.map(person => person.id);
+  const isOverdue =
+    !isDone && fields.dueDate !== null && fields.dueDate < today;
+  const dateColor = isOverdue ? 'danger' : 'text';
   const [openPicker, setOpenPicker] = useState<
     'date' | 'project' | 'people' | null
   >(null);
@@ -58,7 +62,7 @@ export function TaskFieldsCard({ fields, onChange }: Props) {
               ? formatRelativeDay(fields.dueDate, today)
               : t('common:none')
           }
-          valueColor={fields.dueDate ? 'text' : 'muted'}
+          valueColor={fields.dueDate ? dateColor : 'muted'}
           onPress={() => setOpenPicker('date')}
         />
         <SettingsRow

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Task } from '../../api';
 import { Icon, Text } from '../../components';
-import { getToday } from '../../domain/calendarDate';
+import { toCalendarDate } from '../../domain/calendarDate';
+import { useToday } from '../../hooks/useToday';
 import { formatDate, formatRelativeDay } from '../../i18n/formatDate';
 import { sourceIcons } from '../../navigation';
 import { useEntities, useEntity } from '../../store';
@@ -30,10 +31,13 @@ export function TaskMetadata({
   const people = useEntities(task.personIds).filter(
     person => person.id !== hiddenEntityId,
   );
-  const today = getToday();
+  const today = useToday();
 
   const parts: { text: string; color: ColorName }[] = [];
-  if (task.dueDate && !isDateHidden) {
+  if (task.completedAt && !isDateHidden) {
+    const date = formatRelativeDay(toCalendarDate(task.completedAt), today);
+    parts.push({ text: date, color: 'success' });
+  } else if (task.dueDate && !isDateHidden) {
     const isOverdue = task.status === 'open' && task.dueDate < today;
     parts.push({
       text: formatRelativeDay(task.dueDate, today),
@@ -54,8 +58,8 @@ export function TaskMetadata({
     parts.push({
       text:
         task.sourceDate === today
-          ? t('fromToday')
-          : t('fromDate', { date: formatDate(task.sourceDate, 'dayMonth') }),
+          ? t('notedToday')
+          : t('notedOn', { date: formatDate(task.sourceDate, 'dayMonth') }),
       color: 'muted',
     });
   }

@@ -1,25 +1,35 @@
 import { View } from 'react-native';
 import type { Urgency } from '../../api';
 import { Icon, SpringPressable } from '../../components';
-import { createStyleHook } from '../../theme';
+import { useFirstLineOffset } from '../../hooks/useFontScale';
+import { createStyleHook, type TextVariant } from '../../theme';
 
 type Props = {
   title: string;
   urgency: Urgency;
   isDone: boolean;
+  /** The type of the title beside it, on whose first line it stays centred. */
+  textVariant?: TextVariant;
   onPress: () => void;
 };
 
 /** The task's checkbox. Urgency shows in its shape as well as its colour. */
-export function TaskRing({ title, urgency, isDone, onPress }: Props) {
+export function TaskRing({
+  title,
+  urgency,
+  isDone,
+  textVariant = 'row',
+  onPress,
+}: Props) {
   const styles = useStyles();
+  const marginTop = useFirstLineOffset(textVariant);
   return (
     <SpringPressable
       role="checkbox"
       aria-checked={isDone}
       aria-label={title}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { marginTop }]}
     >
       <View style={[styles.ring, isDone ? styles.done : styles[urgency]]}>
         {isDone && <Icon name="check-bold" size="xs" color="onPrimary" />}

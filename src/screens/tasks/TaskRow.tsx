@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowPressable, SwipeRow, Text } from '../../components';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { usePushScreen } from '../../navigation';
 import { createStyleHook } from '../../theme';
 import { TaskMetadata, type TaskMetadataProps } from './TaskMetadata';
@@ -26,6 +27,7 @@ export const TaskRow = memo(function TaskRowView({
   const pushScreen = usePushScreen();
   const { openReschedule } = useTaskSheets();
   const { isDone, toggleTask } = useTaskToggle(task);
+  const isLargeText = useIsLargeText();
   const isOpen = task.status === 'open';
   const reschedule = () => openReschedule(task);
 
@@ -65,7 +67,7 @@ export const TaskRow = memo(function TaskRowView({
             style={styles.body}
           >
             <Text
-              numberOfLines={2}
+              numberOfLines={isLargeText ? 4 : 2}
               color={isDone ? 'muted' : 'text'}
               style={isDone && styles.doneTitle}
             >

@@ -11,8 +11,9 @@ import type { Task } from '../../api';
 import { Sheet, showToast } from '../../components';
 import { usePushScreen } from '../../navigation';
 import { useActions } from '../../store';
+import type { NewTaskFields } from '../../store/actions/taskMutations';
 import { DueDateSheet } from './DueDateSheet';
-import { EMPTY_TASK_DRAFT, NewTaskForm, type TaskDraft } from './NewTaskForm';
+import { NewTaskForm, type TaskDraft } from './NewTaskForm';
 import type { TaskFields } from './TaskFieldsCard';
 import { useTaskCommands } from './useTaskCommands';
 
@@ -49,7 +50,7 @@ export function TaskSheetsProvider({ children }: { children: ReactNode }) {
       openNewTask(initialFields) {
         const retainedDraft = draftRef.current?.title
           ? draftRef.current
-          : EMPTY_TASK_DRAFT;
+          : { title: '' };
         draftRef.current = { ...retainedDraft, ...initialFields };
         setOpenSheet('newTask');
       },
@@ -61,14 +62,14 @@ export function TaskSheetsProvider({ children }: { children: ReactNode }) {
     [],
   );
 
-  const createTask = (draft: TaskDraft) => {
+  const createTask = (fields: NewTaskFields) => {
     // The form stays pressable while the sheet closes.
     if (!draftRef.current) {
       return;
     }
     draftRef.current = null;
     closeSheet();
-    const taskId = actions.createTask(draft);
+    const taskId = actions.createTask(fields);
     showToast({
       message: t('toasts.added'),
       action: {
@@ -87,7 +88,7 @@ export function TaskSheetsProvider({ children }: { children: ReactNode }) {
       {rescheduledTask && (
         <DueDateSheet
           isOpen={openSheet === 'reschedule'}
-          title={t('reschedule')}
+          title={t('moveTask', { title: rescheduledTask.title })}
           dueDate={rescheduledTask.dueDate}
           onSelect={dueDate => rescheduleTasks([rescheduledTask], dueDate)}
           onClose={closeSheet}

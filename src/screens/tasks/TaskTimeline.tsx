@@ -91,11 +91,7 @@ function TimelineDay({
             {t('timeline.more', { count: tasks.length - MAX_TASKS_PER_DAY })}
           </Text>
         )}
-        {tasks.length === 0 && (
-          <Text variant="metadata" color="muted" style={styles.note}>
-            {t('timeline.free')}
-          </Text>
-        )}
+        {tasks.length === 0 && <View style={styles.emptyRule} />}
       </View>
     </View>
   );
@@ -140,6 +136,11 @@ const useStyles = createStyleHook(
       borderRadius: radii.group,
       backgroundColor: colors.surface,
       boxShadow: shadows.card,
+    },
+    emptyRule: {
+      height: sizes.border,
+      marginTop: sizes.touchTarget / 2,
+      backgroundColor: colors.hairline,
     },
     title: { flex: 1 },
     note: { padding: spacing.md },

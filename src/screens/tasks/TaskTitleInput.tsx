@@ -7,7 +7,7 @@ import { useAutosavedText } from '../../hooks/useAutosavedText';
 import { useWorkspace } from '../../store';
 import { createStyleHook } from '../../theme';
 
-/**  An emptied title keeps the last saved one. */
+/** An emptied title keeps the last saved one. */
 export function TaskTitleInput({ task }: { task: Task }) {
   const styles = useStyles();
   const { t } = useTranslation('tasks');

@@ -4,7 +4,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { buildTask } from '../../../test/builders';
+import { buildEntity, buildTask } from '../../../test/builders';
 import { renderScreen } from '../../../test/renderScreen';
 import type { Task } from '../../api';
 import { addDays, getToday } from '../../domain/calendarDate';
@@ -15,6 +15,8 @@ jest.mock('@gorhom/bottom-sheet', () =>
 );
 
 const ROW_WIDTH = 400;
+
+afterEach(() => jest.useRealTimers());
 
 async function renderTask(fields: Partial<Task> = {}) {
   const task = buildTask(fields);
@@ -108,6 +110,19 @@ test('Undo restores the date of an overdue task that was moved to today', async 
   expect(getTask()?.dueDate).toBe(dueDate);
 });
 
+test('a row’s date follows midnight', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-11T23:59') });
+  await renderTask({
+    dueDate: null,
+    sourceType: 'note',
+    sourceDate: '2027-01-11',
+  });
+
+  await act(() => jest.advanceTimersByTimeAsync(61_000));
+
+  expect(screen.getByText('Noted 11 Jan')).toBeOnTheScreen();
+});
+
 test('a dismissed new task keeps its typed title', async () => {
   await renderScreen(<TasksScreen />);
   press('Add a task');
@@ -119,6 +134,36 @@ test('a dismissed new task keeps its typed title', async () => {
   expect(screen.getByLabelText('Task title')).toHaveDisplayValue(
     'Book the ven',
   );
+});
+
+test('a new task links the names in its title, except where the user chose', async () => {
+  const person = buildEntity({ kind: 'person', name: 'Farid Haddad' });
+  const project = buildEntity({ kind: 'project', name: 'Lantern' });
+  const { workspace } = await renderScreen(<TasksScreen />, {
+    records: { entities: [person, project] },
+  });
+  press('Add a task');
+  fireEvent.changeText(
+    screen.getByLabelText('Task title'),
+    'Call Farid about Lantern',
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: /Project/ }));
+  fireEvent.press(screen.getByRole('checkbox', { name: /Lantern/ }));
+  press('Add');
+
+  expect(workspace.tables.tasks.getAll()).toMatchObject([
+    { personIds: [person.id], projectId: null },
+  ]);
+});
+
+test('the reschedule sheet names its task, and offers no Done that would set nothing', async () => {
+  await renderTask();
+
+  runAccessibilityAction('reschedule');
+
+  expect(screen.getByText(/^Move “Send the budget/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
 });
 
 test('an offline device that never synced does not claim to have no tasks', async () => {

@@ -37,6 +37,10 @@ export function TasksScreen() {
   );
   const [view, setView] = useState<TaskView>('day');
   const [status, setStatus] = useState<TaskStatus>('open');
+  const hasTasks = useTableSelector(
+    'tasks',
+    tasks => tasks.getAll().length > 0,
+  );
   const searchAction = useSearchAction();
 
   const newTaskAction: IconAction = {
@@ -44,7 +48,7 @@ export function TasksScreen() {
     label: t('newTask'),
     onPress: () => openNewTask(),
   };
-  useTabAction(newTaskAction);
+  useTabAction({ ...newTaskAction, isFullWidth: !hasTasks });
   useRouteAction('newTask', newTaskAction.onPress);
 
   const statusAction: IconAction =
@@ -64,7 +68,7 @@ export function TasksScreen() {
     <SplitView
       selection={selection}
       renderDetail={taskId => <TaskDetail taskId={taskId} />}
-      placeholder={<TaskTimeline onOpenTask={selection.open} />}
+      placeholder={hasTasks && <TaskTimeline onOpenTask={selection.open} />}
     >
       <Screen title={t('title')} actions={[statusAction, searchAction]}>
         <TaskList
