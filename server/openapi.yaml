@@ -1237,6 +1237,12 @@ components:
           maxItems: 100
           items: { type: string, format: uuid }
         updatedAt: { type: string, format: date-time }
+        readDateFromTitleOn:
+          type: string
+          format: date
+          description: >-
+            The day on which the title was typed. Without a `dueDate`, the one
+            date that the title names, counted from that day, becomes it.
     TaskPatch:
       type: object
       description: >-

@@ -219,6 +219,7 @@ func TestDeletedPersonIsNotRecreatedByFirstName(t *testing.T) {
 
 func TestDeletingASentenceRemovesItsMentions(t *testing.T) {
 	phone := startDevice(t)
+	phone.createEntity("person", "Ana Ruiz")
 	before := phone.processNote(noteDate, renderParagraph("a", "Met Ana Ruiz."))
 
 	after := phone.processNote(noteDate, "")

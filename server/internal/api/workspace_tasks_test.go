@@ -167,3 +167,73 @@ func TestCheckingABoxDoesNotRecreateItsTaskFromAnotherSentence(t *testing.T) {
 	require.Len(t, tasks, 1)
 	assert.Equal(t, openapi.TaskStatusDone, tasks[0].Status)
 }
+
+func TestRewordingAnEditedTaskForTheSamePersonAddsNoTask(t *testing.T) {
+	phone := startDevice(t)
+	phone.createEntity("person", "Farid")
+	task := phone.processNote(noteDate, renderParagraph("a", "Need to brief Farid on the discount.")).Tasks[0]
+	phone.updateTask(task.ID, jsonObject{"urgency": "high"})
+
+	tasks := phone.processNote(noteDate, renderParagraph("a", "Need to ask Farid whether 10% off is OK.")).Tasks
+
+	require.Len(t, tasks, 1)
+	assert.Contains(t, tasks[0].Title, "Ask Farid")
+	assert.Equal(t, openapi.UrgencyHigh, tasks[0].Urgency)
+}
+
+func TestNewActionForThePersonOfADoneTaskIsANewTask(t *testing.T) {
+	phone := startDevice(t)
+	phone.createEntity("person", "Farid")
+	task := phone.processNote(noteDate, renderParagraph("a", "Need to brief Farid on the discount.")).Tasks[0]
+	phone.updateTask(task.ID, jsonObject{"status": "done"})
+
+	tasks := phone.processNote(noteDate, renderParagraph("a", "Need to ask Farid whether 10% off is OK.")).Tasks
+
+	assert.Len(t, tasks, 2)
+}
+
+func TestLineThatIsStruckThroughGivesNoTask(t *testing.T) {
+	phone := startDevice(t)
+
+	state := phone.processNote(noteDate, renderParagraph("a", "<s>Need to <em>call</em> the plumber</s>.")+
+		renderParagraph("b", "<s>Maybe.</s> Need to book the venue."))
+
+	assert.Equal(t, []string{"Book the venue"}, listTaskTitles(state.Tasks))
+}
+
+func TestDueDateIsReadFromTheTitleOfANewTask(t *testing.T) {
+	phone := startDevice(t)
+	const monday = "2027-01-11"
+	for title, expected := range map[string]string{
+		"Pay rent friday":               "2027-01-15",
+		"Tomorrow call Ana":             "2027-01-12",
+		"Dentist on 3 March at 3pm":     "2027-03-03",
+		"Send the report by Wed":        "2027-01-13",
+		"Read Friday's report":          "",
+		"File last Friday's receipts":   "",
+		"Choose Tuesday or Thursday":    "",
+		"Call April":                    "",
+		"Ask May about the sun cream":   "",
+		"Sit in the sun":                "",
+		"Book SAT tutor":                "",
+		"Buy 1/2 kg flour":              "",
+		"Upgrade to version 2.3":        "",
+		"Prepare the Monday newsletter": "",
+	} {
+		task := phone.createTask(jsonObject{"title": title, "dueDate": nil, "readDateFromTitleOn": monday})
+
+		dueDate := ""
+		if !task.DueDate.IsNull() {
+			dueDate = task.DueDate.MustGet().String()
+		}
+		assert.Equal(t, []string{title, expected}, []string{task.Title, dueDate})
+	}
+}
+
+func TestChosenDueDateBeatsTheOneInTheTitle(t *testing.T) {
+	phone := startDevice(t)
+
+	task := phone.createTask(jsonObject{"title": "Pay rent friday", "dueDate": "2027-02-01", "readDateFromTitleOn": "2027-01-11"})
+
+	assert.Equal(t, "2027-02-01", task.DueDate.MustGet().String())
+}

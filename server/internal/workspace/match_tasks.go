@@ -2,6 +2,7 @@ package workspace
 
 import (
 	"cmp"
+	"fmt"
 	"slices"
 	"strconv"
 
@@ -33,6 +34,7 @@ func matchTasks(stored, extracted []*model.Task) (matches map[*model.Task]*model
 	// A title changes without its sentence when an entity in it has been renamed or merged.
 	matcher.matchBySimilarity(getEvidenceKey, func(task *model.Task) string { return *task.SourceText }, highSimilarity)
 	matcher.matchBySimilarity(func(*model.Task) string { return "" }, getTitle, highSimilarity)
+	matcher.matchByKey(getPeopleKey)
 	return matcher.matches, matcher.stored
 }
 
@@ -42,6 +44,16 @@ func getCheckboxKey(task *model.Task) string {
 		return ""
 	}
 	return getEvidenceKey(task)
+}
+
+// getPeopleKey identifies an open task by its block and its people. It omits a task whose title
+// the user has edited, because that title would hide the new sentence.
+func getPeopleKey(task *model.Task) string {
+	_, isTitleEdited := task.FieldTimes[fieldTitle]
+	if len(task.PersonIDs) == 0 || task.IsDone() || task.DeletedAt.Valid || isTitleEdited {
+		return ""
+	}
+	return fmt.Sprint(getEvidenceKey(task), task.PersonIDs)
 }
 
 func getEvidenceKey(task *model.Task) string {

@@ -49,10 +49,14 @@ func ProcessSource(tx *database.Tx, extractor *extract.Extractor, source Source,
 	if err := saveEntities(tx, atlas.unsaved...); err != nil {
 		return result, err
 	}
-	if err := storeMentions(tx, source, convertMentions(atlas, source, result.Mentions)); err != nil {
+	unmentionedIDs, err := storeMentions(tx, source, convertMentions(atlas, source, result.Mentions))
+	if err != nil {
 		return result, err
 	}
-	return result, storeTasks(tx, source, convertTasks(atlas, source, result.Tasks, now), now)
+	if err := storeTasks(tx, source, convertTasks(atlas, source, result.Tasks, now), now); err != nil {
+		return result, err
+	}
+	return result, removeUnusedEntities(tx, unmentionedIDs)
 }
 
 // ProcessNewSources is ProcessSource for sources that were never processed, in a fixed number of statements.

@@ -36,10 +36,11 @@ func getMentionKey(mention *model.Mention) mentionKey {
 }
 
 // storeMentions writes only the difference between the stored mentions of source and extracted.
-func storeMentions(tx *database.Tx, source Source, extracted []*model.Mention) error {
+// It returns the entities that lost a mention.
+func storeMentions(tx *database.Tx, source Source, extracted []*model.Mention) (entityIDs []uuid.UUID, err error) {
 	var stored, changed []*model.Mention
 	if err := selectBySource(tx, source.Type, source.ID).Find(&stored).Error; err != nil {
-		return fmt.Errorf("list mentions of %s %s: %w", source.Type, source.ID, err)
+		return nil, fmt.Errorf("list mentions of %s %s: %w", source.Type, source.ID, err)
 	}
 	storedByKey := make(map[mentionKey]*model.Mention, len(stored))
 	for _, mention := range stored {
@@ -58,13 +59,13 @@ func storeMentions(tx *database.Tx, source Source, extracted []*model.Mention) e
 	var removedIDs []uuid.UUID
 	for _, mention := range stored {
 		if !isKept[mention.ID] {
-			removedIDs = append(removedIDs, mention.ID)
+			removedIDs, entityIDs = append(removedIDs, mention.ID), append(entityIDs, mention.EntityID)
 		}
 	}
 	if err := record.Save(tx, changed...); err != nil || len(removedIDs) == 0 {
-		return err
+		return nil, err
 	}
-	return record.DeleteWhere(tx, openapi.RecordTypeMentions, "id = ANY(?)", record.NewIDArray(removedIDs))
+	return entityIDs, record.DeleteWhere(tx, openapi.RecordTypeMentions, "id = ANY(?)", record.NewIDArray(removedIDs))
 }
 
 // convertMentions returns one unsaved mention for each distinct occurrence of a live entity.

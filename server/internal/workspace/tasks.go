@@ -37,6 +37,13 @@ func (s *Service) ListTasks(ctx context.Context, userID uuid.UUID, params openap
 
 // CreateTask adds a manual task, or returns the task that already has id.
 func (s *Service) CreateTask(ctx context.Context, userID, id uuid.UUID, input openapi.NewTask) (task model.Task, err error) {
+	if input.ReadDateFromTitleOn != nil && model.FromNullable(input.DueDate) == nil {
+		parser, err := s.getParser()
+		if err != nil {
+			return task, err
+		}
+		input.DueDate = model.ToNullable(findDueDate(parser, input.Title, input.ReadDateFromTitleOn.Time))
+	}
 	err = s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeTasks, id), func(tx *database.Tx) error {
 		now := s.now()
 		task = model.Task{

@@ -32,8 +32,10 @@ export function createTask(
     sourceText: null,
     createdAt: updatedAt,
   };
+  const { readDateFromTitleOn } = input;
+  const body = { ...fields, readDateFromTitleOn, updatedAt };
   return {
-    request: { route: 'PUT /tasks/{id}', id, body: { ...fields, updatedAt } },
+    request: { route: 'PUT /tasks/{id}', id, body },
     target: getTarget(id),
     effects: [{ ...getTarget(id), kind: 'create', record }],
   };
