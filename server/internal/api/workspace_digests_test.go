@@ -13,6 +13,7 @@ import (
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/apitest"
 	"daymark/server/internal/digest"
+	"daymark/server/internal/model"
 	"daymark/server/internal/testutil"
 )
 
@@ -50,6 +51,29 @@ func TestDigestListsTheActivityOfItsRange(t *testing.T) {
 	assert.Equal(t, "Kick-off", body.Meetings[0].Title)
 	assert.Equal(t, "Call Ana Ruiz", body.OpenTasks[0].Title)
 	assert.Equal(t, "Ana Ruiz", body.KeyEntities[0].Name)
+}
+
+func TestDigestGainsTheResultOfAMeetingThatWasStillBeingProcessed(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	phone, id := newDevice(t, server.SignIn(t)), uuid.New()
+	path := "/meetings/" + id.String()
+	phone.sendEdit(http.MethodPut, path, jsonObject{"title": "Kick-off", "startedAt": "2020-03-02T09:00:00Z"}).RequireSuccess(t)
+	phone.buildDigest("2020-03-02", "2020-03-08")
+	before := phone.pullChanges("")
+	require.NoError(t, server.Dependencies.DB.WithContext(t.Context()).Model(&model.Meeting{}).Where("id = ?", id).
+		Updates(map[string]any{"audio_content_type": "audio/aac", "duration_sec": 600, "progress": 1}).Error)
+	require.NoError(t, server.Dependencies.DB.WithContext(t.Context()).
+		Create(&model.Transcript{Record: model.Record{UserID: phone.User.ID, ID: id}, Segments: []openapi.TranscriptSegment{
+			{EndMs: 4000, Text: "We agreed to move the launch to March."},
+		}}).Error)
+
+	phone.Do(t, http.MethodPost, path+"/process", nil).RequireSuccess(t)
+
+	testutil.WaitUntil(t, "the digest has changed", func() bool { return len(phone.pullChanges(before.Cursor).Digests) > 0 })
+	after := phone.pullChanges("")
+	assert.Equal(t, 600, after.Digests[0].Body.Meetings[0].DurationSec)
+	assert.Equal(t, after.Meetings[0].Agreements, after.Digests[0].Body.Meetings[0].Agreements)
 }
 
 func TestDigestHasNothingOfAnotherUser(t *testing.T) {

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/server/internal/deps"
+	"daymark/server/internal/digest"
 	"daymark/server/internal/document"
 	"daymark/server/internal/meeting"
 )
@@ -30,7 +31,10 @@ func registerMediaJobs(registry *Registry, dependencies deps.Dependencies) {
 		Timeout:     2 * time.Minute,
 		MaxAttempts: mediaAttemptCount,
 		Run: func(ctx context.Context, userID, id uuid.UUID) error {
-			return meetings.Summarize(ctx, registry.extractor, userID, id)
+			if err := meetings.Summarize(ctx, registry.extractor, userID, id); err != nil {
+				return err
+			}
+			return digest.NewService(dependencies).UpdateMeeting(ctx, userID, id)
 		},
 		Fail: meetings.MarkFailed,
 	})
