@@ -1,9 +1,9 @@
+import { waitFor } from '@testing-library/react-native';
 import { HttpFailure, MEMORY_SIGN_IN_CODE } from '../../dev/memoryServer';
 import {
   createSyncFixture,
   type SyncFixture,
 } from '../../dev/memoryServer/syncFixture';
-import { waitUntil } from '../../test/waitUntil';
 import { buildDailyNote, buildUser } from '../../test/accountBuilders';
 import { buildTask } from '../../test/builders';
 import { getToday } from '../domain/calendarDate';
@@ -23,7 +23,9 @@ async function expireSessionWithUnsentTask() {
     new HttpFailure(401, 'unauthorized'),
   );
   const taskId = device.workspace.actions.createTask({ title: 'Unsent' });
-  await waitUntil(() => device.session.store.getState().status === 'signedOut');
+  await waitFor(() =>
+    expect(device.session.store.getState().status).toBe('signedOut'),
+  );
   return { device, taskId };
 }
 
@@ -97,10 +99,10 @@ test('a failed storage write is reported and stored once storage recovers', asyn
   const { actions, status } = device.workspace;
   device.controls.setState({ isStorageFailing: true });
   const id = actions.createTask({ title: 'Kept' });
-  await waitUntil(() => status.getState().hasStorageFailure);
+  await waitFor(() => expect(status.getState().hasStorageFailure).toBeTruthy());
 
   device.controls.setState({ isStorageFailing: false });
-  await waitUntil(() => !status.getState().hasStorageFailure);
+  await waitFor(() => expect(status.getState().hasStorageFailure).toBeFalsy());
   await device.restart();
 
   expect(device.workspace.tables.tasks.get(id)?.title).toBe('Kept');

@@ -1,10 +1,10 @@
+import { waitFor } from '@testing-library/react-native';
 import { HttpFailure } from '../../dev/memoryServer';
 import {
   createSyncFixture,
   type SyncFixture,
 } from '../../dev/memoryServer/syncFixture';
 import { buildTask } from '../../test/builders';
-import { waitUntil } from '../../test/waitUntil';
 
 let fixture: SyncFixture;
 beforeEach(async () => {
@@ -60,9 +60,7 @@ test('a token signed out offline is revoked once online, after a restart too', a
   const offlineCount = countRevocations();
 
   device.controls.setOnline(true);
-  await waitUntil(
-    () => Object.keys(device.controls.getState().secrets).length === 0,
-  );
+  await waitFor(() => expect(device.controls.getState().secrets).toEqual({}));
 
   expect([offlineCount, countRevocations()]).toEqual([0, 1]);
   expect(device.session.store.getState().status).toBe('signedOut');
@@ -76,7 +74,7 @@ test.each([
   fixture.server.failOnce('POST /auth/sign-out', failure);
 
   await session.signOut();
-  await waitUntil(() => Object.keys(controls.getState().secrets).length === 0);
+  await waitFor(() => expect(controls.getState().secrets).toEqual({}));
 
   expect(countRevocations()).toBe(expectedCount);
 });

@@ -22,6 +22,10 @@ export interface Mutation extends NewMutation {
   rejectionCode?: ApiErrorCode;
 }
 
+export function hasTarget({ target }: Mutation, { type, id }: RecordKey) {
+  return target.type === type && target.id === id;
+}
+
 export function isUnsent({ status }: Mutation): boolean {
   return status === 'queued' || status === 'sent';
 }
@@ -31,6 +35,14 @@ export function getRichTextEdit({ request }: NewMutation) {
     request.route === 'PUT /meetings/{id}/notes'
     ? request.body
     : null;
+}
+
+/** True for an edit of a note, of meeting notes or of a document's text. */
+export function isTextEdit(mutation: Mutation): boolean {
+  const { request } = mutation;
+  return request.route === 'PATCH /documents/{id}'
+    ? request.body.text !== undefined
+    : getRichTextEdit(mutation) !== null;
 }
 
 /** What the user typed into the mutation, as plain text. */

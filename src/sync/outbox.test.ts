@@ -1,11 +1,12 @@
+import { waitFor } from '@testing-library/react-native';
 import { HttpFailure } from '../../dev/memoryServer';
 import {
   createSyncFixture,
   type SyncFixture,
 } from '../../dev/memoryServer/syncFixture';
-import { waitUntil } from '../../test/waitUntil';
-import { buildTask } from '../../test/builders';
+import { buildDocument, buildMeeting, buildTask } from '../../test/builders';
 import type { HeadlessDevice } from '../../test/headlessDevice';
+import { getTypedText } from './mutation';
 
 const DATE = '2027-01-04';
 const SAVE_ROUTE = 'PUT /notes/{id}';
@@ -85,7 +86,7 @@ test('a sent edit is retried unchanged when typing continues', async () => {
   });
 
   saveNote(device, '', 'a');
-  await waitUntil(() => listSentEdits().length === 3);
+  await waitFor(() => expect(listSentEdits()).toHaveLength(3));
 
   const [first, retry, next] = fixture.server.listRequests(SAVE_ROUTE);
   expect(retry.body).toEqual(first.body);
@@ -117,7 +118,7 @@ test('a pull that started before the acknowledgement does not revert the edit', 
     const staleChanges = handle();
     saveNote(device, '', 'typed');
     const { getMutations } = device.workspace.sync.outbox;
-    await waitUntil(() => getMutations()[0].status === 'acknowledged');
+    await waitFor(() => expect(getMutations()[0].status).toBe('acknowledged'));
     return staleChanges;
   });
 
@@ -192,6 +193,50 @@ test('editing a record that another device deleted is harmless', async () => {
   await reconnect(device);
 
   expect(device.workspace.tables.tasks.getAll()).toEqual([]);
+  expect(device.workspace.status.getState().unsentCount).toBe(0);
+});
+
+async function typeInDeletedRecords() {
+  const { database } = fixture.server;
+  const document = database.put('documents', buildDocument());
+  const meeting = database.put('meetings', buildMeeting());
+  const device = await fixture.addDevice();
+  device.controls.setOnline(false);
+  const { actions } = device.workspace;
+  actions.updateDocument(document.id, { text: 'Dra' });
+  actions.updateDocument(document.id, { text: 'Draft' });
+  actions.updateDocument(document.id, { title: 'Lease' });
+  actions.saveMeetingNotes(meeting.id, {
+    baseHtml: '',
+    contentHtml: '<p>Notes</p>',
+  });
+  database.remove('documents', document.id);
+  database.remove('meetings', meeting.id);
+  return { device, document, meeting };
+}
+
+test('the last text typed into a record that another device deleted is set aside', async () => {
+  const { device } = await typeInDeletedRecords();
+
+  await reconnect(device);
+
+  const mutations = device.workspace.sync.outbox.getMutations();
+  expect(
+    mutations.map(item => [item.rejectionCode, getTypedText(item)]),
+  ).toEqual([
+    ['deleted', 'Draft'],
+    ['deleted', 'Notes'],
+  ]);
+  expect(device.workspace.tables.meetings.getAll()).toEqual([]);
+});
+
+test('text in a record that this device deleted too is dropped', async () => {
+  const { device, document, meeting } = await typeInDeletedRecords();
+  device.workspace.actions.deleteDocument(document.id);
+  device.workspace.actions.deleteMeeting(meeting.id);
+
+  await reconnect(device);
+
   expect(device.workspace.status.getState().unsentCount).toBe(0);
 });
 

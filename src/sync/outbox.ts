@@ -7,6 +7,7 @@ import type { RecordKey, RecordUpdate } from '../store/recordTypes';
 import {
   getActiveEffects,
   getRichTextEdit,
+  hasTarget,
   isUnsent,
   type Mutation,
   type NewMutation,
@@ -24,10 +25,6 @@ interface OutboxIndex {
 export type HtmlChange = Pick<RichTextEdit, 'contentHtml' | 'baseHtml'> & {
   updatedAt?: string;
 };
-
-function hasTarget({ target }: Mutation, { type, id }: RecordKey) {
-  return target.type === type && target.id === id;
-}
 
 /** The persistent, ordered list of this device's writes. */
 export async function openOutbox(

@@ -1,10 +1,10 @@
+import { waitFor } from '@testing-library/react-native';
 import '../../test/nodeWebSocket';
 import { HttpFailure } from '../../dev/memoryServer';
 import {
   createSyncFixture,
   type SyncFixture,
 } from '../../dev/memoryServer/syncFixture';
-import { waitUntil } from '../../test/waitUntil';
 import { buildDailyNote } from '../../test/accountBuilders';
 import { buildTask } from '../../test/builders';
 import { getToday } from '../domain/calendarDate';
@@ -29,7 +29,9 @@ async function interruptFirstSync() {
     return handle();
   });
   device.controls.setOnline(true);
-  await waitUntil(() => device.workspace.tables.tasks.getAll().length === 2);
+  await waitFor(() =>
+    expect(device.workspace.tables.tasks.getAll()).toHaveLength(2),
+  );
   return device;
 }
 
@@ -65,8 +67,10 @@ test('a failed pull is retried and reported as disconnected meanwhile', async ()
   fixture.server.failOnce('GET /changes', new HttpFailure(500, 'internal'));
 
   workspace.pullChanges();
-  await waitUntil(() => connectionStates.includes(false));
-  await waitUntil(() => workspace.status.getState().isConnected);
+  await waitFor(() => expect(connectionStates.includes(false)).toBeTruthy());
+  await waitFor(() =>
+    expect(workspace.status.getState().isConnected).toBeTruthy(),
+  );
 
   expect(connectionStates.at(-1)).toBe(true);
 });
@@ -76,22 +80,24 @@ test('an edit reaches another device through the socket', async () => {
     await fixture.addDevice(),
     await fixture.addDevice(),
   ];
-  await waitUntil(() => fixture.server.getSocketCount() === 2);
+  await waitFor(() => expect(fixture.server.getSocketCount()).toBe(2));
 
   const id = phone.workspace.actions.createTask({ title: 'Book the hall' });
-  await waitUntil(() => tablet.workspace.tables.tasks.get(id));
+  await waitFor(() =>
+    expect(tablet.workspace.tables.tasks.get(id)).toBeTruthy(),
+  );
 
   expect(tablet.workspace.tables.tasks.get(id)?.title).toBe('Book the hall');
 });
 
 test('a dropped socket reconnects and pulls what it missed', async () => {
   const { workspace } = await fixture.addDevice();
-  await waitUntil(() => fixture.server.getSocketCount() === 1);
+  await waitFor(() => expect(fixture.server.getSocketCount()).toBe(1));
 
   fixture.server.disconnectSockets();
   const { id } = fixture.server.database.put('tasks', buildTask());
-  await waitUntil(() => fixture.server.getSocketCount() === 1);
-  await waitUntil(() => workspace.tables.tasks.get(id));
+  await waitFor(() => expect(fixture.server.getSocketCount()).toBe(1));
+  await waitFor(() => expect(workspace.tables.tasks.get(id)).toBeTruthy());
 
   expect(fixture.server.listRequests('POST /auth/socket-token')).toHaveLength(
     2,
@@ -103,7 +109,7 @@ test('a pomodoro reaches another device through the socket', async () => {
     await fixture.addDevice(),
     await fixture.addDevice(),
   ];
-  await waitUntil(() => fixture.server.getSocketCount() === 2);
+  await waitFor(() => expect(fixture.server.getSocketCount()).toBe(2));
   const getPomodoro = () => tablet.workspace.tables.pomodoro.get(SINGLETON_ID);
   const state = {
     phase: 'work',
@@ -112,7 +118,7 @@ test('a pomodoro reaches another device through the socket', async () => {
   } as const;
 
   phone.workspace.actions.setPomodoro(state);
-  await waitUntil(() => getPomodoro()?.phase === 'work');
+  await waitFor(() => expect(getPomodoro()?.phase).toBe('work'));
 
   expect(getPomodoro()).toMatchObject(state);
 });

@@ -4,7 +4,7 @@ import {
   type LimitKind,
   type Route,
 } from '../api';
-import type { Mutation } from './mutation';
+import { getTypedText, hasTarget, isTextEdit, type Mutation } from './mutation';
 import type { Outbox } from './outbox';
 
 interface Options {
@@ -12,6 +12,19 @@ interface Options {
   outbox: Outbox;
   canRun: () => boolean;
   onLimitReached: (limit: LimitKind) => void;
+}
+
+/** Whether dropping `mutation`, whose record is deleted, would lose text that the user still expects. */
+function holdsOnlyCopyOfText(mutation: Mutation, outbox: Outbox) {
+  const isSuperseded = outbox
+    .getMutations()
+    .filter(other => hasTarget(other, mutation.target))
+    .some(
+      other =>
+        other.request.route.startsWith('DELETE') ||
+        (other.sequence > mutation.sequence && isTextEdit(other)),
+    );
+  return isTextEdit(mutation) && !isSuperseded && getTypedText(mutation) !== '';
 }
 
 async function pushMutation(mutation: Mutation, options: Options) {
@@ -26,7 +39,9 @@ async function pushMutation(mutation: Mutation, options: Options) {
     }
     const isAlreadyAbsent =
       error.code === 'not_found' && request.route.startsWith('DELETE');
-    if (error.code === 'deleted' || isAlreadyAbsent) {
+    const isObsolete =
+      error.code === 'deleted' && !holdsOnlyCopyOfText(mutation, outbox);
+    if (isObsolete || isAlreadyAbsent) {
       outbox.acknowledge(mutation);
     } else if (error.limit) {
       outbox.discard(mutation);

@@ -1,8 +1,8 @@
+import { waitFor } from '@testing-library/react-native';
 import {
   createSyncFixture,
   type SyncFixture,
 } from '../../dev/memoryServer/syncFixture';
-import { waitUntil } from '../../test/waitUntil';
 import type { HeadlessDevice } from '../../test/headlessDevice';
 
 const FILE = {
@@ -55,7 +55,9 @@ test('a file queued offline uploads after its record and is then removed', async
 
   await device.restart();
   device.controls.setOnline(true);
-  await waitUntil(() => device.workspace.status.getState().unsentCount === 0);
+  await waitFor(() =>
+    expect(device.workspace.status.getState().unsentCount).toBe(0),
+  );
   await device.sync();
 
   expect(handleTransfer).toHaveBeenCalledTimes(1);
@@ -69,10 +71,14 @@ test('a running upload reports progress and does not block the outbox', async ()
     ({ onProgress }) => new Promise(() => onProgress?.(0.4)),
   );
   const id = await recordMeeting(device);
-  await waitUntil(() => sync.uploads.getUpload(id)?.progress);
+  await waitFor(() =>
+    expect(sync.uploads.getUpload(id)?.progress).toBeTruthy(),
+  );
 
   const taskId = actions.createTask({ title: 'Meanwhile' });
-  await waitUntil(() => fixture.server.database.find('tasks', taskId));
+  await waitFor(() =>
+    expect(fixture.server.database.find('tasks', taskId)).toBeTruthy(),
+  );
 
   expect(sync.uploads.getUpload(id)?.progress).toBe(0.4);
 });
@@ -89,7 +95,9 @@ test.each([
   device.controls.setTransferHandler(handleTransfer);
 
   const id = await recordMeeting(device);
-  await waitUntil(() => !device.workspace.sync.uploads.getUpload(id));
+  await waitFor(() =>
+    expect(device.workspace.sync.uploads.getUpload(id)).toBeFalsy(),
+  );
 
   expect(handleTransfer).toHaveBeenCalledTimes(2);
 });
@@ -100,7 +108,7 @@ test('a refused upload keeps its file', async () => {
   const { uploads } = device.workspace.sync;
 
   const id = await recordMeeting(device);
-  await waitUntil(() => uploads.getUpload(id)?.failure);
+  await waitFor(() => expect(uploads.getUpload(id)?.failure).toBeTruthy());
 
   expect(uploads.getUpload(id)?.failure).toBe('limit_reached');
   expect(await hasFile(device)).toBe(true);
@@ -113,7 +121,7 @@ test('a recording refused for the limit uploads after an upgrade', async () => {
   );
   const { uploads } = device.workspace.sync;
   const id = await recordMeeting(device);
-  await waitUntil(() => uploads.getUpload(id)?.failure);
+  await waitFor(() => expect(uploads.getUpload(id)?.failure).toBeTruthy());
 
   fixture.server.database.account.user.plan = 'pro';
   await device.sync();
@@ -128,7 +136,9 @@ test('a recording refused for the limit uploads in the next month', async () => 
     jest.fn().mockResolvedValueOnce(LIMIT_REACHED).mockResolvedValue(ACCEPTED),
   );
   const id = await recordMeeting(device);
-  await waitUntil(() => device.workspace.sync.uploads.getUpload(id)?.failure);
+  await waitFor(() =>
+    expect(device.workspace.sync.uploads.getUpload(id)?.failure).toBeTruthy(),
+  );
   await device.close();
 
   fixture.server.database.account.usage.month = '2999-01';
