@@ -1,9 +1,13 @@
+import { configure } from '@testing-library/react-native';
 import {
   createHeadlessDevice,
   type HeadlessDevice,
 } from '../../test/headlessDevice';
 import type { Runtime } from '../../src/store/environment';
 import { startMemoryServer } from '.';
+
+// The default timeout of `waitFor` is shorter than the backoff of two retries.
+configure({ asyncUtilTimeout: 15_000 });
 
 /** A memory server and the devices signed in to it. */
 export async function createSyncFixture(options: { pageSize?: number } = {}) {

@@ -114,6 +114,18 @@ test('a refused upload keeps its file', async () => {
   expect(await hasFile(device)).toBe(true);
 });
 
+test('a file without audio does not count as an unsent change', async () => {
+  const device = await fixture.addDevice();
+  const body = JSON.stringify({ code: 'unsupported_file', requestId: '1' });
+  device.controls.setTransferHandler(async () => ({ status: 415, body }));
+  const { status, sync } = device.workspace;
+
+  const id = await recordMeeting(device);
+  await waitFor(() => expect(sync.uploads.getUpload(id)?.failure).toBeTruthy());
+
+  expect(status.getState().unsentCount).toBe(0);
+});
+
 test('a recording refused for the limit uploads after an upgrade', async () => {
   const device = await fixture.addDevice();
   device.controls.setTransferHandler(

@@ -30,9 +30,9 @@ export interface Upload {
   failure: ApiErrorCode | 'missing_file' | null;
 }
 
-/** An import is a copy of the user's own file, so dropping it loses nothing. */
-export function isOnlyCopy({ type }: Upload): boolean {
-  return type !== 'imports';
+/** False where dropping it loses nothing: an import is a copy, and an unsupported recording has no audio. */
+export function isOnlyCopy({ type, failure }: Upload): boolean {
+  return type !== 'imports' && failure !== 'unsupported_file';
 }
 
 interface Options {
