@@ -104,15 +104,24 @@ func mayStateDecision(clauses []*clause, index int) bool {
 	}
 	isConcluded := c.leadIn != "" || slices.Contains(c.words, "then") || slices.Contains(c.words, "so") || describeResponse(clauses, index, 1) == cueSettled || describeResponse(clauses, index, -1) != roleNone
 	isOpenQuestion := describeForm(c) == formQuestion && !c.hasCue(cueProposal) && !c.hasCue(cueSettled)
-	isPlain := !isOpenQuestion && len(c.gist) <= maxLength && !musings.Find(listWords(c.gist)).Exists() && !c.isSmallTalk() && (isConcluded || !isChoice(c.gist))
+	isPast := c.leadIn == "" && pieceAt(c.gist, findVerb(c.gist)).Tag == "VBD" && !canBeVerb(c.gist[findVerb(c.gist)])
+	isPlain := !isOpenQuestion && !isPast && !isSituation(c) && hasContent(c.gist) && len(c.gist) <= maxLength && !musings.Find(listWords(c.gist)).Exists() && !c.isSmallTalk() && (isConcluded || !isChoice(c.gist))
 	return isDeclaredDecision(c) || isPlain
+}
+
+// isSituation reports whether c tells where the group stands or what it must do: "we are at 300", "we need to pick one".
+func isSituation(c *clause) bool {
+	verb := skipAdverbs(c.gist, 1)
+	next := pieceAt(c.gist, skipAdverbs(c.gist, verb+1))
+	word := c.gist.WordAt(verb)
+	return c.leadIn == "" && c.gist[0].Word == "we" && (word == "need" || word == "have" || word == "can" && hasNegation(c.gist) || word == "are" && !next.HasTag("VB") && !grammar.IsGerund(next.Token))
 }
 
 // isDeclaredDecision reports whether c says in so many words that something was decided in this meeting.
 func isDeclaredDecision(c *clause) bool {
 	declaration := declarations.Find(c.words)
 	isDeclared := declaration.Exists() && declaration.End <= len(c.words)-len(c.closing)-len(c.gist) && !slices.Contains(c.words, "last")
-	return isDeclared && len(c.stems) > 1 && !c.isQuestion && !slices.Contains(c.words[:declaration.Start], "if")
+	return isDeclared && (len(c.stems) > 1 || c.gist.WordAt(0) == "not") && !c.isQuestion && !slices.Contains(c.words[:declaration.Start], "if")
 }
 
 func isSameDecision(left, right *point) bool {

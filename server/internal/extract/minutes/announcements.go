@@ -60,12 +60,13 @@ func isLabel(clauses []*clause, index int) bool {
 	if comma := slices.Index(listWords(label), ","); comma > 0 && !hasVerbTag(label) {
 		label = label[:comma]
 	}
-	if !isNounPhrase(label) || label[0].Tag == "CD" || label[0].Word == "a" || c.stance != "" || c.isSmallTalk() || len(c.closing) > 0 || index+1 == len(clauses) {
+	isAnswer := len(label) > 0 && (slices.Contains(c.opening, "then") && label[0].Word != "the" || len(label) == 1 && label[0].Entry.IsPersonNoun() && !isPlural(label[0]))
+	if !isNounPhrase(label) || label[0].Tag == "CD" || label[0].Word == "a" || isAnswer || c.stance != "" || c.isSmallTalk() || len(c.closing) > 0 || index+1 == len(clauses) {
 		return false
 	}
 	nouns := collectNounStems(label)
 	if slices.ContainsFunc(clauses[max(0, index-echoWindow):index], func(other *clause) bool {
-		return document.CountSharedStems(nouns, other.stems) == len(nouns) && findVerb(other.text) > 0
+		return document.CountSharedStems(nouns, other.stems) == len(nouns) && other.announcement == nil
 	}) {
 		return false
 	}

@@ -39,11 +39,13 @@ type clause struct {
 // buildClauses returns the clauses of the transcript if isSpeech, else those of the typed notes.
 func buildClauses(parsed *document.Document, isSpeech bool) []*clause {
 	var clauses []*clause
+	var amounts amountHistory
 	for _, sentence := range parsed.Sentences {
 		if sentence.IsSpeech() != isSpeech || !sentence.IsEnglish || sentence.Block.Kind == document.BlockCode {
 			continue
 		}
 		for _, part := range splitSentence(cleanSentence(sentence)) {
+			amounts.restoreThousands(part.text)
 			current := &clause{chunk: part, sentence: sentence, index: len(clauses), words: slices.Concat(part.opening, listWords(part.text), part.closing)}
 			current.cues = cues.FindAll(current.words)
 			current.gist, current.leadIn = trimLeadIns(part.text)

@@ -16,7 +16,7 @@ func isVerbClitic(text grammar.Text, index int) bool {
 	for !startsPhrase(text, start) {
 		start--
 	}
-	for end < len(text) && text[end].IsWord() && !grammar.Subordinators.Has(text[end].Word) && text[end].Word != "and" {
+	for end < len(text) && text[end].IsWord() && !grammar.Subordinators.Has(text[end].Word) && !grammar.SubjectPronouns.Has(text[end].Word) && text[end].Word != "and" {
 		end++
 	}
 	isVerb := func(piece grammar.Piece) bool { return piece.HasTag("VB") && piece.Tag != "VBG" || isAuxiliary(piece) }
@@ -35,6 +35,8 @@ func expandClitic(text grammar.Text, index int) grammar.Piece {
 	case (piece.Word == "'s" || piece.Word == "is") && grammar.IsPastForm(next.Token):
 		// "Is" and "has" both fit before a participle, so the contraction stays.
 		piece.Word, piece.Tag = "is", "VBZ"
+	case text[index-1].Word == "there" && piece.Word == "is" && hasPluralHead(text[index+1:]):
+		return newPiece("are", "VBP")
 	case piece.Word == "'s":
 		return newPiece("is", "VBZ")
 	case piece.Word == "would" && (next.Word == "better" || next.Word == "been" || grammar.IsPastForm(next.Token)):
@@ -43,6 +45,12 @@ func expandClitic(text grammar.Text, index int) grammar.Piece {
 		piece.Text, piece.HasSpaceBefore = piece.Word, true
 	}
 	return piece
+}
+
+// hasPluralHead reports whether the noun phrase that text starts with is plural.
+func hasPluralHead(text grammar.Text) bool {
+	head := slices.IndexFunc(text, func(piece grammar.Piece) bool { return isNoun(piece) || grammar.Prepositions.Has(piece.Word) })
+	return head >= 0 && isPlural(text[head]) && !isNoun(pieceAt(text, head+1)) && text[0].Word != "a"
 }
 
 // expandContractions writes "we're" as "we are", and "we've got" as "we have".

@@ -33,7 +33,7 @@ func (v *conversation) addFacts() {
 			if answer := v.wordAnswer(c); answer != nil {
 				v.addPoint(answer)
 				open = answer
-			} else if len(listNounPhrases(c.gist)) > 0 || c.leadIn == leadInProposal || isInverted(c.text) {
+			} else if len(listNounPhrases(c.gist)) > 0 || c.leadIn == leadInProposal || c.isQuestion && c.text.WordAt(0) != "how" && c.text.WordAt(0) != "why" && len(c.text) > 1 {
 				open = nil
 			}
 		}
@@ -74,7 +74,7 @@ func isComplete(c *clause) bool {
 // isSpeculative reports whether text is about what could be. A figure with "would" is an estimate, and counts.
 func isSpeculative(text grammar.Text) bool {
 	for index, piece := range text {
-		isModal := piece.Word == "could" && text.WordAt(index+1) != "not" || piece.Word == "should" || piece.Word == "would" && !hasNumber(text)
+		isModal := piece.Word == "could" && text.WordAt(index+1) != "not" || piece.Word == "should" || piece.Word == "may" && piece.Tag == "MD" || piece.Word == "would" && !slices.ContainsFunc(text, func(other grammar.Piece) bool { return other.IsNumber() })
 		if isModal || piece.Word == "if" && slices.Contains(listWords(text), "would") {
 			return true
 		}

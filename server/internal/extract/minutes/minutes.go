@@ -135,6 +135,10 @@ func (v *conversation) addTasks(found []tasks.Task) {
 		})
 		added := &point{kind: kindTask, text: writeNumbers(tokenize(task.Title)), remark: describeAssignment(task), first: source, last: source}
 		added.stems = sortStems(slices.Concat(titleStems, source.stems))
+		if agreement := v.pointOf[source]; agreement != nil && agreement.kind == kindAgreed && document.CountSharedStems(titleStems, agreement.stems) >= len(titleStems)-1 && len(agreement.stems) <= len(titleStems)+1 {
+			agreement.remark = added.remark
+			continue
+		}
 		v.addPoint(added)
 	}
 }

@@ -37,10 +37,10 @@ func parseSmallNumber(text grammar.Text, index int) numeral {
 	if !isCompound {
 		second, end = text.WordAt(index+1), index+2
 	}
-	units := max(numberValues[second], ordinalValues[second])
+	digit := max(numberValues[second], ordinalValues[second])
 	switch {
-	case numberValues[first] >= 20 && units > 0 && units < 10:
-		return numeral{value: numberValues[first] + units, end: end, isOrdinal: ordinalValues[second] > 0}
+	case numberValues[first] >= 20 && digit > 0 && digit < 10:
+		return numeral{value: numberValues[first] + digit, end: end, isOrdinal: ordinalValues[second] > 0}
 	case isCompound || numberValues[first]+ordinalValues[first] == 0:
 		return numeral{}
 	}
@@ -80,8 +80,8 @@ func formatCardinal(value int) string {
 }
 
 func formatOrdinal(value int) string {
-	if units := value % 10; units >= 1 && units <= 3 && value/10 != 1 {
-		return strconv.Itoa(value) + [...]string{"st", "nd", "rd"}[units-1]
+	if digit := value % 10; digit >= 1 && digit <= 3 && value/10 != 1 {
+		return strconv.Itoa(value) + [...]string{"st", "nd", "rd"}[digit-1]
 	}
 	return strconv.Itoa(value) + "th"
 }
@@ -109,6 +109,8 @@ func spellPair(text grammar.Text, index int, first, second numeral) string {
 	switch {
 	case first.value == 20 && second.value >= 20 && second.value < 40:
 		return strconv.Itoa(2000 + second.value)
+	case (second.value == 99 || second.value == 95) && previous != "in" && previous != "since":
+		return fmt.Sprintf("%d.%d", first.value, second.value)
 	case first.value <= 12 && second.value >= 10 && second.value < 60 && isTime && !currencies.Has(text.WordAt(second.end)):
 		return fmt.Sprintf("%d:%d", first.value, second.value)
 	}
@@ -137,7 +139,7 @@ func spellNumber(text grammar.Text, index int) (spelling string, end int) {
 		return spelling + "%", end + 1
 	case scaleValues[next] > 0 || text.WordAt(index-1) == "point" || next == "and" && text.WordAt(end+2) == "half":
 		return "", end
-	case number.value <= maxSpelledNumber && end == number.end && !currencies.Has(next) && !months.Has(text.WordAt(index-1)):
+	case number.value <= maxSpelledNumber && end == number.end && !units.Has(next) && !months.Has(text.WordAt(index-1)):
 		return "", end
 	}
 	return spelling, end
@@ -159,7 +161,7 @@ func writeNumbers(text grammar.Text) grammar.Text {
 			if numberValues[piece.Word] > 0 && piece.Word != "one" || scaleValues[piece.Word] > 0 && piece.Word != "grand" || piece.IsNumber() {
 				piece.Tag = "CD"
 			}
-			if weekdays.Has(piece.Word) || months.Has(piece.Word) && !piece.Entry.IsCommonWord() {
+			if weekdays.Has(piece.Word) || piece.Entry.IsPlace() && !piece.Entry.IsWord() && grammar.Prepositions.Has(text.WordAt(index-1)) || months.Has(piece.Word) && !piece.Entry.IsCommonWord() {
 				piece.Text, piece.Tag = document.Capitalize(piece.Text), "NNP"
 			}
 			result = append(result, piece)

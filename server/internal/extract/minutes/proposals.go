@@ -99,7 +99,7 @@ func (v *conversation) addReason(proposal *point, replies []*clause, verdict *cl
 		isStatement := (findVerb(text) > 0 || text.WordAt(0) == "depends") && !reply.isQuestion && (reply.leadIn == "" || reply.leadIn == leadInOpinion)
 		isPersonal := slices.ContainsFunc(words, func(word string) bool { return word == "you" || word == "let" || pluralPronouns[word] != "" })
 		isConceded := position+1 < len(replies) && replies[position+1].sentence == reply.sentence && findLink(replies[position+1].opening) == "but"
-		isStatement = isStatement || reply == verdict && (text.WordAt(0) == "too" || text.WordAt(0) == "not")
+		isStatement = isStatement || reply == verdict && reply.leadIn == "" && (text.WordAt(0) == "too" || text.WordAt(0) == "not")
 		if isReason && isStatement && !isPersonal && !isConceded && len(text) <= maxLength && isWellFormed(text) && (hasSubstance(text) || text[0].Word == "too") {
 			proposal.remark, proposal.last, v.pointOf[reply] = formatRemark(text), reply, proposal
 			return

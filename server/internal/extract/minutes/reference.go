@@ -30,8 +30,9 @@ func findAnaphor(text grammar.Text) int {
 			}
 		case "that", "this", "those", "these", "both", "neither":
 			isDeterminer := isNoun(next) || next.HasTag("JJ") || next.Tag == "CD"
+			isBackReference := isDemonstrative(piece) && piece.Word != "this" && isConcreteNoun(next) && verbCount > 0 && !isEmbedding(pieceAt(text, index-1)) && !isNoun(pieceAt(text, index-1)) && !startsWithSubject(text[index+1:])
 			isConjunction := piece.Word == "that" && index > 0 && (startsWithSubject(text[index+1:]) || isNoun(text[index-1]) && isFinite(next))
-			if !isDeterminer && !isConjunction && (piece.Word != "both" || nounCount == 0) || next.Word == "one" && nounCount == 0 {
+			if !isDeterminer && !isConjunction && (piece.Word != "both" || nounCount == 0) || next.Word == "one" && nounCount == 0 || isBackReference {
 				return index
 			}
 		}
@@ -83,7 +84,7 @@ func findThing(isPluralPronoun bool, earlier []*clause) grammar.Text {
 		}
 		head := referent[len(referent)-1]
 		isOrganization := head.Entity != nil && head.Entity.Kind == document.KindOrganization
-		if isPerson(head) || isPluralPronoun != (isPlural(head) || isOrganization) {
+		if isPerson(head) || referent[0].Tag == "PRP$" && referent[0].Word != "our" || isPluralPronoun != (isPlural(head) || isOrganization) {
 			return nil
 		}
 		return convertToInnerCase(referent)
@@ -108,8 +109,10 @@ func resolveAnaphor(text grammar.Text, index int, earlier []*clause) grammar.Tex
 		if referent = findPerson(pronoun, earlier); referent != nil && (pronoun == "his" || pronoun == "her" && isNoun(next)) {
 			referent = append(referent, newMark("'s"))
 		}
-	case "it", "they", "them":
-		referent = findThing(pronoun != "it", earlier)
+	case "it", "they":
+		if index == 0 {
+			referent = findThing(pronoun == "they", earlier)
+		}
 	}
 	if referent == nil {
 		return nil
@@ -151,6 +154,9 @@ func resolveObject(text grammar.Text, earlier []*clause) grammar.Text {
 	if index < 0 {
 		return text
 	}
+	if object := findEarlierObject(pieceAt(text, index-1), earlier); object != nil && (text[index].Word == "it" || text[index].Word == "them") {
+		return slices.Concat(text[:index], object, text[index+1:])
+	}
 	if text[index].Word != "it" || index == 0 {
 		if resolved := resolveAnaphor(text, index, earlier); resolved != nil {
 			return resolved
@@ -169,6 +175,19 @@ func resolveObject(text grammar.Text, earlier []*clause) grammar.Text {
 		break
 	}
 	return text
+}
+
+// findEarlierObject returns the object that verb had in one of the last clauses, or nil.
+func findEarlierObject(verb grammar.Piece, earlier []*clause) grammar.Text {
+	for _, c := range slices.Backward(earlier[max(0, len(earlier)-contextWindow):]) {
+		for _, phrase := range listNounPhrases(c.gist) {
+			object := copyWithDeterminer(c.gist, phrase)
+			if before := pieceAt(c.gist, phrase.End-len(object)-1); verb.HasTag("VB") && convertToBaseForm(before).Word == verb.Word {
+				return object
+			}
+		}
+	}
+	return nil
 }
 
 // copyAnnouncement returns the topic that c announces, with its article.

@@ -47,6 +47,7 @@ func (v *conversation) selectPoints() []*point {
 		p.score = scorePoint(p, clauseCounts)
 	}
 	var selected []*point
+	businessStart := v.findBusinessStart(clauseCounts)
 	for _, candidate := range sortByScore(v.points) {
 		if len(selected) == maxPointCount || v.isLong && candidate.score < minLongMeetingScore {
 			break
@@ -54,11 +55,44 @@ func (v *conversation) selectPoints() []*point {
 		isRepeated := slices.ContainsFunc(selected, func(other *point) bool {
 			return document.CompareStems(candidate.stems, other.stems) >= maxPointSimilarity || document.CountSharedStems(candidate.stems, other.stems) == len(candidate.stems)
 		})
-		if candidate.isOutcome() || !isRepeated && !isChat(candidate, selected) {
+		if candidate.isOutcome() || !isRepeated && !isChat(candidate, selected) && candidate.first.index >= businessStart {
 			selected = append(selected, candidate)
 		}
 	}
 	return sortByPosition(selected)
+}
+
+// findBusinessStart returns the index of the clause that ends the opening chat: the first one that a speaker
+// starts with "so" or a topic, if nothing said before it comes up again. It returns 0 when there is no chat.
+func (v *conversation) findBusinessStart(clauseCounts map[string]int) int {
+	const maxChatLength = 16
+	chatCounts := map[string]int{}
+	for _, c := range v.clauses[:min(maxChatLength, len(v.clauses)/2)] {
+		isMarked := slices.ContainsFunc(c.opening, businessMarkers.Has) || topicOpeners.Find(c.words).Exists() || c.isTopicShift()
+		if c.announcement != nil || isMarked && !c.isSmallTalk() && (hasContent(c.text) || c.isTopicShift() || c.isReaction() && len(c.text) == 0 && c.index > 0 && c.stance == "") {
+			isRecalled := slices.ContainsFunc(v.clauses[:c.index], func(other *clause) bool {
+				isOutcome := v.pointOf[other] != nil && v.pointOf[other].kind != kindFact
+				return isOutcome || !other.isSmallTalk() && slices.ContainsFunc(collectNounStems(other.gist), func(stem string) bool {
+					return clauseCounts[stem] > chatCounts[stem] && stem != document.Capitalize(stem)
+				})
+			})
+			if isRecalled || !slices.ContainsFunc(v.clauses[:c.index], isChatty) {
+				return 0
+			}
+			return c.index
+		}
+		for _, stem := range c.stems {
+			chatCounts[stem]++
+		}
+	}
+	return 0
+}
+
+// isChatty reports whether c greets, asks something, or speaks of the speaker or the listener.
+func isChatty(c *clause) bool {
+	return c.isQuestion || c.isSmallTalk() || slices.ContainsFunc(c.words, func(word string) bool {
+		return word == "you" || pluralPronouns[word] != "" || chatNouns.Has(word) || greetings.Has(word)
+	})
 }
 
 // isChat reports whether p is about the weather, lunch or the like, and no outcome is.

@@ -89,6 +89,16 @@ func isPresentAction(text grammar.Text) bool {
 	return (verb.Tag == "VBZ" || verb.Tag == "VBP") && !isAuxiliary(verb) && !isEmbedding(verb) && text[0].Word != "i"
 }
 
+// repeatsAcceptedChoice reports whether clauses[index] repeats a word of something that was just assented to.
+func repeatsAcceptedChoice(clauses []*clause, index int) bool {
+	for position := max(0, index-contextWindow-1); position < index-1; position++ {
+		if document.CountSharedStems(clauses[index].stems, clauses[position].stems) > 0 && describeResponse(clauses, position, 1) == cueAssent {
+			return true
+		}
+	}
+	return false
+}
+
 func buildFeatures(clauses []*clause, index int) linear.Features {
 	current := clauses[index]
 	var features linear.Features
@@ -114,6 +124,7 @@ func buildFeatures(clauses []*clause, index int) linear.Features {
 	features.AddIf(slices.ContainsFunc(clauses[max(0, index-2*contextWindow):index], func(other *clause) bool {
 		return (other.leadIn == leadInProposal || other.isQuestion) && document.CountSharedStems(current.stems, other.stems) > 0
 	}), "answers", form)
+	features.AddIf(repeatsAcceptedChoice(clauses, index), "repeats accepted", form)
 	features.Add("stance", current.stance)
 	features.Add("shape", shape, form)
 	features.Add("content", strconv.Itoa(min(len(current.stems), 3)+min(len(current.stems)/9, 1)))

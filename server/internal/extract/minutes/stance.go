@@ -24,6 +24,9 @@ func classifyStance(c *clause) string {
 			stance = match.Class
 		}
 	}
+	if opening := c.text.WordAt(0); stance == "" && !stances.MatchAt(c.words, len(c.opening)).Exists() && (opening == "not" || opening == "too" || opening == "no" && len(c.text) == 2) {
+		return stanceNo
+	}
 	// "No, not now" refuses more than it puts off.
 	if stance == stanceOpen && slices.Contains(c.opening, "no") && c.text.WordAt(0) == "not" {
 		return stanceNo
@@ -65,4 +68,6 @@ func getStance(verdict *clause) string {
 	return verdict.stance
 }
 
-func (c *clause) isTopicShift() bool { return topicShifts.Find(c.words).Exists() }
+func (c *clause) isTopicShift() bool {
+	return topicShifts.Find(c.words).Exists() || len(c.text) == 1 && ordinalShifts.Has(c.text[0].Word)
+}

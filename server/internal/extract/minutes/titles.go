@@ -3,6 +3,7 @@ package minutes
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
@@ -10,6 +11,7 @@ import (
 
 const (
 	defaultTitle   = "Discussion"
+	looseTitle     = "Other actions"
 	maxTitleLength = 4
 )
 
@@ -100,7 +102,6 @@ func trimModifiers(phrase grammar.Text) grammar.Text {
 
 // rankCandidates returns the noun phrases of t, the one that best names its points first.
 func (r *titler) rankCandidates(t *thread) []titleCandidate {
-	// The subject of a thread's first remark is usually what the thread is about.
 	const subjectFactor = 1.7
 	localCounts, pointWeights := map[string]float64{}, map[string]float64{}
 	for _, c := range t.clauses {
@@ -124,7 +125,7 @@ func (r *titler) rankCandidates(t *thread) []titleCandidate {
 				candidate.score += (pointWeights[stem] + 0.3*localCounts[stem]) * (0.5 + 0.5*share) / float64(len(candidate.stems))
 			}
 			candidate.score *= r.weighPhrase(c.gist, document.Span{Start: phrase.End - len(text), End: phrase.End}) * (1 + 0.4/float64(1+position))
-			if c == t.points[0].first && t.points[0].kind != kindTask && (phrase.End <= findVerb(c.gist) || t.points[0].kind == kindOpen) && (head.Entity == nil || head.Entity.Kind == document.KindProject) {
+			if t.isMainSubject(c, phrase) && (head.Entity == nil || head.Entity.Kind == document.KindProject) {
 				candidate.score *= subjectFactor
 			}
 			if candidate.score > 0 {
@@ -134,6 +135,16 @@ func (r *titler) rankCandidates(t *thread) []titleCandidate {
 	}
 	slices.SortStableFunc(candidates, func(left, right titleCandidate) int { return cmp.Compare(right.score, left.score) })
 	return candidates
+}
+
+// isMainSubject reports whether phrase is the subject of the first point of t or of an agreement,
+// which is usually what the thread is about.
+func (t *thread) isMainSubject(c *clause, phrase document.Span) bool {
+	position := slices.IndexFunc(t.points, func(p *point) bool { return p.first == c })
+	if position < 0 || t.points[position].kind == kindTask || position > 0 && t.points[position].kind != kindAgreed {
+		return false
+	}
+	return phrase.End <= findVerb(c.gist) || t.points[position].kind == kindOpen
 }
 
 func weighPoint(p *point) float64 {
@@ -148,6 +159,7 @@ func weighPoint(p *point) float64 {
 
 // weighPhrase rates phrase as a title by its form and its role in text.
 func (r *titler) weighPhrase(text grammar.Text, phrase document.Span) float64 {
+	const timeCategory = 28
 	words, head := text[phrase.Start:phrase.End], text[phrase.End-1]
 	weight := 1.0
 	switch {
@@ -159,7 +171,7 @@ func (r *titler) weighPhrase(text grammar.Text, phrase document.Span) float64 {
 		weight = 1.7
 	case len(words) > 1:
 		weight = 1.3
-	case head.Entry.IsPersonNoun():
+	case head.Entry.IsPersonNoun() || head.Entry.NounCategory == timeCategory:
 		weight = 0.6
 	}
 	before := phrase.Start - 1
@@ -213,7 +225,7 @@ func findComplement(rest grammar.Text) grammar.Text {
 func isDateSettled(t *thread, stem string) bool {
 	return slices.ContainsFunc(t.points, func(p *point) bool {
 		day := slices.IndexFunc(p.text, isDate)
-		isDated := day >= 0 && !isNoun(pieceAt(p.text, day+1)) && !slices.Contains(listWords(p.text), "from") && !slices.Contains(listWords(p.text), "until")
+		isDated := day >= 0 && !strings.HasSuffix(p.text[day].Word, "s") && !hasNegation(p.text) && !isNoun(pieceAt(p.text, day+1)) && !slices.Contains(listWords(p.text), "from") && !slices.Contains(listWords(p.text), "until")
 		return p.kind == kindAgreed && isDated && slices.Equal(collectNounStems(p.text), []string{stem})
 	})
 }

@@ -3,6 +3,7 @@ package minutes
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
@@ -13,6 +14,8 @@ const (
 	maxTopicCount = 7
 	// maxLeadUpLength is the most clauses before a point that count as talk about it.
 	maxLeadUpLength = 8
+	// maxFactGap is the most sentences between two facts of one thread that share no noun.
+	maxFactGap = 3
 )
 
 // thread is a run of points about one matter, with the talk that led to them.
@@ -23,6 +26,8 @@ type thread struct {
 	announcement grammar.Text
 	// isShift is true when a speaker marked the thread's start as a change of subject.
 	isShift bool
+	// gap is the number of sentences between the thread's first point and the point before it.
+	gap int
 	nouns   []string
 }
 
@@ -39,9 +44,13 @@ func (t *thread) hasKind(kinds ...pointKind) bool {
 func (v *conversation) buildTopics() []Topic {
 	threads := limitThreads(dropAsides(mergeThreads(v.splitThreads(v.selectPoints()))))
 	titles := newTitler(v)
+	looseCount := len(slices.DeleteFunc(slices.Clone(threads), func(t *thread) bool { return !isLoose(t) }))
 	var topics []Topic
 	for _, current := range threads {
 		topic := Topic{Title: titles.chooseTitle(current)}
+		if isLoose(current) && (looseCount > 1 || !strings.Contains(topic.Title, " ")) && looseCount < len(threads) {
+			topic.Title = looseTitle
+		}
 		for _, selected := range v.limitFacts(current) {
 			topic.Points = append(topic.Points, selected.buildLine())
 		}
@@ -54,25 +63,36 @@ func (v *conversation) buildTopics() []Topic {
 	if len(topics) == 0 {
 		return v.selectExcerpt()
 	}
+	slices.SortStableFunc(topics, func(left, right Topic) int {
+		return countIf(left.Title == looseTitle) - countIf(right.Title == looseTitle)
+	})
 	return topics
+}
+
+// isLoose reports whether t is a single task that came up with no talk about it.
+func isLoose(t *thread) bool {
+	return !t.hasKind(kindFact, kindProposed, kindRejected, kindOpen, kindAgreed) && t.announcement == nil && t.clauses[0] == t.points[0].first
 }
 
 // startThread returns a thread of one point. previous is the point before it, or nil.
 func (v *conversation) startThread(current, previous *point) *thread {
 	start := max(0, current.first.index-maxLeadUpLength)
-	if previous != nil {
-		start = min(max(start, previous.last.index+1), current.first.index)
-	}
 	started := &thread{points: []*point{current}, nouns: collectNounStems(current.text)}
+	if previous != nil {
+		start, started.gap = min(max(start, previous.last.index+1), current.first.index), current.first.sentence.Index-previous.last.sentence.Index-1
+	}
 	for _, c := range v.clauses[start : current.last.index+1] {
 		isBefore := c.index <= current.first.index
 		if c.announcement != nil && isBefore && (!v.isLong || document.CountSharedStems(collectNounStems(c.announcement), current.stems) > 0) {
 			started.announcement, started.clauses = c.announcement, nil
 		}
-		if isBefore && c.isTopicShift() && c.announcement == nil {
+		isShift := c.isTopicShift() || c == current.first && slices.ContainsFunc(v.listAfter(c, 1), func(next *clause) bool {
+			return next.sentence == c.sentence && next.isReaction() && next.isTopicShift()
+		})
+		if isBefore && isShift && c.announcement == nil {
 			started.isShift, started.announcement, started.clauses = true, nil, nil
 		}
-		if !c.isSmallTalk() && (c.index >= current.first.index || c.isQuestion || c.announcement != nil || document.CountSharedStems(c.stems, current.stems) > 0) {
+		if c == current.first || !c.isSmallTalk() && (c.index >= current.first.index || c.isQuestion || c.announcement != nil || document.CountSharedStems(c.stems, current.stems) > 0) {
 			started.clauses = append(started.clauses, c)
 		}
 	}
@@ -103,18 +123,23 @@ func (v *conversation) splitThreads(points []*point) []*thread {
 // isBreak reports whether next, a thread of one point, is about something else than last.
 func isBreak(last, next *thread) bool {
 	previous, current := last.points[len(last.points)-1], next.points[0]
-	hasLeadUp := slices.ContainsFunc(next.clauses, func(c *clause) bool { return c.index < current.first.index && len(collectNounStems(c.gist)) > 0 })
-	isClosed := previous.isOutcome() || previous.kind == kindOpen
-	switch {
-	case current.kind == kindTask:
-		return isClosed && (hasLeadUp && previous.kind == kindTask || previous.kind == kindOpen)
-	case isClosed:
-		return current.first.sentence != previous.first.sentence || current.kind != kindFact
-	case current.kind == kindAgreed || current.first.leadIn == leadInProposal:
+	if current.first.sentence == previous.last.sentence && (current.kind == kindFact || current.kind == kindTask) {
 		return false
 	}
-	isAsked := current.first.isQuestion || hasLeadUp && next.clauses[0].isQuestion
-	return isAsked && len(last.points) > 1 && document.CountSharedStems(next.nouns, last.nouns) == 0
+	isRelated := document.CountSharedStems(next.nouns, last.nouns) > 0
+	isLedUp := slices.ContainsFunc(next.clauses, func(c *clause) bool { return c.index < current.first.index && len(collectNounStems(c.gist)) > 0 })
+	switch {
+	case current.kind == kindTask:
+		// The first task after a fact or an agreement follows from it. Later ones need a word in common.
+		isFollowUp := (previous.kind == kindAgreed || previous.kind == kindFact) && !last.hasKind(kindTask) || len(next.nouns) == 0 || previous.kind == kindTask && current.first.isSameBlock(previous.first)
+		return !isRelated && !isFollowUp || isLedUp && previous.kind == kindTask
+	case previous.isOutcome() || previous.kind == kindOpen:
+		return true
+	case isRelated || current.kind == kindAgreed || current.first.leadIn == leadInProposal:
+		return false
+	}
+	isAsked := current.first.isQuestion || isLedUp && next.clauses[0].isQuestion
+	return isAsked && len(last.points) > 1 || next.gap > maxFactGap || previous.kind == kindRejected && next.gap > 1
 }
 
 // measureOverlap counts the nouns that two threads share. A name counts half, since a project or a
@@ -134,10 +159,10 @@ func mergeThreads(threads []*thread) []*thread {
 	var merged []*thread
 	for _, current := range threads {
 		// The more a thread settles by itself, the more it must share.
-		minOverlap := 1 + 0.5*float64(countIf(current.hasKind(kindAgreed, kindOpen))+countIf(len(current.points) > 2)+countIf(current.isShift))
+		minOverlap := 1 + 0.5*float64(countIf(current.hasKind(kindAgreed, kindOpen))+countIf(len(current.points) > 2)+2*countIf(current.isShift))
 		var best *thread
 		for position, earlier := range merged {
-			overlap := measureOverlap(current, earlier) + 0.5*float64(countIf(position == len(merged)-1 && !current.hasKind(kindAgreed, kindOpen, kindFact)))
+			overlap := measureOverlap(current, earlier) + 0.5*float64(countIf(!current.hasKind(kindAgreed, kindOpen, kindFact)))
 			isApart := position < len(merged)-1 && overlap < 2 && (len(current.points) > 1 || !current.hasKind(kindTask))
 			if overlap >= minOverlap && current.announcement == nil && !isApart {
 				best, minOverlap = earlier, overlap

@@ -26,8 +26,8 @@ func wordAction(gist grammar.Text) grammar.Text {
 		case verb < len(text) && !grammar.Auxiliaries.Has(text[verb].Word) && text[verb].Word != "need":
 			text = keepNegation(text[:verb], text[verb:])
 		}
-	} else if text.WordAt(0) == "not" && len(text) > 1 && canBeVerb(text[1]) {
-		text = keepNegation(text[:1], text[1:])
+	} else if verb := 1 + countIf(text.WordAt(1) == "to"); text.WordAt(0) == "not" && canBeVerb(pieceAt(text, verb)) {
+		text = keepNegation(text[:1], text[verb:])
 	}
 	head := 2 * countIf(text.WordAt(0) == "do" && text.WordAt(1) == "not")
 	first := pieceAt(text, head)
@@ -67,7 +67,7 @@ func wordAgreement(clauses []*clause, index int) grammar.Text {
 	if proposal := findFullerProposal(text, earlier); proposal != nil {
 		return proposal
 	}
-	text = restoreThousands(resolveObject(text, earlier), earlier)
+	text = resolveObject(text, earlier)
 	if len(text) == 0 {
 		return current.gist
 	}
@@ -116,16 +116,6 @@ func findFullerProposal(text grammar.Text, earlier []*clause) grammar.Text {
 		}
 	}
 	return nil
-}
-
-// restoreThousands turns "the 18" into "the 18,000" when that amount was said before.
-func restoreThousands(text grammar.Text, earlier []*clause) grammar.Text {
-	for index, piece := range text {
-		if piece.IsNumber() && !isNoun(pieceAt(text, index+1)) && slices.ContainsFunc(earlier, func(c *clause) bool { return slices.Contains(c.words, piece.Word+",000") }) {
-			text = slices.Concat(text[:index], grammar.Text{newPiece(piece.Word+",000", "CD")}, text[index+1:])
-		}
-	}
-	return text
 }
 
 // convertToInnerCase returns a copy of text for use inside a sentence: its first word keeps a capital only as a name.

@@ -1,0 +1,81 @@
+package minutes
+
+import (
+	"slices"
+
+	"daymark/server/internal/extract/grammar"
+)
+
+// maxLeftLength bounds the words that are examined before a possible start of a clause.
+const maxLeftLength = 40
+
+// startsRunOn reports whether a new clause starts at text[index], with no mark before it.
+// words holds the words of text, which ends at the next mark.
+func startsRunOn(text grammar.Text, words []string, index int) bool {
+	word, previous, rest := words[index], text[index-1], text[index:]
+	isLink := word == "and" || word == "but" || word == "so" || word == "because"
+	isOpener := clauseOpeners.MatchAt(words, index).Exists() || announcesTopic(text, words, index)
+	formula := formulas.MatchBefore(words, index)
+	isAfterFormula := formula.Exists() && discourseMarkers.SkipForward(words, 0) >= formula.Start && formulas.MatchAt(words, formula.Start).End == index
+	mayStartClause := isLink || isOpener || isAfterFormula || grammar.SubjectPronouns.Has(word) || questionWords.Has(word) || isArticle(text[index]) || isAuxiliary(text[index])
+	if !mayStartClause || word == "'s" || isDangling(previous) && !isAfterFormula {
+		return false
+	}
+	left := trimMarkers(text[max(0, index-maxLeftLength):index]).text
+	switch {
+	case len(left) == 0 || isOpenQuestion(left) && !hasVerbTag(left) || slices.ContainsFunc(left, func(piece grammar.Piece) bool { return conditionWords.Has(piece.Word) }):
+		return false
+	case isAfterFormula:
+		return formula.End-formula.Start > 2 && !grammar.Prepositions.Has(word) && word != "that" || isOpener || isLink || startsWithSubject(trimMarkers(rest).text) || isOpenQuestion(rest) || isPerson(rest[0])
+	case isOpener:
+		isPredicate := isCopula(previous) || (word == "okay" || word == "alright") && slices.Contains([]string{"not", "everyone", "everybody", "all", "you", "that"}, previous.Word)
+		return !isPredicate && (!isEmbedding(previous) || isNoun(previous) || previous.Word == "that")
+	case isUnfinished(left):
+		return false
+	case isLink:
+		rest = trimMarkers(rest).text
+		isJoiningClauses := findVerb(left) > 0 || word == "but" || word == "so" || word == "because" && !isInverted(left) || word == "and" && len(rest) > 0 && rest[0].Tag == "PRP"
+		return isJoiningClauses && (startsWithSubject(rest) || isInverted(rest) && rest[1].Tag == "PRP")
+	case isNounPhrase(left):
+		return followsLabel(left, rest)
+	}
+	return followsClause(left, rest)
+}
+
+// announcesTopic reports whether a phrase such as "the next topic is" starts at index.
+func announcesTopic(text grammar.Text, words []string, index int) bool {
+	opener := topicOpeners.MatchAt(words, index)
+	return opener.End > index+1 && (words[index] == "the" || words[index] == "next") && isCopula(pieceAt(text, opener.End))
+}
+
+// followsLabel reports whether rest is a clause of its own after the noun phrase left, as in
+// "the budget we are over by a third". In "the site we have is slow", it describes left.
+func followsLabel(left, rest grammar.Text) bool {
+	isQuestion := isOpenQuestion(rest) && rest[0].Word != "who" && rest[0].Word != "which" || isInverted(rest) && (rest[1].Tag == "PRP" || isPerson(left[0]) && rest[1].Word == "you")
+	return isQuestion || countFiniteVerbs(rest) == 1 && startsWithSubject(rest) && hasOwnObject(rest)
+}
+
+// followsClause reports whether rest is a clause of its own after the complete clause left.
+func followsClause(left, rest grammar.Text) bool {
+	verb, previous := findVerb(left), left[len(left)-1]
+	isComplete := (verb > 0 && verb < len(left)-1 || isInverted(left) && len(left) > 3) && !grammar.Prepositions.Has(previous.Word) && (!previous.HasTag("VB") || previous.Tag == "VBN" || previous.Tag == "VBG")
+	isAmbiguousPronoun := slices.Contains([]string{"you", "it", "there"}, rest[0].Word) && !isAuxiliary(pieceAt(rest, 1))
+	if !isComplete || isAmbiguousPronoun || slices.ContainsFunc(left, isEmbedding) || !startsWithSubject(rest) {
+		return false
+	}
+	return !isNoun(previous) || hasOwnObject(rest)
+}
+
+// hasOwnObject tells a main clause from a relative one, which ends without its object: "you have got".
+func hasOwnObject(text grammar.Text) bool {
+	verb, last := findVerb(text), text[len(text)-1]
+	return verb < len(text)-1 && !isDangling(last) && (isCopula(text[verb]) && last.Tag != "VBG" || len(text) > verb+2 && !last.HasTag("VB") && !grammar.Prepositions.Has(last.Word))
+}
+
+func countFiniteVerbs(text grammar.Text) int {
+	verbCount := 0
+	for _, piece := range text {
+		verbCount += countIf(isFinite(piece))
+	}
+	return verbCount
+}
