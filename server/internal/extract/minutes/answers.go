@@ -23,9 +23,14 @@ func (v *conversation) findFragmentAnswer(c *clause) *clause {
 	return nil
 }
 
-// addDetail adds to fact the amount that answers c, a question about it such as "how many?".
+// addDetail adds to fact the figure for another case that c gives ("11 if we hire"), or the amount
+// that answers c, a question such as "how many?".
 func (v *conversation) addDetail(fact *point, c *clause) bool {
 	const maxDistance = 3
+	if isAlternative := len(c.text) > 1 && c.text[0].Tag == "CD" && c.text[1].Word == "if"; isAlternative && c.index == fact.last.index+1 && hasNumber(fact.text) && fact.remark == "" {
+		fact.remark, fact.last = formatRemark(c.text), c
+		return true
+	}
 	if c.text.WordAt(0) != "how" && (!c.isReaction() || len(c.text) > 1) || slices.Contains(c.words, "last") || !c.isQuestion || c.index-fact.last.index > maxDistance || fact.remark != "" {
 		return false
 	}

@@ -57,18 +57,20 @@ func (v *conversation) wordStatement(c *clause) grammar.Text {
 	if isAboutMeeting || musings.Find(words).Exists() || slices.Contains(words, "you") || isSpeculative(text) || v.isUnconfirmed(c) {
 		return nil
 	}
-	if v.isLong && (!isFluent(text) || !startsWithSubject(text) || !isComplete(c)) {
+	if v.isLong && (!isFluent(text) || !startsWithSubject(text) || !v.isComplete(c)) {
 		return nil
 	}
 	return removeFirstPerson(text)
 }
 
-// isComplete reports whether the speaker finished the sentence of c, and said nothing broken in it.
-func isComplete(c *clause) bool {
-	tokens := c.sentence.Tokens
-	return tokens[len(tokens)-1].Word == "." && !slices.ContainsFunc(tokens, func(token document.Token) bool {
-		return isWordFragment(grammar.Piece{Token: token}) && !grammar.Fillers.Has(token.Word)
-	})
+// isComplete reports whether the speaker finished c: its sentence ends there with a period, or goes on with a conjunction.
+func (v *conversation) isComplete(c *clause) bool {
+	for _, next := range v.listAfter(c, 1) {
+		if next.sentence == c.sentence {
+			return len(next.opening) > 0
+		}
+	}
+	return c.sentence.Words[len(c.sentence.Words)-1] == "."
 }
 
 // isSpeculative reports whether text is about what could be. A figure with "would" is an estimate, and counts.
@@ -114,17 +116,18 @@ func removeFirstPerson(text grammar.Text) grammar.Text {
 
 // extendFact joins text, the statement of c, to fact if it continues fact or leans on it.
 func extendFact(fact *point, c *clause, text grammar.Text) bool {
-	const maxDistance = 4
+	const maxDistance, maxParallelLength = 4, 5
 	link, anaphor := findLink(c.opening), findAnaphor(text)
 	isLinked := link != "" && link != "or" && c.index == fact.last.index+1 && (c.sentence == fact.last.sentence || link == "because" || link == "but" && c.isSameBlock(fact.last))
-	isElliptical := text[0].Tag == "CD" && c.isSameBlock(fact.last) && len(listNounPhrases(text)) == 0
-	leansOnFact := (anaphor >= 0 || isElliptical) && c.index-fact.last.index <= maxDistance
+	isElliptical := len(listNounPhrases(text)) == 0 && (c.isSameBlock(fact.last) || c.index == fact.last.index+1 && text[0].Tag == "CD")
+	isParallel := c.sentence == fact.last.sentence && len(text) <= maxParallelLength && isCopula(text[findVerb(text)]) && isCopula(pieceAt(fact.last.gist, findVerb(fact.last.gist))) && len(fact.last.gist) <= maxParallelLength
+	leansOnFact := (anaphor >= 0 || isElliptical || isParallel) && c.index-fact.last.index <= maxDistance
 	isComment := anaphor == 0 && isDemonstrative(text[0]) && !c.isSameBlock(fact.last) && !hasNumber(text)
 	if !isLinked && !leansOnFact || isComment || fact.remark != "" || len(fact.text)+len(text) > maxPointLength || c.announcement != nil || c.isTopicShift() || !hasContent(text) {
 		return false
 	}
 	isRepeated := document.CountSharedStems(c.stems, fact.stems) == len(c.stems) && !hasNegation(text)
-	isAside := !(isLinked && link != "and") && !hasSubstance(text) || !isLinked && slices.Contains(listWords(fact.text), ";")
+	isAside := !(isLinked && link != "and") && !hasSubstance(text) || !isLinked && !isParallel && slices.Contains(listWords(fact.text), ";")
 	if isRepeated || isAside {
 		return isRepeated || anaphor >= 0
 	}
@@ -143,13 +146,15 @@ func extendFact(fact *point, c *clause, text grammar.Text) bool {
 // startFact adds a point for text, the statement of c, once its pronouns are resolved. It returns nil otherwise.
 func (v *conversation) startFact(c *clause, text grammar.Text) *point {
 	const referenceWindow = 10
-	if index := findAnaphor(text); index >= 0 {
-		if text = resolveAnaphor(text, index, v.listBefore(c, referenceWindow)); text == nil || findAnaphor(text) >= 0 || v.isLong {
+	if findAnaphor(text) >= 0 {
+		if text = resolvePronoun(text, v.listBefore(c, referenceWindow)); findAnaphor(text) >= 0 || v.isLong {
 			return nil
 		}
 	}
 	isConsequence := slices.Contains(c.opening, "then") && slices.ContainsFunc(v.listBefore(c, 3), func(other *clause) bool { return other.leadIn == leadInProposal })
-	if isConsequence || len(text) > maxPointLength {
+	// "95 is too much" does not say what is counted.
+	isBareFigure := isNumberWord(text[0]) && findVerb(text) == 1
+	if isConsequence || isBareFigure || slices.Contains(c.opening, "sorry") || len(text) > maxPointLength {
 		return nil
 	}
 	if text[0].Tag == "CD" && !isNumberWord(text[0]) {
@@ -176,5 +181,5 @@ func isInformative(text grammar.Text) bool {
 		wordCount += countIf(isContent && !vagueWords.Has(piece.Word))
 	}
 	wordCount += countIf(hasNegation(text))
-	return wordCount >= minWordCount && (len(listNounPhrases(text)) > 0 || hasNumber(text) && wordCount > minWordCount)
+	return wordCount >= minWordCount && (len(listNounPhrases(text)) > 0 || slices.ContainsFunc(text[1:], func(piece grammar.Piece) bool { return piece.IsNumber() }))
 }

@@ -61,8 +61,12 @@ func newPoint(kind pointKind, text grammar.Text, source *clause) *point {
 
 func (p *point) isOutcome() bool { return p.kind == kindAgreed || p.kind == kindTask }
 
-func (p *point) buildLine() Line {
+// buildLine returns p as it reads under title.
+func (p *point) buildLine(title string) Line {
 	text := string(p.kind) + p.text.String()
+	if p.kind == kindOpen && p.text.String() == title {
+		text = "Discussed without a decision"
+	}
 	if p.remark != "" {
 		text += " (" + p.remark + ")"
 	}
@@ -125,14 +129,14 @@ func (v *conversation) addTasks(found []tasks.Task) {
 		if len(bySentence[task.Sentence]) == 0 {
 			continue
 		}
-		if v.isLong && !isConcreteTask(task) {
-			continue
-		}
 		titleStems := document.CollectStems(task.Title)
 		source := slices.MaxFunc(bySentence[task.Sentence], func(left, right *clause) int {
 			return cmp.Or(cmp.Compare(document.CountSharedStems(titleStems, left.stems), document.CountSharedStems(titleStems, right.stems)),
 				cmp.Compare(countIf(v.pointOf[left] == nil), countIf(v.pointOf[right] == nil)))
 		})
+		if v.isLong && (!isConcreteTask(task) || !isWellFormed(source.text) || len(listNounPhrases(source.gist)) == 0) {
+			continue
+		}
 		added := &point{kind: kindTask, text: writeNumbers(tokenize(task.Title)), remark: describeAssignment(task), first: source, last: source}
 		added.stems = sortStems(slices.Concat(titleStems, source.stems))
 		if agreement := v.pointOf[source]; agreement != nil && agreement.kind == kindAgreed && document.CountSharedStems(titleStems, agreement.stems) >= len(titleStems)-1 && len(agreement.stems) <= len(titleStems)+1 {
@@ -149,7 +153,7 @@ func isConcreteTask(task tasks.Task) bool {
 	hasPronoun := slices.ContainsFunc(document.SplitWords(task.Title), func(word string) bool {
 		return grammar.ObjectPronouns.Has(word) || grammar.SubjectPronouns.Has(word) || word == "this" || word == "that" || word == "your" || word == "my"
 	})
-	return !hasPronoun && (task.DueDate != "" || task.Assignee != nil || len(document.CollectStems(task.Title)) >= minStemCount)
+	return !hasPronoun && !strings.Contains(task.Title, ",") && (task.DueDate != "" || task.Assignee != nil || len(document.CollectStems(task.Title)) >= minStemCount)
 }
 
 // describeAssignment returns who does task and by when, as in "Ana Ruiz, urgent, due Jan 15".

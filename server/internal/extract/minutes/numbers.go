@@ -109,7 +109,9 @@ func spellPair(text grammar.Text, index int, first, second numeral) string {
 	switch {
 	case first.value == 20 && second.value >= 20 && second.value < 40:
 		return strconv.Itoa(2000 + second.value)
-	case (second.value == 99 || second.value == 95) && previous != "in" && previous != "since":
+	case first.value == 19 && second.value >= 50 && (previous == "in" || previous == "since" || previous == "from"):
+		return strconv.Itoa(1900 + second.value)
+	case second.value == 99 || second.value == 95:
 		return fmt.Sprintf("%d.%d", first.value, second.value)
 	case first.value <= 12 && second.value >= 10 && second.value < 60 && isTime && !currencies.Has(text.WordAt(second.end)):
 		return fmt.Sprintf("%d:%d", first.value, second.value)

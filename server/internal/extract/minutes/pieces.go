@@ -58,7 +58,7 @@ func isDoSupport(piece grammar.Piece) bool {
 }
 
 func isArticle(piece grammar.Piece) bool {
-	return piece.Word == "the" || piece.Word == "a" && piece.Tag != "NNP" || piece.Word == "an" || piece.Word == "'s" || piece.Word == "every" || piece.Tag == "PRP$" && piece.Word != "her"
+	return piece.Word == "the" || piece.Word == "a" || piece.Word == "an" || piece.Word == "'s" || piece.Word == "every" || piece.Tag == "PRP$" && piece.Word != "her"
 }
 
 // isDangling reports whether a phrase cannot end with piece.

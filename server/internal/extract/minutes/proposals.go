@@ -27,7 +27,7 @@ func (v *conversation) addProposals() {
 		case kind == kindOpen && isImperative(text):
 			text = slices.Concat(grammar.Text{newPiece("whether", "IN"), newPiece("to", "TO")}, convertToInnerCase(text))
 		}
-		if text == nil || !isWellFormed(text) || v.isLong && (!isFluent(text) || !isComplete(c)) || findAnaphor(text) >= 0 || !isConcreteProposal(text, kind) || v.isSettledLater(c, kind) {
+		if text == nil || !isWellFormed(text) || v.isLong && (!isFluent(text) || !v.isComplete(c) || !isImperative(wordAction(c.gist)) || c.gist[0].Word == "have") || findAnaphor(text) >= 0 || !isConcreteProposal(text, kind) || v.isSettledLater(c, kind) {
 			continue
 		}
 		added := newPoint(kind, text, c)
@@ -59,7 +59,7 @@ func (v *conversation) wordProposal(c *clause) grammar.Text {
 	if comma := slices.Index(listWords(text), ","); comma > 0 && len(listNounPhrases(text[:comma])) > 0 && !hasNegation(text) {
 		text = text[:comma]
 	}
-	return resolveObject(text, v.listBefore(c, referenceWindow))
+	return resolvePronoun(text, v.listBefore(c, referenceWindow))
 }
 
 // isConcreteProposal reports whether text tells a reader what was proposed. A bare "what about X" only

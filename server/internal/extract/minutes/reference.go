@@ -20,6 +20,10 @@ func findAnaphor(text grammar.Text) int {
 			if piece.Text != "IT" && (nounCount == 0 || isObject && nounCount == 1 && verbCount == 1) {
 				return index
 			}
+		case "some":
+			if !isNoun(next) && !next.HasTag("JJ") && !next.HasTag("VB") && next.Word != "of" {
+				return index
+			}
 		case "then":
 			if text.WordAt(index-1) == "by" || text.WordAt(index-1) == "until" {
 				return index
@@ -147,9 +151,9 @@ func convertToSingular(predicate grammar.Text) grammar.Text {
 	return predicate
 }
 
-// resolveObject names what the pronoun in a decision or a proposal stands for, where that is certain.
+// resolvePronoun names what the first pronoun of text stands for, where that is certain.
 // An object "it" is too often an idiom ("let's risk it"), so it stands only for an announced topic.
-func resolveObject(text grammar.Text, earlier []*clause) grammar.Text {
+func resolvePronoun(text grammar.Text, earlier []*clause) grammar.Text {
 	index := findAnaphor(text)
 	if index < 0 {
 		return text
@@ -169,7 +173,7 @@ func resolveObject(text grammar.Text, earlier []*clause) grammar.Text {
 		}
 		head := c.announcement[len(c.announcement)-1]
 		isOnlyNoun := !slices.ContainsFunc(earlier[distance+1:], func(other *clause) bool { return len(listNounPhrases(other.gist)) > 0 })
-		if !isPerson(head) && !isPlural(head) && (head.Entity != nil || isOnlyNoun) {
+		if !isPerson(head) && !isPlural(head) && (head.Entity != nil && head.Entity.Kind == document.KindProject && index == 1 || isOnlyNoun) {
 			return slices.Concat(text[:index], copyAnnouncement(c), text[index+1:])
 		}
 		break

@@ -16,7 +16,8 @@ func startsRunOn(text grammar.Text, words []string, index int) bool {
 	isLink := word == "and" || word == "but" || word == "so" || word == "because"
 	isOpener := clauseOpeners.MatchAt(words, index).Exists() || announcesTopic(text, words, index)
 	formula := formulas.MatchBefore(words, index)
-	isAfterFormula := formula.Exists() && discourseMarkers.SkipForward(words, 0) >= formula.Start && formulas.MatchAt(words, formula.Start).End == index
+	isAfterFormula := formula.Exists() && discourseMarkers.SkipForward(words, 0) >= formula.Start && formulas.MatchAt(words, formula.Start).End == index &&
+		(topicOpeners.MatchAt(words, formula.Start).End <= index && !isCopula(text[index]))
 	mayStartClause := isLink || isOpener || isAfterFormula || grammar.SubjectPronouns.Has(word) || questionWords.Has(word) || isArticle(text[index]) || isAuxiliary(text[index])
 	if !mayStartClause || word == "'s" || isDangling(previous) && !isAfterFormula {
 		return false
@@ -60,7 +61,7 @@ func followsClause(left, rest grammar.Text) bool {
 	verb, previous := findVerb(left), left[len(left)-1]
 	isComplete := (verb > 0 && verb < len(left)-1 || isInverted(left) && len(left) > 3) && !grammar.Prepositions.Has(previous.Word) && (!previous.HasTag("VB") || previous.Tag == "VBN" || previous.Tag == "VBG")
 	isAmbiguousPronoun := slices.Contains([]string{"you", "it", "there"}, rest[0].Word) && !isAuxiliary(pieceAt(rest, 1))
-	if !isComplete || isAmbiguousPronoun || slices.ContainsFunc(left, isEmbedding) || !startsWithSubject(rest) {
+	if !isComplete || isAmbiguousPronoun || slices.ContainsFunc(left, isEmbedding) || weakClauseHeads.Has(previous.Word) || !startsWithSubject(rest) {
 		return false
 	}
 	return !isNoun(previous) || hasOwnObject(rest)

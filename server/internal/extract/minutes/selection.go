@@ -16,7 +16,9 @@ const (
 	// maxPointSimilarity is the similarity from which a point repeats another.
 	maxPointSimilarity = 0.6
 	// minLongMeetingScore is the score that a point needs in a long meeting, where most talk is not worth keeping.
-	minLongMeetingScore = 3.2
+	minLongMeetingScore = 2.4
+	// minKeywordCount is the number of clauses from which a noun is a subject of a long meeting.
+	minKeywordCount = 4
 )
 
 // scorePoint rates how much a reader would miss p. clauseCounts holds the number of clauses with each stem.
@@ -40,6 +42,12 @@ func hasFigureOrProblem(text grammar.Text) bool {
 	return hasNumber(text) || hasNegation(text) || slices.ContainsFunc(text, func(piece grammar.Piece) bool { return isDate(piece) || problemWords.Has(piece.Word) })
 }
 
+// hasKeyword reports whether p is about something that a long meeting came back to, and says more of it.
+func hasKeyword(p *point, clauseCounts map[string]int) bool {
+	nouns := collectNounStems(p.text)
+	return (len(nouns) > 1 || hasNumber(p.text)) && slices.ContainsFunc(nouns, func(stem string) bool { return clauseCounts[stem] >= minKeywordCount })
+}
+
 // selectPoints returns the best points that repeat no other, in spoken order.
 func (v *conversation) selectPoints() []*point {
 	clauseCounts := v.countStems()
@@ -47,10 +55,13 @@ func (v *conversation) selectPoints() []*point {
 		p.score = scorePoint(p, clauseCounts)
 	}
 	var selected []*point
-	businessStart := v.findBusinessStart(clauseCounts)
+	businessStart := v.findBusinessStart()
 	for _, candidate := range sortByScore(v.points) {
 		if len(selected) == maxPointCount || v.isLong && candidate.score < minLongMeetingScore {
 			break
+		}
+		if v.isLong && !candidate.isOutcome() && !hasKeyword(candidate, clauseCounts) {
+			continue
 		}
 		isRepeated := slices.ContainsFunc(selected, func(other *point) bool {
 			return document.CompareStems(candidate.stems, other.stems) >= maxPointSimilarity || document.CountSharedStems(candidate.stems, other.stems) == len(candidate.stems)
@@ -62,30 +73,26 @@ func (v *conversation) selectPoints() []*point {
 	return sortByPosition(selected)
 }
 
-// findBusinessStart returns the index of the clause that ends the opening chat: the first one that a speaker
-// starts with "so" or a topic, if nothing said before it comes up again. It returns 0 when there is no chat.
-func (v *conversation) findBusinessStart(clauseCounts map[string]int) int {
+// findBusinessStart returns the index of the clause that ends the opening chat, or 0 if there is none. That
+// clause announces a topic, or starts a point that has a figure, an outcome, or a noun of a later point.
+func (v *conversation) findBusinessStart() int {
 	const maxChatLength = 16
-	chatCounts := map[string]int{}
-	for _, c := range v.clauses[:min(maxChatLength, len(v.clauses)/2)] {
-		isMarked := slices.ContainsFunc(c.opening, businessMarkers.Has) || topicOpeners.Find(c.words).Exists() || c.isTopicShift()
-		if c.announcement != nil || isMarked && !c.isSmallTalk() && (hasContent(c.text) || c.isTopicShift() || c.isReaction() && len(c.text) == 0 && c.index > 0 && c.stance == "") {
-			isRecalled := slices.ContainsFunc(v.clauses[:c.index], func(other *clause) bool {
-				isOutcome := v.pointOf[other] != nil && v.pointOf[other].kind != kindFact
-				return isOutcome || !other.isSmallTalk() && slices.ContainsFunc(collectNounStems(other.gist), func(stem string) bool {
-					return clauseCounts[stem] > chatCounts[stem] && stem != document.Capitalize(stem)
-				})
-			})
-			if isRecalled || !slices.ContainsFunc(v.clauses[:c.index], isChatty) {
-				return 0
-			}
-			return c.index
+	opening := v.clauses[:min(maxChatLength, len(v.clauses)/2)]
+	start := slices.IndexFunc(opening, func(c *clause) bool {
+		p := v.pointOf[c]
+		if p == nil || p.kind != kindFact || c.announcement != nil {
+			return p != nil || c.announcement != nil
 		}
-		for _, stem := range c.stems {
-			chatCounts[stem]++
-		}
+		isMarked := slices.ContainsFunc(c.opening, businessMarkers.Has)
+		nouns := collectNounStems(p.text)
+		return isMarked || slices.ContainsFunc(p.text, func(piece grammar.Piece) bool { return piece.IsNumber() }) || slices.ContainsFunc(v.points, func(other *point) bool {
+			return other.first.index > p.last.index+1 && document.CountSharedStems(nouns, other.stems) > 0
+		})
+	})
+	if start < 0 || !slices.ContainsFunc(opening[:start], isChatty) {
+		return 0
 	}
-	return 0
+	return start
 }
 
 // isChatty reports whether c greets, asks something, or speaks of the speaker or the listener.

@@ -125,6 +125,9 @@ func buildFeatures(clauses []*clause, index int) linear.Features {
 		return (other.leadIn == leadInProposal || other.isQuestion) && document.CountSharedStems(current.stems, other.stems) > 0
 	}), "answers", form)
 	features.AddIf(repeatsAcceptedChoice(clauses, index), "repeats accepted", form)
+	features.AddIf(standingRules.Find(current.words).Exists(), "standing rule")
+	features.AddIf(!slices.ContainsFunc(clauses[max(0, index-2*contextWindow):index], func(other *clause) bool { return other.leadIn != "" || other.stance != "" }), "unprompted", current.leadIn)
+	features.Add("before shape", before, shape)
 	features.Add("stance", current.stance)
 	features.Add("shape", shape, form)
 	features.Add("content", strconv.Itoa(min(len(current.stems), 3)+min(len(current.stems)/9, 1)))

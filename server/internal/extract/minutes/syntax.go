@@ -19,7 +19,7 @@ func isNominal(piece grammar.Piece) bool {
 // findVerb returns the index of the finite verb that follows the subject of text, or -1.
 func findVerb(text grammar.Text) int {
 	index := slices.IndexFunc(text, isFinite)
-	if index <= 0 || text[0].Tag == "VB" || !slices.ContainsFunc(text[:index], isNominal) {
+	if index <= 0 || text[0].Tag == "VB" || !slices.ContainsFunc(text[:index], isNominal) || text[0].Tag == "CD" && conditionWords.Has(text.WordAt(1)) {
 		return -1
 	}
 	return index
@@ -101,7 +101,8 @@ func isImpossiblePair(left, right grammar.Piece) bool {
 // isWellFormed reports whether text has no trace of a false start: no broken word, no impossible
 // pair of words, no dangling end, and no more finite verbs than its conjunctions account for.
 func isWellFormed(text grammar.Text) bool {
-	if len(text) == 0 || isUnfinished(text) || slices.ContainsFunc(text, isWordFragment) {
+	hasTag := text.WordAt(len(text)-1) == "no" && isNoun(pieceAt(text, len(text)-2))
+	if len(text) == 0 || hasTag || isUnfinished(text) || slices.ContainsFunc(text, isWordFragment) {
 		return false
 	}
 	verbAllowance := 1
@@ -111,7 +112,7 @@ func isWellFormed(text grammar.Text) bool {
 			return false
 		}
 		isRelative := isNoun(piece) && next.Tag == "PRP" && grammar.SubjectPronouns.Has(next.Word) && next.Word != "it"
-		if isEmbedding(piece) && index > 0 || isRelative || grammar.Coordinators.Has(piece.Word) || conditionWords.Has(piece.Word) {
+		if isEmbedding(piece) && index > 0 || weakClauseHeads.Has(piece.Word) || isRelative || grammar.Coordinators.Has(piece.Word) || conditionWords.Has(piece.Word) {
 			verbAllowance = min(verbAllowance, 1) + 1
 		}
 		if verbAllowance -= countIf(isFinite(piece)); verbAllowance < 0 {

@@ -28,7 +28,9 @@ func chooseLexicalTag(text grammar.Text, index int) string {
 	isVerb := canBeVerb(piece) || piece.BaseVerb != ""
 	switch {
 	case len(word) == 1 && word != "i" && index > 0 && piece.IsCapitalized():
+		// A capital letter names an option, and its folded form would read as the article.
 		text[index].Text = strings.TrimSuffix(piece.Text, ".")
+		text[index].Word = text[index].Text
 		return "NNP"
 	case piece.Text == "IT" || weekdays.Has(word) || months.Has(word) && (piece.IsCapitalized() && index > 0 || pieceAt(text, index+1).IsNumber() || text.WordAt(index-1) == "in"):
 		return "NNP"
@@ -83,6 +85,8 @@ func chooseContextualTag(text grammar.Text, index int) string {
 		return "JJ"
 	case piece.HasTag("JJ") && piece.Entry.NounCategory > 0 && previous.Tag == "NN" && isArticle(pieceAt(text, index-2)) && startsPhrase(text, index-2) && !next.IsWord():
 		return "NN"
+	case piece.Tag == "VBZ" && isNoun(previous) && !next.IsWord() && slices.ContainsFunc(text[max(0, index-3):index], func(other grammar.Piece) bool { return other.Tag == "VB" && !isEmbedding(other) }):
+		return "NNS"
 	case isFinite(piece) && (isAuxiliary(host) || !next.IsWord() && slices.ContainsFunc(text[max(0, index-3):index], isAuxiliary)) && grammar.IsPastForm(piece.Token):
 		return "VBN"
 	case isNoun(piece) && isCopula(host) && !isAuxiliary(pieceAt(text, 0)) && piece.Entry.IsAdjective() && !isNoun(next):

@@ -20,10 +20,11 @@ type titler struct {
 	// clauseCounts holds the number of the meeting's clauses that contain each stem.
 	clauseCounts map[string]int
 	isUsed       map[string]bool
+	isLong bool
 }
 
 func newTitler(v *conversation) *titler {
-	return &titler{clauseCounts: v.countStems(), isUsed: map[string]bool{}}
+	return &titler{clauseCounts: v.countStems(), isUsed: map[string]bool{}, isLong: v.isLong}
 }
 
 // titleCandidate is a noun phrase of a thread.
@@ -85,8 +86,12 @@ func isConnector(piece grammar.Piece) bool {
 	return grammar.Prepositions.Has(piece.Word) || piece.Word == "and"
 }
 
-// isReliable excludes a word that is in no dictionary and was said once, which is usually misheard.
+// isReliable excludes a word that is in no dictionary and was said once, which is usually misheard,
+// and a noun that a long meeting only touched on.
 func (r *titler) isReliable(piece grammar.Piece) bool {
+	if r.isLong && isNoun(piece) && r.clauseCounts[getStem(piece)] < minKeywordCount-1 {
+		return false
+	}
 	return piece.Entry.IsWord() || piece.Entry.NounCategory > 0 || piece.Entity != nil && piece.Entity.ID != "" || piece.IsCapitalized() || r.clauseCounts[getStem(piece)] > 1
 }
 
@@ -107,6 +112,8 @@ func (r *titler) rankCandidates(t *thread) []titleCandidate {
 	for _, c := range t.clauses {
 		for _, stem := range c.stems {
 			localCounts[stem]++
+			// The question that opens a thread says what it is about.
+			pointWeights[stem] += float64(countIf(c == t.clauses[0] && c.isQuestion && c != t.points[0].first))
 		}
 	}
 	for _, p := range t.points {

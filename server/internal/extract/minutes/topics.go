@@ -14,6 +14,8 @@ const (
 	maxTopicCount = 7
 	// maxLeadUpLength is the most clauses before a point that count as talk about it.
 	maxLeadUpLength = 8
+	// maxPromptDistance is the most clauses from a question to the point that answers it.
+	maxPromptDistance = 5
 	// maxFactGap is the most sentences between two facts of one thread that share no noun.
 	maxFactGap = 3
 )
@@ -27,8 +29,8 @@ type thread struct {
 	// isShift is true when a speaker marked the thread's start as a change of subject.
 	isShift bool
 	// gap is the number of sentences between the thread's first point and the point before it.
-	gap int
-	nouns   []string
+	gap   int
+	nouns []string
 }
 
 func (t *thread) absorb(other *thread) {
@@ -52,7 +54,7 @@ func (v *conversation) buildTopics() []Topic {
 			topic.Title = looseTitle
 		}
 		for _, selected := range v.limitFacts(current) {
-			topic.Points = append(topic.Points, selected.buildLine())
+			topic.Points = append(topic.Points, selected.buildLine(topic.Title))
 		}
 		if earlier := slices.IndexFunc(topics, func(other Topic) bool { return other.Title == topic.Title }); earlier >= 0 {
 			topics[earlier].Points = append(topics[earlier].Points, topic.Points...)
@@ -92,7 +94,8 @@ func (v *conversation) startThread(current, previous *point) *thread {
 		if isBefore && isShift && c.announcement == nil {
 			started.isShift, started.announcement, started.clauses = true, nil, nil
 		}
-		if c == current.first || !c.isSmallTalk() && (c.index >= current.first.index || c.isQuestion || c.announcement != nil || document.CountSharedStems(c.stems, current.stems) > 0) {
+		isPrompt := c.isQuestion && !c.hasCue(cuePersonal) && c.leadIn == "" && current.first.index-c.index <= maxPromptDistance && getStance(findVerdict(v.listReplies(c))) != stanceNo
+		if c == current.first || !c.isSmallTalk() && (c.index >= current.first.index || isPrompt || c.announcement != nil || document.CountSharedStems(c.stems, current.stems) > 0) {
 			started.clauses = append(started.clauses, c)
 		}
 	}
@@ -131,7 +134,8 @@ func isBreak(last, next *thread) bool {
 	switch {
 	case current.kind == kindTask:
 		// The first task after a fact or an agreement follows from it. Later ones need a word in common.
-		isFollowUp := (previous.kind == kindAgreed || previous.kind == kindFact) && !last.hasKind(kindTask) || len(next.nouns) == 0 || previous.kind == kindTask && current.first.isSameBlock(previous.first)
+		isPrompted := previous.kind == kindFact && (hasFigureOrProblem(previous.text) && next.gap <= maxFactGap || next.gap <= 1 && !current.first.isQuestion)
+		isFollowUp := (previous.kind == kindAgreed || isPrompted) && !last.hasKind(kindTask) || len(next.nouns) == 0 || previous.kind == kindTask && current.first.isSameBlock(previous.first)
 		return !isRelated && !isFollowUp || isLedUp && previous.kind == kindTask
 	case previous.isOutcome() || previous.kind == kindOpen:
 		return true

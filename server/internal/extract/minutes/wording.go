@@ -23,7 +23,7 @@ func wordAction(gist grammar.Text) grammar.Text {
 		switch {
 		case main < len(text) && (isProgressive || text.WordAt(verb) == "do" && canBeVerb(text[main]) && text[main].HasTag("VB")):
 			text = keepNegation(text[:main], text[main:])
-		case verb < len(text) && !grammar.Auxiliaries.Has(text[verb].Word) && text[verb].Word != "need":
+		case verb < len(text) && !grammar.Auxiliaries.Has(text[verb].Word) && text[verb].Word != "need" && text[verb].Word != "want":
 			text = keepNegation(text[:verb], text[verb:])
 		}
 	} else if verb := 1 + countIf(text.WordAt(1) == "to"); text.WordAt(0) == "not" && canBeVerb(pieceAt(text, verb)) {
@@ -67,7 +67,7 @@ func wordAgreement(clauses []*clause, index int) grammar.Text {
 	if proposal := findFullerProposal(text, earlier); proposal != nil {
 		return proposal
 	}
-	text = resolveObject(text, earlier)
+	text = resolvePronoun(text, earlier)
 	if len(text) == 0 {
 		return current.gist
 	}

@@ -1,0 +1,109 @@
+package minutes
+
+import (
+	"slices"
+
+	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/linear"
+)
+
+// rateDecisions returns for each clause the probability that it states a decision.
+func (v *conversation) rateDecisions(model *linear.Model, talkFactor float64) []float64 {
+	const maxChoiceLength = 5
+	rated := make([]float64, len(v.clauses))
+	for index, c := range v.clauses {
+		switch {
+		case !mayStateDecision(v.clauses, index) || v.isTurnedDown(c):
+		case isDeclaredDecision(c):
+			rated[index] = 1
+		case isAnnouncedChoice(c.gist) && len(c.gist) <= maxChoiceLength && !c.isQuestion:
+			rated[index] = linear.Dilute(minUncuedProbability, talkFactor)
+		default:
+			rated[index] = linear.Dilute(model.Predict(buildFeatures(v.clauses, index)), talkFactor)
+		}
+	}
+	probabilities := v.poolRestatements(rated)
+	for _, c := range v.clauses {
+		if confirmed := v.findConfirmed(c, rated); confirmed != nil {
+			probabilities[confirmed.index] = max(probabilities[confirmed.index], minUncuedProbability)
+		}
+	}
+	return probabilities
+}
+
+// poolRestatements adds to each probability those of the less likely clauses nearby that say the same.
+// A decision is often proposed and then repeated, which divides the evidence for it.
+func (v *conversation) poolRestatements(rated []float64) []float64 {
+	const minSimilarity = 0.4
+	pooled := slices.Clone(rated)
+	for index, c := range v.clauses {
+		for _, other := range slices.Concat(v.listBefore(c, contextWindow+1), v.listAfter(c, contextWindow+1)) {
+			if rated[other.index] > 0 && rated[other.index] < rated[index] && document.CompareStems(c.stems, other.stems) >= minSimilarity {
+				pooled[index] += rated[other.index] * (1 - pooled[index])
+			}
+		}
+	}
+	return pooled
+}
+
+// findConfirmed returns the likeliest decision near c if c shows that one was made, as "that's settled" does.
+// It returns nil otherwise.
+func (v *conversation) findConfirmed(c *clause, rated []float64) *clause {
+	const lookBehind, lookAhead, minProbability, sameSentenceFactor = 6, 2, 0.05, 4
+	isAcceptedPoll := c.hasCue(cuePoll) && describeResponse(v.clauses, c.index, 1) == cueAssent
+	if !isAcceptedPoll && (!c.isReaction() && !slices.Contains(c.closing, "agreed") || !confirmations.Find(c.words).Exists() || c.isReaction() && hasNegation(c.text)) {
+		return nil
+	}
+	var best *clause
+	bestScore := minProbability
+	for _, other := range slices.Concat(v.listBefore(c, lookBehind), []*clause{c}, v.listAfter(c, lookAhead)) {
+		score := rated[other.index]
+		if other.sentence == c.sentence && len(other.stems) > 1 {
+			score *= sameSentenceFactor
+		}
+		if score > bestScore {
+			best, bestScore = other, score
+		}
+	}
+	return best
+}
+
+// isTurnedDown reports whether c is a proposal that the first reply refuses or puts off.
+func (v *conversation) isTurnedDown(c *clause) bool {
+	replies := v.listReplies(c)
+	isProposal := c.leadIn == leadInProposal && c.text[0].Word != "let" && !hasNegation(c.gist)
+	stance := getStance(findVerdict(replies))
+	return isProposal && (stance == stanceNo || stance == stanceOpen && replies[0].stance != stanceYes)
+}
+
+// mayStateDecision excludes open questions, and the clauses that are too long, too vague or broken.
+func mayStateDecision(clauses []*clause, index int) bool {
+	const maxLength = 24
+	c := clauses[index]
+	if len(c.stems) == 0 || !isWellFormed(c.gist) || c.stance == stanceOpen || c.leadIn == leadInDecision && slices.Contains(c.words, "last") && findVerb(c.gist) < 0 && !isImperative(c.gist) {
+		return false
+	}
+	isConcluded := c.leadIn != "" || slices.Contains(c.words, "then") || slices.Contains(c.words, "so") || describeResponse(clauses, index, 1) == cueSettled || describeResponse(clauses, index, -1) != roleNone
+	isOpenQuestion := describeForm(c) == formQuestion && !c.hasCue(cueProposal) && !c.hasCue(cueSettled)
+	isPast := c.leadIn == "" && pieceAt(c.gist, findVerb(c.gist)).Tag == "VBD" && !canBeVerb(c.gist[findVerb(c.gist)])
+	isApproval := c.leadIn == "" && approvals.Find(c.words).Exists() && !c.hasCue(cueSettled) && findVerb(c.gist) == 1
+	isPlain := !isOpenQuestion && !isApproval && !isPast && !isSituation(c) && hasContent(c.gist) && len(c.gist) <= maxLength && !musings.Find(listWords(c.gist)).Exists() && !c.isSmallTalk() && (isConcluded || !isChoice(c.gist))
+	return isDeclaredDecision(c) || isPlain
+}
+
+// isSituation reports whether c tells where the group stands or what it must do: "we are at 300", "we need to pick one".
+func isSituation(c *clause) bool {
+	verb := skipAdverbs(c.gist, 1)
+	next := pieceAt(c.gist, skipAdverbs(c.gist, verb+1))
+	word := c.gist.WordAt(verb)
+	return c.leadIn == "" && c.gist[0].Word == "we" && (word == "need" || word == "have" || word == "can" && hasNegation(c.gist) || word == "are" && !next.HasTag("VB") && !grammar.IsGerund(next.Token))
+}
+
+// isDeclaredDecision reports whether c says in so many words that something was decided in this meeting.
+func isDeclaredDecision(c *clause) bool {
+	declaration := declarations.Find(c.words)
+	isDeclared := declaration.Exists() && declaration.End <= len(c.words)-len(c.closing)-len(c.gist) && !slices.Contains(c.words, "last")
+	return isDeclared && (len(c.stems) > 1 || c.gist.WordAt(0) == "not") && !c.isQuestion && !slices.Contains(c.words[:declaration.Start], "if")
+}
+
