@@ -31,6 +31,12 @@ func (v *conversation) addDetail(fact *point, c *clause) bool {
 		fact.remark, fact.last = formatRemark(c.text), c
 		return true
 	}
+	// "They have made an offer." "18,000, in full settlement."
+	isAmount := len(c.text) > 2 && c.text[0].IsNumber() && !hasVerbTag(c.text) && !c.isQuestion && !slices.ContainsFunc(v.clauses[fact.last.index+1:c.index], func(other *clause) bool { return !other.isReaction() })
+	if isAmount && !hasNumber(fact.text) && isNoun(fact.text[len(fact.text)-1]) && fact.remark == "" && c.index-fact.last.index <= maxDistance && len(c.text) <= maxAnswerLength && isWellFormed(c.text) && !v.isLong {
+		fact.remark, fact.last = formatRemark(c.text), c
+		return true
+	}
 	if c.text.WordAt(0) != "how" && (!c.isReaction() || len(c.text) > 1) || slices.Contains(c.words, "last") || !c.isQuestion || c.index-fact.last.index > maxDistance || fact.remark != "" {
 		return false
 	}

@@ -67,6 +67,9 @@ func expandContractions(text grammar.Text) grammar.Text {
 				result[len(result)-1].Text = result[len(result)-1].Word
 			}
 		}
+		if piece.Word == "em" {
+			piece = newPiece("them", "PRP")
+		}
 		if piece.Word == "not" && result.WordAt(len(result)-1) == "can" {
 			piece.HasSpaceBefore = false
 		}

@@ -168,7 +168,7 @@ func (v *conversation) startFact(c *clause, text grammar.Text) *point {
 // hasSubstance reports whether text has a noun, a figure or a problem, unlike "it was lovely".
 func hasSubstance(text grammar.Text) bool {
 	return hasNumber(text) || slices.ContainsFunc(text, func(piece grammar.Piece) bool {
-		return isConcreteNoun(piece) || isDate(piece) || problemWords.Has(piece.Word) || piece.HasTag("VB") && (lexicon.IsActionVerb(piece.Word) || lexicon.IsActionVerb(piece.BaseVerb)) && !isAuxiliary(piece)
+		return isConcreteNoun(piece) || isDate(piece) || problemWords.Has(piece.Word) || piece.Tag == "VBN" || piece.HasTag("VB") && (lexicon.IsActionVerb(piece.Word) || lexicon.IsActionVerb(piece.BaseVerb)) && !isAuxiliary(piece)
 	})
 }
 

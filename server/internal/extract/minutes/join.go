@@ -16,7 +16,7 @@ func joinChunks(chunks []chunk) []chunk {
 		}
 		previous := &joined[len(joined)-1]
 		var separator grammar.Text
-		if !isUnfinished(previous.text) {
+		if !isUnfinished(previous.text) && !isLeadInOnly(previous.text) {
 			separator = grammar.Text{newMark(",")}
 		}
 		if link := findLink(current.opening); link != "" {
@@ -34,6 +34,8 @@ func continuesChunk(previous, current chunk, following []chunk) bool {
 	}
 	first, isBare := current.text[0], len(current.opening) == 0 || len(current.opening) == 1 && findLink(current.opening) != "" && current.opening[0] != "so"
 	switch {
+	case isLeadInOnly(previous.text) && len(current.opening) == 0:
+		return hasContent(current.text)
 	case isUnfinished(previous.text):
 		return !current.isClause() && hasContent(current.text) || isImperative(current.text) && !isCopula(previous.text[len(previous.text)-1]) && first.Word != "let"
 	case isAdverbial(previous.text):
@@ -50,6 +52,12 @@ func continuesChunk(previous, current chunk, following []chunk) bool {
 	isApposition := len(following) > 0 && len(following[0].text) > 0 && isFinite(following[0].text[0]) && !isInverted(following[0].text)
 	isVocative := len(current.text) == 1 && (isPerson(first) || first.Entry.IsPersonNoun() && !isPlural(first)) && !isApposition && (previous.isClause() || len(following) > 0 && following[0].isClause())
 	return !current.isClause() && !isVocative && !topicOpeners.Find(listWords(current.text)).Exists() && (previous.isClause() || !topicOpeners.Find(listWords(previous.text)).Exists())
+}
+
+// isLeadInOnly reports whether text only leads into a question or a proposal, as "can we agree" does.
+func isLeadInOnly(text grammar.Text) bool {
+	leadIn := leadIns.MatchAt(listWords(text), 0)
+	return leadIn.End == len(text) && (leadIn.Class == leadInPoll || leadIn.Class == leadInProposal) && text[0].Word != "everyone"
 }
 
 // isAdverbial reports whether text only sets the scene for a clause: "in testing", "if it rains".

@@ -91,7 +91,7 @@ func spellOrdinal(text grammar.Text, index int, day numeral) string {
 	const maxRank = 3
 	previous := text.WordAt(index - 1)
 	switch {
-	case months.Has(previous) && (previous != "may" || text[index-1].IsCapitalized()):
+	case months.Has(previous) && !grammar.SubjectPronouns.Has(text.WordAt(index-2)):
 		return strconv.Itoa(day.value)
 	case day.value > maxSpelledNumber && previous != "a",
 		previous == "the" && text.WordAt(day.end) == "of" && months.Has(text.WordAt(day.end+1)),
@@ -105,7 +105,7 @@ func spellOrdinal(text grammar.Text, index int, day numeral) string {
 func spellPair(text grammar.Text, index int, first, second numeral) string {
 	previous := text.WordAt(index - 1)
 	isQuarter := second.value == 15 || second.value == 30 || second.value == 45
-	isTime := timePrepositions.Has(previous) && second.value%5 == 0 && (second.value != 50 || previous != "at") || isQuarter && (previous == "to" || previous == "from")
+	isTime := timePrepositions.Has(previous) && second.value%5 == 0 && (second.value != 50 || previous != "at") || isQuarter && (previous == "to" || previous == "from" || previous == "" || previous == "," || discourseMarkers.Has(previous))
 	switch {
 	case first.value == 20 && second.value >= 20 && second.value < 40:
 		return strconv.Itoa(2000 + second.value)
@@ -147,6 +147,13 @@ func spellNumber(text grammar.Text, index int) (spelling string, end int) {
 	return spelling, end
 }
 
+// isMonth tells the month from the verbs "may" and "march".
+func isMonth(text grammar.Text, index int) bool {
+	word, previous := text[index].Word, text.WordAt(index-1)
+	isDated := parseSmallNumber(text, index+1).end > 0 && !grammar.SubjectPronouns.Has(previous)
+	return months.Has(word) && (word != "may" && word != "march" || isDated || grammar.Prepositions.Has(previous) && previous != "to" || previous == "until")
+}
+
 // writeNumbers turns spoken numbers, days and times into digits, and tags them.
 func writeNumbers(text grammar.Text) grammar.Text {
 	result := make(grammar.Text, 0, len(text))
@@ -163,7 +170,7 @@ func writeNumbers(text grammar.Text) grammar.Text {
 			if numberValues[piece.Word] > 0 && piece.Word != "one" || scaleValues[piece.Word] > 0 && piece.Word != "grand" || piece.IsNumber() {
 				piece.Tag = "CD"
 			}
-			if weekdays.Has(piece.Word) || piece.Entry.IsPlace() && !piece.Entry.IsWord() && grammar.Prepositions.Has(text.WordAt(index-1)) || months.Has(piece.Word) && !piece.Entry.IsCommonWord() {
+			if weekdays.Has(piece.Word) || piece.Entry.IsPlace() && !piece.Entry.IsWord() && grammar.Prepositions.Has(text.WordAt(index-1)) || isMonth(text, index) {
 				piece.Text, piece.Tag = document.Capitalize(piece.Text), "NNP"
 			}
 			result = append(result, piece)

@@ -84,11 +84,11 @@ func mayStateDecision(clauses []*clause, index int) bool {
 	if len(c.stems) == 0 || !isWellFormed(c.gist) || c.stance == stanceOpen || c.leadIn == leadInDecision && slices.Contains(c.words, "last") && findVerb(c.gist) < 0 && !isImperative(c.gist) {
 		return false
 	}
-	isConcluded := c.leadIn != "" || slices.Contains(c.words, "then") || slices.Contains(c.words, "so") || describeResponse(clauses, index, 1) == cueSettled || describeResponse(clauses, index, -1) != roleNone
-	isOpenQuestion := describeForm(c) == formQuestion && !c.hasCue(cueProposal) && !c.hasCue(cueSettled)
+	isConcluded := c.leadIn != "" || slices.ContainsFunc(c.opening, conclusionMarkers.Has) || slices.Contains(c.closing, "then") || describeResponse(clauses, index, 1) == cueSettled || describeResponse(clauses, index, -1) != roleNone
+	isAsking := (isInverted(c.text) || isOpenQuestion(c.text)) && !c.hasCue(cuePoll) && !c.hasCue(cueProposal) && !c.hasCue(cueSettled)
 	isPast := c.leadIn == "" && pieceAt(c.gist, findVerb(c.gist)).Tag == "VBD" && !canBeVerb(c.gist[findVerb(c.gist)])
 	isApproval := c.leadIn == "" && approvals.Find(c.words).Exists() && !c.hasCue(cueSettled) && findVerb(c.gist) == 1
-	isPlain := !isOpenQuestion && !isApproval && !isPast && !isSituation(c) && hasContent(c.gist) && len(c.gist) <= maxLength && !musings.Find(listWords(c.gist)).Exists() && !c.isSmallTalk() && (isConcluded || !isChoice(c.gist))
+	isPlain := !isAsking && !isApproval && c.gist[0].Word != "you" && !isPast && !isSituation(c) && hasContent(c.gist) && len(c.gist) <= maxLength && !musings.Find(listWords(c.gist)).Exists() && !c.isSmallTalk() && (isConcluded || !isChoice(c.gist))
 	return isDeclaredDecision(c) || isPlain
 }
 
@@ -106,4 +106,3 @@ func isDeclaredDecision(c *clause) bool {
 	isDeclared := declaration.Exists() && declaration.End <= len(c.words)-len(c.closing)-len(c.gist) && !slices.Contains(c.words, "last")
 	return isDeclared && (len(c.stems) > 1 || c.gist.WordAt(0) == "not") && !c.isQuestion && !slices.Contains(c.words[:declaration.Start], "if")
 }
-

@@ -16,7 +16,7 @@ func findAnaphor(text grammar.Text) int {
 		switch piece.Word {
 		case "it", "they", "he", "she", "them", "him":
 			// The object of a verb is not its subject, so it needs another noun or another verb before it.
-			isObject := verbCount > 0 && !isFinite(pieceAt(text, skipAdverbs(text, index+1)))
+			isObject := verbCount > 0 && text.WordAt(index-1) != "in" && !isFinite(pieceAt(text, skipAdverbs(text, index+1)))
 			if piece.Text != "IT" && (nounCount == 0 || isObject && nounCount == 1 && verbCount == 1) {
 				return index
 			}

@@ -35,9 +35,9 @@ func startsRunOn(text grammar.Text, words []string, index int) bool {
 		return false
 	case isLink:
 		rest = trimMarkers(rest).text
-		isJoiningClauses := findVerb(left) > 0 || word == "but" || word == "so" || word == "because" && !isInverted(left) || word == "and" && len(rest) > 0 && rest[0].Tag == "PRP"
+		isJoiningClauses := findVerb(left) > 0 || word == "but" || word == "so" || word == "because" && !isAuxiliary(left[0]) || word == "and" && len(rest) > 0 && rest[0].Tag == "PRP"
 		return isJoiningClauses && (startsWithSubject(rest) || isInverted(rest) && rest[1].Tag == "PRP")
-	case isNounPhrase(left):
+	case isNounPhrase(left) && (isNoun(previous) || previous.Tag == "CD"):
 		return followsLabel(left, rest)
 	}
 	return followsClause(left, rest)

@@ -126,7 +126,7 @@ func (v *conversation) selectExcerpt() []Topic {
 	const maxLineCount = 2
 	excerpt := Topic{Title: defaultTitle}
 	for _, c := range v.clauses {
-		if len(excerpt.Points) < maxLineCount && len(c.stems) >= 2 && !c.isSmallTalk() {
+		if len(excerpt.Points) < maxLineCount && len(c.stems) >= 2 && !c.isSmallTalk() && (!v.isLong || isFluent(c.text) && startsWithSubject(c.text)) {
 			excerpt.Points = append(excerpt.Points, Line{Text: c.text.String(), Sentence: c.sentence})
 		}
 	}

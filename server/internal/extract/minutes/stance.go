@@ -39,8 +39,8 @@ func (v *conversation) listReplies(c *clause) []*clause {
 	const maxReplyCount = 10
 	replies := v.listAfter(c, maxReplyCount)
 	end := slices.IndexFunc(replies, func(reply *clause) bool {
-		isNewMatter := reply.announcement != nil || reply.isTopicShift() || (reply.isQuestion || reply.leadIn == leadInProposal) && len(listNounPhrases(reply.gist)) > 0
-		isNewMatter = isNewMatter || isInverted(reply.text) && reply.isSameBlock(c)
+		isNewMatter := reply.announcement != nil || reply.isTopicShift() || (reply.isQuestion || reply.leadIn == leadInProposal && !isOpenQuestion(c.gist)) && len(listNounPhrases(reply.gist)) > 0
+		isNewMatter = isNewMatter || isInverted(reply.text) && reply.isSameBlock(c) && len(reply.text) > 3
 		return reply.stance != stanceOpen && (isNewMatter || v.pointOf[reply] != nil)
 	})
 	if end < 0 {

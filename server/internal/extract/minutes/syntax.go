@@ -85,7 +85,7 @@ func isImpossiblePair(left, right grammar.Piece) bool {
 	isNominative := right.Word == "we" || right.Word == "i" || right.Word == "they" || right.Word == "he" || right.Word == "she"
 	switch {
 	case isArticle(left):
-		return left.Word != "'s" && (grammar.IsFunctionWord(right.Word) && right.Tag != "NNP" || !right.IsWord() && grammar.IsSeparator(right.Token))
+		return left.Word != "'s" && (grammar.IsFunctionWord(right.Word) && !isNoun(right) || !right.IsWord() && grammar.IsSeparator(right.Token))
 	case left.Word == "of" || left.Word == "with" || left.Word == "to" || left.Word == "for" || left.Word == "at":
 		return isNominative || isFinite(right) && isAuxiliary(right) || right.Word == "of" || right.Word == "to" || right.Word == "with"
 	case left.Tag == "PRP":

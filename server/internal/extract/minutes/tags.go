@@ -47,7 +47,9 @@ func chooseLexicalTag(text grammar.Text, index int) string {
 		if entry.IsAdjective() || strings.HasSuffix(word, "er") || strings.HasSuffix(word, "est") {
 			return "JJ"
 		}
-	case entry.NounCategory > 0 && (piece.HasTag("VB") && !isVerb || piece.HasTag("JJ") && !entry.IsAdjective() && piece.BaseVerb == "" || piece.Tag == "ADD" || piece.Tag == "FW"):
+		return chooseNounTag(piece)
+	case piece.Tag == "NN" || piece.Tag == "ADD" || piece.Tag == "FW" || piece.HasTag("VB") && !isVerb && word != "be" && word != "been" && (entry.NounCategory > 0 || entry.IsCommonWord() && !piece.HasTag("VBN") && piece.Tag != "VBD" && piece.Tag != "VBG"),
+		piece.HasTag("JJ") && entry.NounCategory > 0 && !entry.IsAdjective() && piece.BaseVerb == "":
 		return chooseNounTag(piece)
 	}
 	return piece.Tag
@@ -67,7 +69,8 @@ func chooseContextualTag(text grammar.Text, index int) string {
 	isObjectForm := host.Word == "it" || host.Word == "you" || host.Word == "there"
 	isAfterSubject := grammar.SubjectPronouns.Has(host.Word) && host.Tag != "NNP" && !isAuxiliary(beforeHost) && (!isObjectForm || !beforeHost.HasTag("VB") && !grammar.Prepositions.Has(beforeHost.Word))
 	isInPhrase := isArticle(previous) || previous.HasTag("JJ") && isArticle(pieceAt(text, index-2))
-	isModifying := isNoun(next) || next.HasTag("JJ") || next.Tag == "CD" || next.Word == "one"
+	after := pieceAt(text, index+2)
+	isModifying := isNoun(next) && (next.BaseVerb == "" || !isPlural(next) || after.Tag != "CD" && !isArticle(after)) || next.HasTag("JJ") || next.Tag == "CD" || next.Word == "one"
 	switch {
 	case isAuxiliary(piece):
 		return chooseAuxiliaryTag(piece, host)
@@ -84,6 +87,10 @@ func chooseContextualTag(text grammar.Text, index int) string {
 		}
 		return "JJ"
 	case piece.HasTag("JJ") && piece.Entry.NounCategory > 0 && previous.Tag == "NN" && isArticle(pieceAt(text, index-2)) && startsPhrase(text, index-2) && !next.IsWord():
+		return "NN"
+	case piece.Tag == "NN" && previous.Word == "and" && canBeVerb(piece) && (isArticle(next) || pieceAt(text, index-2).Tag == "CD" && grammar.Prepositions.Has(next.Word) && next.Word != "of"):
+		return "VB"
+	case piece.Tag == "VBG" && previous.Tag == "NN" && piece.Entry.NounCategory > 0 && pieceAt(text, index-2).Word == "a" && !isArticle(next):
 		return "NN"
 	case piece.Tag == "VBZ" && isNoun(previous) && !next.IsWord() && slices.ContainsFunc(text[max(0, index-3):index], func(other grammar.Piece) bool { return other.Tag == "VB" && !isEmbedding(other) }):
 		return "NNS"
@@ -183,7 +190,7 @@ func chooseInflectedTag(piece grammar.Piece, baseTag string) string {
 }
 
 func chooseNounTag(piece grammar.Piece) string {
-	if strings.HasSuffix(piece.Word, "s") && !strings.HasSuffix(piece.Word, "ss") {
+	if stem, hasSuffix := strings.CutSuffix(piece.Word, "s"); hasSuffix && len(stem) > 2 && !strings.ContainsAny(stem[len(stem)-1:], "suioa") {
 		return "NNS"
 	}
 	return "NN"

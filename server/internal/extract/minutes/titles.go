@@ -20,7 +20,9 @@ type titler struct {
 	// clauseCounts holds the number of the meeting's clauses that contain each stem.
 	clauseCounts map[string]int
 	isUsed       map[string]bool
-	isLong bool
+	// subject is the title of the first topic, if it is short and was announced.
+	subject grammar.Text
+	isLong  bool
 }
 
 func newTitler(v *conversation) *titler {
@@ -53,6 +55,9 @@ func (r *titler) chooseTitle(t *thread) string {
 	}
 	if second := findSecondSubject(title, t, candidates); second != nil && !isAnnounced {
 		title = slices.Concat(title, grammar.Text{newPiece("and", "CC")}, convertToInnerCase(second))
+	}
+	if len(r.isUsed) == 0 && isAnnounced && len(title) <= 2 && !isPerson(title[0]) && !attributeNouns.Has(title[len(title)-1].Word) {
+		r.subject = title
 	}
 	r.isUsed[title.String()] = true
 	return title.String()
@@ -144,6 +149,10 @@ func (r *titler) rankCandidates(t *thread) []titleCandidate {
 	return candidates
 }
 
+func (t *thread) isInOutcome(stem string) bool {
+	return slices.ContainsFunc(t.points, func(p *point) bool { return p.isOutcome() && slices.Contains(p.stems, stem) })
+}
+
 // isMainSubject reports whether phrase is the subject of the first point of t or of an agreement,
 // which is usually what the thread is about.
 func (t *thread) isMainSubject(c *clause, phrase document.Span) bool {
@@ -201,11 +210,11 @@ func (r *titler) specifyTitle(title grammar.Text, t *thread, candidates []titleC
 	}
 	if attributeNouns.Has(title[0].Word) {
 		for _, candidate := range candidates {
-			if head := candidate.text[len(candidate.text)-1]; !slices.Contains(candidate.stems, stem) && !isPerson(head) && !isPlural(head) && r.clauseCounts[getStem(head)] > 1 {
+			if head := candidate.text[len(candidate.text)-1]; !slices.Contains(candidate.stems, stem) && !isPerson(head) && !isPlural(head) && r.clauseCounts[getStem(head)] > 1 && t.isInOutcome(getStem(head)) {
 				return slices.Concat(candidate.text, convertToInnerCase(title))
 			}
 		}
-		return title
+		return slices.Concat(r.subject, convertToInnerCase(title))
 	}
 	if isDateSettled(t, stem) && !isPlural(title[0]) {
 		return slices.Concat(title, grammar.Text{newPiece("date", "NN")})
@@ -221,7 +230,7 @@ func (r *titler) specifyTitle(title grammar.Text, t *thread, candidates []titleC
 // findComplement returns the preposition and the name that rest starts with, or nil.
 func findComplement(rest grammar.Text) grammar.Text {
 	name := 1 + countIf(rest.WordAt(1) == "the")
-	isName := pieceAt(rest, name).HasTag("NNP") && isConcreteNoun(rest[name]) && !isNoun(pieceAt(rest, name+1)) && rest.WordAt(name+1) != "'s"
+	isName := pieceAt(rest, name).HasTag("NNP") && isConcreteNoun(rest[name]) && !isNoun(pieceAt(rest, name+1))
 	if isName && slices.Contains([]string{"with", "from", "for", "in"}, rest[0].Word) {
 		return rest[:name+1]
 	}

@@ -135,7 +135,7 @@ func isBreak(last, next *thread) bool {
 	case current.kind == kindTask:
 		// The first task after a fact or an agreement follows from it. Later ones need a word in common.
 		isPrompted := previous.kind == kindFact && (hasFigureOrProblem(previous.text) && next.gap <= maxFactGap || next.gap <= 1 && !current.first.isQuestion)
-		isFollowUp := (previous.kind == kindAgreed || isPrompted) && !last.hasKind(kindTask) || len(next.nouns) == 0 || previous.kind == kindTask && current.first.isSameBlock(previous.first)
+		isFollowUp := (previous.kind == kindAgreed || isPrompted) && !last.hasKind(kindTask) || len(next.nouns) == 0 || previous.kind == kindTask && (current.first.isSameBlock(previous.first) || next.gap == 0 && findLink(current.first.opening) == "and")
 		return !isRelated && !isFollowUp || isLedUp && previous.kind == kindTask
 	case previous.isOutcome() || previous.kind == kindOpen:
 		return true
@@ -168,7 +168,9 @@ func mergeThreads(threads []*thread) []*thread {
 		for position, earlier := range merged {
 			overlap := measureOverlap(current, earlier) + 0.5*float64(countIf(!current.hasKind(kindAgreed, kindOpen, kindFact)))
 			isApart := position < len(merged)-1 && overlap < 2 && (len(current.points) > 1 || !current.hasKind(kindTask))
-			if overlap >= minOverlap && current.announcement == nil && !isApart {
+			// "Salary" after "Let's start with Ana" is still about Ana.
+			isAspect := position == len(merged)-1 && len(earlier.announcement) == 1 && isPerson(earlier.announcement[0]) && slices.Contains(current.nouns, getStem(earlier.announcement[0]))
+			if isAspect || overlap >= minOverlap && current.announcement == nil && !isApart {
 				best, minOverlap = earlier, overlap
 			}
 		}

@@ -10,11 +10,18 @@ import (
 // minAlignmentScore is the similarity from which a clause stands for a labelled agreement.
 const minAlignmentScore = 0.3
 
+// minExampleLength is the fewest clauses in a meeting whose lack of agreements means something.
+// The corpus labels shorter exchanges for their tasks only.
+const minExampleLength = 12
+
 // BuildExamples returns a training example for each spoken clause with content. The positive ones are
 // those closest to one of agreements; other clauses that word an agreement are left out.
 func BuildExamples(parsed *document.Document, agreements []string) []linear.Example {
 	const minParaphraseScore, settledBonus = 0.45, 0.15
 	clauses := buildClauses(parsed, true)
+	if len(agreements) == 0 && len(clauses) < minExampleLength {
+		return nil
+	}
 	markAnnouncements(clauses)
 	isPositive, isParaphrase := map[int]bool{}, map[int]bool{}
 	for _, agreement := range agreements {

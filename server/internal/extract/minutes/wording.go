@@ -16,6 +16,9 @@ func wordAction(gist grammar.Text) grammar.Text {
 	if len(text) > 2 && isInverted(text) && text[1].Word == "we" {
 		text = slices.Concat(text[1:2], text[:1], text[2:])
 	}
+	if len(text) > 2 && text[0].Word == "be" && grammar.IsGerund(text[1].Token) {
+		text = text[1:]
+	}
 	if text.WordAt(0) == "we" {
 		verb := skipAdverbs(text, 1)
 		main := skipAdverbs(text, verb+1)
@@ -36,7 +39,8 @@ func wordAction(gist grammar.Text) grammar.Text {
 		text[head].Tag = "VB"
 		return text
 	}
-	if first.BaseVerb == "" || findVerb(text[head:]) > 0 && !first.HasTag("VB") || !first.HasTag("VB") && len(text) == len(gist) && !isArticle(pieceAt(text, 1)) || isCopula(first) {
+	isGerundAction := grammar.IsGerund(first.Token) && findVerb(text) < 0 && (first.HasTag("VB") || isArticle(pieceAt(text, 1)))
+	if first.BaseVerb == "" || len(text) == len(gist) && !isGerundAction || isCopula(first) {
 		return text
 	}
 	text = slices.Clone(text)
@@ -77,15 +81,45 @@ func wordAgreement(clauses []*clause, index int) grammar.Text {
 	if words := listWords(text); len(text) > 3 && words[0] == "do" && words[1] == "not" && (words[2] == "do" || words[2] == "have") && isNoun(text[3]) {
 		text = slices.Concat(grammar.Text{newPiece("no", "DT")}, text[3:])
 	}
-	if isChoice(text) {
-		text = slices.Concat(grammar.Text{newPiece("go", "VB"), newPiece("with", "IN")}, convertToInnerCase(text))
+	return completeDecision(text, current, earlier)
+}
+
+// completeDecision gives a verb to a decision that only names an option, and a subject matter to one that has none.
+func completeDecision(text grammar.Text, current *clause, earlier []*clause) grammar.Text {
+	var topic grammar.Text
+	for _, c := range earlier {
+		if c.announcement != nil && !isPerson(c.announcement[0]) {
+			topic = copyAnnouncement(c)
+		} else if c.announcement != nil || c.isTopicShift() {
+			topic = nil
+		}
 	}
-	if previous := len(earlier) - 1; previous >= 0 && len(listNounPhrases(text)) == 0 && earlier[previous].sentence == current.sentence && isNounPhrase(earlier[previous].text) {
-		opening, label := newPiece("(", "("), convertToInnerCase(earlier[previous].text)
+	isBare := len(listNounPhrases(text)) == 0
+	switch {
+	case isChoice(text):
+		text = slices.Concat(grammar.Text{newPiece("go", "VB"), newPiece("with", "IN")}, restoreArticle(convertToInnerCase(text), earlier))
+		if isBare && topic != nil && hasNumber(text) && !slices.Contains(listWords(text), "for") {
+			return slices.Concat(text, grammar.Text{newPiece("for", "IN")}, topic)
+		}
+	case termVerbs.Has(text[0].Word) && slices.Contains([]string{"by", "for", "until", "to"}, text.WordAt(1)):
+		return slices.Concat(text[:1], topic, text[1:])
+	}
+	if previous := len(earlier) - 1; isBare && previous >= 0 && earlier[previous].sentence == current.sentence && isNounPhrase(earlier[previous].text) {
+		label := convertToInnerCase(earlier[previous].text)
 		label[0].HasSpaceBefore = false
-		text = slices.Concat(text, grammar.Text{opening}, label, grammar.Text{newMark(")")})
+		return slices.Concat(text, grammar.Text{newPiece("(", "(")}, label, grammar.Text{newMark(")")})
 	}
 	return text
+}
+
+// restoreArticle puts "the" before phrase if a speaker used it there before.
+func restoreArticle(phrase grammar.Text, earlier []*clause) grammar.Text {
+	for _, c := range earlier {
+		if index := slices.Index(c.words, phrase[0].Word); index > 0 && c.words[index-1] == "the" && phrase[0].Entity == nil && (len(phrase) == 1 || !isNumberWord(phrase[0])) {
+			return slices.Concat(grammar.Text{newPiece("the", "DT")}, phrase)
+		}
+	}
+	return phrase
 }
 
 // isAnnouncedChoice reports whether text has the form of "Tuesday it is".

@@ -1,0 +1,161 @@
+package extract_test
+
+import (
+	"fmt"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"daymark/server/internal/extract"
+)
+
+type summaryCase struct {
+	name     string
+	segments []string
+	expected []string
+}
+
+func listPoints(result extract.Result) []string {
+	var texts []string
+	for _, topic := range result.Topics {
+		for _, point := range topic.Points {
+			texts = append(texts, point.Text)
+		}
+	}
+	return texts
+}
+
+func listTopicTitles(result extract.Result) []string {
+	var titles []string
+	for _, topic := range result.Topics {
+		titles = append(titles, topic.Title)
+	}
+	return titles
+}
+
+func runSummaryCases(t *testing.T, list func(extract.Result) []string, cases []summaryCase) {
+	t.Helper()
+	for _, testCase := range cases {
+		t.Run(testCase.name, func(t *testing.T) {
+			assert.Equal(t, testCase.expected, list(extractMeeting(t, testCase.segments...)))
+		})
+	}
+}
+
+func TestSummaryGroupsCitedPointsByAnnouncedTopic(t *testing.T) {
+	result := extractMeeting(t,
+		"Let us talk about the launch date.",
+		"So, um, the support team needs, uh, two more days of training.",
+		"We agreed to launch the website next month.",
+		"The next topic is the budget.",
+		"- We have spent seventy percent of the money.",
+		"I will send the figures by Friday.",
+	)
+
+	assert.Equal(t, []extract.Topic{
+		{Title: "Launch date", Points: []extract.Statement{
+			{Text: "The support team needs two more days of training", BlockID: "speech1"},
+			{Text: "Agreed: Launch the website next month", BlockID: "speech2"},
+		}},
+		{Title: "Budget", Points: []extract.Statement{
+			{Text: "We have spent 70% of the money", BlockID: "speech4"},
+			{Text: "To do: Send the figures (due Jan 15)", BlockID: "speech5"},
+		}},
+	}, result.Topics)
+}
+
+func TestPointIsWrittenWithoutDisfluency(t *testing.T) {
+	runSummaryCases(t, listPoints, []summaryCase{
+		{"fillers", []string{"so um the boiler is, you know, basically leaking again"}, []string{"The boiler is leaking again"}},
+		{"hedges", []string{"I think the roof is kind of leaking, to be honest."}, []string{"The roof is leaking"}},
+		{"restart", []string{"The, the invoice was, it was late."}, []string{"The invoice was late"}},
+		{"approximation", []string{"the backup takes like forty minutes"}, []string{"The backup takes about 40 minutes"}},
+		{"negation", []string{"The client hasn't paid the invoice."}, []string{"The client has not paid the invoice"}},
+		{"contracted verb", []string{"the printer's out of toner"}, []string{"The printer is out of toner"}},
+		{"no punctuation", []string{"the kiln is broken we lost forty pots"}, []string{"The kiln is broken", "We lost 40 pots"}},
+	})
+}
+
+func TestSpokenNumbersAreWrittenNormally(t *testing.T) {
+	cases := map[string]string{
+		"The van costs a hundred and twelve dollars.":                "The van costs 112 dollars",
+		"The grant is fifty four thousand three hundred.":            "The grant is 54,300",
+		"The rating fell to four point one.":                         "The rating fell to 4.1",
+		"The audit is on March twenty second.":                       "The audit is on March 22",
+		"The ferry left at six thirty.":                              "The ferry left at 6:30",
+		"The shop has three ovens.":                                  "The shop has three ovens",
+		"The old bid was eighty thousand, and the new bid is sixty.": "The old bid was 80,000, and the new bid is 60,000",
+	}
+	for spoken, expected := range cases {
+		assert.Equal(t, []string{expected}, listPoints(extractMeeting(t, spoken)))
+	}
+}
+
+func TestPointNeedsNoContext(t *testing.T) {
+	runSummaryCases(t, listPoints, []summaryCase{
+		{"pronoun for a topic", []string{"Next item, the lease.", "It runs out in June."}, []string{"The lease runs out in June"}},
+		{"pronoun for a fact", []string{"The export is broken.", "It drops 300 rows."}, []string{"The export is broken; it drops 300 rows"}},
+		{"unknown pronoun", []string{"They sent it to the depot.", "The rent is 900."}, []string{"The rent is 900"}},
+		{"amount", []string{"The shipment is late.", "How late?", "About two weeks."}, []string{"The shipment is late (about two weeks)"}},
+		{"open question", []string{"What is the hotel budget?", "Twelve thousand."}, []string{"The hotel budget: 12,000"}},
+		{"answer yes", []string{"Did the client sign the contract?", "Yes."}, []string{"The client signed the contract"}},
+		{"answer no", []string{"Has the parcel arrived?", "No."}, []string{"The parcel has not arrived"}},
+		{"corrected figure", []string{"The stall made three hundred.", "Three twenty.", "Sorry, three twenty."}, []string{"The stall made 320"}},
+	})
+}
+
+func TestProposalIsLabelledWithItsFate(t *testing.T) {
+	runSummaryCases(t, listPoints, []summaryCase{
+		{"refused", []string{"What if we hired a marquee?", "No, the field is too wet."}, []string{"Rejected: Hire a marquee (the field is too wet)"}},
+		{"deferred", []string{"Should we raise the fees?", "Let's come back to that."}, []string{"Left open: Whether to raise the fees"}},
+		{"deferred question", []string{"Where do we hold the party?", "No idea yet."}, []string{"Left open: Where to hold the party"}},
+		{"unanswered", []string{"We could start a referral scheme."}, []string{"Proposed: Start a referral scheme"}},
+	})
+}
+
+func TestTaskPointNamesItsOwnerAndDueDate(t *testing.T) {
+	result := extractMeeting(t, "Marta, can you update the release plan by Friday?", "Sure.")
+
+	assert.Equal(t, []string{"To do: Update the release plan (Marta, due Jan 15)"}, listPoints(result))
+}
+
+func TestOpeningChatIsLeftOut(t *testing.T) {
+	result := extractMeeting(t, "Hi, can you hear me?", "The neighbors are drilling upstairs.", "Oh no.",
+		"Okay, so the migration is late.", "We have moved 12 tables.", "Right.", "Thanks.", "Bye.")
+
+	assert.Equal(t, []string{"The migration is late", "We have moved 12 tables"}, listPoints(result))
+}
+
+func TestTitleNamesTheSubject(t *testing.T) {
+	runSummaryCases(t, listTopicTitles, []summaryCase{
+		{"announced inside a sentence", []string{"The other thing is the office move, the lease ends in March."}, []string{"Office move"}},
+		{"compound over a person", []string{"Maria Lopez says the card reader is broken."}, []string{"Card reader"}},
+		{"settled date", []string{"We agreed to move the audit to May 4."}, []string{"Audit date"}},
+		{"misheard word", []string{"The budget is 10,000 over big-alls of the contractors."}, []string{"Budget"}},
+		{"change of subject", []string{"The oven is broken.", "By the way, the rent is overdue."}, []string{"Oven", "Rent"}},
+	})
+}
+
+func TestSummaryOfALongMeetingStaysShort(t *testing.T) {
+	const maxPointCount, maxTopicCount = 32, 7
+	var segments []string
+	for index := range 400 {
+		subject := []string{"battery", "casing", "button", "screen", "logo", "manual", "charger", "cable", "speaker"}[index%9]
+		segments = append(segments, fmt.Sprintf("Next item, the %s.", subject), fmt.Sprintf("The %s supplier wants %d euros.", subject, 10+index), "Mm-hmm.")
+	}
+
+	result := extractMeeting(t, segments...)
+
+	assert.NotEmpty(t, result.Topics)
+	assert.LessOrEqual(t, len(result.Topics), maxTopicCount)
+	assert.LessOrEqual(t, len(listPoints(result)), maxPointCount)
+}
+
+func TestLongMeetingLeavesOutBrokenSentences(t *testing.T) {
+	broken := []string{"The remote has a a sha the the of shape.", "The remote is we we need the remote is a button to.", "Yeah."}
+
+	result := extractMeeting(t, append(slices.Repeat(broken, 60), "The remote costs 25 euros.")...)
+
+	assert.Equal(t, []string{"The remote costs 25 euros"}, listPoints(result))
+}
