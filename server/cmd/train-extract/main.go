@@ -1,5 +1,5 @@
 // Command train-extract rebuilds the extractor's weights, or cross-validates them.
-// Its arguments are corpus files (.txt) and general name corpora (.iob2).
+// Its arguments are corpus files (.txt), and sentences with labelled names (.sentences or .iob2).
 package main
 
 import (
@@ -17,9 +17,10 @@ import (
 )
 
 type job struct {
-	trainer                    *training.Trainer
-	examples, generalSentences []corpus.Example
-	keepsNames                 bool
+	trainer    *training.Trainer
+	examples   []corpus.Example
+	sentences  []training.Sentence
+	keepsNames bool
 }
 
 func main() {
@@ -52,20 +53,22 @@ func run(paths []string, outputDirectory string, foldCount int, keepsNames bool)
 }
 
 func (j *job) readFiles(paths []string) (err error) {
+	readers := map[string]func(string) ([]training.Sentence, error){".iob2": training.ReadIOB2, ".sentences": training.ReadSentences}
 	var corpusPaths []string
 	for _, path := range paths {
-		if filepath.Ext(path) != ".iob2" {
+		readSentences, hasSentences := readers[filepath.Ext(path)]
+		if !hasSentences {
 			corpusPaths = append(corpusPaths, path)
 			continue
 		}
-		sentences, err := training.ReadIOB2(path)
+		sentences, err := readSentences(path)
 		if err != nil {
 			return err
 		}
-		j.generalSentences = append(j.generalSentences, sentences...)
+		j.sentences = append(j.sentences, sentences...)
 	}
 	if len(corpusPaths) == 0 {
-		return errors.New("usage: train-extract [flags] CORPUS.txt... [GENERAL.iob2...]")
+		return errors.New("usage: train-extract [flags] CORPUS.txt... [NAMES.sentences...] [NAMES.iob2...]")
 	}
 	j.examples, err = corpus.ReadFiles(corpusPaths)
 	return err
@@ -75,7 +78,7 @@ func (j *job) train(examples []corpus.Example) (models extract.Models, err error
 	if j.keepsNames {
 		models, err = extract.LoadModels()
 	} else {
-		models.Names, err = j.trainer.TrainNames(examples, j.generalSentences)
+		models.Names, err = j.trainer.TrainNames(examples, j.sentences)
 	}
 	if err != nil {
 		return extract.Models{}, err

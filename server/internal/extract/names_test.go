@@ -15,6 +15,12 @@ func TestNewNames(t *testing.T) {
 		"Lunch with Dr. Zoë van der Berg.":                 {"person Zoë van der Berg"},
 		"talked to priya about the move":                   {"person Priya"},
 		"Quote from Halden Logistics came in.":             {"organization Halden Logistics"},
+		"w/ Leo Martins and Sofia":                         {"person Leo Martins", "person Sofia"},
+		"Flew to Sofia with Leo Martins.":                  {"person Leo Martins"},
+		"Maersk and Nokia both replied.":                   {"organization Maersk", "organization Nokia"},
+		"Spoke to José Álvarez (Uni Köln) today.":          {"person José Álvarez", "organization Uni Köln"},
+		"Tablet: coffee with Olek Nowak.":                  {"person Olek Nowak"},
+		"Write to Olek.Nowak@example.com":                  nil,
 		"Flew to Lisbon on Monday and worked in Figma.":    nil,
 		"Mom called about the dentist and the legal team.": nil,
 	} {
@@ -60,6 +66,15 @@ func TestNearlyKnownNameIsNotLinked(t *testing.T) {
 	result := extractParagraph(t, "Coffee with Ann.", extract.Entity{ID: "anna", Name: "Anna", Kind: extract.KindPerson})
 
 	assert.Equal(t, []string{"person Ann"}, listNames(result))
+}
+
+func TestInitialOfAKnownPersonIsNotLinked(t *testing.T) {
+	block := extract.Block{Kind: extract.BlockTableRow, Cells: []string{"A", "B"}, IsHeader: true}
+	known := []extract.Entity{{ID: "anna", Name: "Anna B.", Kind: extract.KindPerson}}
+
+	result := runExtractor(t, extract.Input{KnownEntities: known, Blocks: []extract.Block{block}})
+
+	assert.Empty(t, result.Mentions)
 }
 
 func TestMentionKeepsTheTextAsWrittenAndItsSentence(t *testing.T) {

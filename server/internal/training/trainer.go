@@ -2,7 +2,6 @@
 package training
 
 import (
-	"slices"
 	"strings"
 
 	"daymark/server/internal/corpus"
@@ -10,21 +9,10 @@ import (
 	"daymark/server/internal/extract/lexicon"
 	"daymark/server/internal/extract/linear"
 	"daymark/server/internal/extract/minutes"
-	"daymark/server/internal/extract/names"
 	"daymark/server/internal/extract/tasks"
 )
 
-const (
-	// variantCount is the number of augmented copies of each corpus example.
-	variantCount = 10
-	// lowercaseInterval selects every nth general sentence for a copy in lower case.
-	lowercaseInterval = 4
-)
-
-var (
-	taggerOptions     = linear.Options{EpochCount: 6, LearningRate: 0.08, Dropout: 0.25}
-	classifierOptions = linear.Options{EpochCount: 15, LearningRate: 0.12, Dropout: 0.25}
-)
+var classifierOptions = linear.Options{EpochCount: 15, LearningRate: 0.12, Dropout: 0.25}
 
 // Trainer fits models. Equal examples give equal weights.
 type Trainer struct {
@@ -61,53 +49,6 @@ func convertToLowercase(example corpus.Example) corpus.Example {
 		mark.Text = strings.ToLower(mark.Text)
 		return mark
 	}, strings.ToLower)
-}
-
-// hasUnlabelledOrganization reports whether a general sentence treats a museum or a hotel as a place,
-// which contradicts the corpus.
-func hasUnlabelledOrganization(sentence corpus.Example) bool {
-	isFound := false
-	sentence.Rewrite(func(mark corpus.Mark) corpus.Mark {
-		isFound = isFound || (mark.Entity.Kind == corpus.KindOther && slices.Contains(names.ListOrganizationSuffixes(), document.Fold(mark.Text)))
-		return mark
-	}, strings.Clone)
-	return isFound
-}
-
-// TrainNames fits the name tagger to notes and meetings, their variants, and general sentences from ReadIOB2.
-func (t *Trainer) TrainNames(examples, generalSentences []corpus.Example) (*linear.Model, error) {
-	var augmented []corpus.Example
-	variants := newAugmenter(t.dictionary)
-	for _, example := range examples {
-		example = variants.markOtherNames(example)
-		augmented = append(augmented, example, example)
-		for range variantCount {
-			augmented = append(augmented, variants.makeVariant(example))
-		}
-	}
-	generalStart := len(augmented)
-	for index, sentence := range generalSentences {
-		sentence = variants.markOtherNames(sentence)
-		if hasUnlabelledOrganization(sentence) {
-			continue
-		}
-		augmented = append(augmented, sentence)
-		if index%lowercaseInterval == 0 {
-			augmented = append(augmented, convertToLowercase(sentence))
-		}
-	}
-	var sequences []linear.Sequence
-	for index, example := range augmented {
-		parsed, err := t.parse(example)
-		if err != nil {
-			return nil, err
-		}
-		if index >= generalStart {
-			parsed.Blocks[0].Kind = document.BlockParagraph
-		}
-		sequences = append(sequences, names.BuildSequences(parsed, example.Known)...)
-	}
-	return linear.TrainTagger(sequences, names.LabelCount, taggerOptions), nil
 }
 
 // TrainClassifiers fits the task and agreement classifiers to examples, as written and in lower case.

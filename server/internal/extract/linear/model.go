@@ -50,11 +50,13 @@ func hashString(hash uint32, text string) uint32 {
 type Model struct {
 	labelCount int
 	weights    []float32
+	// transitionFeatures is the result of buildTransitionFeatures.
+	transitionFeatures []Features
 }
 
 // NewModel returns a model whose weights are zero.
 func NewModel(labelCount int) *Model {
-	return &Model{labelCount: labelCount, weights: make([]float32, bucketCount*labelCount)}
+	return &Model{labelCount: labelCount, weights: make([]float32, bucketCount*labelCount), transitionFeatures: buildTransitionFeatures(labelCount)}
 }
 
 // AddScores adds the weights of features to scores, which has one element for each label.

@@ -35,8 +35,21 @@ func TestTaggerUsesThePreviousLabel(t *testing.T) {
 
 	model := linear.TrainTagger([]linear.Sequence{afterName, afterWord}, 3, options)
 
-	assert.Greater(t, model.ComputeMarginals(afterName.Features)[1][2], 0.9)
-	assert.Greater(t, model.ComputeMarginals(afterWord.Features)[1][0], 0.9)
+	assert.Greater(t, model.ComputePosterior(afterName.Features).Marginals[1][2], 0.9)
+	assert.Greater(t, model.ComputePosterior(afterWord.Features).Marginals[1][0], 0.9)
+}
+
+func TestTransitionProbabilitiesAgreeWithTheMarginals(t *testing.T) {
+	sequence := linear.Sequence{Features: []linear.Features{makeFeatures("ana"), makeFeatures("x")}, Labels: []int{1, 2}}
+	model := linear.TrainTagger([]linear.Sequence{sequence}, 3, linear.Options{EpochCount: 2, LearningRate: 0.5})
+	posterior := model.ComputePosterior(sequence.Features)
+
+	total := 0.0
+	for previousLabel, probability := range posterior.Marginals[0] {
+		total += probability * posterior.ComputeTransitionProbability(1, previousLabel, 2)
+	}
+
+	assert.InDelta(t, posterior.Marginals[1][2], total, 1e-9)
 }
 
 func TestDecodeRefusesWeightsOfAnotherSize(t *testing.T) {

@@ -12,11 +12,13 @@ type Sequence struct {
 	Labels   []int
 }
 
-// getTransitionFeature returns the feature that holds when the previous token has label.
-func getTransitionFeature(label int) Features {
-	var features Features
-	features.Add("previous label", strconv.Itoa(label))
-	return features
+// buildTransitionFeatures returns, for each label, the feature that holds when the previous token has it.
+func buildTransitionFeatures(labelCount int) []Features {
+	rows := make([]Features, labelCount)
+	for label := range rows {
+		rows[label].Add("previous label", strconv.Itoa(label))
+	}
+	return rows
 }
 
 func makeMatrix[T any](rowCount, columnCount int) [][]T {
@@ -47,12 +49,8 @@ type lattice struct {
 }
 
 func (m *Model) buildLattice(tokens []Features) lattice {
-	transitionFeatures := make([]Features, m.labelCount)
-	for label := range transitionFeatures {
-		transitionFeatures[label] = getTransitionFeature(label)
-	}
 	l := lattice{
-		emissions: m.computePotentials(tokens), transitions: m.computePotentials(transitionFeatures),
+		emissions: m.computePotentials(tokens), transitions: m.computePotentials(m.transitionFeatures),
 		forward: makeMatrix[float64](len(tokens)+1, m.labelCount), backward: makeMatrix[float64](len(tokens)+1, m.labelCount),
 	}
 	l.forward[0][0] = 1
@@ -83,8 +81,15 @@ func normalize(values []float64) {
 	}
 }
 
-// ComputeMarginals returns the probability of each label for each token of a sentence.
-func (m *Model) ComputeMarginals(tokens []Features) [][]float64 {
+// Posterior is the distribution over the labels of a sentence.
+type Posterior struct {
+	// Marginals holds the probability of each label for each token.
+	Marginals [][]float64
+	lattice   lattice
+}
+
+// ComputePosterior returns the distribution over the labels of tokens.
+func (m *Model) ComputePosterior(tokens []Features) Posterior {
 	l := m.buildLattice(tokens)
 	marginals := l.forward[1:]
 	for index, row := range marginals {
@@ -93,13 +98,34 @@ func (m *Model) ComputeMarginals(tokens []Features) [][]float64 {
 		}
 		normalize(row)
 	}
-	return marginals
+	return Posterior{Marginals: marginals, lattice: l}
+}
+
+// ComputeTransitionProbability returns the probability of label at index, given previousLabel at index-1.
+// It is 0 past the last token.
+func (p Posterior) ComputeTransitionProbability(index, previousLabel, label int) float64 {
+	if index >= len(p.Marginals) {
+		return 0
+	}
+	transitions, emissions, backward := p.lattice.transitions[previousLabel], p.lattice.emissions[index], p.lattice.backward[index+1]
+	total := 0.0
+	for other, transition := range transitions {
+		total += transition * emissions[other] * backward[other]
+	}
+	return transitions[label] * emissions[label] * backward[label] / total
 }
 
 // TrainTagger fits a linear-chain conditional random field to sequences.
 func TrainTagger(sequences []Sequence, labelCount int, options Options) *Model {
 	t := newTrainer(labelCount, options)
-	return t.run(len(sequences), func(index int) { t.updateSequence(sequences[index]) })
+	model := t.run(len(sequences), func(index int) { t.updateSequence(sequences[index]) })
+	// run scales every weight for dropout, which never drops a transition.
+	for _, features := range model.transitionFeatures {
+		for label := range labelCount {
+			model.weights[int(features[0])*labelCount+label] /= 1 - options.Dropout
+		}
+	}
+	return model
 }
 
 func (t *trainer) updateSequence(sequence Sequence) {
@@ -129,6 +155,6 @@ func (t *trainer) updateSequence(sequence Sequence) {
 		previousLabel = expectedLabel
 	}
 	for pair, gradient := range transitionGradients {
-		t.update(getTransitionFeature(pair/labelCount), pair%labelCount, float32(gradient))
+		t.update(t.model.transitionFeatures[pair/labelCount], pair%labelCount, float32(gradient))
 	}
 }

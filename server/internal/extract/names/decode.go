@@ -1,51 +1,68 @@
 package names
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/linear"
 )
 
 const (
+	// minSpanProbability is the probability from which a span, with exactly its bounds, is a name.
+	minSpanProbability = 0.45
+	// minKindProbability applies to the likeliest kind of a span.
+	minKindProbability = 0.35
 	// minDoubtfulProbability applies to a span for which isDoubtful holds.
-	minDoubtfulProbability = 0.75
-	// minGivenNameProbability applies to a capitalized given name, which the tagger may take for a town.
-	minGivenNameProbability = 0.15
+	minDoubtfulProbability = 0.65
 )
 
-// decode turns label probabilities into spans.
-func decode(sentence *document.Sentence, marginals [][]float64) []occurrence {
-	var occurrences []occurrence
-	for position, row := range marginals {
-		token := sentence.Tokens[position]
-		followsPerson := len(occurrences) > 0 && occurrences[len(occurrences)-1].End == position-1 &&
-			occurrences[len(occurrences)-1].getKind() == document.KindPerson && grammar.Coordinators.Has(sentence.Words[position-1])
-		isGivenName := getShape(token.Text) == "Title" && token.Entry.IsGivenName() && wordClasses.GetClass(token.Word) == "" &&
-			(followsPerson || !token.Entry.IsPlace() && (!token.Entry.IsWord() || !token.Entry.IsCommonWord() && !isInitial(sentence, position)))
-		if probability := getNameProbability(row); probability < minNameProbability && (!isGivenName || probability < minGivenNameProbability && !followsPerson) {
-			continue
-		}
-		beginProbability := 0.0
-		for kindIndex := range kinds {
-			beginProbability += row[getBeginLabel(kindIndex)]
-		}
-		if len(occurrences) == 0 || occurrences[len(occurrences)-1].End < position || beginProbability > getNameProbability(row)/2 {
-			occurrences = append(occurrences, occurrence{Span: document.Span{Start: position}, sentence: sentence})
-		}
-		last := &occurrences[len(occurrences)-1]
-		last.End = position + 1
-		for kindIndex := range kinds {
-			last.kindScores[kindIndex] += row[getBeginLabel(kindIndex)] + row[getBeginLabel(kindIndex)+1]
+// decode returns the most probable spans of sentence that do not overlap.
+func decode(sentence *document.Sentence, posterior linear.Posterior) []occurrence {
+	var candidates, accepted []occurrence
+	for start, marginal := range posterior.Marginals {
+		if getNameProbability(marginal) >= minSpanProbability {
+			candidates = append(candidates, listCandidates(sentence, posterior, start)...)
 		}
 	}
-	for position := range occurrences {
-		occurrences[position].trim()
+	slices.SortStableFunc(candidates, func(left, right occurrence) int { return cmp.Compare(right.getProbability(), left.getProbability()) })
+	for _, candidate := range candidates {
+		candidate.trim()
+		overlaps := func(other occurrence) bool { return other.Overlaps(candidate.Span) }
+		if candidate.Length() > 0 && candidate.isCredible() && !slices.ContainsFunc(accepted, overlaps) {
+			accepted = append(accepted, candidate)
+		}
 	}
-	return slices.DeleteFunc(occurrences, func(o occurrence) bool {
-		return o.Length() == 0 || (o.isDoubtful() && getNameProbability(marginals[o.Start]) < minDoubtfulProbability)
-	})
+	slices.SortFunc(accepted, func(left, right occurrence) int { return left.Start - right.Start })
+	return accepted
+}
+
+// listCandidates returns the spans from start that reach minSpanProbability, with the probability of each kind.
+func listCandidates(sentence *document.Sentence, posterior linear.Posterior, start int) []occurrence {
+	// prefix holds the probabilities that a name starts at start and covers at least its span.
+	prefix := occurrence{Span: document.Span{Start: start, End: start + 1}, sentence: sentence}
+	for kindIndex := range kinds {
+		prefix.kindScores[kindIndex] = posterior.Marginals[start][getLabel(kindIndex, 0)]
+	}
+	var candidates []occurrence
+	for ; prefix.getProbability() >= minSpanProbability; prefix.End++ {
+		candidate := prefix
+		for kindIndex := range kinds {
+			lastLabel := getLabel(kindIndex, prefix.Length()-1)
+			prefix.kindScores[kindIndex] *= posterior.ComputeTransitionProbability(prefix.End, lastLabel, getLabel(kindIndex, prefix.Length()))
+			candidate.kindScores[kindIndex] -= prefix.kindScores[kindIndex]
+		}
+		if candidate.getProbability() >= minSpanProbability {
+			candidates = append(candidates, candidate)
+		}
+	}
+	return candidates
+}
+
+func (o occurrence) isCredible() bool {
+	return slices.Max(o.kindScores[:]) >= minKindProbability && (o.getProbability() >= minDoubtfulProbability || !o.isDoubtful())
 }
 
 // isDoubtful reports whether the spelling of the span gives no sign of a name: an acronym,

@@ -5,12 +5,13 @@ import (
 	"strings"
 
 	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/lexicon"
 	"daymark/server/internal/extract/linear"
 )
 
 // buildFeatures returns the features of each token of sentence.
 func buildFeatures(sentence *document.Sentence, matches []match, documentUsage usage) []linear.Features {
-	const typicalFeatureCount = 72
+	const typicalFeatureCount = 104
 	views := buildViews(sentence, matches, documentUsage)
 	getView := func(position int) tokenView {
 		if position < 0 || position >= len(views) {
@@ -22,15 +23,22 @@ func buildFeatures(sentence *document.Sentence, matches []match, documentUsage u
 	for position, view := range views {
 		features := storage[position*typicalFeatureCount:][:0:typicalFeatureCount]
 		features.Add("word", view.word)
+		features.Add("shapes", getView(position-1).shape, view.shape, getView(position+1).shape)
+		if view.isPlain {
+			addPlainFeatures(&features, view, getView(position-1), getView(position+1), getView(position+2))
+			rows[position] = features
+			continue
+		}
 		features.Add("block", string(sentence.Block.Kind), view.shape, strconv.FormatBool(len(views) <= 3))
 		addOwnFeatures(&features, view)
 		addNeighborFeatures(&features, "previous", view, getView(position-1), getView(position-2))
 		addNeighborFeatures(&features, "next", view, getView(position+1), getView(position+2))
-		features.Add("shapes", getView(position-1).shape, view.shape, getView(position+1).shape)
+		addProfileFeatures(&features, view)
 		if token := sentence.Tokens[position]; token.IsCapitalized() || !token.Entry.IsCommonWord() || view.known != "" {
 			run := findRun(sentence, position)
 			addRunFeatures(&features, view, run, position, getView)
 			addSpellingFeatures(&features, view, token)
+			features.Add("spacing", describeSpacing(sentence, position), view.shape)
 			features.Add("between", getView(position-1).word, getView(position+1).word)
 			features.Add("inner shape", view.shape, documentUsage.innerShapes[view.word])
 			for neighborIndex, neighbor := range documentUsage.neighbors[view.word] {
@@ -40,6 +48,14 @@ func buildFeatures(sentence *document.Sentence, matches []match, documentUsage u
 		rows[position] = features
 	}
 	return rows
+}
+
+// addPlainFeatures adds what tells the "of" in "Bank of Ireland" from any other.
+func addPlainFeatures(features *linear.Features, view, previous, next, afterNext tokenView) {
+	features.Add("plain", view.tag)
+	features.Add("plain between", view.word, previous.sense, next.sense, next.shape)
+	features.Add("plain after", view.word, previous.group, next.shape)
+	features.Add("plain before", view.word, next.group, afterNext.group)
 }
 
 func addOwnFeatures(features *linear.Features, view tokenView) {
@@ -59,6 +75,23 @@ func addOwnFeatures(features *linear.Features, view tokenView) {
 	}
 }
 
+func addProfileFeatures(features *linear.Features, view tokenView) {
+	profile := view.profile
+	features.Add("sense", view.sense, view.shape)
+	features.Add("sense entry", view.sense, view.entry)
+	features.Add("casing", profile.Casing, view.shape)
+	if profile.Senses == "" {
+		return
+	}
+	for sense := range lexicon.SenseCount {
+		features.Add("sense level", strconv.Itoa(int(sense)), profile.Senses[sense:sense+1], strconv.FormatBool(view.sense == "word"))
+	}
+	features.Add("senses", profile.Senses, view.shape)
+	features.Add("topic", profile.TopicCluster)
+	features.Add("cluster", view.cluster)
+	features.Add("capitalized cluster", profile.CapitalizedCluster, view.shape)
+}
+
 func addNeighborFeatures(features *linear.Features, side string, view, near, far tokenView) {
 	features.Add(side, "word", near.word)
 	features.Add(side, "far word", far.word)
@@ -70,6 +103,12 @@ func addNeighborFeatures(features *linear.Features, side string, view, near, far
 	features.Add(side, "group entry", near.group, view.entry)
 	features.Add(side, "entry shape", near.entry, near.shape, view.shape)
 	features.Add(side, "entries", near.entry, view.entry)
+	features.Add(side, "senses", near.sense, near.shape, view.sense, view.shape)
+	features.Add(side, "word sense", near.word, view.sense)
+	features.Add(side, "topic", near.profile.TopicCluster)
+	features.Add(side, "cluster", near.cluster)
+	features.AddIf(near.isPlain, side, "far sense", near.word, far.sense, far.shape)
+	features.AddIf(near.isPlain && strings.Contains(view.flags, "g"), side, "given name pair", near.group, far.sense, far.shape)
 	features.AddIf(strings.ContainsAny(view.flags, "lc"), side, "place", near.word)
 	features.AddIf(near.known != "", side, "known", near.known, view.shape)
 	if view.known != "" {
@@ -103,6 +142,10 @@ func addRunFeatures(features *linear.Features, view tokenView, run document.Span
 	features.Add("run first group", first.group, length)
 	features.Add("run last", last.entry, length)
 	features.Add("run last group", last.group, strconv.FormatBool(run.Length() > 1))
+	features.Add("run senses", first.sense, last.sense, length, strconv.Itoa(position-run.Start))
+	features.AddIf(run.Length() > 1, "run last topic", last.profile.TopicCluster)
+	features.Add("run before cluster", before.cluster)
+	features.Add("run after cluster", after.cluster)
 	features.Add("run before", before.word)
 	features.Add("run before group", before.group)
 	features.Add("run before pair", getView(run.Start-2).entry, getView(run.Start-2).shape, before.word)
@@ -124,4 +167,16 @@ func addSpellingFeatures(features *linear.Features, view tokenView, token docume
 	for start := 0; start+gramLength <= min(len(word), 16); start++ {
 		features.Add("gram", word[start:start+gramLength])
 	}
+}
+
+// describeSpacing returns the marks that touch the token at position on both of their sides, as in "Ana.Ruiz@example.com".
+func describeSpacing(sentence *document.Sentence, position int) string {
+	var before, after string
+	if position > 1 && !sentence.Tokens[position].HasSpaceBefore && !sentence.Tokens[position-1].HasSpaceBefore {
+		before = sentence.Words[position-1]
+	}
+	if position+2 < len(sentence.Tokens) && !sentence.Tokens[position+1].HasSpaceBefore && !sentence.Tokens[position+2].HasSpaceBefore {
+		after = sentence.Words[position+1]
+	}
+	return before + " " + after
 }

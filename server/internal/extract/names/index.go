@@ -90,12 +90,12 @@ func (x *index) add(entity *document.Entity) {
 		x.addSpelling(words[:len(words)-1], formFull, entity)
 	case wordClasses.GetClass(first) != classHonorific:
 		for length := 1; length < len(words); length++ {
-			if !lowercaseWords.Has(words[length-1]) && words[length-1] != "&" {
+			if !lowercaseWords.Has(words[length-1]) && words[length-1] != "&" && len(words[0]) > 1 {
 				x.addSpelling(words[:length], formFirst, entity)
 			}
 		}
 	}
-	if entity.Kind == document.KindPerson {
+	if entity.Kind == document.KindPerson && len(last) > 1 {
 		x.addSpelling(words[len(words)-1:], formSurname, entity)
 	}
 }

@@ -37,7 +37,8 @@ const (
 	classHonorific     = "honorific"
 )
 
-func getBeginLabel(kindIndex int) int { return 1 + 2*kindIndex }
+// getLabel returns the label of the token at offset in a name: the begin label at 0, else the inside label.
+func getLabel(kindIndex, offset int) int { return 1 + 2*kindIndex + min(offset, 1) }
 
 func getNameProbability(marginal []float64) float64 { return 1 - marginal[0] - marginal[otherLabel] }
 
@@ -50,6 +51,14 @@ type occurrence struct {
 
 func (o occurrence) getKind() document.EntityKind {
 	return kinds[slices.Index(o.kindScores[:], slices.Max(o.kindScores[:]))]
+}
+
+func (o occurrence) getProbability() float64 {
+	total := 0.0
+	for _, score := range o.kindScores {
+		total += score
+	}
+	return total
 }
 
 // Annotate fills the Names of each sentence of parsed, with model as the tagger.
@@ -82,13 +91,13 @@ func isAnnotated(sentence *document.Sentence, span document.Span) bool {
 // findOccurrences combines the tagger's spans with the matches of known names.
 func findOccurrences(sentence *document.Sentence, nameIndex *index, documentUsage usage, model *linear.Model) []occurrence {
 	matches := nameIndex.findMatches(sentence)
-	var marginals [][]float64
+	var posterior linear.Posterior
 	if sentence.IsEnglish && sentence.Block.Kind != document.BlockCode {
-		marginals = model.ComputeMarginals(buildFeatures(sentence, matches, documentUsage))
+		posterior = model.ComputePosterior(buildFeatures(sentence, matches, documentUsage))
 	}
-	occurrences := decode(sentence, marginals)
+	occurrences := decode(sentence, posterior)
 	for _, found := range matches {
-		isProbable := marginals != nil && getNameProbability(marginals[found.Start]) >= getMinKnownProbability(found)
+		isProbable := posterior.Marginals != nil && getNameProbability(posterior.Marginals[found.Start]) >= getMinKnownProbability(found)
 		overlaps := func(o occurrence) bool { return o.Overlaps(found.Span) }
 		position := slices.IndexFunc(occurrences, overlaps)
 		if position >= 0 && isDifferentName(occurrences[position], found) || position < 0 && !isProbable && !isUnambiguous(sentence, found) {
@@ -106,7 +115,7 @@ func findOccurrences(sentence *document.Sentence, nameIndex *index, documentUsag
 
 // getMinKnownProbability returns the tagger's probability from which a word is the known name that it spells.
 func getMinKnownProbability(found match) float64 {
-	const minFullNameProbability, minFirstNameProbability = 0.08, 0.3
+	const minFullNameProbability, minFirstNameProbability = 0.08, 0.15
 	switch {
 	case found.form == formFull:
 		return minFullNameProbability
@@ -164,7 +173,7 @@ func BuildSequences(parsed *document.Document, known []document.Entity) []linear
 			for position := name.Start; position < name.End; position++ {
 				labels[position] = otherLabel
 				if kindIndex := slices.Index(kinds[:], name.Entity.Kind); kindIndex >= 0 {
-					labels[position] = getBeginLabel(kindIndex) + min(position-name.Start, 1)
+					labels[position] = getLabel(kindIndex, position-name.Start)
 				}
 			}
 		}

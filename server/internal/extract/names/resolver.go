@@ -158,3 +158,6 @@ func IsListedWord(word string) bool {
 
 // ListOrganizationSuffixes returns the words that commonly end an organization's name.
 func ListOrganizationSuffixes() []string { return lists.Items("class: organization suffix") }
+
+// ListMonthNames returns the names of months that are also given names.
+func ListMonthNames() []string { return lists.Items("class: month name") }

@@ -1,11 +1,13 @@
 package names
 
 import (
+	"cmp"
 	"strconv"
 	"strings"
 	"unicode"
 
 	"daymark/server/internal/extract/document"
+	"daymark/server/internal/extract/lexicon"
 )
 
 // tokenView holds the attributes of a token that features combine.
@@ -17,6 +19,11 @@ type tokenView struct {
 	entry, flags, group string
 	// known describes the Atlas name that covers the token.
 	known string
+	// isPlain holds for a word that is so unlikely to be part of a name that it needs few features.
+	isPlain bool
+	profile lexicon.Profile
+	// sense is the likeliest sense of profile, and cluster its cluster for the token's spelling.
+	sense, cluster string
 }
 
 // usage is what the whole document shows about its words.
@@ -115,12 +122,53 @@ func buildViews(sentence *document.Sentence, matches []match, documentUsage usag
 				view.group = strconv.Itoa(int(token.Entry.NounCategory))
 			}
 		}
+		view.setProfile(token)
+		view.isPlain = isPlain(token)
 		views[position] = view
 	}
 	for _, found := range matches {
 		for position := found.Start; position < found.End; position++ {
+			views[position].isPlain = false
 			views[position].known = string(found.form) + string(found.entities[0].Kind) + strconv.Itoa(min(position-found.Start, 1))
 		}
 	}
 	return views
+}
+
+// isPlain reports whether token is punctuation, or a frequent word in lower case that is no noun or adjective.
+func isPlain(token document.Token) bool {
+	isFunctional := token.Entry.Rarity == 1 && !token.HasTag("NN") && !token.HasTag("JJ") && !token.Entry.IsGivenName()
+	return !token.IsCapitalized() && (!token.IsWord() || isFunctional)
+}
+
+func (v *tokenView) setProfile(token document.Token) {
+	if !token.IsWord() || token.IsNumber() {
+		return
+	}
+	// A compound such as "Pinto-Leite" takes the profile of its first part.
+	firstPart, _, _ := strings.Cut(token.Word, "-")
+	v.profile = lexicon.LookupProfile(firstPart)
+	v.cluster = v.profile.LowercaseCluster
+	if v.cluster == "" || v.shape == "Title" || v.shape == "UPPER" || v.profile.IsProperNoun() {
+		v.cluster = cmp.Or(v.profile.CapitalizedCluster, v.cluster)
+	}
+	v.sense = describeSense(v.profile, token.Entry)
+}
+
+func describeSense(profile lexicon.Profile, entry lexicon.Entry) string {
+	switch {
+	case entry.IsWord() && !profile.IsProperNoun():
+		return "word"
+	case profile.Senses == "" && entry.IsGivenName():
+		return "given"
+	case profile.Senses == "":
+		return "unknown" + profile.Casing
+	}
+	names := [lexicon.SenseCount]string{"given", "family", "place", "organization"}
+	for _, level := range "432" {
+		if index := strings.IndexRune(profile.Senses, level); index >= 0 {
+			return names[index]
+		}
+	}
+	return "other"
 }
