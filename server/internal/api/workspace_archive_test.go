@@ -3,6 +3,7 @@ package api_test
 import (
 	"archive/zip"
 	"bytes"
+	"errors"
 	"io"
 	"io/fs"
 	"net/http"
@@ -140,6 +141,9 @@ func TestArchivesAsPeopleMakeThemGiveTheCleanResult(t *testing.T) {
 		`Calendar\20200103.txt`:          "\ufeff---\r\ntags: [daily]\r\n---\r\n# Plan\r\n- one",
 		"./2020-01-04.markdown":          "# Plan\n- one\n  collapsed:: true\n",
 		"2020-01-05.md":                  "\xff\xfe#\x00 \x00P\x00l\x00a\x00n\x00\n\x00-\x00 \x00o\x00n\x00e\x00",
+		"2020-01-07 Tuesday.md":          "# Plan\n- one",
+		"2020.01.08-wed.md":              "# Plan\n- one",
+		"2020-01-09.md.txt":              "# Plan\n- one",
 		"__MACOSX/vault/._2020-01-06.md": "\x00\x05",
 		"vault/.DS_Store":                "\x00",
 		"vault/":                         "",
@@ -148,7 +152,7 @@ func TestArchivesAsPeopleMakeThemGiveTheCleanResult(t *testing.T) {
 	state := phone.importFiles(notes)
 
 	assert.Empty(t, state.Imports[0].SkippedFiles)
-	require.Len(t, state.Notes, 5)
+	require.Len(t, state.Notes, 8)
 	for _, note := range state.Notes {
 		assert.Equal(t, "<h1>Plan</h1><ul><li><p>one</p></li></ul>", removeBlockIDs(note.ContentHTML), note.Date)
 	}
@@ -198,13 +202,19 @@ func TestUnusableArchiveIsRefusedAtUpload(t *testing.T) {
 		manyFiles[strconv.Itoa(index)] = ""
 	}
 	complete := createZip(t, map[string]string{"2020-01-01.md": "text"})
+	const bzip2Method = 12
+	var bzip2Archive bytes.Buffer
+	writer := zip.NewWriter(&bzip2Archive)
+	_, err := writer.CreateRaw(&zip.FileHeader{Name: "2020-01-01.md", Method: bzip2Method})
+	require.NoError(t, errors.Join(err, writer.Close()))
 	cases := map[string]struct {
 		content  []byte
 		expected openapi.ErrorCode
 	}{
-		"not a zip":        {[]byte("# Notes"), openapi.ErrorCodeUnsupportedFile},
-		"truncated":        {complete[:len(complete)-10], openapi.ErrorCodeUnsupportedFile},
-		"too many entries": {createZip(t, manyFiles), openapi.ErrorCodeTooLarge},
+		"not a zip":         {[]byte("# Notes"), openapi.ErrorCodeUnsupportedFile},
+		"truncated":         {complete[:len(complete)-10], openapi.ErrorCodeUnsupportedFile},
+		"other compression": {bzip2Archive.Bytes(), openapi.ErrorCodeUnsupportedFile},
+		"too many entries":  {createZip(t, manyFiles), openapi.ErrorCodeTooLarge},
 	}
 	for name, testCase := range cases {
 		response := phone.Upload(t, "/imports/"+uuid.NewString(), "notes.zip", testCase.content)

@@ -29,8 +29,9 @@ const (
 )
 
 var (
-	dailyNotePattern = regexp.MustCompile(`(?i)^(\d{4})[-_]?(\d{2})[-_]?(\d{2})\.(md|markdown|txt)$`)
-	metadataPattern  = regexp.MustCompile(`(?i)(^|/)(__MACOSX/|\.obsidian/|\.git/|\.[^/]*$|Thumbs\.db$|desktop\.ini$)`)
+	dailyNotePattern = regexp.MustCompile(`(?i)^(\d{4})[-_.]?(\d{2})[-_.]?(\d{2})` +
+		`([-_ ,]+(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)?\.(md|markdown|txt|md\.txt)$`)
+	metadataPattern = regexp.MustCompile(`(?i)(^|/)(__MACOSX/|\.obsidian/|\.git/|\.[^/]*$|Thumbs\.db$|desktop\.ini$)`)
 	// backupPattern matches the directories where editors keep deleted notes and old versions.
 	backupPattern = regexp.MustCompile(`(?i)(^|/)(\.[^/.][^/]*|@Trash|logseq/(bak|version-files))/`)
 
@@ -150,6 +151,9 @@ func checkNotes(entries []entry) error {
 		}
 		if candidate.file.Flags&encryptedFlag != 0 {
 			return apperror.Unsupported("the archive is protected by a password")
+		}
+		if method := candidate.file.Method; method != zip.Store && method != zip.Deflate {
+			return apperror.Unsupported("the archive uses compression method %d; only deflate is supported", method)
 		}
 		for _, file := range []*zip.File{candidate.file, candidate.sidecarFile} {
 			if file != nil && file.UncompressedSize64 <= maxSidecarBytes {

@@ -62,6 +62,9 @@ func decodeImage(data []byte) (image.Image, error) {
 		return nil, ErrTooManyPixels
 	}
 	decoded, _, err := image.Decode(bytes.NewReader(data))
+	if _, isUnsupported := errors.AsType[tiff.UnsupportedError](err); isUnsupported {
+		return nil, fmt.Errorf("%w: %w", ErrUnsupportedType, err)
+	}
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrUnreadable, err)
 	}

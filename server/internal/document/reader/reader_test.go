@@ -17,6 +17,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"golang.org/x/image/draw"
 	"golang.org/x/image/math/f64"
+	"golang.org/x/image/tiff"
 	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/charmap"
 	"golang.org/x/text/encoding/unicode"
@@ -131,12 +132,17 @@ func TestRefusalNamesItsCause(t *testing.T) {
 	prerequisite.Require(t, reader.CheckPrerequisites())
 	photo := documenttest.BuildRotatedPhoto(t, documenttest.DrawPage(t, sentence))
 	hugeGIF := binary.LittleEndian.AppendUint32([]byte("GIF89a"), 0xffffffff)
+	var uncompressedTIFF bytes.Buffer
+	require.NoError(t, tiff.Encode(&uncompressedTIFF, image.NewGray(image.Rect(0, 0, 1, 1)), nil))
+	const compressionEntry = "\x03\x01\x03\x00\x01\x00\x00\x00"
+	jpegTIFF := bytes.Replace(uncompressedTIFF.Bytes(), []byte(compressionEntry+"\x01"), []byte(compressionEntry+"\x07"), 1)
 	cases := map[string]struct {
 		data          []byte
 		expectedError error
 	}{
 		"archive":             {[]byte("PK\x03\x04\x14\x00\x00\x00"), reader.ErrUnsupportedType},
 		"rich text":           {[]byte(`{\rtf1\ansi Hello}`), reader.ErrUnsupportedType},
+		"JPEG inside TIFF":    {jpegTIFF, reader.ErrUnsupportedType},
 		"truncated photo":     {photo[:len(photo)/2], reader.ErrUnreadable},
 		"truncated PDF":       {documenttest.BuildTextPDF(sentence)[:60], reader.ErrUnreadable},
 		"too many pixels":     {append(hugeGIF, 0, 0, 0), reader.ErrTooManyPixels},
