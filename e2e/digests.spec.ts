@@ -80,8 +80,11 @@ test('a digest requested offline waits, and notifies when it is ready', async ({
   context,
   account,
 }) => {
+  const { from } = getPresetRange('lastWeek', getToday());
+  await completeTask(account, 'Send the budget', from);
   await signIn(page, account);
   await openDestination(page, 'Digests');
+  await expect(page.getByText('No digests yet')).toBeVisible();
   await context.setOffline(true);
 
   await generateLastWeek(page);

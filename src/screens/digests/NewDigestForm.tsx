@@ -9,7 +9,7 @@ import {
   SheetHeader,
   Text,
 } from '../../components';
-import { getWeekDates, type CalendarDate } from '../../domain/calendarDate';
+import type { CalendarDate } from '../../domain/calendarDate';
 import {
   countRangeDays,
   createRange,
@@ -23,6 +23,7 @@ import {
 import { useToday } from '../../hooks/useToday';
 import { useHasNote } from '../note/useHasNote';
 import { formatRange } from './formatDigest';
+import { useHasDigestContent } from './useHasDigestContent';
 
 type Props = {
   /** Digests left this month; null without a limit. */
@@ -35,10 +36,8 @@ export function NewDigestForm({ remainingCount, onGenerate }: Props) {
   const { t } = useTranslation('digests');
   const today = useToday();
   const hasNote = useHasNote();
-  // A new account has no last week, and an empty digest would still count towards its limit.
-  const initialPreset = getWeekDates(
-    getPresetRange('lastWeek', today).from,
-  ).some(hasNote)
+  const hasContent = useHasDigestContent();
+  const initialPreset = hasContent(getPresetRange('lastWeek', today))
     ? 'lastWeek'
     : 'thisWeek';
   const [preset, setPreset] = useState<DigestPreset | null>(initialPreset);
@@ -47,6 +46,8 @@ export function NewDigestForm({ remainingCount, onGenerate }: Props) {
   );
   const [isPickingEnd, setIsPickingEnd] = useState(false);
   const isValid = isValidDigestRange(range);
+  // An empty digest would still count towards the plan's limit.
+  const isEmpty = !hasContent(range);
   const dayCount = countRangeDays(range);
 
   const selectPreset = (selectedPreset: DigestPreset) => {
@@ -65,7 +66,7 @@ export function NewDigestForm({ remainingCount, onGenerate }: Props) {
       <SheetHeader
         title={t('newDigest')}
         doneLabel={t('generate')}
-        isDoneDisabled={!isValid}
+        isDoneDisabled={!isValid || isEmpty}
         onDone={() => onGenerate(range)}
       />
       <ChipGroup>
@@ -91,11 +92,16 @@ export function NewDigestForm({ remainingCount, onGenerate }: Props) {
             {formatRange(range)} ·{' '}
             {isPickingEnd ? t('pickEnd') : t('dayCount', { count: dayCount })}
           </Text>
-          {!!remainingCount && (
-            <Text variant="metadata" color="muted" align="center">
-              {t('remaining', { count: remainingCount })}
-            </Text>
-          )}
+          <Text
+            variant="metadata"
+            color={isEmpty ? 'warning' : 'muted'}
+            align="center"
+          >
+            {isEmpty && t('emptyRange')}
+            {!isEmpty &&
+              !!remainingCount &&
+              t('remaining', { count: remainingCount })}
+          </Text>
         </View>
       ) : (
         <Banner
