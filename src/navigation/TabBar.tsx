@@ -32,6 +32,11 @@ export function TabBar({ state, navigation, insets, action }: Props) {
     navigation.navigate(route.name, route.params);
   };
 
+  // Beside the sidebar, Today's button would cover the note's side panel, and a tap on the note writes.
+  if (hasSidebar && TAB_NAMES[state.index] === 'Today') {
+    return null;
+  }
+
   return (
     <View
       style={[

@@ -10,7 +10,13 @@ test.each([
       params: { screen: 'Today', params: { date: '2027-01-11' } },
     },
   ],
-  ['daymark://tasks/', { name: 'Workspace', params: { screen: 'Tasks' } }],
+  [
+    'daymark://tasks/',
+    {
+      name: 'Workspace',
+      params: { screen: 'Tasks', params: { action: 'showOpen' } },
+    },
+  ],
   [
     'daymark://new-task',
     { params: { screen: 'Tasks', params: { action: 'newTask' } } },

@@ -49,7 +49,7 @@ export function parseDeepLink(url: string): DeepLink | null {
         ? createTabLink('Today', { date: argument })
         : null;
     case 'tasks':
-      return createTabLink('Tasks');
+      return createTabLink('Tasks', { action: 'showOpen' });
     case 'new-task':
       return createTabLink('Tasks', { action: 'newTask' });
     case 'record':

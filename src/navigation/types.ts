@@ -8,7 +8,7 @@ export type NoteParams = { date: CalendarDate; blockId?: string };
 
 export type TabParamList = {
   Today: NoteParams | undefined;
-  Tasks: { action?: 'newTask' } | undefined;
+  Tasks: { action?: 'newTask' | 'showOpen' } | undefined;
   Meetings: { action?: 'record' } | undefined;
   Atlas: undefined;
 };

@@ -7,7 +7,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 /** Calls `onAction` once each time a link opens this screen with that `action` parameter. */
 export function useRouteAction(
-  action: 'newTask' | 'record' | 'capture',
+  action: 'newTask' | 'showOpen' | 'record' | 'capture',
   onAction: () => void,
 ): void {
   const navigation = useNavigation();

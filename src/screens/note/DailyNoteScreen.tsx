@@ -58,7 +58,6 @@ export function DailyNoteScreen() {
   useTabAction({
     icon: 'pencil-outline',
     label: t('write'),
-    isFullWidth: true,
     onPress: () => editorRef.current?.focus(),
   });
 

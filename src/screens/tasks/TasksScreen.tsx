@@ -50,6 +50,7 @@ export function TasksScreen() {
   };
   useTabAction({ ...newTaskAction, isFullWidth: !hasTasks });
   useRouteAction('newTask', newTaskAction.onPress);
+  useRouteAction('showOpen', () => setStatus('open'));
 
   const statusAction: IconAction =
     status === 'open'
