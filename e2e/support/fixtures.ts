@@ -26,7 +26,7 @@ export function createAccount(): Promise<TestAccount> {
 }
 
 /** Sets the simulated device's state for the first page load; a reload keeps later changes. */
-export async function seedDeviceState(
+async function seedDeviceState(
   page: Page,
   state: Partial<DeviceState>,
 ): Promise<void> {

@@ -1,5 +1,5 @@
-import { useCallback, useSyncExternalStore } from 'react';
-import { usePlatform } from '../platform';
+import { useSyncExternalStore } from 'react';
+import { useClockSubscription } from './useClockSubscription';
 
 const MINUTE_MS = 60_000;
 
@@ -9,27 +9,5 @@ function getMinuteStart(): number {
 
 /** Epoch milliseconds of the start of the current minute. */
 export function useCurrentMinute(): number {
-  const { lifecycle } = usePlatform();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      let timeout: ReturnType<typeof setTimeout>;
-      const scheduleTick = () => {
-        clearTimeout(timeout);
-        timeout = setTimeout(
-          scheduleTick,
-          getMinuteStart() + MINUTE_MS - Date.now(),
-        );
-        onChange();
-      };
-      scheduleTick();
-      // Timers do not run while the app is suspended.
-      const unsubscribe = lifecycle.subscribe(scheduleTick);
-      return () => {
-        clearTimeout(timeout);
-        unsubscribe();
-      };
-    },
-    [lifecycle],
-  );
-  return useSyncExternalStore(subscribe, getMinuteStart);
+  return useSyncExternalStore(useClockSubscription('minute'), getMinuteStart);
 }

@@ -1,5 +1,8 @@
 import { IDLE_RECORDER, type Recorder } from '../../src/platform/audio';
-import type { AppLifecycle } from '../../src/platform/lifecycle';
+import {
+  subscribeToForeground,
+  type AppLifecycle,
+} from '../../src/platform/lifecycle';
 import { createStatusStore } from '../../src/platform/statusStore';
 
 const PROGRESS_INTERVAL_MS = 200;
@@ -46,8 +49,8 @@ export function createSimulatedRecorder(
     startTimer();
   }
 
-  lifecycle.subscribe(status => {
-    if (status === 'active' && getStatus().state === 'interrupted') {
+  subscribeToForeground(lifecycle, () => {
+    if (getStatus().state === 'interrupted') {
       resume();
     }
   });

@@ -3,7 +3,7 @@ import type { NewStroke, StrokeTool } from '../../api/schema.gen';
 
 /** Strokes are stored in page units. Each device scales this width to its window. */
 export const PAGE_WIDTH = 1000;
-export const PAGE_MARGIN = 40;
+const PAGE_MARGIN = 40;
 const MIN_USED_WIDTH = 400;
 
 /** The pressure stored for a pointer that reports none. */
@@ -63,7 +63,7 @@ export const getBounds = memoizeByStroke(({ points, width }): Bounds => {
   return bounds;
 });
 
-export function getUnionBounds(strokes: readonly StrokeShape[]): Bounds {
+function getUnionBounds(strokes: readonly StrokeShape[]): Bounds {
   return strokes.map(getBounds).reduce((union, bounds) => ({
     left: Math.min(union.left, bounds.left),
     top: Math.min(union.top, bounds.top),

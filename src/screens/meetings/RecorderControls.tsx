@@ -1,18 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import {
-  Icon,
-  IconButton,
-  showToast,
-  SpringPressable,
-  Text,
-  type IconAction,
-} from '../../components';
-import { formatDuration } from '../../domain/formatDuration';
+import { IconButton, showToast, Text, type IconAction } from '../../components';
 import { usePlatform } from '../../platform';
-import { createStyleHook, type TextVariant } from '../../theme';
+import { createStyleHook } from '../../theme';
+import { RecorderButton } from './RecorderButton';
 import { RecorderCore } from './RecorderCore';
-import { useRecordedMs, useRecorderState } from './useRecording';
+import { RecorderStatus } from './RecorderStatus';
+import { useRecorderState } from './useRecording';
 
 type Props = { onStop: () => void; notesAction: IconAction };
 
@@ -25,8 +19,7 @@ export function RecorderPanel({ onStop, notesAction }: Props) {
     <ScrollView contentContainerStyle={styles.panel}>
       <View style={styles.status}>
         <RecorderCore isLive={state === 'recording'} />
-        <RecordedTime variant="timer" />
-        <StateLabel />
+        <RecorderStatus timeVariant="timer" />
         <Text
           variant="callout"
           color="muted"
@@ -37,14 +30,14 @@ export function RecorderPanel({ onStop, notesAction }: Props) {
         </Text>
       </View>
       <View style={styles.buttons}>
-        <RoundButton {...usePauseAction()} />
-        <RoundButton
+        <RecorderButton {...usePauseAction()} />
+        <RecorderButton
           isMain
           icon="stop"
           label={t('recorder.stop')}
           onPress={onStop}
         />
-        <RoundButton {...notesAction} />
+        <RecorderButton {...notesAction} />
       </View>
     </ScrollView>
   );
@@ -57,8 +50,7 @@ export function RecorderBar({ onStop, notesAction }: Props) {
   return (
     <View style={styles.bar}>
       <View style={styles.barStatus}>
-        <RecordedTime variant="heading" />
-        <StateLabel />
+        <RecorderStatus timeVariant="heading" />
       </View>
       <IconButton {...notesAction} />
       <IconButton {...usePauseAction()} />
@@ -86,60 +78,6 @@ function usePauseAction(): IconAction {
   };
 }
 
-function RecordedTime({ variant }: { variant: TextVariant }) {
-  return (
-    <Text
-      role="timer"
-      variant={variant}
-      color="heading"
-      isFixedSize
-      style={useStyles().time}
-    >
-      {formatDuration(useRecordedMs())}
-    </Text>
-  );
-}
-
-function StateLabel() {
-  const { t } = useTranslation('meetings');
-  const state = useRecorderState();
-  return (
-    <Text
-      aria-live="polite"
-      variant="section"
-      color={state === 'recording' ? 'danger' : 'warning'}
-      numberOfLines={1}
-    >
-      {t(`recorder.states.${state}`)}
-    </Text>
-  );
-}
-
-function RoundButton({
-  icon,
-  label,
-  onPress,
-  isMain,
-}: IconAction & { isMain?: boolean }) {
-  const styles = useStyles();
-  return (
-    <SpringPressable aria-label={label} onPress={onPress} style={styles.button}>
-      <View style={styles.discSlot}>
-        <View style={[styles.disc, isMain && styles.mainDisc]}>
-          <Icon
-            name={icon}
-            size={isMain ? 'xl' : 'md'}
-            color={isMain ? 'onPrimary' : 'text'}
-          />
-        </View>
-      </View>
-      <Text variant="metadata" color="muted" numberOfLines={1} isFixedSize>
-        {label}
-      </Text>
-    </SpringPressable>
-  );
-}
-
 const useStyles = createStyleHook(
   ({ colors, radii, sizes, spacing, typography }) => ({
     panel: { flexGrow: 1, gap: spacing.lg, paddingBottom: spacing.xxl },
@@ -149,7 +87,6 @@ const useStyles = createStyleHook(
       justifyContent: 'center',
       paddingHorizontal: spacing.gutter,
     },
-    time: { fontVariant: ['tabular-nums'] },
     help: {
       maxWidth: sizes.emptyStateWidth,
       minHeight: typography.callout.lineHeight * 2,
@@ -159,25 +96,6 @@ const useStyles = createStyleHook(
       flexDirection: 'row',
       justifyContent: 'center',
       gap: spacing.sm,
-    },
-    button: {
-      alignItems: 'center',
-      gap: spacing.sm,
-      width: sizes.recorderMainButton,
-    },
-    discSlot: { height: sizes.recorderMainButton, justifyContent: 'center' },
-    disc: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      width: sizes.recorderSideButton,
-      height: sizes.recorderSideButton,
-      borderRadius: radii.full,
-      backgroundColor: colors.surfaceMuted,
-    },
-    mainDisc: {
-      width: sizes.recorderMainButton,
-      height: sizes.recorderMainButton,
-      backgroundColor: colors.primary,
     },
     bar: {
       flexDirection: 'row',
