@@ -30,3 +30,11 @@ test('focus without notifications', async ({ page, account }) => {
   await openDestination(page, 'Focus');
   await captureScene(page, 'focus-denied');
 });
+
+test('focus with late alarms, offline', async ({ page, context, account }) => {
+  await signIn(page, account, { canScheduleExactAlarms: false });
+  await openDestination(page, 'Focus');
+  await context.setOffline(true);
+  await getButton(page, 'Start').click();
+  await captureScene(page, 'focus-offline');
+});

@@ -12,11 +12,15 @@ test('meetings: list and detail', async ({ page }) => {
   await captureScene(page, 'meetings-list');
   await row.click();
   if (isTablet()) {
-    await captureScene(page, 'meetings-preview');
     await getButton(page, 'Open transcript and notes').click();
   }
   await page.getByRole('tab', { name: 'Summary' }).click();
   await captureScene(page, 'meetings-summary');
+  await page
+    .getByRole('heading', { name: 'Mentioned' })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScene(page, 'meetings-summary-end');
   await page
     .getByRole('tab', { name: isTablet() ? 'Notes' : 'Transcript' })
     .click();
@@ -25,6 +29,9 @@ test('meetings: list and detail', async ({ page }) => {
   await captureScene(page, 'meetings-transcript');
   await getButton(page, 'More').click();
   await captureScene(page, 'meetings-menu');
+  await getButton(page, 'Rename').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('');
+  await captureScene(page, 'meetings-rename');
 });
 
 test('meetings: recorder', async ({ page, account, context }) => {
@@ -52,14 +59,7 @@ test('meetings: problems', async ({ page, account }) => {
     meetingMinutes: 105,
     digests: 0,
   });
-  await signIn(page, account, {
-    permissions: {
-      microphone: 'denied',
-      camera: 'granted',
-      calendar: 'granted',
-      notifications: 'granted',
-    },
-  });
+  await signIn(page, account, { permissions: { microphone: 'denied' } });
   await openDestination(page, 'Meetings');
   const chooser = page.waitForEvent('filechooser');
   await getButton(page, 'Import audio').click();
@@ -71,7 +71,7 @@ test('meetings: problems', async ({ page, account }) => {
     buffer: Buffer.from('This is not audio.'),
   });
   await expect(
-    page.getByRole('alert').getByText('No audio in this file'),
+    page.getByRole('alert').getByText('No audio in this file').last(),
   ).toBeVisible();
   await captureScene(page, 'meetings-failed');
   await getButton(page, 'Back').click();

@@ -42,5 +42,7 @@ test('every status pill, with a toast', async ({ page, context, account }) => {
   await openDestination(page, 'Tasks');
   await context.setOffline(true);
   await page.getByRole('checkbox', { name: /Water the plants/ }).click();
+  // Hovering waits for the toast's entrance to end.
+  await getButton(page, 'Undo').hover();
   await captureScene(page, 'status-pills');
 });

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import type { DeviceState } from '../../dev/standIns/controls';
 
 const TABS = ['Today', 'Tasks', 'Meetings', 'Atlas'] as const;
 
@@ -40,6 +41,10 @@ export async function openDestination(
 /** Delivers a `daymark://` URL to the running app, as a notification, shortcut or widget does. */
 export function openLink(page: Page, url: string): Promise<void> {
   return page.evaluate(link => window.daymarkDevice.sendLink(link), url);
+}
+
+export function setDeviceState(page: Page, state: Partial<DeviceState>) {
+  return page.evaluate(value => window.daymarkDevice.setState(value), state);
 }
 
 /** Drags a row sideways with the pointer, by `widthFraction` of its width; negative is to the left. */
