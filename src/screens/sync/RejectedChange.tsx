@@ -9,6 +9,7 @@ import { showRequestError } from '../settings/requestErrors';
 const EXPLAINED_REASONS = [
   'too_large',
   'not_found',
+  'deleted',
   'conflict',
   'unsupported_file',
   'limit_reached',
@@ -66,12 +67,14 @@ export function RejectedChange({
         </Text>
       )}
       <View style={styles.actions}>
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('common:retry')}
-          onPress={onRetry}
-        />
+        {reason !== 'deleted' && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('common:retry')}
+            onPress={onRetry}
+          />
+        )}
         {isShareable && text !== '' && (
           <Button
             isCompact

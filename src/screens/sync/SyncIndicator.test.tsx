@@ -5,7 +5,7 @@ import { PILL_DELAY_MS, SyncIndicator } from './SyncIndicator';
 
 afterEach(() => jest.useRealTimers());
 
-async function renderRejectedNote() {
+async function renderRejectedNote(code: 'too_large' | 'deleted' = 'too_large') {
   const rendered = await renderWithStore(<SyncDetails />);
   const { actions, sync } = rendered.workspace;
   act(() => {
@@ -13,7 +13,7 @@ async function renderRejectedNote() {
       baseHtml: '',
       contentHtml: '<p data-id="a">Keep me</p>',
     });
-    sync.outbox.reject(sync.outbox.getMutations()[0], 'too_large');
+    sync.outbox.reject(sync.outbox.getMutations()[0], code);
   });
   return rendered;
 }
@@ -84,4 +84,13 @@ test('a rejected note can be queued again', async () => {
   expect(workspace.sync.outbox.getMutations()).toMatchObject([
     { status: 'queued' },
   ]);
+});
+
+test('text typed into a deleted record can be shared, but not sent again', async () => {
+  await renderRejectedNote('deleted');
+
+  expect(screen.getByText(/deleted on another device/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Share text' })).toBeTruthy();
+  // The one that remains belongs to the offline banner.
+  expect(screen.getAllByRole('button', { name: 'Try again' })).toHaveLength(1);
 });
