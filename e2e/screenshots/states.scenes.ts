@@ -1,5 +1,15 @@
-import { expect, getButton, openDestination, signIn, test } from '../support';
+import type { MeetingTopic } from '../../src/api/schema.gen';
+import { buildMeeting } from '../../test/builders';
+import {
+  expect,
+  getButton,
+  openDestination,
+  openLink,
+  signIn,
+  test,
+} from '../support';
 import { captureScene, isTablet } from './scene';
+import { serveRecords } from './serveRecords';
 
 for (const destination of [
   'Tasks',
@@ -45,4 +55,14 @@ test('every status pill, with a toast', async ({ page, context, account }) => {
   // Hovering waits for the toast's entrance to end.
   await getButton(page, 'Undo').hover();
   await captureScene(page, 'status-pills');
+});
+
+test('a screen that fails to render', async ({ page, account }) => {
+  const summary = [{ title: 'Malformed' } as MeetingTopic];
+  const meeting = buildMeeting({ summary });
+  await serveRecords(page, { meetings: [meeting] });
+  await signIn(page, account);
+  await openLink(page, `daymark://meeting/${meeting.id}`);
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScene(page, 'screen-error');
 });

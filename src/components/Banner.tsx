@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useFirstLineOffset } from '../hooks/useFontScale';
 import {
   createStyleHook,
   spacing as spacingTokens,
@@ -36,6 +37,7 @@ export function Banner({
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, fill } = tones[tone];
+  const iconOffset = useFirstLineOffset('callout');
   const isError = tone === 'danger';
   return (
     <View
@@ -43,12 +45,14 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[fill] }, style]}
     >
-      <Icon
-        name={
-          icon ?? (isError ? 'alert-circle-outline' : 'information-outline')
-        }
-        color={foreground}
-      />
+      <View style={{ marginTop: iconOffset }}>
+        <Icon
+          name={
+            icon ?? (isError ? 'alert-circle-outline' : 'information-outline')
+          }
+          color={foreground}
+        />
+      </View>
       <View style={styles.body}>
         {title ? <Text variant="calloutStrong">{title}</Text> : null}
         <Text variant="callout" color={title ? 'secondary' : 'text'}>

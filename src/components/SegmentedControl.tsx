@@ -1,4 +1,5 @@
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { useFontScale } from '../hooks/useFontScale';
 import { createStyleHook, spacing as spacingTokens } from '../theme';
 import { Text } from './Text';
 
@@ -14,7 +15,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
-  const isTextEnlarged = useWindowDimensions().fontScale > 1;
+  const isTextEnlarged = useFontScale() > 1;
   return (
     <View role="tablist" style={styles.track}>
       {options.map(option => {

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import type { Meeting } from '../../api';
 import { DetailCard, EmptyState, Icon, Text } from '../../components';
 import type { MeetingState } from '../../domain/meetingState';
+import { useFirstLineOffset } from '../../hooks/useFontScale';
 import { useIndexedRecords } from '../../store';
 import { createStyleHook } from '../../theme';
 import { EntityChips } from '../atlas/EntityChips';
@@ -39,6 +40,7 @@ export function SummaryPane({
 }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('meetings');
+  const iconOffset = useFirstLineOffset('row');
   const tasks = useMeetingTasks(meeting.id);
   const mentions = useIndexedRecords('mentions', 'sourceId', meeting.id);
   const entityIds = useMemo(
@@ -69,7 +71,9 @@ export function SummaryPane({
           {agreements.map((agreement, index) => (
             <View key={index} style={styles.agreement}>
               <EvidenceRow evidence={agreement} onOpen={onOpenEvidence}>
-                <Icon name="check-decagram-outline" color="success" />
+                <View style={[styles.icon, { marginTop: iconOffset }]}>
+                  <Icon name="check-decagram-outline" color="success" />
+                </View>
                 <Text style={styles.statement}>{agreement.text}</Text>
               </EvidenceRow>
             </View>
@@ -115,6 +119,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
     paddingBottom: spacing.xxl,
   },
   agreement: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },
+  icon: { alignSelf: 'flex-start' },
   statement: { flex: 1 },
   fullWidth: { marginHorizontal: -spacing.gutter },
 }));

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Icon, SpringPressable, Text } from '../../components';
 import { LIMIT_KINDS, PLAN_LIMITS } from '../../domain/planLimits';
+import { useFirstLineOffset } from '../../hooks/useFontScale';
 import type { PlanOffer } from '../../platform';
 import { createStyleHook } from '../../theme';
 
@@ -20,6 +21,7 @@ export function PlanCard({
 }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('account');
+  const iconOffset = useFirstLineOffset('bodyStrong');
   return (
     <SpringPressable
       role="radio"
@@ -27,10 +29,12 @@ export function PlanCard({
       onPress={onSelect}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Icon
-        name={isSelected ? 'check-circle' : 'circle-outline'}
-        color={isSelected ? 'primary' : 'controlBorder'}
-      />
+      <View style={{ marginTop: iconOffset }}>
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          color={isSelected ? 'primary' : 'controlBorder'}
+        />
+      </View>
       <View style={styles.body}>
         <View style={styles.heading}>
           <Text variant="bodyStrong" color="heading">

@@ -80,7 +80,9 @@ export function DevicesScreen() {
     <Screen title={t('devices.title')}>
       <ScrollContent>
         {sessions.status === 'loading' && (
-          <Skeleton rowCount={2} leading="ring" />
+          <SettingsGroup>
+            <Skeleton rowCount={2} leading="ring" />
+          </SettingsGroup>
         )}
         {sessions.status === 'failed' && (
           <ErrorState

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ScrollContent, Text } from '../../components';
+import { BrandMark, ScrollContent, Text } from '../../components';
 import { useAppStore } from '../../store';
 import { createStyleHook, useTheme } from '../../theme';
 import { CodeStep } from './CodeStep';
@@ -50,6 +50,9 @@ export function SignInScreen({
     if (linkToken || request.pendingCredential === 'link') {
       return (
         <>
+          <View style={styles.mark}>
+            <BrandMark size="lg" />
+          </View>
           <ActivityIndicator aria-hidden color={colors.muted} />
           <Text role="status" variant="callout" color="muted" align="center">
             {t('signingIn')}
@@ -83,6 +86,7 @@ export function SignInScreen({
 }
 
 const useStyles = createStyleHook(({ sizes, spacing }) => ({
+  mark: { alignItems: 'center' },
   content: {
     justifyContent: 'center',
     gap: spacing.xxl,
