@@ -56,7 +56,7 @@ func (p *Parser) Parse(blocks []Block) *Document {
 }
 
 func (p *Parser) splitSentences(source string) []*Sentence {
-	tokens := p.restoreApostrophes(Tokenize(source))
+	tokens := restorePunctuation(p.restoreApostrophes(Tokenize(source)))
 	var sentences []*Sentence
 	start, startsLine := 0, true
 	for end := 1; end <= len(tokens); end++ {
@@ -80,7 +80,7 @@ func (p *Parser) isBoundary(source string, tokens []Token, next Token) bool {
 		last = tokens[len(tokens)-2]
 	}
 	if !last.IsWord() {
-		return strings.ContainsAny(last.Text, ".!?。！？") && (next.IsCapitalized() || !strings.HasPrefix(last.Text, ".."))
+		return (strings.ContainsAny(last.Text, ".!?。！？") || last.Word == ".") && (next.IsCapitalized() || !strings.HasPrefix(last.Text, ".."))
 	}
 	if !strings.HasSuffix(last.Text, ".") || titles.Has(last.Word) || !next.IsCapitalized() || p.endsWithMiddleInitial(tokens, next) {
 		return false

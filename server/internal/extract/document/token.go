@@ -13,17 +13,19 @@ import (
 var spellingFile string
 
 var (
-	spelling            = lexicon.ParseLists(spellingFile)
-	titles              = spelling.Set("titles")
-	abbreviations       = spelling.Set("abbreviations")
-	clitics             = spelling.Map("clitics")
-	negatedStems        = spelling.Map("negated stems")
-	pronounHosts        = spelling.Set("pronoun hosts")
-	auxiliaryFollowers  = spelling.Set("auxiliary followers")
-	domainEndings       = spelling.Set("domain endings")
-	shorthand           = spelling.Map("shorthand")
-	shorthandBeforeVerb = spelling.Map("shorthand before verb")
-	foreignWords        = spelling.Set("foreign words")
+	spelling               = lexicon.ParseLists(spellingFile)
+	titles                 = spelling.Set("titles")
+	abbreviations          = spelling.Set("abbreviations")
+	clitics                = spelling.Map("clitics")
+	negatedStems           = spelling.Map("negated stems")
+	pronounHosts           = spelling.Set("pronoun hosts")
+	auxiliaryFollowers     = spelling.Set("auxiliary followers")
+	domainEndings          = spelling.Set("domain endings")
+	punctuationSubstitutes = spelling.Map("punctuation substitutes")
+	nounPrefixes           = spelling.Set("noun prefixes")
+	shorthand              = spelling.Map("shorthand")
+	shorthandBeforeVerb    = spelling.Map("shorthand before verb")
+	foreignWords           = spelling.Set("foreign words")
 )
 
 // Token is a word or a punctuation mark.

@@ -1,6 +1,10 @@
 package duedate
 
-import "strings"
+import (
+	"strings"
+
+	"daymark/server/internal/extract/document"
+)
 
 // isClockTime reports whether word is a time such as "9am", "8.30pm" or "14:00".
 func isClockTime(word string) bool {
@@ -65,4 +69,14 @@ func (p parser) skipTimeBackward(index int) int {
 		return start - 1
 	}
 	return index
+}
+
+// findTimeLimit reads a deadline that gives only a time of day, such as "by noon", as today.
+func (p parser) findTimeLimit() []Expression {
+	for index, word := range p.Words {
+		if next := p.WordAt(index + 1); (word == "by" || word == "before") && (isClockTime(next) || next == "noon" || next == "midday" || next == "midnight") {
+			return []Expression{{Span: document.Span{Start: index, End: p.skipTimeForward(index + 2)}, Date: p.today, Role: RoleDeadline}}
+		}
+	}
+	return nil
 }

@@ -110,6 +110,9 @@ func Find(sentence *document.Sentence, today time.Time) []Expression {
 		expressions = append(expressions, expression)
 		previousEnd, index = expression.End, expression.End-1
 	}
+	if len(expressions) == 0 {
+		return p.findTimeLimit()
+	}
 	return expressions
 }
 

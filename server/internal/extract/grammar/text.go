@@ -126,8 +126,8 @@ func (t Text) String() string {
 		if index > 0 && piece.HasSpaceBefore {
 			builder.WriteByte(' ')
 		}
-		if piece.Word == "i" {
-			piece.Text = "I"
+		if piece.Word == "i" || piece.Word == "," {
+			piece.Text = strings.ToUpper(piece.Word)
 		}
 		builder.WriteString(piece.Text)
 	}

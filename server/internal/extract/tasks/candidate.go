@@ -83,8 +83,7 @@ func (p *passage) matchVerb(position int) *candidate {
 	if own := verbFrames.MatchAt(p.skeleton, position); own.Exists() && own.Class != frameCopula && (p.isVerbAt(own.End) || token.Word == "need") {
 		return nil
 	}
-	isPerfect := token.Word == "have" && grammar.IsPastForm(p.TokenAt(adverbs.SkipForward(p.Words, p.tokenIndexes[position]+1)))
-	if isPerfect || (token.Word == "let" && p.TokenAt(p.tokenIndexes[position]+1).Text != "us" && p.WordAt(p.tokenIndexes[position]+1) == "us") {
+	if p.isAuxiliaryAt(p.tokenIndexes[position]) {
 		return nil
 	}
 	isLabel := p.WordAt(p.tokenIndexes[position]+1) == ":" && (!lexicon.IsActionVerb(token.Word) || token.Word == "do")
@@ -103,6 +102,20 @@ func (p *passage) matchVerb(position int) *candidate {
 		return nil
 	}
 	return p.newCandidate(formVerb, position, frame)
+}
+
+// isAuxiliaryAt reports whether the token at index is the first word of "have called", "don't" or "let's".
+func (p *passage) isAuxiliaryAt(index int) bool {
+	next := p.TokenAt(index + 1)
+	switch p.Words[index] {
+	case "have":
+		return !strings.EqualFold(p.Tokens[index].Text, "have") || grammar.IsPastForm(p.TokenAt(adverbs.SkipForward(p.Words, index+1)))
+	case "do":
+		return next.Word == "not" || grammar.SubjectPronouns.Has(next.Word) && next.Word != "it"
+	case "let":
+		return next.Word == "us" && next.Text != "us"
+	}
+	return false
 }
 
 func (p *passage) isVerbAt(position int) bool {

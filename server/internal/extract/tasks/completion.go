@@ -17,7 +17,9 @@ func (c *candidate) isWithdrawn(end int) bool {
 	}); later >= 0 {
 		limit = c.candidates[later].head
 	}
-	if c.hasWithdrawal(document.Span{Start: end, End: limit}) || checkMarks.Has(c.Words[0]) || c.isRepeatedInPast(end) ||
+	// Without punctuation, only a nearby remark can be told to be about c.
+	const maxRemarkDistance = 14
+	if c.hasWithdrawal(document.Span{Start: end, End: min(limit, end+maxRemarkDistance)}) || checkMarks.Has(c.Words[0]) || c.isRepeatedInPast(end) ||
 		slices.Contains(c.Words[grammar.FindClauseStart(c.Sentence, c.head):c.head], "already") {
 		return true
 	}
@@ -41,7 +43,7 @@ func (p *passage) hasWithdrawal(span document.Span) bool {
 		if cue.Class == "withdrawal words" {
 			return leadLength <= 1 && !next.IsWord() && (!hasOwnSubject || p.Words[cue.Start] == "did")
 		}
-		hasOwnObject := next.Word == "to" && p.TokenAt(cue.End+1).IsWord() || next.Word == "for" || grammar.Determiners.Has(next.Word) && next.Word != "that" || next.HasTag("NN") && p.findDateAt(cue.End) == nil
+		hasOwnObject := next.Word == "to" && p.TokenAt(cue.End+1).IsWord() || next.Word == "for" || next.Word == "with" && !grammar.ObjectPronouns.Has(p.WordAt(cue.End+1)) || grammar.Determiners.Has(next.Word) && next.Word != "that" || next.HasTag("NN") && p.findDateAt(cue.End) == nil
 		// "Bingo was cancelled", as a sentence of its own, is about bingo.
 		isOtherNews := span.Start == 0 && hasOwnSubject && p.Words[cue.End-1] == "cancelled"
 		return cue.Class == "check marks" || !hasOwnObject && !isOtherNews

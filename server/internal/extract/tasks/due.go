@@ -153,6 +153,10 @@ func (c *candidate) findNeighborDate(area scope) *duedate.Expression {
 		if neighbor.Index < c.Index {
 			isEligible = c.getBackwardFilter(neighbor, area)
 		}
+		isUnrelated := neighbor.Index < c.Index && !c.refersBack(area) && len(neighbor.skeleton) > maxLabelLength && !deadlineWords.Find(neighbor.Words).Exists()
+		if c.Block.Kind != document.BlockTableRow && (isUnrelated || farewells.Find(neighbor.Words).Exists()) {
+			continue
+		}
 		if neighbor.Block.Kind == document.BlockTableRow || (neighbor.IsSpeech() && neighbor.Index > c.Index && neighbor.classifyReply() != "" && neighbor.classifyReply() != "refuse") {
 			isEligible = acceptAnyDate
 		}

@@ -107,10 +107,10 @@ func (c *candidate) startsClause(index int, takesClause bool) bool {
 	if word == "the" || word == "my" || word == "these" || word == "this" {
 		const maxSubjectLength = 4
 		subject := document.Span{Start: index, End: min(c.findSeparator(index), index+maxSubjectLength)}
-		return index > c.head+2 && c.Tokens[index-1].HasTag("NN") && c.hasFiniteVerb(subject)
+		return index > c.head+2 && c.Tokens[index-1].HasTag("NN") && !grammar.Particles.Has(previous) && c.hasFiniteVerb(subject)
 	}
 	if name := c.NameAt(index); name != nil {
-		return index > c.head+1 && !grammar.Prepositions.Has(previous) && grammar.IsFiniteVerb(c.Sentence, name.End)
+		return index > c.head+1 && !grammar.Prepositions.Has(previous) && !grammar.Determiners.Has(previous) && grammar.IsFiniteVerb(c.Sentence, name.End)
 	}
 	return grammar.SubjectPronouns.Has(word) || (grammar.Auxiliaries.Has(word) && c.NameAt(index) == nil && index > c.head+1 && !grammar.Prepositions.Has(previous) && !grammar.Determiners.Has(previous))
 }

@@ -165,11 +165,10 @@ func (c *candidate) addShapeFeatures(set *featureSet) {
 
 func (c *candidate) addClauseFeatures(set *featureSet) {
 	end := c.findClauseEnd()
-	before, clause, after := c.Words[:c.head], c.Words[c.head:end], c.Words[end:]
+	clause, after := c.Words[c.head:end], c.Words[end:]
 	set.addIf(c.isQuestion(), "question", c.frame)
 	set.addIf(conditions.Find(after).Exists() && len(c.urgencyCues) == 0, "condition after")
 	set.addIf(slices.Contains(after, "but"), "but after")
-	set.addIf(slices.ContainsFunc(before, grammar.IsQuotationMark), "quoted")
 	set.addIf(len(c.urgencyCues) > 0, "urgency")
 	set.add("length", strconv.Itoa(min(len(clause), 4)+min(len(clause)/9, 1)))
 	set.addIf(slices.ContainsFunc(c.Names, func(name document.Name) bool { return name.Start > c.head && name.Start < end }), "name")

@@ -133,6 +133,10 @@ func (c *candidate) findScope() scope {
 	}
 	if position > 0 {
 		start = tasks[position-1].findTitleEnd(max(tasks[position-1].head+1, c.getLeadStart()))
+		// A parenthesis after a task belongs to that task.
+		if closing := slices.Index(c.Words[start:c.head], ")"); closing > 0 && c.Words[start] == "(" {
+			start += closing + 1
+		}
 	}
 	end := c.findTitleEnd(limit)
 	if c.form == formFragment && c.Block.Kind == document.BlockCheckbox {

@@ -84,7 +84,7 @@ func (p *passage) reportsQuestion(position int) bool {
 func (p *passage) resolveCopula(frame lexicon.Match) lexicon.Match {
 	const maxSubjectLength = 4
 	subject, last := p.skeleton[max(0, frame.Start-maxSubjectLength):frame.Start], p.skeleton[frame.End-1]
-	isOwnTask := (len(subject) == 0 && len(p.urgencyCues) > 0 || taskNouns.MatchBefore(p.skeleton, frame.Start).Exists()) &&
+	isOwnTask := (len(subject) == 0 && len(p.urgencyCues) > 0 || p.findUrgencyAt(p.tokenIndexes[frame.Start]-1).Exists() || taskNouns.MatchBefore(p.skeleton, frame.Start).Exists()) &&
 		!slices.ContainsFunc(subject, otherPossessives.Has)
 	if grammar.SubjectPronouns.Has(last) {
 		isOwnTask = p.findUrgencyAt(p.tokenIndexes[frame.Start] + 1).Exists()
@@ -110,7 +110,7 @@ func (p *passage) classifyClauseStart(position int) string {
 	previous := p.Tokens[p.tokenIndexes[position-1]]
 	isAfterAdverbial := p.tokenIndexes[position]-p.tokenIndexes[position-1] > 1 && p.skeleton[position-1] != namePlaceholder
 	switch {
-	case previous.Word == ",":
+	case previous.Word == "," || slices.Contains(p.Words[p.tokenIndexes[position-1]:p.tokenIndexes[position]], "so"):
 		return frameComma
 	case grammar.IsSeparator(previous) || (position == 1 && !previous.IsWord()) || frontedPhrases.MatchAt(p.skeleton, 0).End == position:
 		return frameStart

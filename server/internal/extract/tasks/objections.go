@@ -38,7 +38,7 @@ func (c *candidate) listObjections() []string {
 		{"continuation", c.continuesRejectedVerb()},
 		{"state verb", c.form == formVerb && verbClasses.GetClass(c.getVerb()) == "state" && !c.hasDueDate()},
 		{"habit", !c.IsSpeech() && (habits.Find(lead).Exists() || habits.MatchBefore(c.Words, end).Exists() || slices.Contains(own, "every")) && !c.hasDueDate()},
-		{"procedure", c.IsSpeech() && (meetingProcedure.MatchAt(c.Words, c.head).Exists() || meetingObjects.Find(c.Words[c.head:]).Exists()) && !c.hasDueDate()},
+		{"procedure", c.IsSpeech() && (meetingProcedure.MatchAt(c.Words, c.head).Exists() || meetingObjects.Find(c.Words[c.head:]).Exists()) && (!c.hasDueDate() || c.subject.class == "we" && slices.Contains(c.Words, "today"))},
 		{"outsider", c.IsSpeech() && c.subject.class == subjectOther && c.subject.person == nil && c.getConstruction() == constructionFramed && c.frame != frameRequest && !c.isDelivery()},
 		{"musing", c.isMusing(own)},
 		{"decision", c.isDecision()},
@@ -46,7 +46,10 @@ func (c *candidate) listObjections() []string {
 		{"section", !isExplicit && excludedSections.Has(c.getSection(c.head))},
 		{"owner", c.hasOtherOwner(own)},
 		{"past", !isExplicit && c.isPastTense()},
-		{"vague", vagueObjects.MatchAt(c.Words, c.head+1).Exists() || (c.form == formNoun && vagueObjects.MatchAt(c.Words, c.head+2).Exists())},
+		{"vague", c.isVagueAt(c.head+1) || (c.form == formNoun && c.isVagueAt(c.head+2))},
+		{"quotation", c.isQuoted() && c.frame != frameAsk && !slices.Contains(c.Words, "please")},
+		{"aside", c.isInParentheses() && !isExplicit},
+		{"modal", c.framePosition > 0 && modals.Has(c.skeleton[c.framePosition-1]) && c.getConstruction() == constructionFramed && c.frame != frameRequest && c.frame != frameNegated},
 	}
 	var objections []string
 	for _, check := range checks {
@@ -55,6 +58,30 @@ func (c *candidate) listObjections() []string {
 		}
 	}
 	return objections
+}
+
+// isVagueAt reports whether a whole object such as "a break" starts at index.
+func (c *candidate) isVagueAt(index int) bool {
+	object := vagueObjects.MatchAt(c.Words, index)
+	return object.Exists() && (!c.TokenAt(object.End).HasTag("NN") || c.findDateAt(object.End) != nil)
+}
+
+// isQuoted reports whether a quotation opens before the head, in its sentence, and is still open.
+func (c *candidate) isQuoted() bool {
+	isOpen := false
+	for _, word := range c.Words[:c.head] {
+		isOpen = isOpen != grammar.IsQuotationMark(word)
+	}
+	return isOpen
+}
+
+func (c *candidate) isInParentheses() bool {
+	for _, word := range slices.Backward(c.Words[:c.head]) {
+		if word == "(" || word == ")" {
+			return word == "("
+		}
+	}
+	return false
 }
 
 // followsCondition reports whether "if" or an inverted "had" or "were" opens an earlier clause of the sentence.

@@ -69,7 +69,7 @@ func (c *candidate) computeReading() string {
 	isMostlyVerb := c.Tokens[c.head].Entry.VerbUsage == lexicon.VerbMostly
 	isPhrasal := phrasalVerbs.MatchAt(c.Words, c.head).Exists()
 	switch {
-	case next == "object" || (next == "name" && isAction && !c.hasOwnPredicate()):
+	case next == "object" && (isAction || isMostlyVerb) || (next == "object" || next == "name" && isAction) && !c.hasOwnPredicate():
 		return readingVerb
 	case c.head == 0 && c.WordAt(2) == ":" && !isMostlyVerb && c.Tokens[1].HasTag("NN"):
 		return readingNoun

@@ -124,7 +124,7 @@ func addPossessive(owner grammar.Text) grammar.Text {
 // The due date stays within reach, because "do it" is a deadline phrase.
 func (c *candidate) resolveProVerb() {
 	object := c.WordAt(c.head + 1)
-	isProVerb := (c.Words[c.head] == "do" || c.Words[c.head] == "get" && c.WordAt(c.head+2) == "done") &&
+	isProVerb := (c.Words[c.head] == "do" || c.Words[c.head] == "have" || c.Words[c.head] == "get" && c.WordAt(c.head+2) == "done") &&
 		(object == "it" || object == "that" || object == "so" || object == "this")
 	if c.acceptsRequest() {
 		c.isTask = false

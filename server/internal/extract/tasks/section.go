@@ -86,13 +86,13 @@ func (p *passage) classifySection(span document.Span) string {
 	words := p.Words[span.Start:span.End]
 	cue := sectionCues.Find(words)
 	isOwned := slices.ContainsFunc(p.Names, func(name document.Name) bool {
-		isOwner := p.WordAt(name.End) == "'s" || (p.WordAt(name.Start-1) == "for" && cue.Start < name.Start)
+		isOwner := p.WordAt(name.End) == "'s" || ((p.WordAt(name.Start-1) == "for" || p.WordAt(name.Start-1) == "by" || p.WordAt(name.Start-1) == "on") && cue.Start < name.Start)
 		return span.Contains(name.Start) && name.Entity.Kind == document.KindPerson && isOwner
 	})
 	switch {
 	case cue.Class == sectionTodo && isOwned:
 		return string(document.KindPerson)
-	case (cue.Class == sectionTodo || p.WordAt(span.Start) == "not") && slices.Contains(words, "not") && !slices.Contains(words, "forget") && !slices.Contains(words, "urgent"):
+	case (cue.Class == sectionTodo || span.Length() <= maxLabelLength/2) && slices.Contains(words, "not") && !undoneWords.Find(words).Exists():
 		return "ideas"
 	case cue.Exists() && cue.Class != "done" && sectionCues.MatchBefore(words, len(words)).Class == sectionShopping:
 		return sectionShopping

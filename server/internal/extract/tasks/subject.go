@@ -93,7 +93,7 @@ func (p *passage) classifySubject(position int) subject {
 		if name.Entity.Kind == document.KindPerson {
 			found.person = name.Entity
 		}
-	case token.Word == "i" || token.Word == "me":
+	case selfSubjects.Has(token.Word):
 		found.class = "i"
 	case token.Word == "we" || token.Word == "you":
 		found.class = token.Word

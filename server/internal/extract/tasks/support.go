@@ -79,8 +79,10 @@ func (c *candidate) getImperativeSupport() string {
 	switch {
 	case reading == readingNoun:
 		return supportNone
+	case c.Tokens[c.head].Entry.VerbUsage == lexicon.VerbNever && !c.hasDueDate():
+		return supportNone
 	case c.frame == frameBare:
-		if reading == readingVerb && c.hasDueDate() && grammar.ObjectPronouns.Has(c.WordAt(c.head+1)) && !c.Tokens[c.head-1].HasTag("VB") {
+		if reading == readingVerb && c.hasDueDate() && c.describeNext() == "object" && !c.Tokens[c.head-1].HasTag("VB") {
 			return supportStrong
 		}
 		if reading == readingVerb && earlier == nil {

@@ -51,7 +51,11 @@ func (c *candidate) buildTitle(end int) grammar.Text {
 	if len(text) == 0 {
 		return nil
 	}
-	return polishTitle(c.addRequester(c.moveRecipient(c.resolvePronouns(text), text)))
+	text = polishTitle(c.addRequester(c.moveRecipient(c.resolvePronouns(text), text)))
+	if c.IsSpeech() {
+		return removeSpeakers(text)
+	}
+	return text
 }
 
 // trimTitle drops the fillers and the dangling words at the end of text.
@@ -152,4 +156,17 @@ func polishTitle(text grammar.Text) grammar.Text {
 		polished = append(polished, piece)
 	}
 	return polished
+}
+
+// removeSpeakers rewords "send my notes to you", whose pronouns mean nothing outside the conversation.
+func removeSpeakers(text grammar.Text) grammar.Text {
+	if last := len(text) - 1; last > 2 && text[last].Word == "you" && (text[last-1].Word == "to" || text[last-1].Word == "for") {
+		text = text[:last-1]
+	}
+	for index, piece := range text {
+		if next := text[index+1:]; (piece.Word == "my" || piece.Word == "your") && len(next) > 0 && !next[0].Entry.IsPersonNoun() && next[0].Word != "own" {
+			text[index] = grammar.NewWord("the")
+		}
+	}
+	return text
 }
