@@ -26,7 +26,7 @@ var (
 	Subordinators   = lists.Set("subordinators")
 	Fillers         = lists.Set("fillers")
 	Openers         = lists.Set("openers")
-	abstractNouns   = lists.Set("abstract nouns")
+	abstractNouns   = lists.Set("abstract nouns", "time nouns")
 )
 
 // IsSeparator reports whether token is punctuation or a pictograph that separates clauses.

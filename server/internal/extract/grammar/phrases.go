@@ -14,6 +14,9 @@ func isNoun(sentence *document.Sentence, index int) bool {
 	if !token.IsWord() || (token.Entry.IsAdjective() && token.Entry.NounCategory == 0 && token.Tag == "NN") || IsFunctionWord(token.Word) || Fillers.Has(token.Word) || Openers.Has(token.Word) {
 		return false
 	}
+	if token.BaseVerb != "" && token.Entry.NounCategory == 0 && token.Tag == "NNS" && token.BaseUsage == lexicon.VerbMostly && previous.HasTag("NN") {
+		return false
+	}
 	followsDeterminer := previous.Word == "the" || previous.Word == "a" || previous.Word == "my" || previous.Word == "our"
 	isOnlyNoun := token.Entry.NounCategory > 0 && token.Entry.VerbUsage == lexicon.VerbNever && token.BaseVerb == "" && !token.Entry.IsAdjective() && token.Entry.Rarity > 1
 	endsCompound := (token.Tag == "VB" || token.Tag == "VBZ" && !sentence.TokenAt(index+1).IsWord()) && token.Entry.NounCategory > 0 && previous.HasTag("NN") && sentence.NameAt(index-1) == nil && !Determiners.Has(sentence.WordAt(index+1))
@@ -32,7 +35,7 @@ func FindNounPhrases(sentence *document.Sentence, span document.Span) []document
 	for start := span.Start; start < span.End; start++ {
 		end, nounEnd := start, start
 		for ; end < span.End && (isNoun(sentence, end) || isModifier(sentence, end)); end++ {
-			if isNoun(sentence, end) && !(nounEnd > start && IsAbstractNoun(sentence.Words[end])) {
+			if isNoun(sentence, end) && !(nounEnd > start && abstractNouns.GetClass(sentence.Words[end]) == "time nouns") {
 				nounEnd = end + 1
 			}
 		}

@@ -36,7 +36,9 @@ type candidate struct {
 	reading string
 	// clauseEnd caches findClauseEnd.
 	clauseEnd int
-	isTask    bool
+	// antecedents holds the options of the last findAntecedent, for training.
+	antecedents []antecedent
+	isTask      bool
 }
 
 // findCandidates fills p.candidates, in token order.
@@ -109,9 +111,10 @@ func (p *passage) isAuxiliaryAt(index int) bool {
 	next := p.TokenAt(index + 1)
 	switch p.Words[index] {
 	case "have":
-		return !strings.EqualFold(p.Tokens[index].Text, "have") || grammar.IsPastForm(p.TokenAt(adverbs.SkipForward(p.Words, index+1)))
+		participle := p.TokenAt(adverbs.SkipForward(p.Words, index+1))
+		return !strings.EqualFold(p.Tokens[index].Text, "have") || grammar.IsPastForm(participle) || participle.Tag == "VBN" || participle.Word == "had"
 	case "do":
-		return next.Word == "not" || grammar.SubjectPronouns.Has(next.Word) && next.Word != "it"
+		return next.Word == "not" || next.Word == "is" || grammar.SubjectPronouns.Has(next.Word) && next.Word != "it"
 	case "let":
 		return next.Word == "us" && next.Text != "us"
 	}

@@ -61,10 +61,7 @@ func (c *candidate) addDialogueFeatures(set *featureSet) {
 	reply := c.getReplyClass()
 	set.add("reply", reply)
 	set.add("reply frame", reply, c.frame, c.subject.class)
-	set.addIf(slices.ContainsFunc(c.listReplies(), func(p *passage) bool { return p.classifyReply() == replyVolunteer }), "volunteer follows", c.subject.class)
 	set.addIf(c.findAddressee() != nil, "addressee")
-	set.addIf(slices.Contains(c.Words[c.head:], "now"), "now")
-	set.addIf(c.isVolunteering(), "volunteering")
 }
 
 // isVolunteering reports whether c is part of a phrase such as "I'll do that".

@@ -9,12 +9,6 @@ import (
 	"daymark/server/internal/extract/grammar"
 )
 
-// scope divides a sentence among its tasks.
-type scope struct {
-	// title is the action itself; before and after are the words up to the neighbouring tasks.
-	before, title, after document.Span
-}
-
 // datesObject reports whether date says when an event is, rather than when to book it or to tell of it.
 func (p *passage) datesObject(date duedate.Expression) bool {
 	clause := document.Span{Start: grammar.FindClauseStart(p.Sentence, date.Start), End: p.findSeparator(date.End)}

@@ -57,6 +57,9 @@ func (c *candidate) endsAfterDate(date duedate.Expression) bool {
 	if date.Start == c.head+1 && (grammar.Determiners.Has(next) || c.NameAt(date.End) != nil) {
 		return false
 	}
+	if clauseVerbs.Has(c.getVerb()) && (next == "whether" || next == "if" && c.getVerb() == "ask") {
+		return false
+	}
 	isPurpose := next == "to" && c.TokenAt(date.End+1).Tag == "VB"
 	return isPurpose || !grammar.Prepositions.Has(next)
 }
@@ -92,6 +95,9 @@ func (c *candidate) isTitleBoundary(index int, takesClause bool) bool {
 // isObjectPosition reports whether only a recipient or a particle lies between the head and index.
 func (c *candidate) isObjectPosition(index int) bool {
 	const maxRecipientLength = 3
+	if name := c.NameAt(c.head + 1); name != nil && (index == name.End || c.findDateAt(name.End) != nil && c.findDateAt(name.End).End == index) {
+		return true
+	}
 	return index-c.head-1 <= 1 || (index-c.head-1 <= maxRecipientLength && (c.getVerb() == "ask" || c.NameAt(index-1) != nil || c.Words[index-1] == "know"))
 }
 

@@ -141,23 +141,18 @@ func (c *candidate) addHeadFeatures(set *featureSet) {
 		c.addShapeFeatures(set)
 	}
 	set.addIf(token.BaseVerb != "" && c.form == formVerb, "inflected")
-	set.addIf(token.IsCapitalized() && c.head > 0, "capitalized")
 }
 
 // addShapeFeatures describes the words after a head that no frame marks as a verb.
 func (c *candidate) addShapeFeatures(set *featureSet) {
 	const maxShapeLength = 4
-	token, end, reading := c.Tokens[c.head], c.findClauseEnd(), c.describeReading()
+	end, reading := c.findClauseEnd(), c.describeReading()
 	shape := ""
 	for index := c.head + 1; index < min(end, c.head+1+maxShapeLength); index++ {
 		shape += c.Tokens[index].Tag + " "
 		set.Add("shape", shape)
 	}
 	set.Add("last tag", c.Tokens[end-1].Tag, reading)
-	set.Add("head category", strconv.Itoa(int(token.Entry.NounCategory)), strconv.FormatBool(token.Entry.IsAdjective()))
-	set.Add("next category", strconv.Itoa(int(c.TokenAt(c.head+1).Entry.NounCategory)), reading)
-	set.Add("ending", c.WordAt(end), c.TokenAt(end+1).Tag)
-	set.Add("verb imperative", token.Word)
 	for index := c.head + 1; index < min(len(c.Words), end+maxShapeLength); index++ {
 		set.AddIf(c.NameAt(index) == nil, "word", c.Words[index], strconv.FormatBool(index < end))
 	}
@@ -165,10 +160,8 @@ func (c *candidate) addShapeFeatures(set *featureSet) {
 
 func (c *candidate) addClauseFeatures(set *featureSet) {
 	end := c.findClauseEnd()
-	clause, after := c.Words[c.head:end], c.Words[end:]
+	clause := c.Words[c.head:end]
 	set.addIf(c.isQuestion(), "question", c.frame)
-	set.addIf(conditions.Find(after).Exists() && len(c.urgencyCues) == 0, "condition after")
-	set.addIf(slices.Contains(after, "but"), "but after")
 	set.addIf(len(c.urgencyCues) > 0, "urgency")
 	set.add("length", strconv.Itoa(min(len(clause), 4)+min(len(clause)/9, 1)))
 	set.addIf(slices.ContainsFunc(c.Names, func(name document.Name) bool { return name.Start > c.head && name.Start < end }), "name")
@@ -177,7 +170,6 @@ func (c *candidate) addClauseFeatures(set *featureSet) {
 		set.add("date", string(date.Role), strconv.FormatBool(isClose))
 	}
 	if c.form == formNoun || c.form == formFragment {
-		set.AddIf(slices.Contains(c.Words, "my") || slices.Contains(c.Words, "me") || slices.Contains(c.Words, "i"), "first person", c.frame)
 		set.AddIf(len(c.dates) > 0, "dated", c.frame, c.subject.class)
 		set.AddIf(slices.ContainsFunc(c.Words, isDeliverable), "deliverable", c.frame)
 		set.AddIf(c.hasLaterVerb(), "verb later", c.frame)

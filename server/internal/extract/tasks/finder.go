@@ -39,12 +39,12 @@ type Task struct {
 	stems     []string
 }
 
-// Find returns the tasks of parsed, whose names must be annotated. model is the candidate classifier.
+// Find returns the tasks of parsed, whose names must be annotated. model scores candidates and antecedents.
 func Find(parsed *document.Document, today time.Time, model *linear.Model) []Task {
-	passages, talkFactor := buildPassages(parsed, today), parsed.GetTalkFactor()
+	passages, talkFactor := buildPassages(parsed, today, model), parsed.GetTalkFactor()
 	for _, current := range passages {
 		for _, c := range current.candidates {
-			c.isTask = c.decide(model, talkFactor)
+			c.isTask = c.decide(talkFactor)
 		}
 	}
 	for _, current := range passages {
@@ -64,7 +64,7 @@ func Find(parsed *document.Document, today time.Time, model *linear.Model) []Tas
 	return tasks
 }
 
-func (c *candidate) decide(model *linear.Model, talkFactor float64) bool {
+func (c *candidate) decide(talkFactor float64) bool {
 	if c.isRedundant() {
 		return false
 	}
@@ -72,7 +72,7 @@ func (c *candidate) decide(model *linear.Model, talkFactor float64) bool {
 	if slices.ContainsFunc(objections, vetoes.Has) {
 		return false
 	}
-	probability := model.Predict(c.buildFeatures(support, objections))
+	probability := c.model.Predict(c.buildFeatures(support, objections))
 	if c.IsSpeech() && !c.isFirmlyAssigned() {
 		probability = linear.Dilute(probability, talkFactor)
 	}
@@ -124,32 +124,6 @@ func (p *passage) acceptCheckbox() bool {
 	return true
 }
 
-// findScope returns the parts of the sentence that belong to c, which must be a task.
-func (c *candidate) findScope() scope {
-	tasks := c.listTasks()
-	position, limit, start := slices.Index(tasks, c), len(c.Words), 0
-	if position+1 < len(tasks) {
-		limit = max(c.head+1, tasks[position+1].getLeadStart())
-	}
-	if position > 0 {
-		start = tasks[position-1].findTitleEnd(max(tasks[position-1].head+1, c.getLeadStart()))
-		// A parenthesis after a task belongs to that task.
-		if closing := slices.Index(c.Words[start:c.head], ")"); closing > 0 && c.Words[start] == "(" {
-			start += closing + 1
-		}
-	}
-	end := c.findTitleEnd(limit)
-	if c.form == formFragment && c.Block.Kind == document.BlockCheckbox {
-		end = limit
-	}
-	afterEnd := limit
-	// A date or a cue directly before the next task belongs to that task.
-	for afterEnd > end && limit < len(c.Words) && !slices.Contains(c.tokenIndexes, afterEnd-1) {
-		afterEnd--
-	}
-	return scope{before: document.Span{Start: start, End: c.head}, title: document.Span{Start: c.head, End: end}, after: document.Span{Start: end, End: afterEnd}}
-}
-
 // buildTask reports false when the wording leaves nothing to act on.
 func (c *candidate) buildTask(today time.Time, isCheckbox bool) (Task, bool) {
 	area := c.findScope()
@@ -176,6 +150,6 @@ func (c *candidate) buildTask(today time.Time, isCheckbox bool) (Task, bool) {
 // hasObject reports whether title says more than "do it".
 func hasObject(title grammar.Text) bool {
 	return len(title) > 1 && slices.ContainsFunc(title[1:], func(piece grammar.Piece) bool {
-		return piece.IsWord() && !strings.Contains(piece.Word, ":") && !grammar.IsFunctionWord(piece.Word) && !grammar.Particles.Has(piece.Word) && piece.Word != "one"
+		return piece.IsWord() && !strings.Contains(piece.Word, ":") && !grammar.IsFunctionWord(piece.Word) && !grammar.Particles.Has(piece.Word) && !emptyObjects.Has(piece.Word)
 	})
 }

@@ -23,7 +23,12 @@ func addTask(tasks []Task, task Task) []Task {
 			earlier.isImplied = task.isImplied
 			// "Ana needs the deck, send it" already has the better title, with its recipient.
 			if !strings.HasPrefix(task.Title, "Send ") || strings.Contains(task.Title, " to ") || !strings.Contains(earlier.Title, " to ") {
-				earlier.Title, earlier.People = task.Title, task.People
+				earlier.Title = task.Title
+				if len(task.People) > 0 {
+					earlier.People = task.People
+				} else if len(earlier.People) > 0 {
+					earlier.Title += " for " + earlier.People[0].Name
+				}
 			}
 		} else if !isRepeat(*earlier, task) {
 			continue

@@ -47,7 +47,10 @@ func (c *candidate) listObjections() []string {
 		{"owner", c.hasOtherOwner(own)},
 		{"past", !isExplicit && c.isPastTense()},
 		{"vague", c.isVagueAt(c.head+1) || (c.form == formNoun && c.isVagueAt(c.head+2))},
-		{"quotation", c.isQuoted() && c.frame != frameAsk && !slices.Contains(c.Words, "please")},
+		{"quotation", c.isQuoted() && c.frame != frameAsk && !politeWords.Find(c.Words).Exists() && (c.subject.class != subjectNone || !c.hasDueDate())},
+		{"inversion", c.subject.class != subjectNone && c.subject.position > 0 && grammar.SubjectPronouns.Has(c.skeleton[c.subject.position]) && !c.IsSpeech() && c.frame == frameCommitment && grammar.Auxiliaries.Has(c.skeleton[c.subject.position-1])},
+		{"statement", c.frame == frameReminder && !strings.HasSuffix(c.frameText, " to") && c.describeReading() == readingNoun},
+		{"no object", c.form != formFragment && c.describeNext() == "end" && !c.hasDueDate() && c.frame != frameNeeded},
 		{"aside", c.isInParentheses() && !isExplicit},
 		{"modal", c.framePosition > 0 && modals.Has(c.skeleton[c.framePosition-1]) && c.getConstruction() == constructionFramed && c.frame != frameRequest && c.frame != frameNegated},
 	}
@@ -126,7 +129,7 @@ func (c *candidate) hasOtherOwner(own []string) bool {
 		return false
 	}
 	if c.Block.Kind != document.BlockTableRow {
-		return c.getSection(c.head) == string(document.KindPerson) && c.frame != frameRequest && c.frame != frameAsk && !slices.Contains(c.Words, "please")
+		return c.getSection(c.head) == string(document.KindPerson) && c.frame != frameRequest && c.frame != frameAsk && !politeWords.Find(c.Words).Exists()
 	}
 	cell := c.passage
 	for c.isSameBlock(cell.previous) && c.Index-cell.Index < maxCellCount {

@@ -9,11 +9,14 @@ import (
 	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/lexicon"
+	"daymark/server/internal/extract/linear"
 )
 
 // passage is a sentence with the analysis that task detection needs.
 type passage struct {
 	*document.Sentence
+	// model scores antecedents. It is nil in training.
+	model          *linear.Model
 	previous, next *passage
 	dates          []duedate.Expression
 	urgencyCues    []lexicon.Match
@@ -29,10 +32,10 @@ type passage struct {
 	blockProject *document.Entity
 }
 
-func buildPassages(parsed *document.Document, today time.Time) []*passage {
+func buildPassages(parsed *document.Document, today time.Time, model *linear.Model) []*passage {
 	passages := make([]*passage, len(parsed.Sentences))
 	for index, sentence := range parsed.Sentences {
-		current := &passage{Sentence: sentence}
+		current := &passage{Sentence: sentence, model: model}
 		if sentence.IsEnglish {
 			current.dates, current.urgencyCues = duedate.Find(sentence, today), findUrgencyCues(sentence)
 		}

@@ -153,7 +153,8 @@ func (c *candidate) isStatusAt(index, end int) bool {
 	token := c.Tokens[index]
 	isAdjective := token.Entry.IsAdjective() && token.Entry.NounCategory == 0 && !token.HasTag("RB") && c.skipAdverbial(index) == index && !grammar.Particles.Has(word) && token.Entry.VerbUsage == lexicon.VerbNever
 	isFinalAdjective := isAdjective && index+1 == end && c.Tokens[c.head].Entry.VerbUsage != lexicon.VerbMostly && !grammar.Determiners.Has(c.Words[index-1])
-	return isFinalAdjective || word == "still" && index+1 < end || word == "%" && index+1 == end || statusWords.Has(word) && endsPhrase
+	isFinalGerund := grammar.IsGerund(token) && token.Entry.NounCategory == 0 && index+1 == end && index > c.head+1 && c.Tokens[index-1].HasTag("NN")
+	return isFinalAdjective || isFinalGerund || word == "still" && index+1 < end || word == "%" && index+1 == end || statusWords.Has(word) && endsPhrase
 }
 
 // describeOpening tells whether the sentence opens with a past verb or an imperative.

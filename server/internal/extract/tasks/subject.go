@@ -51,7 +51,9 @@ func (p *passage) findSubject(frame lexicon.Match) subject {
 	if word == "and" || word == "but" || word == "&" || word == "+" || word == "," {
 		inherited := p.findEarlierSubject(position)
 		inherited.position, inherited.isInherited = position+1, true
-		if isThirdPerson && inherited.class != subjectThing {
+		// The commas of "the vendor, Acme, will" enclose an apposition.
+		isAfterApposition := word == "," && position > 0 && p.WordAt(grammar.FindClauseStart(p.Sentence, p.tokenIndexes[position])-1) == "," && p.skeleton[position-1] == namePlaceholder && !p.hasFiniteVerb(document.Span{End: p.tokenIndexes[position]})
+		if isThirdPerson && inherited.class != subjectThing || isAfterApposition && frame.Class == frameCommitment {
 			inherited.class = subjectOther
 		}
 		return inherited

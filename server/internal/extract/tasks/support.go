@@ -25,7 +25,7 @@ func (c *candidate) getSupport() string {
 		return c.getFragmentSupport()
 	case c.form == formNoun:
 		return c.getNounSupport()
-	case c.frame == frameNeeded || c.frame == framePriority || c.isDelivery():
+	case c.frame == frameNeeded && (c.subject.class != "word" || !strings.HasPrefix(c.frameText, "to ")) || c.frame == framePriority || c.isDelivery():
 		return supportStrong
 	case c.getConstruction() == constructionImperative || c.frame == frameAnd:
 		return c.getImperativeSupport()
@@ -33,7 +33,7 @@ func (c *candidate) getSupport() string {
 		return supportStrong
 	case c.isOwnedBySpeaker() && (c.hasDueDate() || c.IsSpeech() && c.frame == frameOffer) && c.frame != frameInfinitive && c.frame != frameNegated && c.frame != "past":
 		return supportWeak
-	case c.frame == frameInfinitive && c.isPendingObject():
+	case c.frame == frameInfinitive && (c.isPendingObject() || c.subject.class == "i" && c.subject.position == 0):
 		return supportStrong
 	case c.frame == frameInfinitive && c.hasDueDate() && (c.subject.class == subjectThing || c.IsSpeech()):
 		return supportWeak
@@ -94,7 +94,7 @@ func (c *candidate) getImperativeSupport() string {
 			return supportWeak
 		}
 		return supportNone
-	case isVerb:
+	case isVerb || reading == readingAlone && c.frame == frameComma && c.Tokens[c.head].Entry.VerbUsage == lexicon.VerbMostly && c.describeNext() == "date":
 		return supportStrong
 	case reading == readingLikelyVerb || c.hasDueDate():
 		return supportWeak
@@ -129,7 +129,7 @@ func (c *candidate) getNounSupport() string {
 func (c *candidate) getFragmentSupport() string {
 	section := c.getSection(c.head)
 	switch {
-	case section == sectionTodo || (c.isListItem() && c.frame != frameDue && c.hasDeadline() && !slices.ContainsFunc(c.Tokens, grammar.IsPastForm)):
+	case section == sectionTodo || (c.isListItem() && c.frame != frameDue && c.hasDeadline() && !c.Tokens[c.head].IsNumber() && !slices.ContainsFunc(c.Tokens, grammar.IsPastForm)):
 		return supportStrong
 	case c.isJotting() && !c.statesFact():
 		return supportStrong

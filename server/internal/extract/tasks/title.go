@@ -90,7 +90,7 @@ func (c *candidate) fillObject(text grammar.Text) grammar.Text {
 	switch {
 	case c.isDelivery():
 		return slices.Concat(grammar.Text{grammar.NewWord("send")}, c.copySubject(), text[1:])
-	case c.frame == frameNeeded || (c.frame == frameInfinitive && (len(text) == objectIndex || text[1].Word == "for")):
+	case c.frame == frameNeeded || (c.frame == frameInfinitive && (len(text) == objectIndex || text[1].Word == "for" && c.subject.class == subjectThing)):
 		return slices.Insert(text, objectIndex, c.copySubject()...)
 	case c.followsTopic() && personPhrases[phrase] == "" && (len(text) == objectIndex || text[1].Word == "with" && !phrasalVerbs.MatchAt(c.Words, c.head).Exists()):
 		return slices.Insert(text, objectIndex, lowercaseStart(trimTitle(c.copyText(c.findInlineLabel(c.head))))...)

@@ -15,7 +15,7 @@ const minAlignmentScore = 0.5
 // BuildExamples returns a training example for each candidate in parsed. The positive ones are
 // those whose wording is closest to one of titles.
 func BuildExamples(parsed *document.Document, today time.Time, titles []string) []linear.Example {
-	passages := buildPassages(parsed, today)
+	passages := buildPassages(parsed, today, nil)
 	var candidates []*candidate
 	for _, current := range passages {
 		candidates = append(candidates, current.candidates...)
@@ -26,22 +26,40 @@ func BuildExamples(parsed *document.Document, today time.Time, titles []string) 
 			scores[index] = append(scores[index], c.scoreAlignment(title))
 		}
 	}
-	isPositive, isAmbiguous := map[*candidate]bool{}, map[*candidate]bool{}
-	for _, row := range scores {
+	labels, isAmbiguous := map[*candidate]string{}, map[*candidate]bool{}
+	for index, row := range scores {
 		for position, score := range row {
 			c := candidates[position]
-			isPositive[c] = isPositive[c] || (score >= minAlignmentScore && position == slices.Index(row, slices.Max(row)))
+			if score >= minAlignmentScore && position == slices.Index(row, slices.Max(row)) {
+				labels[c] = titles[index]
+			}
 			// A meeting often words one task several times; only one wording is labelled.
 			isAmbiguous[c] = isAmbiguous[c] || (c.IsSpeech() && score >= 1)
 		}
 	}
 	var examples []linear.Example
 	for _, c := range candidates {
-		if c.isRedundant() || (isAmbiguous[c] && !isPositive[c]) {
+		label, isPositive := labels[c]
+		if c.isRedundant() || (isAmbiguous[c] && !isPositive) {
 			continue
 		}
-		examples = append(examples, linear.Example{Features: c.buildFeatures(c.getSupport(), c.listObjections()), IsPositive: isPositive[c]})
-		c.isTask = isPositive[c]
+		examples = append(examples, linear.Example{Features: c.buildFeatures(c.getSupport(), c.listObjections()), IsPositive: isPositive})
+		if c.isTask = isPositive; isPositive {
+			examples = append(examples, c.buildAntecedentExamples(label)...)
+		}
+	}
+	return examples
+}
+
+// buildAntecedentExamples returns an example for each antecedent that c's title could take.
+// The positive ones are those whose noun is in label.
+func (c *candidate) buildAntecedentExamples(label string) []linear.Example {
+	c.antecedents = nil
+	c.buildTitle(c.findClauseEnd())
+	var examples []linear.Example
+	for _, option := range c.antecedents {
+		noun := document.CollectStems(option.Words[option.phrase.End-1])
+		examples = append(examples, linear.Example{Features: option.features, IsPositive: document.CountSharedStems(noun, document.CollectStems(label)) > 0})
 	}
 	return examples
 }

@@ -55,7 +55,7 @@ func (p *passage) findUrgency(span document.Span) Urgency {
 // findTaskUrgency reads the cue closest to the task: in its clause, its sentence, an adjacent sentence or its label.
 func (c *candidate) findTaskUrgency(area scope) Urgency {
 	tasks := c.listTasks()
-	spans := []document.Span{area.title, area.after, {Start: c.getLeadStart() - 1, End: c.head}, {End: tasks[0].head}}
+	spans := []document.Span{area.title, area.after, {Start: max(area.before.Start, c.getLeadStart()-1), End: c.head}, {End: tasks[0].head}}
 	if slices.Contains(c.Words[tasks[len(tasks)-1].head:], "both") {
 		spans = append(spans, document.Span{End: len(c.Words)})
 	}
