@@ -52,3 +52,16 @@ func TestEntityInUseOutlivesItsMention(t *testing.T) {
 		})
 	}
 }
+
+func TestExportThatLinksARemovedEntityIsImported(t *testing.T) {
+	phone := startDevice(t)
+	entity := phone.processNote(noteDate, renderParagraph("a", "Met Ana Ruiz.")).Entities[0]
+	html := renderParagraph("a", `Met <span data-type="mention" data-entity-id="`+entity.ID.String()+`">Ana Ruiz</span>.`)
+	phone.processNote(noteDate, html)
+	files := phone.exportWorkspace()
+	require.Empty(t, phone.processNote(noteDate, "").Entities)
+
+	state := phone.importFiles(files)
+
+	assert.Equal(t, html, state.Notes[0].ContentHTML)
+}

@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/server/internal/api/openapi"
+	"daymark/server/internal/apperror"
 	"daymark/server/internal/database"
 	"daymark/server/internal/extract"
 	"daymark/server/internal/model"
@@ -109,7 +110,7 @@ func addLinkedEntities(tx *database.Tx, links []linkedEntity, now time.Time) err
 		}
 		knownIDs = append(knownIDs, link.ID)
 		_, err := workspace.AddEntity(tx, link.ID, openapi.NewEntity{Kind: link.Kind, Name: link.Name, UpdatedAt: now}, now)
-		if err != nil && !errors.Is(err, database.ErrNoChange) {
+		if err != nil && !errors.Is(err, database.ErrNoChange) && !apperror.HasCode(err, apperror.CodeDeleted) {
 			return err
 		}
 	}
