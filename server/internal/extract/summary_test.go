@@ -2,7 +2,9 @@ package extract_test
 
 import (
 	"fmt"
+	"math/rand/v2"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -73,6 +75,7 @@ func TestPointIsWrittenWithoutDisfluency(t *testing.T) {
 		{"approximation", []string{"the backup takes like forty minutes"}, []string{"The backup takes about 40 minutes"}},
 		{"negation", []string{"The client hasn't paid the invoice."}, []string{"The client has not paid the invoice"}},
 		{"contracted verb", []string{"the printer's out of toner"}, []string{"The printer is out of toner"}},
+		{"lone question mark", []string{"The pump is leaking.", "Hmm?"}, []string{"The pump is leaking"}},
 		{"no punctuation", []string{"the kiln is broken we lost forty pots"}, []string{"The kiln is broken", "We lost 40 pots"}},
 	})
 }
@@ -98,6 +101,7 @@ func TestPointNeedsNoContext(t *testing.T) {
 		{"pronoun for a fact", []string{"The export is broken.", "It drops 300 rows."}, []string{"The export is broken; it drops 300 rows"}},
 		{"unknown pronoun", []string{"They sent it to the depot.", "The rent is 900."}, []string{"The rent is 900"}},
 		{"amount", []string{"The shipment is late.", "How late?", "About two weeks."}, []string{"The shipment is late (about two weeks)"}},
+		{"amount of something else", []string{"The vendor wants 900 a year.", "How much do we pay now?", "About 700."}, []string{"The vendor wants 900 a year"}},
 		{"open question", []string{"What is the hotel budget?", "Twelve thousand."}, []string{"The hotel budget: 12,000"}},
 		{"answer yes", []string{"Did the client sign the contract?", "Yes."}, []string{"The client signed the contract"}},
 		{"answer no", []string{"Has the parcel arrived?", "No."}, []string{"The parcel has not arrived"}},
@@ -150,6 +154,26 @@ func TestSummaryOfALongMeetingStaysShort(t *testing.T) {
 	assert.NotEmpty(t, result.Topics)
 	assert.LessOrEqual(t, len(result.Topics), maxTopicCount)
 	assert.LessOrEqual(t, len(listPoints(result)), maxPointCount)
+}
+
+// Byte mutations seldom form the phrases that the rules look for, so this test shuffles whole phrases.
+func TestRandomSpeechGivesNoEmptyLine(t *testing.T) {
+	const meetingCount, maxPhraseCount = 1500, 24
+	phrases := strings.Split("we;I;you;it;they;she;that;the;a;is;'s;was;have got;do;did;not;no;yes;so;and;but;or;if;then;to;of;for;about;like;um;"+
+		"budget;lease;tickets;Maria;A;cut;going;moved;costs;late;twenty;five;hundred;first;May;percent;what;how;should we;let's;we agreed;"+
+		"next item;can we agree;it is;settled;maybe;park it;sorry;I'll send;,;,;.;?;(;|;|;|", ";")
+	random := rand.New(rand.NewPCG(8, 8))
+	for range meetingCount {
+		words := make([]string, 1+random.IntN(maxPhraseCount))
+		for index := range words {
+			words[index] = phrases[random.IntN(len(phrases))]
+		}
+		speech := strings.Join(words, " ")
+
+		result := extractMeeting(t, strings.Split(speech, "|")...)
+
+		assert.NotContains(t, slices.Concat(listTopicTitles(result), listPoints(result), listAgreements(result)), "", speech)
+	}
 }
 
 func TestLongMeetingLeavesOutBrokenSentences(t *testing.T) {

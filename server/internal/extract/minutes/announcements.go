@@ -73,7 +73,7 @@ func isLabel(clauses []*clause, index int) bool {
 	isFirstInBlock := index == 0 || !clauses[index-1].isSameBlock(c)
 	if index > 0 {
 		previous := clauses[index-1]
-		if opener := topicOpeners.MatchBefore(previous.words, len(previous.words)); opener.Exists() || previous.isTopicShift() && !hasContent(previous.text) || previous.text.WordAt(0) == "next" && len(previous.text) == 1 {
+		if opener := topicOpeners.MatchBefore(previous.words, len(previous.words)); opener.Exists() || previous.isTopicShift() && !hasContent(previous.text) || len(previous.text) == 1 && (previous.text[0].Word == "first" || previous.isTopicShift()) {
 			return !isPerson(c.text[0]) || opener.Exists()
 		}
 		if previous.isQuestion && isFirstInBlock && !previous.isReaction() {

@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strconv"
 
+	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
 )
 
@@ -40,8 +41,9 @@ func (v *conversation) addDetail(fact *point, c *clause) bool {
 	if c.text.WordAt(0) != "how" && (!c.isReaction() || len(c.text) > 1) || slices.Contains(c.words, "last") || !c.isQuestion || c.index-fact.last.index > maxDistance || fact.remark != "" {
 		return false
 	}
-	answer := v.findFragmentAnswer(c)
-	if answer == nil || !hasNumber(answer.text) {
+	// "How much do we pay now?" asks about something else.
+	answer, isAboutFact := v.findFragmentAnswer(c), !hasVerbTag(c.text) || document.CountSharedStems(c.stems, fact.stems) > 0 || findAnaphor(c.text) >= 0
+	if answer == nil || !isAboutFact || !hasNumber(answer.text) {
 		return false
 	}
 	fact.remark, fact.last = formatRemark(answer.text), answer
@@ -105,8 +107,8 @@ func findQuestionSubject(text grammar.Text) grammar.Text {
 
 // wordPolarAnswer turns "did the parcel arrive" and "no" into "the parcel did not arrive".
 func (v *conversation) wordPolarAnswer(c *clause) *point {
-	replies := v.listReplies(c)
-	if len(replies) == 0 || replies[0].stance != stanceYes && replies[0].stance != stanceNo || findVerdict(replies) != replies[0] {
+	replies := v.listAfter(c, 1)
+	if len(replies) == 0 || replies[0].stance != stanceYes && replies[0].stance != stanceNo || getStance(findVerdict(v.listReplies(c))) == stanceOpen {
 		return nil
 	}
 	words := listWords(c.text)
@@ -117,9 +119,7 @@ func (v *conversation) wordPolarAnswer(c *clause) *point {
 	if text == nil || findAnaphor(text) >= 0 || !isWellFormed(text) || !isInformative(text) || len(c.stems) < 2 {
 		return nil
 	}
-	fact := newPoint(kindFact, text, c)
-	fact.last = replies[0]
-	return fact
+	return newPoint(kindFact, text, c)
 }
 
 // convertToStatement undoes the inversion of question. It returns nil where the subject's end is unclear.

@@ -53,7 +53,7 @@ func (v *conversation) wordStatement(c *clause) grammar.Text {
 	if verb < 0 || verb == len(text)-1 && isAuxiliary(text[verb]) || questionWords.Has(words[0]) || isInverted(text) || isAdverbial(text) || !isWellFormed(text) {
 		return nil
 	}
-	isAboutMeeting := c.isSmallTalk() || topicOpeners.Find(words).Exists() || c.stance == stanceOpen || c.stance == stanceDoubt
+	isAboutMeeting := c.isSmallTalk() || topicOpeners.Find(words).Exists() || c.stance == stanceOpen && len(listNounPhrases(text[:verb])) == 0 || c.stance == stanceDoubt
 	if isAboutMeeting || musings.Find(words).Exists() || slices.Contains(words, "you") || isSpeculative(text) || v.isUnconfirmed(c) {
 		return nil
 	}

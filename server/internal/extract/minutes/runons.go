@@ -27,7 +27,7 @@ func startsRunOn(text grammar.Text, words []string, index int) bool {
 	case len(left) == 0 || isOpenQuestion(left) && !hasVerbTag(left) || slices.ContainsFunc(left, func(piece grammar.Piece) bool { return conditionWords.Has(piece.Word) }):
 		return false
 	case isAfterFormula:
-		return formula.End-formula.Start > 2 && !grammar.Prepositions.Has(word) && word != "that" || isOpener || isLink || startsWithSubject(trimMarkers(rest).text) || isOpenQuestion(rest) || isPerson(rest[0])
+		return formula.End-formula.Start > 2 && !grammar.Prepositions.Has(word) && word != "that" || isOpener || isLink || startsWithSubject(trimMarkers(rest).text) || isOpenQuestion(rest) || isPerson(rest[0]) || word == "the"
 	case isOpener:
 		isPredicate := isCopula(previous) || (word == "okay" || word == "alright") && slices.Contains([]string{"not", "everyone", "everybody", "all", "you", "that"}, previous.Word)
 		return !isPredicate && (!isEmbedding(previous) || isNoun(previous) || previous.Word == "that")
@@ -53,7 +53,16 @@ func announcesTopic(text grammar.Text, words []string, index int) bool {
 // "the budget we are over by a third". In "the site we have is slow", it describes left.
 func followsLabel(left, rest grammar.Text) bool {
 	isQuestion := isOpenQuestion(rest) && rest[0].Word != "who" && rest[0].Word != "which" || isInverted(rest) && (rest[1].Tag == "PRP" || isPerson(left[0]) && rest[1].Word == "you")
-	return isQuestion || countFiniteVerbs(rest) == 1 && startsWithSubject(rest) && hasOwnObject(rest)
+	if isQuestion || !startsWithSubject(rest) {
+		return isQuestion
+	}
+	verb := findVerb(rest)
+	if end := slices.IndexFunc(rest[verb:], func(piece grammar.Piece) bool {
+		return grammar.Coordinators.Has(piece.Word) || grammar.Subordinators.Has(piece.Word)
+	}); end > 0 {
+		rest = rest[:verb+end]
+	}
+	return countFiniteVerbs(rest) == 1 && hasOwnObject(rest)
 }
 
 // followsClause reports whether rest is a clause of its own after the complete clause left.

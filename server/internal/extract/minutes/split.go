@@ -27,7 +27,7 @@ func splitSentence(text grammar.Text) []chunk {
 	add := func(part grammar.Text, hasQuestionMark bool) {
 		current := trimMarkers(part)
 		current.opening, current.hasQuestionMark = slices.Concat(opening, current.opening), hasQuestionMark
-		if opening = nil; len(current.text) == 0 && !hasQuestionMark {
+		if opening = nil; len(current.text) == 0 && (!hasQuestionMark || len(current.opening) == 0) {
 			opening = slices.Concat(current.opening, current.closing)
 		} else {
 			chunks = append(chunks, current)

@@ -92,6 +92,8 @@ func chooseContextualTag(text grammar.Text, index int) string {
 		return "VB"
 	case piece.Tag == "VBG" && previous.Tag == "NN" && piece.Entry.NounCategory > 0 && pieceAt(text, index-2).Word == "a" && !isArticle(next):
 		return "NN"
+	case piece.Tag == "VBG" && grammar.Prepositions.Has(previous.Word) && (!next.IsWord() || next.Word == "first"):
+		return "NN"
 	case piece.Tag == "VBZ" && isNoun(previous) && !next.IsWord() && slices.ContainsFunc(text[max(0, index-3):index], func(other grammar.Piece) bool { return other.Tag == "VB" && !isEmbedding(other) }):
 		return "NNS"
 	case isFinite(piece) && (isAuxiliary(host) || !next.IsWord() && slices.ContainsFunc(text[max(0, index-3):index], isAuxiliary)) && grammar.IsPastForm(piece.Token):
