@@ -75,6 +75,7 @@ func TestPointIsWrittenWithoutDisfluency(t *testing.T) {
 		{"approximation", []string{"the backup takes like forty minutes"}, []string{"The backup takes about 40 minutes"}},
 		{"negation", []string{"The client hasn't paid the invoice."}, []string{"The client has not paid the invoice"}},
 		{"contracted verb", []string{"the printer's out of toner"}, []string{"The printer is out of toner"}},
+		{"spoken future", []string{"The login thing isn't going to ship on the fifth of May."}, []string{"The login will not ship on May 5"}},
 		{"lone question mark", []string{"The pump is leaking.", "Hmm?"}, []string{"The pump is leaking"}},
 		{"no punctuation", []string{"the kiln is broken we lost forty pots"}, []string{"The kiln is broken", "We lost 40 pots"}},
 	})
@@ -136,6 +137,7 @@ func TestTitleNamesTheSubject(t *testing.T) {
 		{"announced inside a sentence", []string{"The other thing is the office move, the lease ends in March."}, []string{"Office move"}},
 		{"compound over a person", []string{"Maria Lopez says the card reader is broken."}, []string{"Card reader"}},
 		{"settled date", []string{"We agreed to move the audit to May 4."}, []string{"Audit date"}},
+		{"settled price", []string{"We agreed to keep tickets at five pounds."}, []string{"Ticket price"}},
 		{"misheard word", []string{"The budget is 10,000 over big-alls of the contractors."}, []string{"Budget"}},
 		{"change of subject", []string{"The oven is broken.", "By the way, the rent is overdue."}, []string{"Oven", "Rent"}},
 	})

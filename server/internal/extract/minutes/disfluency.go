@@ -8,7 +8,7 @@ import (
 // cleanSentence returns sentence in written style: without fillers and restarts, with full words and digits.
 func cleanSentence(sentence *document.Sentence) grammar.Text {
 	text := grammar.CopySpan(sentence, document.Span{End: len(sentence.Words)}, func(int) bool { return false })
-	return repairTags(expandContractions(writeNumbers(removeFillers(text).RemoveRepetitions())))
+	return repairTags(expandContractions(reorderDates(writeNumbers(removeFillers(text).RemoveRepetitions()))))
 }
 
 // measureFiller returns the number of words of the filler or the hedge at index, or 0.
@@ -56,7 +56,7 @@ func removeFillers(text grammar.Text) grammar.Text {
 		if text.WordAt(index+1) == "," && (len(result) == 0 || result[len(result)-1].Word == ",") {
 			index++
 			// Both commas go where the filler interrupts a phrase, as in "needs, uh, two days".
-			if before := pieceAt(result, len(result)-2); isDangling(before) || before.HasTag("VB") || pieceAt(text, index+1).HasTag("VB") && before.HasTag("NN") {
+			if before := pieceAt(result, len(result)-2); isDangling(before) || before.HasTag("VB") && !startsPhrase(result, len(result)-2) || pieceAt(text, index+1).HasTag("VB") && before.HasTag("NN") {
 				result = result[:len(result)-1]
 			}
 		} else if text.WordAt(index+1) == "," && isDangling(result[len(result)-1]) {

@@ -134,7 +134,7 @@ func (v *conversation) addTasks(found []tasks.Task) {
 			return cmp.Or(cmp.Compare(document.CountSharedStems(titleStems, left.stems), document.CountSharedStems(titleStems, right.stems)),
 				cmp.Compare(countIf(v.pointOf[left] == nil), countIf(v.pointOf[right] == nil)))
 		})
-		if v.isLong && (!isConcreteTask(task) || !isWellFormed(source.text) || len(listNounPhrases(source.gist)) == 0) {
+		if v.isLong && (!isConcreteTask(task) || !isFluent(source.gist[min(len(source.gist), 2*countIf(source.isQuestion)):]) || len(listNounPhrases(source.gist)) == 0) {
 			continue
 		}
 		added := &point{kind: kindTask, text: writeNumbers(tokenize(task.Title)), remark: describeAssignment(task), first: source, last: source}

@@ -30,7 +30,7 @@ func (v *conversation) addProposals() {
 		if text == nil || !isWellFormed(text) || v.isLong && (!isFluent(text) || !v.isComplete(c) || !isImperative(wordAction(c.gist)) || c.gist[0].Word == "have") || findAnaphor(text) >= 0 || !isConcreteProposal(text, kind) || v.isSettledLater(c, kind) {
 			continue
 		}
-		added := newPoint(kind, text, c)
+		added := newPoint(kind, convertToWrittenStyle(text), c)
 		v.addPoint(added)
 		v.addReason(added, replies, verdict)
 	}

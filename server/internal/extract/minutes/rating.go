@@ -66,7 +66,22 @@ func (v *conversation) findConfirmed(c *clause, rated []float64) *clause {
 			best, bestScore = other, score
 		}
 	}
+	// "Let's do it" after a quote takes the quote, not the word that somebody echoed last.
+	if best == nil || !hasVerbTag(best.gist) && !isImperative(best.gist) && !hasNumber(best.gist) {
+		for _, other := range slices.Backward(v.listBefore(c, lookBehind+lookAhead)) {
+			if isOffer(other) && c.leadIn == leadInProposal {
+				return other
+			}
+		}
+	}
 	return best
+}
+
+// isOffer reports whether c names a speaker's terms: "I would charge 300".
+func isOffer(c *clause) bool {
+	verb := findVerb(c.gist)
+	isOwn := verb > 0 && (c.gist[verb-1].Word == "i" || c.gist[verb-1].Word == "we")
+	return isOwn && (c.gist[verb].Word == "would" || c.gist[verb].Word == "can") && hasDigits(c.gist) && !hasNegation(c.gist) && !c.isQuestion && isWellFormed(c.gist)
 }
 
 // isTurnedDown reports whether c is a proposal that the first reply refuses or puts off.

@@ -35,6 +35,10 @@ func startsRunOn(text grammar.Text, words []string, index int) bool {
 		return false
 	case isLink:
 		rest = trimMarkers(rest).text
+		// In "I don't think the roof is sound and the wall is dry", the negation covers both clauses.
+		if word == "and" && hasNegation(left) && slices.ContainsFunc(left, isEmbedding) {
+			return false
+		}
 		isJoiningClauses := findVerb(left) > 0 || word == "but" || word == "so" || word == "because" && !isAuxiliary(left[0]) || word == "and" && len(rest) > 0 && rest[0].Tag == "PRP"
 		return isJoiningClauses && (startsWithSubject(rest) || isInverted(rest) && rest[1].Tag == "PRP")
 	case isNounPhrase(left) && (isNoun(previous) || previous.Tag == "CD"):

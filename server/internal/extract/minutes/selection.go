@@ -85,7 +85,7 @@ func (v *conversation) findBusinessStart() int {
 		}
 		isMarked := slices.ContainsFunc(c.opening, businessMarkers.Has)
 		nouns := collectNounStems(p.text)
-		return isMarked || slices.ContainsFunc(p.text, func(piece grammar.Piece) bool { return piece.IsNumber() }) || slices.ContainsFunc(v.points, func(other *point) bool {
+		return isMarked || hasDigits(p.text) || slices.ContainsFunc(v.points, func(other *point) bool {
 			return other.first.index > p.last.index+1 && document.CountSharedStems(nouns, other.stems) > 0
 		})
 	})

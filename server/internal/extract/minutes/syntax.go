@@ -153,6 +153,10 @@ func hasNumber(text grammar.Text) bool {
 	return slices.ContainsFunc(text, func(piece grammar.Piece) bool { return piece.Tag == "CD" })
 }
 
+func hasDigits(text grammar.Text) bool {
+	return slices.ContainsFunc(text, func(piece grammar.Piece) bool { return piece.IsNumber() })
+}
+
 // convertToBaseForm returns "hire" for "hired" and "hiring".
 func convertToBaseForm(piece grammar.Piece) grammar.Piece {
 	if piece.BaseVerb == "" || piece.Entity != nil || canBeVerb(piece) && !grammar.IsGerund(piece.Token) {

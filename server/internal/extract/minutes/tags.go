@@ -90,7 +90,7 @@ func chooseContextualTag(text grammar.Text, index int) string {
 		return "NN"
 	case piece.Tag == "NN" && previous.Word == "and" && canBeVerb(piece) && (isArticle(next) || pieceAt(text, index-2).Tag == "CD" && grammar.Prepositions.Has(next.Word) && next.Word != "of"):
 		return "VB"
-	case piece.Tag == "VBG" && previous.Tag == "NN" && piece.Entry.NounCategory > 0 && pieceAt(text, index-2).Word == "a" && !isArticle(next):
+	case piece.Tag == "VBG" && piece.Entry.NounCategory > 0 && (previous.Tag == "JJ" || previous.Tag == "NN") && !isArticle(next) && isObjectStart(pieceAt(text, index-2)):
 		return "NN"
 	case piece.Tag == "VBG" && grammar.Prepositions.Has(previous.Word) && (!next.IsWord() || next.Word == "first"):
 		return "NN"
@@ -104,6 +104,10 @@ func chooseContextualTag(text grammar.Text, index int) string {
 		return "NN"
 	}
 	return piece.Tag
+}
+
+func isObjectStart(piece grammar.Piece) bool {
+	return piece.Word == "a" || piece.Word == "want" || piece.Word == "need"
 }
 
 func startsPhrase(text grammar.Text, index int) bool {

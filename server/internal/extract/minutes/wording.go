@@ -2,7 +2,6 @@ package minutes
 
 import (
 	"slices"
-	"strings"
 
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
@@ -65,6 +64,9 @@ func wordAgreement(clauses []*clause, index int) grammar.Text {
 	const referenceWindow = 24
 	current, earlier := clauses[index], clauses[max(0, index-referenceWindow):index]
 	text := wordAction(current.gist)
+	if isOffer(current) {
+		text = convertToPlural(text)
+	}
 	if isAnnouncedChoice(text) {
 		text = text[:len(text)-2].Trim()
 	}
@@ -99,7 +101,11 @@ func completeDecision(text grammar.Text, current *clause, earlier []*clause) gra
 	case isChoice(text):
 		text = slices.Concat(grammar.Text{newPiece("go", "VB"), newPiece("with", "IN")}, restoreArticle(convertToInnerCase(text), earlier))
 		if isBare && topic != nil && hasNumber(text) && !slices.Contains(listWords(text), "for") {
-			return slices.Concat(text, grammar.Text{newPiece("for", "IN")}, topic)
+			connector := grammar.Text{newPiece("for", "IN")}
+			if attributeNouns.Has(topic[0].Word) {
+				connector = grammar.Text{newPiece("as", "IN"), newPiece("the", "DT")}
+			}
+			return slices.Concat(text, connector, topic)
 		}
 	case termVerbs.Has(text[0].Word) && slices.Contains([]string{"by", "for", "until", "to"}, text.WordAt(1)):
 		return slices.Concat(text[:1], topic, text[1:])
@@ -150,35 +156,4 @@ func findFullerProposal(text grammar.Text, earlier []*clause) grammar.Text {
 		}
 	}
 	return nil
-}
-
-// convertToInnerCase returns a copy of text for use inside a sentence: its first word keeps a capital only as a name.
-func convertToInnerCase(text grammar.Text) grammar.Text {
-	text = slices.Clone(text)
-	if len(text) == 0 {
-		return text
-	}
-	first := &text[0]
-	if first.HasSpaceBefore = true; first.Entity == nil && !first.HasTag("NNP") && (first.Entry.IsWord() || first.Start == first.End || first.Entry.NounCategory > 0 && first.Entry.Flags == "") && first.Text == document.Capitalize(strings.ToLower(first.Text)) {
-		first.Text = strings.ToLower(first.Text)
-	}
-	return text
-}
-
-// formatRemark returns text as it reads inside brackets.
-func formatRemark(text grammar.Text) string {
-	return strings.TrimPrefix(slices.Concat(grammar.Text{newMark("(")}, convertToInnerCase(text)).String(), "( ")
-}
-
-// convertToPlural returns text in the voice of the group: "they owe us" for "they owe me".
-func convertToPlural(text grammar.Text) grammar.Text {
-	text = slices.Clone(text)
-	for index, piece := range text {
-		if plural := pluralPronouns[piece.Word]; plural != "" {
-			text[index] = newPiece(plural, piece.Tag)
-		} else if piece.Word == "your" {
-			text[index] = newPiece("the", "DT")
-		}
-	}
-	return text
 }

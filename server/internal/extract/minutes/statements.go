@@ -1,0 +1,119 @@
+package minutes
+
+import (
+	"slices"
+
+	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/lexicon"
+)
+
+// wordStatement returns what c states as a fact, or nil for a question, a guess, a personal remark or a broken clause.
+func (v *conversation) wordStatement(c *clause) grammar.Text {
+	text := c.gist
+	if c.leadIn == leadInDecision && c.text.WordAt(0) == "we" {
+		text = c.text
+	} else if c.leadIn != "" && c.leadIn != leadInOpinion {
+		return nil
+	}
+	verb, words := findVerb(text), listWords(text)
+	if verb < 0 || verb == len(text)-1 && isAuxiliary(text[verb]) || questionWords.Has(words[0]) || isInverted(text) || isAdverbial(text) || !isWellFormed(text) {
+		return nil
+	}
+	isAboutMeeting := c.isSmallTalk() || topicOpeners.Find(words).Exists() || c.stance == stanceOpen && len(listNounPhrases(text[:verb])) == 0 || c.stance == stanceDoubt
+	if isAboutMeeting || musings.Find(words).Exists() || slices.Contains(words, "you") || isSpeculative(text) || v.isUnconfirmed(c) {
+		return nil
+	}
+	if v.isLong && (!isFluent(text) || !startsWithSubject(text) || !v.isComplete(c)) {
+		return nil
+	}
+	return convertToWrittenStyle(removeFirstPerson(text))
+}
+
+// isComplete reports whether the speaker finished c: its sentence ends there with a period, or goes on with a conjunction.
+func (v *conversation) isComplete(c *clause) bool {
+	for _, next := range v.listAfter(c, 1) {
+		if next.sentence == c.sentence {
+			return len(next.opening) > 0
+		}
+	}
+	return c.sentence.Words[len(c.sentence.Words)-1] == "."
+}
+
+// isSpeculative reports whether text is about what could be. A figure with "would" is an estimate, and counts.
+func isSpeculative(text grammar.Text) bool {
+	words := listWords(text)
+	for index, piece := range text {
+		switch {
+		case piece.Word == "could" && text.WordAt(index+1) != "not",
+			piece.Word == "should",
+			piece.Word == "may" && piece.Tag == "MD",
+			piece.Word == "would" && (!hasDigits(text) || slices.Contains(words, "if")):
+			return true
+		}
+	}
+	return false
+}
+
+// isUnconfirmed reports whether c is a question without a "yes", or a claim that the next speaker denies.
+func (v *conversation) isUnconfirmed(c *clause) bool {
+	replies := v.listAfter(c, 2)
+	if len(replies) == 0 {
+		return c.isQuestion
+	}
+	first := replies[0]
+	if c.isQuestion {
+		return first.stance != stanceYes && (first.stance != "" || replies[len(replies)-1].stance != stanceYes)
+	}
+	// "No" agrees with a negative claim, and "no way" marvels at one.
+	isDenial := !first.isSameBlock(c) && first.words[0] == "no" && first.stance == stanceNo && first.text.WordAt(0) != "way"
+	return isDenial && !hasNegation(c.text) && !hasNumber(c.text)
+}
+
+// removeFirstPerson words in the voice of the group what a speaker did, owns, or puts a figure on.
+// It returns nil for the rest, since the transcript does not say who spoke.
+func removeFirstPerson(text grammar.Text) grammar.Text {
+	position := slices.IndexFunc(text, func(piece grammar.Piece) bool { return pluralPronouns[piece.Word] != "" || piece.Word == "your" })
+	if position < 0 {
+		return text
+	}
+	pronoun, verb, words := text[position], text[findVerb(text)], listWords(text)
+	isReport := position == 0 && isDoneAction(text)
+	switch {
+	case slices.Contains(words, "am") || slices.Contains(words, "myself"),
+		pronoun.Tag == "PRP$" && pieceAt(text, position+1).Entry.IsPersonNoun(),
+		pronoun.Word == "i" && !isReport && isAuxiliary(verb) && verb.Word != "would",
+		pronoun.Tag == "PRP" && !isReport && !hasNumber(text):
+		return nil
+	}
+	return convertToPlural(text)
+}
+
+// isDoneAction reports whether the verb of text is an action in the past or the perfect: "I have sent".
+func isDoneAction(text grammar.Text) bool {
+	verb := findVerb(text)
+	main := pieceAt(text, skipAdverbs(text, verb+1))
+	return text[verb].Tag == "VBD" && isAction(text[verb]) || text[verb].Word == "have" && main.Tag == "VBN" && isAction(main)
+}
+
+func isAction(piece grammar.Piece) bool {
+	return piece.HasTag("VB") && (lexicon.IsActionVerb(piece.Word) || lexicon.IsActionVerb(piece.BaseVerb)) && !isAuxiliary(piece)
+}
+
+// hasSubstance reports whether text has a noun, a figure, an action or a problem, unlike "it was lovely".
+func hasSubstance(text grammar.Text) bool {
+	return slices.ContainsFunc(text, func(piece grammar.Piece) bool {
+		return isConcreteNoun(piece) || piece.Tag == "CD" || piece.Tag == "VBN" || isDate(piece) || isAction(piece) || problemWords.Has(piece.Word)
+	})
+}
+
+// isInformative reports whether text names something and says something about it.
+func isInformative(text grammar.Text) bool {
+	const minWordCount = 2
+	wordCount := countIf(hasNegation(text))
+	for _, piece := range text {
+		isQuality := piece.HasTag("JJ") || piece.Tag == "RB" && piece.Entry.IsAdjective() && !adverbs.Has(piece.Word)
+		isFullVerb := piece.HasTag("VB") && !isAuxiliary(piece) && !isCopula(piece)
+		wordCount += countIf((isConcreteNoun(piece) || piece.Tag == "CD" || isDate(piece) || isQuality || isFullVerb) && !vagueWords.Has(piece.Word))
+	}
+	return wordCount >= minWordCount && (len(listNounPhrases(text)) > 0 || hasDigits(text[1:]))
+}
