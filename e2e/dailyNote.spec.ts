@@ -154,6 +154,7 @@ test('the first-run example gives a task and an underline that opens its page', 
   account,
 }) => {
   await signIn(page, account);
+  await expect(getEditor(page)).toHaveAttribute('aria-placeholder', /Try: /);
   const placeholder = await getEditor(page).getAttribute('aria-placeholder');
   await typeInNote(page, placeholder?.split('Try: ')[1] ?? '');
   await processNote(page);

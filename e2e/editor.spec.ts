@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { scaleText } from './screenshots/scaleText';
 import {
   expect,
   getButton,
@@ -131,6 +132,21 @@ test('rotation and split screen keep the editor, its text and its cursor', async
   await page.keyboard.type('c');
 
   await expectSavedText(account, 'abcd');
+});
+
+test('the text follows the system font scale, and the cursor stays in view', async ({
+  page,
+  account,
+}) => {
+  await account.saveNote(getToday(), '<p>Line</p>'.repeat(14));
+  await signIn(page, account);
+  await expect(getEditor(page)).toContainText('Line');
+  await typeInNote(page, ' end');
+
+  await scaleText(page, 2);
+
+  await expect(getEditor(page)).toHaveCSS('font-size', '32px');
+  await expect(getEditor(page).getByText('Line end')).toBeInViewport();
 });
 
 test('pasted HTML keeps its structure, runs nothing and loads nothing', async ({

@@ -87,6 +87,36 @@ test('one sheet adds a task with a date, urgency, project and person', async ({
     });
 });
 
+test('a new task takes its date from the title, unless the user chose one', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await openDestination(page, 'Tasks');
+
+  await getButton(page, 'New task').click();
+  await page.getByLabel('Task title').fill('Pay rent tomorrow');
+  await getButton(page, 'Add').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await getButton(page, 'New task').click();
+  await page.getByLabel('Task title').fill('Pack for the trip tomorrow');
+  await page.getByRole('radio', { name: 'Today' }).click();
+  await getButton(page, 'Add').click();
+
+  await expect
+    .poll(async () =>
+      Object.fromEntries(
+        (
+          await account.getChanges()
+        ).tasks.map(task => [task.title, task.dueDate]),
+      ),
+    )
+    .toEqual({
+      'Pay rent tomorrow': addDays(getToday(), 1),
+      'Pack for the trip tomorrow': getToday(),
+    });
+});
+
 test('rotation and split screen keep the selected task and the text being typed', async ({
   page,
   account,

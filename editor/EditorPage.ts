@@ -110,6 +110,7 @@ export class EditorPage {
         },
       },
     });
+    this.keepCursorVisible();
   }
 
   private load(message: LoadMessage) {

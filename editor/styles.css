@@ -281,7 +281,7 @@ td p {
   content: attr(data-reminder-label);
   display: inline-block;
   margin-left: var(--space-sm);
-  padding: 0 var(--space-sm) 0 1.85em;
+  padding: 0 0.65em 0 1.85em;
   border-radius: var(--radius-full);
   background: var(--tone-icon) 0.55em center / 1.05em no-repeat var(--tone-fill);
   color: var(--tone);

@@ -98,11 +98,18 @@ test('daily note: every block, long names and the size limit', async ({
   await captureScene(page, 'note-size-limit');
 });
 
-test('daily note: first sync, then processing', async ({ page, account }) => {
+test('daily note: first sync, then processing', async ({
+  page,
+  context,
+  account,
+}) => {
   await page.route('**/changes*', () => {});
   await signIn(page, account);
   await expect(getEditor(page)).toBeVisible();
   await captureScene(page, 'note-loading');
+  await context.setOffline(true);
+  await captureScene(page, 'note-not-downloaded');
+  await context.setOffline(false);
 
   await typeInNote(page, 'Need to call the studio tomorrow.');
   await getButton(page, 'Process').click();

@@ -6,7 +6,7 @@ const MAX_NAME_WORD_COUNT = 8;
 type TitleEntities = Pick<Task, 'projectId' | 'personIds'>;
 
 /** Maps folded words to the entity that they name, or to null when they name several. */
-export type NameIndex = Map<string, Entity | null>;
+type NameIndex = Map<string, Entity | null>;
 
 function indexNames(
   entities: readonly Entity[],

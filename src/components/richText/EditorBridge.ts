@@ -17,7 +17,7 @@ export type PageRequest = Extract<
   }
 >;
 
-const INITIAL_STATUS: EditorStatus = {
+export const INITIAL_STATUS: EditorStatus = {
   isFocused: false,
   activeCommands: [],
   canUndo: false,

@@ -167,6 +167,7 @@ const useStyles = createStyleHook(
     divider: {
       width: sizes.border,
       height: spacing.xxl,
+      marginLeft: spacing.xs,
       marginRight: spacing.xxs,
       backgroundColor: colors.border,
     },

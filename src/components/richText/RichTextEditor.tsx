@@ -13,6 +13,8 @@ import { useStore } from 'zustand';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { isAllowedLink } from '../../domain/linkAddress';
 import { MAX_NOTE_HTML_LENGTH } from '../../domain/noteHtml';
+import { useIsLargeText } from '../../hooks/useFontScale';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { usePlatform } from '../../platform';
 import { createStyleHook, spacing as spacingTokens } from '../../theme';
 import { Banner } from '../Banner';
@@ -45,6 +47,8 @@ type Props = {
   placeholder: string;
   /** The day on which ⏰ lines ring. Without it they are plain text. */
   reminderDate?: CalendarDate;
+  /** Shown above the text, except during editing when it would leave no room for it. */
+  header?: ReactNode;
   /** Shown below the text, except while the toolbar is. */
   footer?: ReactNode;
 };
@@ -56,10 +60,13 @@ export function RichTextEditor({
   label,
   placeholder,
   reminderDate,
+  header,
   footer,
 }: Props) {
   const styles = useStyles();
   const { t } = useTranslation(['note', 'common']);
+  const { isShort } = useWindowLayout();
+  const isLargeText = useIsLargeText();
   const { WebViewHost } = usePlatform();
   const { listSuggestions, acceptSuggestion, insertedEntityIds } =
     useEntitySuggestions();
@@ -118,6 +125,7 @@ export function RichTextEditor({
       behavior="padding"
       style={styles.fill}
     >
+      {!(isFocused && (isShort || isLargeText)) && header}
       <View style={styles.fill}>
         <WebViewHost
           ref={webViewRef}

@@ -35,5 +35,3 @@ export function createEntityCompletion({
       selectedAtById.set(entityId, Date.now()),
   };
 }
-
-export type EntityCompletion = ReturnType<typeof createEntityCompletion>;

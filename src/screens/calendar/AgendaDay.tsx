@@ -4,26 +4,26 @@ import { SectionHeader } from '../../components';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { getDayEvents } from '../../domain/calendarEvents';
 import { formatDate } from '../../i18n/formatDate';
-import type { CalendarEvent } from '../../platform';
 import { useIndexedRecords } from '../../store';
+import { SectionHint } from '../shared/SectionHint';
 import { describeDayEvents } from './describeEvents';
 import { TaskRows } from './DueTasks';
 import { EventRow } from './EventRow';
 import { NotePreview } from './NotePreview';
-import { SectionHint } from '../shared/SectionHint';
+import type { CalendarEvents } from './useCalendarEvents';
 
 type Props = {
   date: CalendarDate;
   isToday: boolean;
   hasNote: boolean;
-  events: CalendarEvent[];
+  calendar: CalendarEvents;
 };
 
 /** One day of the week view on a phone. */
-export function AgendaDay({ date, isToday, hasNote, events }: Props) {
+export function AgendaDay({ date, isToday, hasNote, calendar }: Props) {
   const { t } = useTranslation('calendar');
   const tasks = useIndexedRecords('tasks', 'dueDate', date);
-  const dayEvents = describeDayEvents(getDayEvents(events, date));
+  const dayEvents = describeDayEvents(getDayEvents(calendar.events, date));
   return (
     <View role="region" aria-label={formatDate(date, 'long')}>
       <SectionHeader
@@ -37,7 +37,9 @@ export function AgendaDay({ date, isToday, hasNote, events }: Props) {
       <TaskRows tasks={tasks} />
       {hasNote && <NotePreview date={date} lineCount={2} />}
       {!hasNote && dayEvents.length + tasks.length === 0 && (
-        <SectionHint text={t('emptyDay')} />
+        <SectionHint
+          text={t(calendar.status === 'ready' ? 'emptyDay' : 'noTasks')}
+        />
       )}
     </View>
   );

@@ -11,17 +11,17 @@ import { formatDate } from '../../i18n/formatDate';
 import type { StackScreenProps } from '../../navigation';
 import { useTableSelector } from '../../store';
 import { createStyleHook, spacing as spacingTokens } from '../../theme';
-import { NoteCalendar } from '../note/NoteCalendar';
-import { useHasNote } from '../note/useHasNote';
+import { SectionHint } from '../shared/SectionHint';
+import { SidePanel } from '../shared/SidePanel';
 import { AgendaDay } from './AgendaDay';
 import { CalendarAccessBanner } from './CalendarAccessBanner';
 import { DaySummary } from './DaySummary';
 import { DueTasks } from './DueTasks';
+import { NoteCalendar } from './NoteCalendar';
 import { NotePreview } from './NotePreview';
-import { SectionHint } from '../shared/SectionHint';
-import { SidePanel } from '../shared/SidePanel';
 import { Timeline } from './Timeline';
 import { useCalendarEvents } from './useCalendarEvents';
+import { useHasNote } from './useHasNote';
 import { WeekStrip, type CalendarView } from './WeekStrip';
 
 export function CalendarScreen() {
@@ -74,7 +74,7 @@ export function CalendarScreen() {
           date={day}
           isToday={day === today}
           hasNote={hasNote(day)}
-          events={calendar.events}
+          calendar={calendar}
         />
       ))
     );
@@ -142,7 +142,7 @@ export function CalendarScreen() {
             <NoteCalendar date={date} onSelect={setDate} />
           </View>
           <SectionHeader title={formatDate(date, 'long')} />
-          <NotePreview date={date} lineCount={12} />
+          <NotePreview date={date} lineCount={8} />
           <DueTasks date={date} />
         </SidePanel>
       )}

@@ -7,8 +7,8 @@ import type { CalendarDate } from '../../domain/calendarDate';
 import { compareOpenTasks } from '../../domain/taskGroups';
 import { useIndexedRecords } from '../../store';
 import { createStyleHook } from '../../theme';
-import { TaskRow } from '../tasks/TaskRow';
 import { SectionHint } from '../shared/SectionHint';
+import { TaskRow } from '../tasks/TaskRow';
 
 const COLLAPSED_TASK_COUNT = 4;
 

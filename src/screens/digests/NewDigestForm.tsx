@@ -21,7 +21,7 @@ import {
   type DigestPreset,
 } from '../../domain/digestRange';
 import { useToday } from '../../hooks/useToday';
-import { useHasNote } from '../note/useHasNote';
+import { useHasNote } from '../calendar/useHasNote';
 import { formatRange } from './formatDigest';
 import { useHasDigestContent } from './useHasDigestContent';
 

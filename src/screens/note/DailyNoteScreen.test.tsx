@@ -6,6 +6,7 @@ import { buildTask } from '../../../test/builders';
 import { renderScreen } from '../../../test/renderScreen';
 import type { TestStoreOptions } from '../../../test/testStore';
 import type { HostMessage } from '../../components/richText/bridgeProtocol';
+import { INITIAL_STATUS } from '../../components/richText/EditorBridge';
 import { DailyNoteScreen } from './DailyNoteScreen';
 
 jest.mock('@gorhom/bottom-sheet', () =>
@@ -143,6 +144,20 @@ test('a failed note can be processed again', async () => {
   expect(
     screen.getByRole('button', { name: 'Waiting for connection' }),
   ).toBeOnTheScreen();
+});
+
+test('with large text, a banner leaves its room to the text during editing', async () => {
+  Dimensions.set({ window: { ...PHONE_WINDOW, fontScale: 2 } });
+  await renderNote({
+    records: { notes: [{ ...NOTE, processState: 'failed' }] },
+  });
+
+  sendFromPage({
+    type: 'status',
+    status: { ...INITIAL_STATUS, isFocused: true },
+  });
+
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });
 
 test('a task of the note shows its sentence, and can be dismissed', async () => {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  Banner,
   Chip,
   Screen,
   Sheet,
@@ -21,16 +20,16 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useSearchAction, useTabAction } from '../../navigation';
 import { useActions, useNote, useWorkspace } from '../../store';
 import { createStyleHook } from '../../theme';
+import { NoteCalendar } from '../calendar/NoteCalendar';
 import { useCalendarEvents } from '../calendar/useCalendarEvents';
 import { DateHeader } from './DateHeader';
 import { DayTasksBar } from './DayTasksBar';
 import { EventChips } from './EventChips';
+import { NoteBanners } from './NoteBanners';
 import { NoteBar } from './NoteBar';
-import { NoteCalendar } from './NoteCalendar';
 import { NoteSidePanel } from './NoteSidePanel';
 import { NoteTaskStrip } from './NoteTaskStrip';
 import { ProcessButton } from './ProcessButton';
-import { ReminderBanner } from './ReminderBanner';
 import { useNoteDate } from './useNoteDate';
 import { useNoteTasks } from './useNoteTasks';
 import { usePlaceholder } from './usePlaceholder';
@@ -156,21 +155,13 @@ export function DailyNoteScreen() {
               <EventChips date={date} calendar={calendar} />
             )}
           </NoteBar>
-          {note?.processState === 'failed' && (
-            <Banner
-              tone="danger"
-              message={t('process.failed')}
-              action={{ label: t('common:retry'), onPress: processNote }}
-              style={styles.banner}
-            />
-          )}
-          {note && <ReminderBanner note={note} style={styles.banner} />}
           <RichTextEditor
             ref={editorRef}
             document={isLoaded ? document : null}
             label={t('editorLabel')}
             placeholder={placeholder}
             reminderDate={date}
+            header={note && <NoteBanners note={note} onRetry={processNote} />}
             footer={!isSplit && footer}
           />
         </View>
@@ -196,8 +187,7 @@ export function DailyNoteScreen() {
   );
 }
 
-const useStyles = createStyleHook(({ spacing }) => ({
+const useStyles = createStyleHook(() => ({
   columns: { flex: 1, flexDirection: 'row' },
   body: { flex: 1 },
-  banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
 }));

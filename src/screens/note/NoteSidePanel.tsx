@@ -9,11 +9,11 @@ import { CalendarAccessBanner } from '../calendar/CalendarAccessBanner';
 import { describeDayEvents } from '../calendar/describeEvents';
 import { DueTasks } from '../calendar/DueTasks';
 import { EventRow } from '../calendar/EventRow';
+import { NoteCalendar } from '../calendar/NoteCalendar';
+import type { CalendarEvents } from '../calendar/useCalendarEvents';
 import { SectionHint } from '../shared/SectionHint';
 import { SidePanel } from '../shared/SidePanel';
-import type { CalendarEvents } from '../calendar/useCalendarEvents';
 import { DayTasksBar } from './DayTasksBar';
-import { NoteCalendar } from './NoteCalendar';
 import { NoteTaskRow } from './NoteTaskRow';
 
 type Props = {

@@ -11,12 +11,13 @@ export function usePlaceholder(
   const isFirstSyncPending = useSyncStatus(
     status => status.firstSyncProgress !== null,
   );
+  const isConnected = useSyncStatus(status => status.isConnected);
   const isFirstRun = useTableSelector(
     'entities',
     entities => entities.isHydrated() && entities.getAll().length === 0,
   );
   if (isFirstSyncPending) {
-    return t('placeholder.notDownloaded');
+    return t(isConnected ? 'placeholder.loading' : 'placeholder.notDownloaded');
   }
   if (date === today) {
     return t(isFirstRun ? 'placeholder.firstRun' : 'placeholder.today');

@@ -43,9 +43,14 @@ export function NewTaskForm({ draftRef, onSubmit }: Props) {
     ...findTitleEntities(title, nameIndex),
     ...draft,
   };
+  const isDateChosen = draft.dueDate !== undefined;
   const submit = () => {
     if (title !== '') {
-      onSubmit({ ...fields, title });
+      onSubmit({
+        ...fields,
+        title,
+        readDateFromTitleOn: isDateChosen ? undefined : today,
+      });
     }
   };
 
@@ -62,7 +67,7 @@ export function NewTaskForm({ draftRef, onSubmit }: Props) {
           <BareTextInput
             autoFocus
             aria-label={t('titleLabel')}
-            placeholder={t('titlePlaceholder')}
+            placeholder={t('newTitlePlaceholder')}
             value={draft.title}
             maxLength={MAX_TASK_TITLE_LENGTH}
             returnKeyType="done"
@@ -84,7 +89,11 @@ export function NewTaskForm({ draftRef, onSubmit }: Props) {
           </ChipGroup>
         </CardSection>
       </DetailCard>
-      <TaskFieldsCard fields={fields} onChange={updateDraft} />
+      <TaskFieldsCard
+        fields={fields}
+        noDateLabel={isDateChosen ? undefined : t('dateFromTitle')}
+        onChange={updateDraft}
+      />
     </>
   );
 }

@@ -22,11 +22,18 @@ export type TaskFields = Pick<
 type Props = {
   fields: TaskFields;
   isDone?: boolean;
+  /** Replaces "None" as the value of an absent due date. */
+  noDateLabel?: string;
   onChange: (changes: Partial<TaskFields>) => void;
 };
 
 /** The due date, project, people and urgency of a new or an existing task. */
-export function TaskFieldsCard({ fields, isDone, onChange }: Props) {
+export function TaskFieldsCard({
+  fields,
+  isDone,
+  noDateLabel,
+  onChange,
+}: Props) {
   const { t } = useTranslation(['tasks', 'common']);
   const today = useToday();
   const project = useEntity(fields.projectId);
@@ -60,7 +67,7 @@ export function TaskFieldsCard({ fields, isDone, onChange }: Props) {
           value={
             fields.dueDate
               ? formatRelativeDay(fields.dueDate, today)
-              : t('common:none')
+              : noDateLabel ?? t('common:none')
           }
           valueColor={fields.dueDate ? dateColor : 'muted'}
           onPress={() => setOpenPicker('date')}
