@@ -104,6 +104,7 @@ func TestPointNeedsNoContext(t *testing.T) {
 		{"amount", []string{"The shipment is late.", "How late?", "About two weeks."}, []string{"The shipment is late (about two weeks)"}},
 		{"amount of something else", []string{"The vendor wants 900 a year.", "How much do we pay now?", "About 700."}, []string{"The vendor wants 900 a year"}},
 		{"open question", []string{"What is the hotel budget?", "Twelve thousand."}, []string{"The hotel budget: 12,000"}},
+		{"suggested figure", []string{"Next item, the fees.", "Up ten dollars?", "The hall costs 900."}, []string{"The hall costs 900"}},
 		{"answer yes", []string{"Did the client sign the contract?", "Yes."}, []string{"The client signed the contract"}},
 		{"answer no", []string{"Has the parcel arrived?", "No."}, []string{"The parcel has not arrived"}},
 		{"corrected figure", []string{"The stall made three hundred.", "Three twenty.", "Sorry, three twenty."}, []string{"The stall made 320"}},

@@ -64,6 +64,10 @@ func isLabel(clauses []*clause, index int) bool {
 	if !isNounPhrase(label) || label[0].Tag == "CD" || label[0].Word == "a" || isAnswer || c.stance != "" || c.isSmallTalk() || len(c.closing) > 0 || index+1 == len(clauses) {
 		return false
 	}
+	// "The sales people" does not announce sales.
+	if last := label[len(label)-1]; isNoun(last) && vagueWords.Has(last.Word) && !compoundNouns.Has(last.Word) && last.Word != "thing" && len(listNounPhrases(label)) == 1 && isNoun(pieceAt(label, len(label)-2)) {
+		return false
+	}
 	nouns := collectNounStems(label)
 	if slices.ContainsFunc(clauses[max(0, index-echoWindow):index], func(other *clause) bool {
 		return document.CountSharedStems(nouns, other.stems) == len(nouns) && other.announcement == nil

@@ -84,7 +84,7 @@ func (v *conversation) wordAnswer(c *clause) *point {
 	if isOpenQuestion(c.text) {
 		subject = findQuestionSubject(c.text)
 	}
-	if answer == nil || subject == nil || slices.Contains(answer.words, "or") || !hasNumber(answer.text) && !slices.ContainsFunc(answer.text, isDate) {
+	if answer == nil || answer.isQuestion || subject == nil || slices.Contains(answer.words, "or") || !hasNumber(answer.text) && !slices.ContainsFunc(answer.text, isDate) {
 		return nil
 	}
 	fact := newPoint(kindFact, slices.Concat(subject, grammar.Text{newMark(":")}, convertToInnerCase(answer.text)), c)

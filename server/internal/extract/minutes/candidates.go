@@ -15,6 +15,7 @@ type titleCandidate struct {
 	complement grammar.Text
 	stems      []string
 	score      float64
+	isInTask   bool
 }
 
 // isReliable excludes a word that is in no dictionary and was said once, which is usually misheard,
@@ -58,6 +59,7 @@ func (r *titler) rankCandidates(t *thread) []titleCandidate {
 			text := trimModifiers(c.gist[max(phrase.Start, phrase.End-maxTitleLength):phrase.End])
 			head := text[len(text)-1]
 			candidate := titleCandidate{text: text, stems: collectContentStems(text), complement: findComplement(c.gist[phrase.End:])}
+			candidate.isInTask = slices.ContainsFunc(t.points, func(p *point) bool { return p.first == c && p.kind == kindTask })
 			for _, stem := range candidate.stems {
 				share := localCounts[stem] / float64(max(1, r.clauseCounts[stem]))
 				candidate.score += (pointWeights[stem] + 0.3*localCounts[stem]) * (0.5 + 0.5*share) / float64(len(candidate.stems))
@@ -97,19 +99,22 @@ func weighPoint(p *point) float64 {
 
 // weighPhrase rates phrase as a title by its form and its role in text.
 func (r *titler) weighPhrase(text grammar.Text, phrase document.Span) float64 {
-	const timeCategory = 28
+	// These are WordNet's categories for nouns such as "gram" and "summer".
+	const quantityCategory, timeCategory = 23, 28
 	words, head := text[phrase.Start:phrase.End], text[phrase.End-1]
 	weight := 1.0
 	switch {
 	case r.isUsed[words.String()] || slices.ContainsFunc(words, func(piece grammar.Piece) bool { return !r.isReliable(piece) }):
 		weight = 0.1
 	case isPerson(head):
-		weight = 0.25
+		weight = 0
+	case len(words) == 1 && (head.Entry.NounCategory == timeCategory || head.Entry.NounCategory == quantityCategory):
+		weight = 0.3
 	case len(words) > 1 && isNoun(words[len(words)-2]):
 		weight = 1.7
 	case len(words) > 1:
 		weight = 1.3
-	case head.Entry.IsPersonNoun() || head.Entry.NounCategory == timeCategory:
+	case head.Entry.IsPersonNoun():
 		weight = 0.6
 	}
 	before := phrase.Start - 1

@@ -22,7 +22,7 @@ func isVerbClitic(text grammar.Text, index int) bool {
 	isVerb := func(piece grammar.Piece) bool { return piece.HasTag("VB") && piece.Tag != "VBG" || isAuxiliary(piece) }
 	hasOtherVerb := index-start > 1 && slices.ContainsFunc(text[start+1:index-1], isVerb) || index+2 < end && (hasVerbTag(text[index+2:end]) || isAuxiliary(after))
 	isPredicate := next.HasTag("JJ") || next.Entry.IsAdjective() || grammar.IsGerund(next.Token) || grammar.IsPastForm(next.Token)
-	return !hasOtherVerb && (next.Tag == "CD" || isPredicate && (!isNoun(after) || vagueWords.Has(after.Word)))
+	return !hasOtherVerb && (next.Tag == "CD" || isPredicate && (!isNoun(after) || vagueWords.Has(after.Word) || weekdays.Has(after.Word)))
 }
 
 // expandClitic returns the full form of the contracted word at index.

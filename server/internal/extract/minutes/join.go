@@ -39,7 +39,7 @@ func continuesChunk(previous, current chunk, following []chunk) bool {
 	case isUnfinished(previous.text):
 		return !current.isClause() && hasContent(current.text) || isImperative(current.text) && !isCopula(previous.text[len(previous.text)-1]) && first.Word != "let"
 	case isAdverbial(previous.text):
-		return current.isClause() && !isOpenQuestion(current.text) && (hasContent(previous.text) || isBare) && !topicOpeners.MatchAt(listWords(previous.text), 0).Exists()
+		return current.isClause() && !slices.Contains(current.opening, "no") && !isOpenQuestion(current.text) && (hasContent(previous.text) || isBare) && !topicOpeners.MatchAt(listWords(previous.text), 0).Exists()
 	case isAdverbial(current.text) && len(following) > 0 && len(following[0].opening) == 0 && findVerb(following[0].text) > 0 && (conditionWords.Has(first.Word) || !isBare):
 		return false
 	case isAdverbial(current.text):

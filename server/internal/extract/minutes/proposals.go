@@ -55,6 +55,10 @@ func (v *conversation) wordProposal(c *clause) grammar.Text {
 	if words := listWords(text); len(text) > 2 && words[0] == "think" && words[1] == "about" {
 		text = wordAction(text[2:])
 	}
+	if len(text) > 1 && len(c.gist) < len(c.text) && (text[0].Word == "do" || text[0].Word == "have") && isArticle(text[1]) {
+		text = slices.Clone(text)
+		text[0].Tag = "VB"
+	}
 	// An aside after a comma, as in "mediation, my brother keeps asking", is no part of the proposal.
 	if comma := slices.Index(listWords(text), ","); comma > 0 && len(listNounPhrases(text[:comma])) > 0 && !hasNegation(text) {
 		text = text[:comma]

@@ -14,7 +14,7 @@ const maxLeftLength = 40
 func startsRunOn(text grammar.Text, words []string, index int) bool {
 	word, previous, rest := words[index], text[index-1], text[index:]
 	isLink := word == "and" || word == "but" || word == "so" || word == "because"
-	isOpener := clauseOpeners.MatchAt(words, index).Exists() || announcesTopic(text, words, index)
+	isOpener := clauseOpeners.MatchAt(words, index).Exists() || announcesTopic(text, words, index) || startsAnswer(text, index)
 	formula := formulas.MatchBefore(words, index)
 	isAfterFormula := formula.Exists() && discourseMarkers.SkipForward(words, 0) >= formula.Start && formulas.MatchAt(words, formula.Start).End == index &&
 		(topicOpeners.MatchAt(words, formula.Start).End <= index && !isCopula(text[index]))
@@ -45,6 +45,12 @@ func startsRunOn(text grammar.Text, words []string, index int) bool {
 		return followsLabel(left, rest)
 	}
 	return followsClause(left, rest)
+}
+
+// startsAnswer reports whether "no" or "yes" at index opens a clause, as in "in July no they will melt".
+func startsAnswer(text grammar.Text, index int) bool {
+	subject := pieceAt(text, index+1)
+	return (text[index].Word == "no" || text[index].Word == "yes") && isNoun(text[index-1]) && subject.Tag == "PRP" && grammar.SubjectPronouns.Has(subject.Word)
 }
 
 // announcesTopic reports whether a phrase such as "the next topic is" starts at index.

@@ -16,7 +16,7 @@ func (v *conversation) wordStatement(c *clause) grammar.Text {
 		return nil
 	}
 	verb, words := findVerb(text), listWords(text)
-	if verb < 0 || verb == len(text)-1 && isAuxiliary(text[verb]) || questionWords.Has(words[0]) || isInverted(text) || isAdverbial(text) || !isWellFormed(text) {
+	if verb < 0 || verb == len(text)-1 && isAuxiliary(text[verb]) || words[0] == "not" || slices.ContainsFunc(words[:verb], questionWords.Has) && !isNoun(text[0]) && !isArticle(text[0]) || isInverted(text) || isAdverbial(text) || !isWellFormed(text) {
 		return nil
 	}
 	isAboutMeeting := c.isSmallTalk() || topicOpeners.Find(words).Exists() || c.stance == stanceOpen && len(listNounPhrases(text[:verb])) == 0 || c.stance == stanceDoubt

@@ -54,7 +54,7 @@ func convertToInnerCase(text grammar.Text) grammar.Text {
 		return text
 	}
 	first := &text[0]
-	if first.HasSpaceBefore = true; first.Entity == nil && !first.HasTag("NNP") && (first.Entry.IsWord() || first.Start == first.End || first.Entry.NounCategory > 0 && first.Entry.Flags == "") && first.Text == document.Capitalize(strings.ToLower(first.Text)) {
+	if first.HasSpaceBefore = true; first.Entity == nil && (!first.HasTag("NNP") || first.Entry.IsWord() && first.Entry.Flags == "" && !isDate(*first) && len(first.Word) > 1) && (first.Entry.IsWord() || first.Start == first.End || first.Entry.NounCategory > 0 && first.Entry.Flags == "") && first.Text == document.Capitalize(strings.ToLower(first.Text)) {
 		first.Text = strings.ToLower(first.Text)
 	}
 	return text

@@ -11,6 +11,7 @@ import (
 const (
 	defaultTitle   = "Discussion"
 	looseTitle     = "Other actions"
+	untitledTitle  = "Other business"
 	maxTitleLength = 4
 	// possessionCategory is the WordNet category of nouns that are money already, such as "fee".
 	possessionCategory = 21
@@ -89,7 +90,9 @@ func (r *titler) specifyTitle(title grammar.Text, t *thread, candidates []titleC
 	stems := collectContentStems(title)
 	for _, candidate := range candidates {
 		isCompound := len(candidate.text) > len(title) && isNoun(candidate.text[len(candidate.text)-2]) && !r.isUsed[candidate.text.String()]
-		isExtension := document.CountSharedStems(stems, candidate.stems) == len(stems) && (len(title) == 1 || candidate.text[0].Word == title[0].Word)
+		// A task's "window schedule" is narrower than the topic "windows".
+		hasSameHead := getStem(candidate.text[len(candidate.text)-1]) == getStem(title[len(title)-1])
+		isExtension := document.CountSharedStems(stems, candidate.stems) == len(stems) && (hasSameHead || !candidate.isInTask || len(title) > 1 && candidate.text[0].Word == title[0].Word)
 		if isCompound && isExtension && candidate.score >= candidates[0].score/2 {
 			return candidate.text
 		}

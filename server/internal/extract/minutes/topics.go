@@ -21,6 +21,8 @@ func (v *conversation) buildTopics() []Topic {
 		topic := Topic{Title: titles.chooseTitle(current)}
 		if isLoose(current) && (looseCount > 1 || !strings.Contains(topic.Title, " ")) && looseCount < len(threads) {
 			topic.Title = looseTitle
+		} else if topic.Title == defaultTitle && len(threads) > 1 {
+			topic.Title = untitledTitle
 		}
 		for _, selected := range v.limitFacts(current) {
 			topic.Points = append(topic.Points, selected.buildLine(topic.Title))
@@ -34,8 +36,9 @@ func (v *conversation) buildTopics() []Topic {
 	if len(topics) == 0 {
 		return v.selectExcerpt()
 	}
+	closingTitles := []string{untitledTitle, looseTitle}
 	slices.SortStableFunc(topics, func(left, right Topic) int {
-		return countIf(left.Title == looseTitle) - countIf(right.Title == looseTitle)
+		return slices.Index(closingTitles, left.Title) - slices.Index(closingTitles, right.Title)
 	})
 	return topics
 }

@@ -88,6 +88,7 @@ func wordAgreement(clauses []*clause, index int) grammar.Text {
 
 // completeDecision gives a verb to a decision that only names an option, and a subject matter to one that has none.
 func completeDecision(text grammar.Text, current *clause, earlier []*clause) grammar.Text {
+	const maxFigureLength = 5
 	var topic grammar.Text
 	for _, c := range earlier {
 		if c.announcement != nil && !isPerson(c.announcement[0]) {
@@ -100,7 +101,7 @@ func completeDecision(text grammar.Text, current *clause, earlier []*clause) gra
 	switch {
 	case isChoice(text):
 		text = slices.Concat(grammar.Text{newPiece("go", "VB"), newPiece("with", "IN")}, restoreArticle(convertToInnerCase(text), earlier))
-		if isBare && topic != nil && hasNumber(text) && !slices.Contains(listWords(text), "for") {
+		if isBare && topic != nil && hasNumber(text) && len(text) <= maxFigureLength && !slices.Contains(listWords(text), "for") {
 			connector := grammar.Text{newPiece("for", "IN")}
 			if attributeNouns.Has(topic[0].Word) {
 				connector = grammar.Text{newPiece("as", "IN"), newPiece("the", "DT")}
