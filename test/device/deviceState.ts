@@ -25,6 +25,8 @@ export interface DeviceState {
   permissionAnswer: 'granted' | 'denied';
   canScheduleExactAlarms: boolean;
   calendarEvents: CalendarEvent[];
+  /** Makes each calendar read reject. */
+  isCalendarFailing: boolean;
   unlockMethod: UnlockMethod;
   unlockResult: UnlockResult;
   /** Null simulates a cancelled Apple prompt. */
@@ -52,6 +54,7 @@ const DEFAULT_STATE: DeviceState = {
   permissionAnswer: 'granted',
   canScheduleExactAlarms: true,
   calendarEvents: [],
+  isCalendarFailing: false,
   unlockMethod: 'faceId',
   unlockResult: 'success',
   appleCredential: {

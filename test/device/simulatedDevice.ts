@@ -95,6 +95,9 @@ export function createSimulatedDevice(
         if (getPermission('calendar') !== 'granted') {
           throw new Error('The calendar permission is not granted');
         }
+        if (getState().isCalendarFailing) {
+          throw new Error('isCalendarFailing is set');
+        }
         return getState().calendarEvents.filter(event =>
           isEventInRange(event, from, to),
         );
