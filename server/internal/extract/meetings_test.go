@@ -30,6 +30,18 @@ func TestOpenProposalIsNoAgreement(t *testing.T) {
 	assert.Empty(t, result.Agreements)
 }
 
+func TestAgreeingWithARefusalDoesNotAdoptTheProposal(t *testing.T) {
+	result := extractMeeting(t, "Let's drop the free plan.", "No, that is half of our users.", "Agreed.")
+
+	assert.Empty(t, result.Agreements)
+}
+
+func TestNoToACallForObjectionsAdoptsTheProposal(t *testing.T) {
+	result := extractMeeting(t, "I propose we introduce parking permits.", "Anyone against?", "No.", "Carried.")
+
+	assert.Equal(t, []string{"Introduce parking permits"}, listAgreements(result))
+}
+
 func TestAgreementReadsAsADecision(t *testing.T) {
 	cases := []struct {
 		name     string

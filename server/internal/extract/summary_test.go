@@ -116,6 +116,7 @@ func TestProposalIsLabelledWithItsFate(t *testing.T) {
 		{"refused", []string{"What if we hired a marquee?", "No, the field is too wet."}, []string{"Rejected: Hire a marquee (the field is too wet)"}},
 		{"deferred", []string{"Should we raise the fees?", "Let's come back to that."}, []string{"Left open: Whether to raise the fees"}},
 		{"deferred question", []string{"Where do we hold the party?", "No idea yet."}, []string{"Left open: Where to hold the party"}},
+		{"pronoun without a certain referent", []string{"Next item, Harbor.", "The labels in the batch are wrong.", "We could redo it ourselves.", "No."}, []string{"The labels in the batch are wrong"}},
 		{"unanswered", []string{"We could start a referral scheme."}, []string{"Proposed: Start a referral scheme"}},
 	})
 }

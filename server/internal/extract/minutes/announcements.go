@@ -61,7 +61,7 @@ func isLabel(clauses []*clause, index int) bool {
 		label = label[:comma]
 	}
 	isAnswer := len(label) > 0 && (slices.Contains(c.opening, "then") && label[0].Word != "the" || len(label) == 1 && label[0].Entry.IsPersonNoun() && !isPlural(label[0]))
-	if !isNounPhrase(label) || label[0].Tag == "CD" || label[0].Word == "a" || isAnswer || c.stance != "" || c.isSmallTalk() || len(c.closing) > 0 || index+1 == len(clauses) {
+	if !isNounPhrase(label) || label[0].Tag == "CD" || label[0].Word == "a" || isAnswer || c.stance != "" || c.isReaction() || c.isSmallTalk() || len(c.closing) > 0 || index+1 == len(clauses) {
 		return false
 	}
 	// "The sales people" does not announce sales.

@@ -16,39 +16,50 @@ func (v *conversation) findFragmentAnswer(c *clause) *clause {
 	for _, reply := range v.listAfter(c, 1) {
 		words := listWords(reply.text)
 		isFragment := !hasVerbTag(reply.text) && !isImperative(reply.text) && reply.leadIn == "" && reply.announcement == nil && (reply.stance == "" || reply.stance == stanceYes)
-		isPersonal := slices.ContainsFunc(reply.text, func(piece grammar.Piece) bool { return piece.HasTag("PRP") })
-		if isFragment && !isPersonal && v.pointOf[reply] == nil && len(words) <= maxAnswerLength && isWellFormed(reply.text) && !musings.Find(words).Exists() && !reply.isSmallTalk() {
+		hasPronoun := slices.ContainsFunc(reply.text, func(piece grammar.Piece) bool { return piece.HasTag("PRP") })
+		if isFragment && !hasPronoun && v.pointOf[reply] == nil && len(words) <= maxAnswerLength && isWellFormed(reply.text) && !musings.Find(words).Exists() && !reply.isSmallTalk() {
 			return reply
 		}
 	}
 	return nil
 }
 
-// addDetail adds to fact the figure for another case that c gives ("11 if we hire"), or the amount
-// that answers c, a question such as "how many?".
+// addDetail puts in brackets after fact the figure that c gives or asks for. It reports whether there is one.
 func (v *conversation) addDetail(fact *point, c *clause) bool {
 	const maxDistance = 3
-	if isAlternative := len(c.text) > 1 && c.text[0].Tag == "CD" && c.text[1].Word == "if"; isAlternative && c.index == fact.last.index+1 && hasNumber(fact.text) && fact.remark == "" {
-		fact.remark, fact.last = formatRemark(c.text), c
-		return true
-	}
-	// "They have made an offer." "18,000, in full settlement."
-	isAmount := len(c.text) > 2 && c.text[0].IsNumber() && !hasVerbTag(c.text) && !c.isQuestion && !slices.ContainsFunc(v.clauses[fact.last.index+1:c.index], func(other *clause) bool { return !other.isReaction() })
-	if isAmount && !hasNumber(fact.text) && isNoun(fact.text[len(fact.text)-1]) && fact.remark == "" && c.index-fact.last.index <= maxDistance && len(c.text) <= maxAnswerLength && isWellFormed(c.text) && !v.isLong {
-		fact.remark, fact.last = formatRemark(c.text), c
-		return true
-	}
-	if c.text.WordAt(0) != "how" && (!c.isReaction() || len(c.text) > 1) || slices.Contains(c.words, "last") || !c.isQuestion || c.index-fact.last.index > maxDistance || fact.remark != "" {
+	if fact.remark != "" || len(c.text) == 0 || c.index-fact.last.index > maxDistance {
 		return false
 	}
-	// "How much do we pay now?" asks about something else.
-	answer, isAboutFact := v.findFragmentAnswer(c), !hasVerbTag(c.text) || document.CountSharedStems(c.stems, fact.stems) > 0 || findAnaphor(c.text) >= 0
-	if answer == nil || !isAboutFact || !hasNumber(answer.text) {
+	detail := c
+	if c.isQuestion && isFollowUpQuestion(fact, c) {
+		detail = v.findFragmentAnswer(c)
+	} else if !v.givesFigure(fact, c) {
 		return false
 	}
-	fact.remark, fact.last = formatRemark(answer.text), answer
-	v.pointOf[c], v.pointOf[answer] = fact, fact
+	if detail == nil || !hasNumber(detail.text) {
+		return false
+	}
+	fact.remark, fact.last, v.pointOf[detail] = formatRemark(detail.text), detail, fact
 	return true
+}
+
+// isFollowUpQuestion tells "how many?" from "how much do we pay now?", which is about something else than fact.
+func isFollowUpQuestion(fact *point, c *clause) bool {
+	isAboutFact := !hasVerbTag(c.text) || document.CountSharedStems(c.stems, fact.stems) > 0 || findAnaphor(c.text) >= 0
+	return c.text[0].Word == "how" && isAboutFact && !slices.Contains(c.words, "last")
+}
+
+// givesFigure reports whether c gives the figure of fact for another case ("11 if we hire"),
+// or the amount of what fact ends with ("they made an offer", "900, all in").
+func (v *conversation) givesFigure(fact *point, c *clause) bool {
+	isNext := !slices.ContainsFunc(v.clauses[fact.last.index+1:c.index], func(other *clause) bool { return !other.isReaction() })
+	if !isNext || c.isQuestion || v.isLong || len(c.text) < 3 || len(c.text) > maxAnswerLength || c.text[0].Tag != "CD" || !isWellFormed(c.text) {
+		return false
+	}
+	if c.text[1].Word == "if" {
+		return hasNumber(fact.text)
+	}
+	return c.text[0].IsNumber() && !hasVerbTag(c.text) && !hasNumber(fact.text) && isNoun(fact.text[len(fact.text)-1])
 }
 
 // correctFigure replaces the figure that ends fact when c is another figure and a speaker accepts it as a correction.

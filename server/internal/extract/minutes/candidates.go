@@ -57,6 +57,10 @@ func (r *titler) rankCandidates(t *thread) []titleCandidate {
 	for position, c := range t.clauses {
 		for _, phrase := range listNounPhrases(c.gist) {
 			text := trimModifiers(c.gist[max(phrase.Start, phrase.End-maxTitleLength):phrase.End])
+			// In "a five page site", the number belongs to the modifier.
+			if start := phrase.End - len(text); len(text) > 1 && isNumberWord(pieceAt(c.gist, start-1)) && !isPlural(text[len(text)-1]) && isArticle(pieceAt(c.gist, start-2)) {
+				text = c.gist[start-1 : phrase.End]
+			}
 			head := text[len(text)-1]
 			candidate := titleCandidate{text: text, stems: collectContentStems(text), complement: findComplement(c.gist[phrase.End:])}
 			candidate.isInTask = slices.ContainsFunc(t.points, func(p *point) bool { return p.first == c && p.kind == kindTask })

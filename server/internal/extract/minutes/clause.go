@@ -52,6 +52,9 @@ func buildClauses(parsed *document.Document, isSpeech bool) []*clause {
 			current.stems = collectContentStems(current.gist)
 			current.isQuestion = part.hasQuestionMark || isInverted(part.text) || isOpenQuestion(part.text)
 			current.stance = classifyStance(current)
+			if current.stance == stanceNo && followsCallForObjections(clauses) {
+				current.stance = stanceYes
+			}
 			clauses = append(clauses, current)
 		}
 	}

@@ -38,7 +38,7 @@ func (v *conversation) addFacts() {
 			}
 		}
 	}
-	v.points = slices.DeleteFunc(v.points, func(p *point) bool { return p.kind == kindFact && !isInformative(p.text) })
+	v.points = slices.DeleteFunc(v.points, func(p *point) bool { return p.kind == kindFact && (!isInformative(p.text) || isMereMention(p.text)) })
 }
 
 // changesFocus reports whether a pronoun after c may stand for something that c brings up.

@@ -28,6 +28,7 @@ func joinChunks(chunks []chunk) []chunk {
 	return joined
 }
 
+// continuesChunk reports whether current belongs to previous. following holds the rest of the sentence.
 func continuesChunk(previous, current chunk, following []chunk) bool {
 	if len(previous.text) == 0 || len(current.text) == 0 || previous.hasQuestionMark {
 		return false

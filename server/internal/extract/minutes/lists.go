@@ -27,6 +27,7 @@ var (
 	ordinalShifts     = cueLists.Set("ordinal shifts")
 	approvals         = cueLists.Set("approvals")
 	standingRules     = cueLists.Set("standing rules")
+	objectionCalls    = cueLists.Set("calls for objections")
 	declarations      = cueLists.Set("declarations")
 	conclusionMarkers = cueLists.Set("conclusion markers")
 	discourseMarkers  = cueLists.Set("discourse markers")

@@ -10,30 +10,48 @@ import (
 // addProposals adds a point for each proposal that did not become an agreement, and for each question left open.
 func (v *conversation) addProposals() {
 	for _, c := range v.clauses {
-		isProposal := c.leadIn == leadInProposal || c.leadIn == leadInPoll
-		if v.pointOf[c] != nil || c.isReaction() || c.stance == stanceOpen || !isProposal && !c.isQuestion || c.isSmallTalk() {
+		if v.pointOf[c] != nil || c.isReaction() || c.stance == stanceOpen || !c.isProposal() && !c.isQuestion || c.isSmallTalk() {
 			continue
 		}
 		replies := v.listReplies(c)
 		verdict := findVerdict(replies)
-		kind, text := classifyProposal(getStance(verdict)), v.wordProposal(c)
-		switch {
-		case c.announcement != nil && getStance(verdict) == stanceOpen && len(replies) > 0 && !slices.ContainsFunc(replies, func(reply *clause) bool { return reply.leadIn == leadInProposal && reply != verdict }):
-			text = c.announcement
-		case c.announcement != nil || !isProposal && kind != kindOpen:
+		kind := classifyProposal(getStance(verdict))
+		text := v.wordMatter(c, kind, replies)
+		if !isWellFormed(text) || findAnaphor(text) >= 0 || !isConcreteProposal(text, kind) || v.isSettledNearby(c, kind) {
 			continue
-		case !isProposal:
-			text = wordOpenQuestion(c.text)
-		case kind == kindOpen && isImperative(text):
-			text = slices.Concat(grammar.Text{newPiece("whether", "IN"), newPiece("to", "TO")}, convertToInnerCase(text))
 		}
-		if text == nil || !isWellFormed(text) || v.isLong && (!isFluent(text) || !v.isComplete(c) || !isImperative(wordAction(c.gist)) || c.gist[0].Word == "have") || findAnaphor(text) >= 0 || !isConcreteProposal(text, kind) || v.isSettledLater(c, kind) {
+		if v.isLong && (!isFluent(text) || !v.isComplete(c) || !isImperative(wordAction(c.gist)) || c.gist[0].Word == "have") {
 			continue
 		}
 		added := newPoint(kind, convertToWrittenStyle(text), c)
+		if reason := findReason(kind, replies, verdict); reason != nil {
+			added.remark, added.last, v.pointOf[reason] = formatRemark(reason.gist), reason, added
+		}
 		v.addPoint(added)
-		v.addReason(added, replies, verdict)
 	}
+}
+
+func (c *clause) isProposal() bool { return c.leadIn == leadInProposal || c.leadIn == leadInPoll }
+
+// wordMatter returns what c puts to the group, for a point of kind, or nil if that makes no point.
+func (v *conversation) wordMatter(c *clause, kind pointKind, replies []*clause) grammar.Text {
+	switch {
+	case c.announcement != nil:
+		// "What about the office?" is itself left open only if nobody proposes anything for it.
+		verdict := findVerdict(replies)
+		if getStance(verdict) == stanceOpen && !slices.ContainsFunc(replies, func(reply *clause) bool { return reply.isProposal() && reply != verdict }) {
+			return c.announcement
+		}
+	case c.isProposal():
+		text := v.wordProposal(c)
+		if kind == kindOpen && isImperative(text) {
+			return slices.Concat(grammar.Text{newPiece("whether", "IN"), newPiece("to", "TO")}, convertToInnerCase(text))
+		}
+		return text
+	case kind == kindOpen:
+		return wordOpenQuestion(c.text)
+	}
+	return nil
 }
 
 func classifyProposal(stance string) pointKind {
@@ -70,16 +88,15 @@ func (v *conversation) wordProposal(c *clause) grammar.Text {
 // raises a topic, unless it is turned down or put off.
 func isConcreteProposal(text grammar.Text, kind pointKind) bool {
 	const maxLength = 18
-	words := listWords(text)
-	isPersonal := slices.ContainsFunc(words, func(word string) bool { return word == "you" || word == "your" || pluralPronouns[word] != "" })
-	if isPersonal || len(text) > maxLength || musings.Find(words).Exists() || len(listNounPhrases(text)) == 0 && (!hasNumber(text) || !isImperative(text)) {
+	hasObject := len(listNounPhrases(text)) > 0 || hasNumber(text) && isImperative(text)
+	if !hasObject || isPersonal(text) || len(text) > maxLength || musings.Find(listWords(text)).Exists() {
 		return false
 	}
 	return kind != kindProposed || isImperative(text) && isInformative(text)
 }
 
-// isSettledLater reports whether an agreement or a task near c already records what became of it.
-func (v *conversation) isSettledLater(c *clause, kind pointKind) bool {
+// isSettledNearby reports whether an agreement or a task near c already records what became of it.
+func (v *conversation) isSettledNearby(c *clause, kind pointKind) bool {
 	const window, minSimilarity = 12, 0.5
 	return slices.ContainsFunc(slices.Concat(v.listBefore(c, window/2), v.listAfter(c, window)), func(other *clause) bool {
 		outcome := v.pointOf[other]
@@ -91,24 +108,39 @@ func (v *conversation) isSettledLater(c *clause, kind pointKind) bool {
 	})
 }
 
-// addReason adds the first reply that says why proposal was turned down or put off.
-func (v *conversation) addReason(proposal *point, replies []*clause, verdict *clause) {
-	const maxLength, maxDelay = 14, 2
+// findReason returns the first reply that says why a proposal became a point of kind, or nil.
+func findReason(kind pointKind, replies []*clause, verdict *clause) *clause {
+	const maxDelay = 2
 	for position, reply := range replies {
-		text, words := reply.gist, listWords(reply.gist)
-		isReason := hasNegation(text) && position == 0 || verdict != nil && verdict.stance == stanceNo && reply.index-verdict.index <= maxDelay
-		if proposal.kind == kindOpen {
-			isReason = slices.Contains(words, "depends") || text.WordAt(0) == "too" || hasNegation(text) && reply.stance == ""
+		isReason := hasNegation(reply.gist) && position == 0 || getStance(verdict) == stanceNo && reply.index-verdict.index <= maxDelay
+		if kind == kindOpen {
+			isCaveat := findLink(reply.opening) == "but" && (reply == verdict || position > 0 && replies[position-1] == verdict)
+			isReason = isCaveat || slices.Contains(reply.words, "depends") || reply.gist.WordAt(0) == "too" || hasNegation(reply.gist) && reply.stance == ""
 		}
-		isStatement := (findVerb(text) > 0 || text.WordAt(0) == "depends") && !reply.isQuestion && (reply.leadIn == "" || reply.leadIn == leadInOpinion)
-		isPersonal := slices.ContainsFunc(words, func(word string) bool { return word == "you" || word == "let" || pluralPronouns[word] != "" })
-		isConceded := position+1 < len(replies) && replies[position+1].sentence == reply.sentence && findLink(replies[position+1].opening) == "but"
-		isStatement = isStatement || reply == verdict && reply.leadIn == "" && (text.WordAt(0) == "too" || text.WordAt(0) == "not")
-		if isReason && isStatement && !isPersonal && !isConceded && len(text) <= maxLength && isWellFormed(text) && (hasSubstance(text) || text[0].Word == "too") {
-			proposal.remark, proposal.last, v.pointOf[reply] = formatRemark(text), reply, proposal
-			return
+		isConceded := position+1 < len(replies) && findConjunction(reply, replies[position+1]) == "but"
+		if isReason && !isConceded && readsAsReason(reply) {
+			return reply
 		}
 	}
+	return nil
+}
+
+// readsAsReason reports whether c is a short, impersonal statement, or a phrase such as "too early to say".
+func readsAsReason(c *clause) bool {
+	const maxLength = 14
+	text, words := c.gist, listWords(c.gist)
+	if !isWellFormed(text) || len(text) > maxLength || c.isQuestion || c.leadIn != "" && c.leadIn != leadInOpinion || words[len(words)-1] == "not" {
+		return false
+	}
+	isStatement := findVerb(text) > 0 || words[0] == "depends" || words[0] == "not"
+	return !isPersonal(text) && !slices.Contains(words, "let") && (isStatement && hasSubstance(text) || words[0] == "too")
+}
+
+// isPersonal reports whether text speaks of the speaker or the listener.
+func isPersonal(text grammar.Text) bool {
+	return slices.ContainsFunc(text, func(piece grammar.Piece) bool {
+		return piece.Word == "you" || piece.Word == "your" || pluralPronouns[piece.Word] != ""
+	})
 }
 
 // wordOpenQuestion returns what question asks about: "whether to charge entry", "where to send the paper",

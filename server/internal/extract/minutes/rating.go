@@ -52,7 +52,8 @@ func (v *conversation) poolRestatements(rated []float64) []float64 {
 func (v *conversation) findConfirmed(c *clause, rated []float64) *clause {
 	const lookBehind, lookAhead, minProbability, sameSentenceFactor = 6, 2, 0.05, 4
 	isAcceptedPoll := c.hasCue(cuePoll) && describeResponse(v.clauses, c.index, 1) == cueAssent
-	if !isAcceptedPoll && (!c.isReaction() && !slices.Contains(c.closing, "agreed") || !confirmations.Find(c.words).Exists() || c.isReaction() && hasNegation(c.text)) {
+	isConfirmation := c.isReaction() && confirmations.Find(c.words).Exists() && !hasNegation(c.text)
+	if !isAcceptedPoll && !isConfirmation && !slices.Contains(c.closing, "agreed") {
 		return nil
 	}
 	var best *clause
@@ -84,27 +85,53 @@ func isOffer(c *clause) bool {
 	return isOwn && (c.gist[verb].Word == "would" || c.gist[verb].Word == "can") && hasDigits(c.gist) && !hasNegation(c.gist) && !c.isQuestion && isWellFormed(c.gist)
 }
 
-// isTurnedDown reports whether c is a proposal that the first reply refuses or puts off.
+// isTurnedDown reports whether c is a proposal that is refused or put off. "Let's" often concludes
+// rather than proposes, so only a direct refusal counts against it.
 func (v *conversation) isTurnedDown(c *clause) bool {
 	replies := v.listReplies(c)
-	isProposal := c.leadIn == leadInProposal && c.text[0].Word != "let" && !hasNegation(c.gist)
+	if c.leadIn != leadInProposal || hasNegation(c.gist) || len(replies) == 0 {
+		return false
+	}
+	if c.text[0].Word == "let" {
+		return replies[0].stance == stanceNo && !replies[0].isSameBlock(c)
+	}
 	stance := getStance(findVerdict(replies))
-	return isProposal && (stance == stanceNo || stance == stanceOpen && replies[0].stance != stanceYes)
+	return stance == stanceNo || stance == stanceOpen && replies[0].stance != stanceYes
 }
 
-// mayStateDecision excludes open questions, and the clauses that are too long, too vague or broken.
+// mayStateDecision excludes the clauses that cannot be a decision, or would not read as one.
 func mayStateDecision(clauses []*clause, index int) bool {
 	const maxLength = 24
 	c := clauses[index]
-	if len(c.stems) == 0 || !isWellFormed(c.gist) || c.stance == stanceOpen || c.leadIn == leadInDecision && slices.Contains(c.words, "last") && findVerb(c.gist) < 0 && !isImperative(c.gist) {
+	if c.isReaction() || !isWellFormed(c.gist) || c.stance == stanceOpen || isPast(c) {
 		return false
 	}
-	isConcluded := c.leadIn != "" || slices.ContainsFunc(c.opening, conclusionMarkers.Has) || slices.Contains(c.closing, "then") || describeResponse(clauses, index, 1) == cueSettled || describeResponse(clauses, index, -1) != roleNone
 	isAsking := (isInverted(c.text) || isOpenQuestion(c.text)) && !c.hasCue(cuePoll) && !c.hasCue(cueProposal) && !c.hasCue(cueSettled)
-	isPast := c.leadIn == "" && pieceAt(c.gist, findVerb(c.gist)).Tag == "VBD" && !canBeVerb(c.gist[findVerb(c.gist)])
 	isApproval := c.leadIn == "" && approvals.Find(c.words).Exists() && !c.hasCue(cueSettled) && findVerb(c.gist) == 1
-	isPlain := !isAsking && !isApproval && c.gist[0].Word != "you" && !isPast && !isSituation(c) && hasContent(c.gist) && len(c.gist) <= maxLength && !musings.Find(listWords(c.gist)).Exists() && !c.isSmallTalk() && (isConcluded || !isChoice(c.gist))
-	return isDeclaredDecision(c) || isPlain
+	isVague := !hasContent(c.gist) || c.gist[0].Word == "you" || musings.Find(listWords(c.gist)).Exists() || c.isSmallTalk()
+	switch {
+	case isDeclaredDecision(c):
+		return true
+	case isAsking || isApproval || isVague || isSituation(c) || len(c.gist) > maxLength:
+		return false
+	}
+	return !isChoice(c.gist) || isConcluded(clauses, index)
+}
+
+// isPast reports whether c tells of something that happened, or was decided, before the meeting.
+func isPast(c *clause) bool {
+	verb := pieceAt(c.gist, findVerb(c.gist))
+	if c.leadIn == leadInDecision {
+		return slices.Contains(c.words, "last") && verb.Word == "" && !isImperative(c.gist)
+	}
+	return c.leadIn == "" && verb.Tag == "VBD" && !canBeVerb(verb)
+}
+
+// isConcluded reports whether the wording of clauses[index], or a reaction beside it, presents it as an outcome.
+func isConcluded(clauses []*clause, index int) bool {
+	c := clauses[index]
+	return c.leadIn != "" || slices.ContainsFunc(c.opening, conclusionMarkers.Has) || slices.Contains(c.closing, "then") ||
+		describeResponse(clauses, index, 1) == cueSettled || describeResponse(clauses, index, -1) != roleNone
 }
 
 // isSituation reports whether c tells where the group stands or what it must do: "we are at 300", "we need to pick one".

@@ -2,7 +2,6 @@ package minutes
 
 import (
 	"slices"
-	"strings"
 
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
@@ -128,29 +127,6 @@ func resolveAnaphor(text grammar.Text, index int, earlier []*clause) grammar.Tex
 	return slices.Concat(text[:index], referent, rest)
 }
 
-// convertToSingular makes the verbs of a predicate agree with a singular subject.
-func convertToSingular(predicate grammar.Text) grammar.Text {
-	irregular := map[string]string{"are": "is", "were": "was", "have": "has", "do": "does", "go": "goes"}
-	predicate = slices.Clone(predicate)
-	verb := skipAdverbs(predicate, 0)
-	for index, piece := range predicate {
-		isCoordinated := index > verb && predicate[index-1].Word == "and" && canBeVerb(piece) && !isAuxiliary(predicate[verb]) && (piece.HasTag("VB") || isArticle(pieceAt(predicate, index+1)))
-		switch word := piece.Word; {
-		case index != verb && !isCoordinated:
-		case irregular[word] != "":
-			predicate[index] = newPiece(irregular[word], "VBZ")
-		case piece.Tag == "VBD" || piece.Tag == "MD":
-		case strings.HasSuffix(word, "s") || strings.HasSuffix(word, "h") || strings.HasSuffix(word, "x"):
-			predicate[index] = newPiece(word+"es", "VBZ")
-		case strings.HasSuffix(convertToPastTense(piece).Word, "ied"):
-			predicate[index] = newPiece(word[:len(word)-1]+"ies", "VBZ")
-		default:
-			predicate[index] = newPiece(word+"s", "VBZ")
-		}
-	}
-	return predicate
-}
-
 // resolvePronoun names what the first pronoun of text stands for, where that is certain.
 // An object "it" is too often an idiom ("let's risk it"), so it stands only for an announced topic.
 func resolvePronoun(text grammar.Text, earlier []*clause) grammar.Text {
@@ -167,18 +143,29 @@ func resolvePronoun(text grammar.Text, earlier []*clause) grammar.Text {
 		}
 		return text
 	}
-	for distance, c := range slices.Backward(earlier) {
+	if topic := findTopicReferent(earlier); topic != nil {
+		return slices.Concat(text[:index], topic, text[index+1:])
+	}
+	return text
+}
+
+// findTopicReferent returns the last announced topic if "it" stands for it: nothing else was named since,
+// or it is a project that the speakers went on to call "it". It returns nil otherwise.
+func findTopicReferent(earlier []*clause) grammar.Text {
+	const chainWindow = 3
+	for position, c := range slices.Backward(earlier) {
 		if c.announcement == nil {
 			continue
 		}
-		head := c.announcement[len(c.announcement)-1]
-		isOnlyNoun := !slices.ContainsFunc(earlier[distance+1:], func(other *clause) bool { return len(listNounPhrases(other.gist)) > 0 })
-		if !isPerson(head) && !isPlural(head) && (head.Entity != nil && head.Entity.Kind == document.KindProject && index == 1 || isOnlyNoun) {
-			return slices.Concat(text[:index], copyAnnouncement(c), text[index+1:])
+		head, later := c.announcement[len(c.announcement)-1], earlier[position+1:]
+		isOnlyNoun := !slices.ContainsFunc(later, func(other *clause) bool { return len(listNounPhrases(other.gist)) > 0 })
+		isCalledIt := head.Entity != nil && head.Entity.Kind == document.KindProject && slices.ContainsFunc(later[:min(len(later), chainWindow)], func(other *clause) bool { return other.gist.WordAt(0) == "it" })
+		if isPerson(head) || isPlural(head) || !isOnlyNoun && !isCalledIt {
+			return nil
 		}
-		break
+		return copyAnnouncement(c)
 	}
-	return text
+	return nil
 }
 
 // findEarlierObject returns the object that verb had in one of the last clauses, or nil.

@@ -34,6 +34,12 @@ func classifyStance(c *clause) string {
 	return stance
 }
 
+// followsCallForObjections reports whether the last of earlier asks "any objections?", to which "no" consents.
+func followsCallForObjections(earlier []*clause) bool {
+	const maxDistance = 2
+	return slices.ContainsFunc(earlier[max(0, len(earlier)-maxDistance):], func(c *clause) bool { return objectionCalls.Find(c.words).Exists() })
+}
+
 // listReplies returns the clauses that answer c: those after it, up to the next question, proposal, topic or task.
 func (v *conversation) listReplies(c *clause) []*clause {
 	const maxReplyCount = 10

@@ -65,7 +65,7 @@ func (v *conversation) isUnconfirmed(c *clause) bool {
 		return first.stance != stanceYes && (first.stance != "" || replies[len(replies)-1].stance != stanceYes)
 	}
 	// "No" agrees with a negative claim, and "no way" marvels at one.
-	isDenial := !first.isSameBlock(c) && first.words[0] == "no" && first.stance == stanceNo && first.text.WordAt(0) != "way"
+	isDenial := !first.isSameBlock(c) && first.words[0] == "no" && first.stance == stanceNo && !slices.Contains(first.words, "way")
 	return isDenial && !hasNegation(c.text) && !hasNumber(c.text)
 }
 

@@ -22,6 +22,8 @@ func convertToWrittenStyle(text grammar.Text) grammar.Text {
 		case piece.Word == "not" && next.Word == "any" && isCopula(previous) && isNoun(pieceAt(text, index+2)):
 			result = append(result, newPiece("no", "DT"))
 			index++
+		case conditionWords.Has(text[0].Word) && startsMainClause(result, text[index:]):
+			result = append(result, newMark(","), piece)
 		case piece.Word == "thing" && isConcreteNoun(previous),
 			index == 0 && (piece.Word == "mainly" || piece.Word == "also") && len(text) > 1,
 			piece.Word == "," && next.Word == "or":
@@ -30,6 +32,12 @@ func convertToWrittenStyle(text grammar.Text) grammar.Text {
 		}
 	}
 	return result
+}
+
+// startsMainClause reports whether rest is the main clause after condition, which has no comma yet.
+func startsMainClause(condition, rest grammar.Text) bool {
+	isComplete := countFiniteVerbs(condition) == 1 && !slices.Contains(listWords(condition), ",") && !isEmbedding(condition[len(condition)-1])
+	return isComplete && (rest[0].Tag == "PRP" || isArticle(rest[0])) && countFiniteVerbs(rest) > 0 && startsWithSubject(rest) && !isDangling(condition[len(condition)-1])
 }
 
 // reorderDates turns "the 15th of February" into "February 15".

@@ -156,27 +156,3 @@ func hasNumber(text grammar.Text) bool {
 func hasDigits(text grammar.Text) bool {
 	return slices.ContainsFunc(text, func(piece grammar.Piece) bool { return piece.IsNumber() })
 }
-
-// convertToBaseForm returns "hire" for "hired" and "hiring".
-func convertToBaseForm(piece grammar.Piece) grammar.Piece {
-	if piece.BaseVerb == "" || piece.Entity != nil || canBeVerb(piece) && !grammar.IsGerund(piece.Token) {
-		return piece
-	}
-	base := newPiece(piece.BaseVerb, "VB")
-	base.Entry.VerbUsage = piece.BaseUsage
-	return base
-}
-
-// convertToPastTense returns "brought" for "bring" and "asked" for "ask".
-func convertToPastTense(piece grammar.Piece) grammar.Piece {
-	word := piece.Word
-	switch stem, endsInY := strings.CutSuffix(word, "y"); {
-	case pastTenses[word] != "":
-		word = pastTenses[word]
-	case endsInY && stem != "" && !strings.ContainsAny(stem[len(stem)-1:], "aeiou"):
-		word = stem + "ied"
-	default:
-		word = strings.TrimSuffix(word, "e") + "ed"
-	}
-	return newPiece(word, "VBD")
-}

@@ -94,6 +94,10 @@ func chooseContextualTag(text grammar.Text, index int) string {
 		return "NN"
 	case piece.Tag == "VBG" && grammar.Prepositions.Has(previous.Word) && (!next.IsWord() || next.Word == "first"):
 		return "NN"
+	case piece.Tag == "RB" && isObjectStart(previous) && next.Entry.NounCategory > 0 && !grammar.IsFunctionWord(next.Word):
+		return "JJ"
+	case piece.Tag == "VBZ" && piece.Entry.NounCategory > 0 && startsPhrase(text, index) && next.Word == ",":
+		return "NNS"
 	case piece.Tag == "VBZ" && isNoun(previous) && !next.IsWord() && slices.ContainsFunc(text[max(0, index-3):index], func(other grammar.Piece) bool { return other.Tag == "VB" && !isEmbedding(other) }):
 		return "NNS"
 	case isFinite(piece) && (isAuxiliary(host) || !next.IsWord() && slices.ContainsFunc(text[max(0, index-3):index], isAuxiliary)) && grammar.IsPastForm(piece.Token):
