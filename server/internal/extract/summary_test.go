@@ -73,6 +73,7 @@ func TestPointIsWrittenWithoutDisfluency(t *testing.T) {
 		{"hedges", []string{"I think the roof is kind of leaking, to be honest."}, []string{"The roof is leaking"}},
 		{"restart", []string{"The, the invoice was, it was late."}, []string{"The invoice was late"}},
 		{"approximation", []string{"the backup takes like forty minutes"}, []string{"The backup takes about 40 minutes"}},
+		{"like as a verb", []string{"Customers like two of the designs."}, []string{"Customers like two of the designs"}},
 		{"negation", []string{"The client hasn't paid the invoice."}, []string{"The client has not paid the invoice"}},
 		{"contracted verb", []string{"the printer's out of toner"}, []string{"The printer is out of toner"}},
 		{"spoken future", []string{"The login thing isn't going to ship on the fifth of May."}, []string{"The login will not ship on May 5"}},

@@ -33,7 +33,8 @@ func (h *amountHistory) restoreThousands(text grammar.Text) {
 		}
 		isTime := value <= maxHour && timePrepositions.Has(previous.Word)
 		isContinued := !isTime && !currencies.Has(next.Word) && slices.ContainsFunc(h.amounts, func(earlier amount) bool {
-			return earlier.thousands == value || h.clauseCount-earlier.clauseIndex <= maxDistance && value < earlier.thousands*maxRatio && earlier.thousands < value*maxRatio && next.Word != "a"
+			return earlier.thousands == value || h.clauseCount-earlier.clauseIndex <= maxDistance &&
+				value < earlier.thousands*maxRatio && earlier.thousands < value*maxRatio && next.Word != "a"
 		})
 		if isThousands || isContinued {
 			text[index].Text, text[index].Word = digits+",000", digits+",000"

@@ -42,7 +42,7 @@ func findAnnouncedPhrase(c *clause) grammar.Text {
 
 // extendPhrase returns phrase with the noun phrase that "of", "for", "and" or a possessive joins to it.
 func extendPhrase(text grammar.Text, phrase document.Span) grammar.Text {
-	if connector := text.WordAt(phrase.End); connector == "of" || connector == "for" || connector == "'s" || connector == "and" || connector == "to" && text.WordAt(phrase.End+1) == "the" {
+	if connector := text.WordAt(phrase.End); isOneOf(connector, "of", "for", "'s", "and") || connector == "to" && text.WordAt(phrase.End+1) == "the" {
 		rest := text[phrase.End+1:]
 		if following := listNounPhrases(rest); len(following) > 0 && following[0].Start <= countIf(isArticle(rest[0])) && !isFinite(pieceAt(rest, following[0].End)) {
 			phrase.End += 1 + following[0].End
@@ -54,39 +54,53 @@ func extendPhrase(text grammar.Text, phrase document.Span) grammar.Text {
 // isLabel reports whether clauses[index] is a lone noun phrase that opens a topic, as in "Now, the budget."
 // An answer, an echo of the last speaker and a call by name look the same.
 func isLabel(clauses []*clause, index int) bool {
-	const echoWindow = 4
 	c := clauses[index]
 	label := c.text
 	if comma := slices.Index(listWords(label), ","); comma > 0 && !hasVerbTag(label) {
 		label = label[:comma]
 	}
-	isAnswer := len(label) > 0 && (slices.Contains(c.opening, "then") && label[0].Word != "the" || len(label) == 1 && label[0].Entry.IsPersonNoun() && !isPlural(label[0]))
-	if !isNounPhrase(label) || label[0].Tag == "CD" || label[0].Word == "a" || isAnswer || c.stance != "" || c.isReaction() || c.isSmallTalk() || len(c.closing) > 0 || index+1 == len(clauses) {
+	isPlain := c.stance == "" && !c.isReaction() && !c.isSmallTalk() && len(c.closing) == 0
+	if index+1 == len(clauses) || !isPlain || !canNameTopic(label) || isEcho(label, clauses[:index]) {
 		return false
 	}
-	// "The sales people" does not announce sales.
-	if last := label[len(label)-1]; isNoun(last) && vagueWords.Has(last.Word) && !compoundNouns.Has(last.Word) && last.Word != "thing" && len(listNounPhrases(label)) == 1 && isNoun(pieceAt(label, len(label)-2)) {
+	if slices.Contains(c.opening, "then") && label[0].Word != "the" {
 		return false
 	}
-	nouns := collectNounStems(label)
-	if slices.ContainsFunc(clauses[max(0, index-echoWindow):index], func(other *clause) bool {
-		return document.CountSharedStems(nouns, other.stems) == len(nouns) && other.announcement == nil
-	}) {
-		return false
-	}
-	isFirstInBlock := index == 0 || !clauses[index-1].isSameBlock(c)
 	if index > 0 {
 		previous := clauses[index-1]
-		if opener := topicOpeners.MatchBefore(previous.words, len(previous.words)); opener.Exists() || previous.isTopicShift() && !hasContent(previous.text) || len(previous.text) == 1 && (previous.text[0].Word == "first" || previous.isTopicShift()) {
-			return !isPerson(c.text[0]) || opener.Exists()
-		}
-		if previous.isQuestion && isFirstInBlock && !previous.isReaction() {
+		isOnlyMarker := previous.isTopicShift() && (!hasContent(previous.text) || len(previous.text) == 1) || len(previous.text) == 1 && previous.text[0].Word == "first"
+		switch {
+		case topicOpeners.MatchBefore(previous.words, len(previous.words)).Exists():
+			return true
+		case isOnlyMarker:
+			return !isPerson(c.text[0])
+		case previous.isQuestion && !previous.isSameBlock(c) && !previous.isReaction():
 			return false
 		}
 	}
-	isMarked := slices.ContainsFunc(c.opening, labelMarkers.Has)
-	isExplained := len(label) < len(c.text) && slices.Contains(c.words, "or") || clauses[index+1].isSameBlock(c) && (!clauses[index+1].isReaction() || clauses[index+1].isQuestion)
-	// "And the lighting" after a complaint continues the complaint.
-	isAddition := findLink(c.opening) == "and" && !isExplained && !c.hasQuestionMark && len(label) > 3
-	return !slices.ContainsFunc(label, isPerson) && !isAddition && (isMarked || c.hasQuestionMark || isExplained)
+	next := clauses[index+1]
+	isExplained := len(label) < len(c.text) && slices.Contains(c.words, "or") || next.isSameBlock(c) && (!next.isReaction() || next.isQuestion)
+	// "And the light on the stairs" after a complaint continues the complaint.
+	isMarked := slices.ContainsFunc(c.opening, labelMarkers.Has) && (findLink(c.opening) != "and" || len(label) <= 3)
+	return !slices.ContainsFunc(label, isPerson) && (isMarked || c.hasQuestionMark || isExplained)
+}
+
+// canNameTopic excludes "a boat", "two weeks", a call such as "Chef", and "the sales people", which does not announce sales.
+func canNameTopic(phrase grammar.Text) bool {
+	if !isNounPhrase(phrase) || phrase[0].Tag == "CD" || phrase[0].Word == "a" {
+		return false
+	}
+	last := phrase[len(phrase)-1]
+	isCall := len(phrase) == 1 && last.Entry.IsPersonNoun() && !isPlural(last)
+	hasVagueHead := isNoun(last) && vagueWords.Has(last.Word) && !compoundNouns.Has(last.Word) && last.Word != "thing"
+	return !isCall && !(hasVagueHead && len(listNounPhrases(phrase)) == 1 && isNoun(pieceAt(phrase, len(phrase)-2)))
+}
+
+// isEcho reports whether phrase repeats what one of the last clauses in earlier named.
+func isEcho(phrase grammar.Text, earlier []*clause) bool {
+	const window = 4
+	nouns := collectNounStems(phrase)
+	return slices.ContainsFunc(earlier[max(0, len(earlier)-window):], func(other *clause) bool {
+		return document.CountSharedStems(nouns, other.stems) == len(nouns) && other.announcement == nil
+	})
 }

@@ -15,9 +15,11 @@ const maxAnswerLength = 10
 func (v *conversation) findFragmentAnswer(c *clause) *clause {
 	for _, reply := range v.listAfter(c, 1) {
 		words := listWords(reply.text)
-		isFragment := !hasVerbTag(reply.text) && !isImperative(reply.text) && reply.leadIn == "" && reply.announcement == nil && (reply.stance == "" || reply.stance == stanceYes)
+		isFragment := !hasVerbTag(reply.text) && !isImperative(reply.text) && reply.leadIn == "" &&
+			reply.announcement == nil && (reply.stance == "" || reply.stance == stanceYes)
 		hasPronoun := slices.ContainsFunc(reply.text, func(piece grammar.Piece) bool { return piece.HasTag("PRP") })
-		if isFragment && !hasPronoun && v.pointOf[reply] == nil && len(words) <= maxAnswerLength && isWellFormed(reply.text) && !musings.Find(words).Exists() && !reply.isSmallTalk() {
+		if isFragment && !hasPronoun && v.pointOf[reply] == nil && len(words) <= maxAnswerLength &&
+			isWellFormed(reply.text) && !musings.Find(words).Exists() && !reply.isSmallTalk() {
 			return reply
 		}
 	}
@@ -95,7 +97,8 @@ func (v *conversation) wordAnswer(c *clause) *point {
 	if isOpenQuestion(c.text) {
 		subject = findQuestionSubject(c.text)
 	}
-	if answer == nil || answer.isQuestion || subject == nil || slices.Contains(answer.words, "or") || !hasNumber(answer.text) && !slices.ContainsFunc(answer.text, isDate) {
+	if answer == nil || answer.isQuestion || subject == nil || slices.Contains(answer.words, "or") ||
+		!hasNumber(answer.text) && !slices.ContainsFunc(answer.text, isDate) {
 		return nil
 	}
 	fact := newPoint(kindFact, slices.Concat(subject, grammar.Text{newMark(":")}, convertToInnerCase(answer.text)), c)
@@ -123,7 +126,7 @@ func (v *conversation) wordPolarAnswer(c *clause) *point {
 		return nil
 	}
 	words := listWords(c.text)
-	if slices.ContainsFunc(words, func(word string) bool { return word == "you" || word == "i" || word == "or" || word == "not" }) || c.text[0].Tag == "MD" && words[0] != "will" {
+	if slices.ContainsFunc(words, func(word string) bool { return isOneOf(word, "you", "i", "or", "not") }) || c.text[0].Tag == "MD" && words[0] != "will" {
 		return nil
 	}
 	text := convertToStatement(c.text, replies[0].stance == stanceNo)
@@ -149,7 +152,7 @@ func convertToStatement(question grammar.Text, isNegative bool) grammar.Text {
 	if len(predicate) == 0 || isDoSupport(question[0]) && !canBeVerb(pieceAt(predicate, skipAdverbs(predicate, 0))) || predicate[0].Word == "of" {
 		return nil
 	}
-	switch isIndefinite := slices.Contains([]string{"anyone", "anybody", "someone", "somebody"}, subject[0].Word); {
+	switch isIndefinite := isOneOf(subject[0].Word, "anyone", "anybody", "someone", "somebody"); {
 	case isIndefinite && isNegative:
 		subject = grammar.Text{newPiece("nobody", "NN")}
 	case isNegative:

@@ -24,7 +24,8 @@ func (r *titler) isReliable(piece grammar.Piece) bool {
 	if r.isLong && isNoun(piece) && r.clauseCounts[getStem(piece)] < minKeywordCount-1 {
 		return false
 	}
-	return piece.Entry.IsWord() || piece.Entry.NounCategory > 0 || piece.Entity != nil && piece.Entity.ID != "" || piece.IsCapitalized() || r.clauseCounts[getStem(piece)] > 1
+	return piece.Entry.IsWord() || piece.Entry.NounCategory > 0 || piece.Entity != nil && piece.Entity.ID != "" ||
+		piece.IsCapitalized() || r.clauseCounts[getStem(piece)] > 1
 }
 
 // trimModifiers returns the last words of phrase, from after its last weak modifier.
@@ -58,7 +59,8 @@ func (r *titler) rankCandidates(t *thread) []titleCandidate {
 		for _, phrase := range listNounPhrases(c.gist) {
 			text := trimModifiers(c.gist[max(phrase.Start, phrase.End-maxTitleLength):phrase.End])
 			// In "a five page site", the number belongs to the modifier.
-			if start := phrase.End - len(text); len(text) > 1 && isNumberWord(pieceAt(c.gist, start-1)) && !isPlural(text[len(text)-1]) && isArticle(pieceAt(c.gist, start-2)) {
+			if start := phrase.End - len(text); len(text) > 1 && isNumberWord(pieceAt(c.gist, start-1)) &&
+				!isPlural(text[len(text)-1]) && isArticle(pieceAt(c.gist, start-2)) {
 				text = c.gist[start-1 : phrase.End]
 			}
 			head := text[len(text)-1]
@@ -135,7 +137,7 @@ func (r *titler) weighPhrase(text grammar.Text, phrase document.Span) float64 {
 func findComplement(rest grammar.Text) grammar.Text {
 	name := 1 + countIf(rest.WordAt(1) == "the")
 	isName := pieceAt(rest, name).HasTag("NNP") && isConcreteNoun(rest[name]) && !isNoun(pieceAt(rest, name+1))
-	if isName && slices.Contains([]string{"with", "from", "for", "in"}, rest[0].Word) {
+	if isName && isOneOf(rest[0].Word, "with", "from", "for", "in") {
 		return rest[:name+1]
 	}
 	return nil

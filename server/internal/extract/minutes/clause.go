@@ -76,7 +76,7 @@ func trimLeadIns(text grammar.Text) (gist grammar.Text, class string) {
 	if start == 0 {
 		return text, ""
 	}
-	for slices.Contains([]string{"all", "also", "maybe", "always", "still", "officially", ","}, text.WordAt(start)) {
+	for isOneOf(text.WordAt(start), "all", "also", "maybe", "always", "still", "officially", ",") {
 		start++
 	}
 	return text[start:], class
@@ -101,15 +101,21 @@ func isPerson(piece grammar.Piece) bool {
 func visitContent(text grammar.Text, visit func(piece grammar.Piece)) {
 	words := listWords(text)
 	for index := 0; index < len(words); index++ {
-		word := words[index]
 		if stance := stances.MatchAt(words, index); stance.End > index+1 {
 			index = stance.End - 1
 		} else if cue := cues.MatchAt(words, index); cue.Exists() && cue.Class != "choice" && cue.Class != cueProcedure && cue.Class != cueDeferral {
 			index = cue.End - 1
-		} else if text[index].IsWord() && word != "'s" && word != "do" && word != "be" && !grammar.IsFunctionWord(word) && (!discourseMarkers.Has(word) || index > 0 && isNoun(text[index]) && isConcreteNoun(text[index])) && !adverbs.Has(word) && !questionWords.Has(word) {
+		} else if isContentWord(text, index) {
 			visit(text[index])
 		}
 	}
+}
+
+func isContentWord(text grammar.Text, index int) bool {
+	piece := text[index]
+	word := piece.Word
+	isMarker := discourseMarkers.Has(word) && (index == 0 || !isConcreteNoun(piece))
+	return piece.IsWord() && !isOneOf(word, "'s", "do", "be") && !grammar.IsFunctionWord(word) && !isMarker && !adverbs.Has(word) && !questionWords.Has(word)
 }
 
 func hasContent(text grammar.Text) bool {

@@ -9,7 +9,7 @@ import (
 // isVerbClitic tells the verb in "the hall's free" from the possessive in "the hall's roof".
 func isVerbClitic(text grammar.Text, index int) bool {
 	next, after := pieceAt(text, index+1), pieceAt(text, index+2)
-	if grammar.IsFunctionWord(next.Word) || grammar.Particles.Has(next.Word) || adverbs.Has(next.Word) || slices.Contains([]string{"been", "being", "got"}, next.Word) {
+	if grammar.IsFunctionWord(next.Word) || grammar.Particles.Has(next.Word) || adverbs.Has(next.Word) || isOneOf(next.Word, "been", "being", "got") {
 		return true
 	}
 	start, end := index, index+1
@@ -30,7 +30,7 @@ func expandClitic(text grammar.Text, index int) grammar.Piece {
 	piece, next := text[index], pieceAt(text, skipAdverbs(text, index+1))
 	switch {
 	case piece.Word == "us" || piece.Word == "'s" && !isVerbClitic(text, index):
-	case (piece.Word == "'s" || piece.Word == "is") && slices.Contains([]string{"got", "been", "gone", "had"}, next.Word):
+	case (piece.Word == "'s" || piece.Word == "is") && isOneOf(next.Word, "got", "been", "gone", "had"):
 		return newPiece("has", "VBZ")
 	case (piece.Word == "'s" || piece.Word == "is") && grammar.IsPastForm(next.Token):
 		// "Is" and "has" both fit before a participle, so the contraction stays.
@@ -58,7 +58,8 @@ func expandContractions(text grammar.Text) grammar.Text {
 	result := make(grammar.Text, 0, len(text))
 	for index, piece := range text {
 		host := findHost(result, len(result))
-		if piece.Word == "got" && (result.WordAt(host) == "have" || result.WordAt(host) == "has") && !hasNegation(result[host:]) && !grammar.ObjectPronouns.Has(text.WordAt(index+1)) {
+		if piece.Word == "got" && (result.WordAt(host) == "have" || result.WordAt(host) == "has") &&
+			!hasNegation(result[host:]) && !grammar.ObjectPronouns.Has(text.WordAt(index+1)) {
 			result = slices.Concat(result[:host], result[host+1:], result[host:host+1])
 			continue
 		}

@@ -24,8 +24,10 @@ func measureFiller(text grammar.Text, words []string, index int) int {
 		return 2 * countIf(!grammar.Auxiliaries.Has(previous.Word) && previous.Word != "do" && previous.Word != "let" && previous.Word != "as" && previous.Word != "if")
 	case (word == "sort" || word == "kind") && next.Word == "of":
 		return 2 * countIf(!grammar.Determiners.Has(previous.Word) && previous.Word != "what")
-	case word == "just" || word == "really" || word == "quite" || word == "totally":
+	case isOneOf(word, "just", "really", "quite", "totally"):
 		return countIf(previous.Word != "not" && next.Word != "about" && next.Word != "over" && next.Word != "under" && next.Word != "a" && next.IsWord())
+	case word == "you" && next.Word == "see":
+		return 2 * countIf(!previous.IsWord() && !pieceAt(text, index+2).IsWord())
 	case word == "pretty":
 		return countIf(next.HasTag("JJ") && next.Word != "much")
 	}
@@ -36,12 +38,22 @@ func measureFiller(text grammar.Text, words []string, index int) int {
 	return match.End - match.Start
 }
 
+// isApproximation tells "it took like six hours" from "customers like two of them".
+func isApproximation(text grammar.Text, index int) bool {
+	if text[index].Word != "like" {
+		return false
+	}
+	previous, next := pieceAt(text, index-1), pieceAt(text, index+1)
+	isVerb := isOneOf(previous.Word, "i", "we", "you", "they", "would", "people") || isPlural(previous) && !hasVerbTag(text[:index])
+	return !isVerb && (parseNumber(text, index+1).end > 0 || next.IsNumber() || next.Word == "half")
+}
+
 // removeFillers drops hesitations and hedges with their commas. "Like" before a number becomes "about".
 func removeFillers(text grammar.Text) grammar.Text {
 	words, result := listWords(text), make(grammar.Text, 0, len(text))
 	for index := 0; index < len(text); index++ {
-		if words[index] == "like" && (parseNumber(text, index+1).end > 0 || pieceAt(text, index+1).IsNumber() || text.WordAt(index+1) == "half") && !pieceAt(text, index-1).HasTag("PRP") && text.WordAt(index-1) != "would" {
-			if previous := result.WordAt(len(result) - 1); previous == "more" || previous == "something" || previous == "about" {
+		if isApproximation(text, index) {
+			if previous := result.WordAt(len(result) - 1); isOneOf(previous, "more", "something", "about") {
 				result = result[:len(result)-1]
 			}
 			result = append(result, newPiece("about", "RB"))
@@ -56,7 +68,9 @@ func removeFillers(text grammar.Text) grammar.Text {
 		if text.WordAt(index+1) == "," && (len(result) == 0 || result[len(result)-1].Word == ",") {
 			index++
 			// Both commas go where the filler interrupts a phrase, as in "needs, uh, two days".
-			if before := pieceAt(result, len(result)-2); isDangling(before) || before.HasTag("VB") && !startsPhrase(result, len(result)-2) || pieceAt(text, index+1).HasTag("VB") && before.HasTag("NN") {
+			before := pieceAt(result, len(result)-2)
+			isAfterVerb := before.HasTag("VB") && !startsPhrase(result, len(result)-2)
+			if isDangling(before) || isAfterVerb || isNoun(before) && pieceAt(text, index+1).HasTag("VB") {
 				result = result[:len(result)-1]
 			}
 		} else if text.WordAt(index+1) == "," && isDangling(result[len(result)-1]) {
@@ -64,11 +78,4 @@ func removeFillers(text grammar.Text) grammar.Text {
 		}
 	}
 	return result
-}
-
-func countIf(condition bool) int {
-	if condition {
-		return 1
-	}
-	return 0
 }

@@ -37,7 +37,8 @@ func convertToSingular(predicate grammar.Text) grammar.Text {
 	predicate = slices.Clone(predicate)
 	verb := skipAdverbs(predicate, 0)
 	for index, piece := range predicate {
-		isCoordinated := index > verb && predicate[index-1].Word == "and" && canBeVerb(piece) && !isAuxiliary(predicate[verb]) && (piece.HasTag("VB") || isArticle(pieceAt(predicate, index+1)))
+		isCoordinated := index > verb && predicate[index-1].Word == "and" && canBeVerb(piece) &&
+			!isAuxiliary(predicate[verb]) && (piece.HasTag("VB") || isArticle(pieceAt(predicate, index+1)))
 		switch word := piece.Word; {
 		case index != verb && !isCoordinated:
 		case irregular[word] != "":

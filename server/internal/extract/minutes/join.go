@@ -40,8 +40,10 @@ func continuesChunk(previous, current chunk, following []chunk) bool {
 	case isUnfinished(previous.text):
 		return !current.isClause() && hasContent(current.text) || isImperative(current.text) && !isCopula(previous.text[len(previous.text)-1]) && first.Word != "let"
 	case isAdverbial(previous.text):
-		return current.isClause() && !slices.Contains(current.opening, "no") && !isOpenQuestion(current.text) && (hasContent(previous.text) || isBare) && !topicOpeners.MatchAt(listWords(previous.text), 0).Exists()
-	case isAdverbial(current.text) && len(following) > 0 && len(following[0].opening) == 0 && findVerb(following[0].text) > 0 && (conditionWords.Has(first.Word) || !isBare):
+		return current.isClause() && !slices.Contains(current.opening, "no") && !isOpenQuestion(current.text) &&
+			(hasContent(previous.text) || isBare) && !topicOpeners.MatchAt(listWords(previous.text), 0).Exists()
+	case isAdverbial(current.text) && len(following) > 0 && len(following[0].opening) == 0 &&
+		findVerb(following[0].text) > 0 && (conditionWords.Has(first.Word) || !isBare):
 		return false
 	case isAdverbial(current.text):
 		return isBare && hasContent(previous.text)
@@ -51,8 +53,10 @@ func continuesChunk(previous, current chunk, following []chunk) bool {
 		return true
 	}
 	isApposition := len(following) > 0 && len(following[0].text) > 0 && isFinite(following[0].text[0]) && !isInverted(following[0].text)
-	isVocative := len(current.text) == 1 && (isPerson(first) || first.Entry.IsPersonNoun() && !isPlural(first)) && !isApposition && (previous.isClause() || len(following) > 0 && following[0].isClause())
-	return !current.isClause() && !isVocative && !topicOpeners.Find(listWords(current.text)).Exists() && (previous.isClause() || !topicOpeners.Find(listWords(previous.text)).Exists())
+	isVocative := len(current.text) == 1 && (isPerson(first) || first.Entry.IsPersonNoun() && !isPlural(first)) &&
+		!isApposition && (previous.isClause() || len(following) > 0 && following[0].isClause())
+	return !current.isClause() && !isVocative && !topicOpeners.Find(listWords(current.text)).Exists() &&
+		(previous.isClause() || !topicOpeners.Find(listWords(previous.text)).Exists())
 }
 
 // isLeadInOnly reports whether text only leads into a question or a proposal, as "can we agree" does.
@@ -64,7 +68,8 @@ func isLeadInOnly(text grammar.Text) bool {
 // isAdverbial reports whether text only sets the scene for a clause: "in testing", "if it rains".
 func isAdverbial(text grammar.Text) bool {
 	verbCount, words := countFiniteVerbs(text), listWords(text)
-	isCondition := conditionWords.MatchAt(words, 0).Exists() && !isOpenQuestion(text) || len(text) > 1 && clauseConjunctions.Has(words[0]) && startsWithSubject(text[1:])
+	isCondition := conditionWords.MatchAt(words, 0).Exists() && !isOpenQuestion(text) ||
+		len(text) > 1 && clauseConjunctions.Has(words[0]) && startsWithSubject(text[1:])
 	return isCondition && verbCount <= 1 || verbCount == 0 && len(text) > 1 && grammar.Prepositions.Has(words[0]) && words[0] != "about" && words[0] != "around"
 }
 

@@ -139,7 +139,7 @@ func (v *conversation) addTasks(found []tasks.Task) {
 		}
 		added := &point{kind: kindTask, text: writeNumbers(tokenize(task.Title)), remark: describeAssignment(task), first: source, last: source}
 		added.stems = sortStems(slices.Concat(titleStems, source.stems))
-		if agreement := v.pointOf[source]; agreement != nil && agreement.kind == kindAgreed && document.CountSharedStems(titleStems, agreement.stems) >= len(titleStems)-1 && len(agreement.stems) <= len(titleStems)+1 {
+		if agreement := v.pointOf[source]; agreement != nil && agreement.kind == kindAgreed && isSameAction(agreement, titleStems) {
 			agreement.remark = added.remark
 			continue
 		}
@@ -147,11 +147,16 @@ func (v *conversation) addTasks(found []tasks.Task) {
 	}
 }
 
+// isSameAction reports whether p and a task title with titleStems differ by one word at most.
+func isSameAction(p *point, titleStems []string) bool {
+	return document.CountSharedStems(titleStems, p.stems) >= len(titleStems)-1 && len(p.stems) <= len(titleStems)+1
+}
+
 // isConcreteTask reports whether the title of task has an object, and no pronoun that needs its context.
 func isConcreteTask(task tasks.Task) bool {
 	const minStemCount = 3
 	hasPronoun := slices.ContainsFunc(document.SplitWords(task.Title), func(word string) bool {
-		return grammar.ObjectPronouns.Has(word) || grammar.SubjectPronouns.Has(word) || word == "this" || word == "that" || word == "your" || word == "my"
+		return grammar.ObjectPronouns.Has(word) || grammar.SubjectPronouns.Has(word) || isOneOf(word, "this", "that", "your", "my")
 	})
 	return !hasPronoun && !strings.Contains(task.Title, ",") && (task.DueDate != "" || task.Assignee != nil || len(document.CollectStems(task.Title)) >= minStemCount)
 }

@@ -105,11 +105,12 @@ func spellOrdinal(text grammar.Text, index int, day numeral) string {
 func spellPair(text grammar.Text, index int, first, second numeral) string {
 	previous := text.WordAt(index - 1)
 	isQuarter := second.value == 15 || second.value == 30 || second.value == 45
-	isTime := timePrepositions.Has(previous) && second.value%5 == 0 && (second.value != 50 || previous != "at") || isQuarter && (previous == "to" || previous == "from" || previous == "" || previous == "," || discourseMarkers.Has(previous))
+	isTime := timePrepositions.Has(previous) && second.value%5 == 0 && (second.value != 50 || previous != "at") ||
+		isQuarter && (isOneOf(previous, "to", "from", "", ",") || discourseMarkers.Has(previous))
 	switch {
 	case first.value == 20 && second.value >= 20 && second.value < 40:
 		return strconv.Itoa(2000 + second.value)
-	case first.value == 19 && second.value >= 50 && (previous == "in" || previous == "since" || previous == "from"):
+	case first.value == 19 && second.value >= 50 && (isOneOf(previous, "in", "since", "from")):
 		return strconv.Itoa(1900 + second.value)
 	case second.value == 99 || second.value == 95:
 		return fmt.Sprintf("%d.%d", first.value, second.value)

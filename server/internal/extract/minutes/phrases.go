@@ -20,7 +20,7 @@ func isConcreteNoun(piece grammar.Piece) bool {
 // isCompoundPart reports whether the vague noun at index forms a compound, as in "night shift" and "pool hours".
 func isCompoundPart(text grammar.Text, index int) bool {
 	previous := pieceAt(text, index-1)
-	isDated := previous.Word == "this" || previous.Word == "next" || previous.Word == "last" || previous.Word == "every" || previous.Tag == "CD" || weekdays.Has(previous.Word)
+	isDated := isOneOf(previous.Word, "this", "next", "last", "every") || previous.Tag == "CD" || weekdays.Has(previous.Word)
 	isAfterNoun := isConcreteNoun(previous) && !isPlural(previous) && !isPerson(previous) || grammar.IsGerund(previous.Token) && index == 1
 	return compoundNouns.Has(text[index].Word) && isNoun(text[index]) && !isDated && (isAfterNoun || isConcreteNoun(pieceAt(text, index+1)) && !isPerson(text[index+1]))
 }

@@ -38,7 +38,7 @@ func listWords(text grammar.Text) []string {
 }
 
 func isFinite(piece grammar.Piece) bool {
-	return piece.Tag == "VBZ" || piece.Tag == "VBP" || piece.Tag == "VBD" || piece.Tag == "MD"
+	return isOneOf(piece.Tag, "VBZ", "VBP", "VBD", "MD")
 }
 
 func hasVerbTag(text grammar.Text) bool { return slices.ContainsFunc(text, isFinite) }
@@ -46,7 +46,7 @@ func hasVerbTag(text grammar.Text) bool { return slices.ContainsFunc(text, isFin
 func isNoun(piece grammar.Piece) bool { return piece.HasTag("NN") }
 
 func isCopula(piece grammar.Piece) bool {
-	return slices.Contains([]string{"is", "are", "was", "were", "am", "be", "been"}, piece.Word)
+	return isOneOf(piece.Word, "is", "are", "was", "were", "am", "be", "been")
 }
 
 func isAuxiliary(piece grammar.Piece) bool {
@@ -54,11 +54,11 @@ func isAuxiliary(piece grammar.Piece) bool {
 }
 
 func isDoSupport(piece grammar.Piece) bool {
-	return piece.Word == "do" || piece.Word == "does" || piece.Word == "did"
+	return isOneOf(piece.Word, "do", "does", "did")
 }
 
 func isArticle(piece grammar.Piece) bool {
-	return piece.Word == "the" || piece.Word == "a" || piece.Word == "an" || piece.Word == "'s" || piece.Word == "every" || piece.Tag == "PRP$" && piece.Word != "her"
+	return isOneOf(piece.Word, "the", "a", "an", "'s", "every") || piece.Tag == "PRP$" && piece.Word != "her"
 }
 
 // isDangling reports whether a phrase cannot end with piece.
@@ -87,4 +87,13 @@ func tokenize(source string) grammar.Text {
 		text = append(text, grammar.Piece{Token: token})
 	}
 	return text
+}
+
+func isOneOf(word string, choices ...string) bool { return slices.Contains(choices, word) }
+
+func countIf(condition bool) int {
+	if condition {
+		return 1
+	}
+	return 0
 }

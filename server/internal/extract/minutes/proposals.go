@@ -161,7 +161,8 @@ func wordOpenQuestion(question grammar.Text) grammar.Text {
 		return nil
 	case frame.Exists() && question[frame.End-1].Word != "to" && opening[0].Word == "whether":
 		return rest
-	case frame.Exists() && question[frame.End-1].Word != "to", question[1].Word == "you" && !frame.Exists(), question[0].Word == "did" && !frame.Exists(), question[0].Word == "have":
+	case frame.Exists() && question[frame.End-1].Word != "to", question[1].Word == "you" &&
+		!frame.Exists(), question[0].Word == "did" && !frame.Exists(), question[0].Word == "have":
 		return nil
 	case isCopula(question[0]) && !frame.Exists() && !grammar.IsGerund(rest[0].Token):
 		return nil

@@ -33,7 +33,8 @@ func findAnaphor(text grammar.Text) int {
 			}
 		case "that", "this", "those", "these", "both", "neither":
 			isDeterminer := isNoun(next) || next.HasTag("JJ") || next.Tag == "CD"
-			isBackReference := isDemonstrative(piece) && piece.Word != "this" && isConcreteNoun(next) && verbCount > 0 && !isEmbedding(pieceAt(text, index-1)) && !isNoun(pieceAt(text, index-1)) && !startsWithSubject(text[index+1:])
+			isBackReference := isDemonstrative(piece) && piece.Word != "this" && isConcreteNoun(next) && verbCount > 0 &&
+				!isEmbedding(pieceAt(text, index-1)) && !isNoun(pieceAt(text, index-1)) && !startsWithSubject(text[index+1:])
 			isConjunction := piece.Word == "that" && index > 0 && (startsWithSubject(text[index+1:]) || isNoun(text[index-1]) && isFinite(next))
 			if !isDeterminer && !isConjunction && (piece.Word != "both" || nounCount == 0) || next.Word == "one" && nounCount == 0 || isBackReference {
 				return index
@@ -159,7 +160,8 @@ func findTopicReferent(earlier []*clause) grammar.Text {
 		}
 		head, later := c.announcement[len(c.announcement)-1], earlier[position+1:]
 		isOnlyNoun := !slices.ContainsFunc(later, func(other *clause) bool { return len(listNounPhrases(other.gist)) > 0 })
-		isCalledIt := head.Entity != nil && head.Entity.Kind == document.KindProject && slices.ContainsFunc(later[:min(len(later), chainWindow)], func(other *clause) bool { return other.gist.WordAt(0) == "it" })
+		isCalledIt := head.Entity != nil && head.Entity.Kind == document.KindProject &&
+			slices.ContainsFunc(later[:min(len(later), chainWindow)], func(other *clause) bool { return other.gist.WordAt(0) == "it" })
 		if isPerson(head) || isPlural(head) || !isOnlyNoun && !isCalledIt {
 			return nil
 		}

@@ -13,23 +13,26 @@ const maxLeftLength = 40
 // words holds the words of text, which ends at the next mark.
 func startsRunOn(text grammar.Text, words []string, index int) bool {
 	word, previous, rest := words[index], text[index-1], text[index:]
-	isLink := word == "and" || word == "but" || word == "so" || word == "because"
+	isLink := isOneOf(word, "and", "but", "so", "because")
 	isOpener := clauseOpeners.MatchAt(words, index).Exists() || announcesTopic(text, words, index) || startsAnswer(text, index)
 	formula := formulas.MatchBefore(words, index)
 	isAfterFormula := formula.Exists() && discourseMarkers.SkipForward(words, 0) >= formula.Start && formulas.MatchAt(words, formula.Start).End == index &&
 		(topicOpeners.MatchAt(words, formula.Start).End <= index && !isCopula(text[index]))
-	mayStartClause := isLink || isOpener || isAfterFormula || grammar.SubjectPronouns.Has(word) || questionWords.Has(word) || isArticle(text[index]) || isAuxiliary(text[index])
+	mayStartClause := isLink || isOpener || isAfterFormula || grammar.SubjectPronouns.Has(word) ||
+		questionWords.Has(word) || isArticle(text[index]) || isAuxiliary(text[index])
 	if !mayStartClause || word == "'s" || isDangling(previous) && !isAfterFormula {
 		return false
 	}
 	left := trimMarkers(text[max(0, index-maxLeftLength):index]).text
 	switch {
-	case len(left) == 0 || isOpenQuestion(left) && !hasVerbTag(left) || slices.ContainsFunc(left, func(piece grammar.Piece) bool { return conditionWords.Has(piece.Word) }):
+	case len(left) == 0 || isOpenQuestion(left) && !hasVerbTag(left) ||
+		slices.ContainsFunc(left, func(piece grammar.Piece) bool { return conditionWords.Has(piece.Word) }):
 		return false
 	case isAfterFormula:
-		return formula.End-formula.Start > 2 && !grammar.Prepositions.Has(word) && word != "that" || isOpener || isLink || startsWithSubject(trimMarkers(rest).text) || isOpenQuestion(rest) || isPerson(rest[0]) || word == "the"
+		return formula.End-formula.Start > 2 && !grammar.Prepositions.Has(word) && word != "that" || isOpener || isLink ||
+			startsWithSubject(trimMarkers(rest).text) || isOpenQuestion(rest) || isPerson(rest[0]) || word == "the"
 	case isOpener:
-		isPredicate := isCopula(previous) || (word == "okay" || word == "alright") && slices.Contains([]string{"not", "everyone", "everybody", "all", "you", "that"}, previous.Word)
+		isPredicate := isCopula(previous) || (word == "okay" || word == "alright") && isOneOf(previous.Word, "not", "everyone", "everybody", "all", "you", "that")
 		return !isPredicate && (!isEmbedding(previous) || isNoun(previous) || previous.Word == "that")
 	case isUnfinished(left):
 		return false
@@ -39,7 +42,8 @@ func startsRunOn(text grammar.Text, words []string, index int) bool {
 		if word == "and" && hasNegation(left) && slices.ContainsFunc(left, isEmbedding) {
 			return false
 		}
-		isJoiningClauses := findVerb(left) > 0 || word == "but" || word == "so" || word == "because" && !isAuxiliary(left[0]) || word == "and" && len(rest) > 0 && rest[0].Tag == "PRP"
+		isJoiningClauses := findVerb(left) > 0 || word == "but" || word == "so" || word == "because" && !isAuxiliary(left[0]) ||
+			word == "and" && len(rest) > 0 && rest[0].Tag == "PRP"
 		return isJoiningClauses && (startsWithSubject(rest) || isInverted(rest) && rest[1].Tag == "PRP")
 	case isNounPhrase(left) && (isNoun(previous) || previous.Tag == "CD"):
 		return followsLabel(left, rest)
@@ -62,7 +66,8 @@ func announcesTopic(text grammar.Text, words []string, index int) bool {
 // followsLabel reports whether rest is a clause of its own after the noun phrase left, as in
 // "the budget we are over by a third". In "the site we have is slow", it describes left.
 func followsLabel(left, rest grammar.Text) bool {
-	isQuestion := isOpenQuestion(rest) && rest[0].Word != "who" && rest[0].Word != "which" || isInverted(rest) && (rest[1].Tag == "PRP" || isPerson(left[0]) && rest[1].Word == "you")
+	isQuestion := isOpenQuestion(rest) && rest[0].Word != "who" && rest[0].Word != "which" ||
+		isInverted(rest) && (rest[1].Tag == "PRP" || isPerson(left[0]) && rest[1].Word == "you")
 	if isQuestion || !startsWithSubject(rest) {
 		return isQuestion
 	}
@@ -78,8 +83,9 @@ func followsLabel(left, rest grammar.Text) bool {
 // followsClause reports whether rest is a clause of its own after the complete clause left.
 func followsClause(left, rest grammar.Text) bool {
 	verb, previous := findVerb(left), left[len(left)-1]
-	isComplete := (verb > 0 && verb < len(left)-1 || isInverted(left) && len(left) > 3) && !grammar.Prepositions.Has(previous.Word) && (!previous.HasTag("VB") || previous.Tag == "VBN" || previous.Tag == "VBG")
-	isAmbiguousPronoun := slices.Contains([]string{"you", "it", "there"}, rest[0].Word) && !isAuxiliary(pieceAt(rest, 1))
+	isComplete := (verb > 0 && verb < len(left)-1 || isInverted(left) && len(left) > 3) && !grammar.Prepositions.Has(previous.Word) &&
+		(!previous.HasTag("VB") || previous.Tag == "VBN" || previous.Tag == "VBG")
+	isAmbiguousPronoun := isOneOf(rest[0].Word, "you", "it", "there") && !isAuxiliary(pieceAt(rest, 1))
 	if !isComplete || isAmbiguousPronoun || slices.ContainsFunc(left, isEmbedding) || weakClauseHeads.Has(previous.Word) || !startsWithSubject(rest) {
 		return false
 	}

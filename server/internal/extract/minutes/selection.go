@@ -64,7 +64,8 @@ func (v *conversation) selectPoints() []*point {
 			continue
 		}
 		isRepeated := slices.ContainsFunc(selected, func(other *point) bool {
-			return document.CompareStems(candidate.stems, other.stems) >= maxPointSimilarity || document.CountSharedStems(candidate.stems, other.stems) == len(candidate.stems)
+			return document.CompareStems(candidate.stems, other.stems) >= maxPointSimilarity ||
+				document.CountSharedStems(candidate.stems, other.stems) == len(candidate.stems)
 		})
 		if candidate.isOutcome() || !isRepeated && !isChat(candidate, selected) && candidate.first.index >= businessStart {
 			selected = append(selected, candidate)
@@ -105,7 +106,8 @@ func isChatty(c *clause) bool {
 // isChat reports whether p is about the weather, lunch or the like, and no outcome is.
 func isChat(p *point, selected []*point) bool {
 	return slices.ContainsFunc(p.text, func(piece grammar.Piece) bool {
-		return chatNouns.Has(piece.Word) && !hasNumber(p.text) && len(listNounPhrases(p.text)) < 3 && !slices.ContainsFunc(selected, func(other *point) bool { return other.isOutcome() && slices.Contains(other.stems, getStem(piece)) })
+		return chatNouns.Has(piece.Word) && !hasNumber(p.text) && len(listNounPhrases(p.text)) < 3 &&
+			!slices.ContainsFunc(selected, func(other *point) bool { return other.isOutcome() && slices.Contains(other.stems, getStem(piece)) })
 	})
 }
 

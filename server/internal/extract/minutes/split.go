@@ -60,11 +60,13 @@ func splitSentence(text grammar.Text) []chunk {
 // trimMarkers separates the discourse markers at both ends of text from its content.
 func trimMarkers(text grammar.Text) chunk {
 	words, start, end := listWords(text), 0, len(text)
-	for marker := discourseMarkers.MatchAt(words, start); marker.Exists() && isDiscourseMarker(text, marker.Start, marker.End); marker = discourseMarkers.MatchAt(words, start) {
+	for marker := discourseMarkers.MatchAt(words, start); marker.Exists() &&
+		isDiscourseMarker(text, marker.Start, marker.End); marker = discourseMarkers.MatchAt(words, start) {
 		start = marker.End
 	}
 	for closer := closers.MatchBefore(words, end); closer.Exists() && closer.Start > start; closer = closers.MatchBefore(words, end) {
-		if previous := text[closer.Start-1]; isDangling(previous) || isAuxiliary(previous) || previous.Tag == "RB" || previous.Word == "be" || clauseHeads.Has(previous.Word) || clauseHeads.Has(previous.BaseVerb) {
+		if previous := text[closer.Start-1]; isDangling(previous) || isAuxiliary(previous) || previous.Tag == "RB" ||
+			previous.Word == "be" || clauseHeads.Has(previous.Word) || clauseHeads.Has(previous.BaseVerb) {
 			break
 		}
 		end = closer.Start
@@ -81,11 +83,12 @@ func isDiscourseMarker(text grammar.Text, start, end int) bool {
 	switch word := text[start].Word; {
 	case end-start > 1:
 		return true
-	case (word == "cool" || word == "great" || word == "perfect" || word == "lovely") && startsWithSubject(text[end:]):
+	case (isOneOf(word, "cool", "great", "perfect", "lovely")) && startsWithSubject(text[end:]):
 		return true
 	case adjectiveMarkers.Has(word):
-		return next.Tag == "PRP" || isArticle(next) || isDemonstrative(next) || next.Word == "there" || next.Word == "not" || next.Word == "let" || discourseMarkers.Has(next.Word) || isInverted(text[end:])
-	case word == "look" || word == "thanks" || word == "sorry":
+		return next.Tag == "PRP" || isArticle(next) || isDemonstrative(next) || isOneOf(next.Word, "there", "not", "let") ||
+			discourseMarkers.Has(next.Word) || isInverted(text[end:])
+	case isOneOf(word, "look", "thanks", "sorry"):
 		return !grammar.Prepositions.Has(next.Word)
 	}
 	return true

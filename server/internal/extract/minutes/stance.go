@@ -24,7 +24,8 @@ func classifyStance(c *clause) string {
 			stance = match.Class
 		}
 	}
-	if opening := c.text.WordAt(0); stance == "" && !stances.MatchAt(c.words, len(c.opening)).Exists() && (opening == "not" || opening == "too" || opening == "no" && len(c.text) == 2) {
+	if opening := c.text.WordAt(0); stance == "" && !stances.MatchAt(c.words, len(c.opening)).Exists() &&
+		(opening == "not" || opening == "too" || opening == "no" && len(c.text) == 2) {
 		return stanceNo
 	}
 	// "No, not now" refuses more than it puts off.
@@ -45,7 +46,8 @@ func (v *conversation) listReplies(c *clause) []*clause {
 	const maxReplyCount = 10
 	replies := v.listAfter(c, maxReplyCount)
 	end := slices.IndexFunc(replies, func(reply *clause) bool {
-		isNewMatter := reply.announcement != nil || reply.isTopicShift() || (reply.isQuestion || reply.leadIn == leadInProposal && !isOpenQuestion(c.gist)) && len(listNounPhrases(reply.gist)) > 0
+		isNewMatter := reply.announcement != nil || reply.isTopicShift() ||
+			(reply.isQuestion || reply.leadIn == leadInProposal && !isOpenQuestion(c.gist)) && len(listNounPhrases(reply.gist)) > 0
 		isNewMatter = isNewMatter || isInverted(reply.text) && reply.isSameBlock(c) && len(reply.text) > 3
 		return reply.stance != stanceOpen && (isNewMatter || v.pointOf[reply] != nil)
 	})

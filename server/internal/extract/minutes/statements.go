@@ -16,10 +16,11 @@ func (v *conversation) wordStatement(c *clause) grammar.Text {
 		return nil
 	}
 	verb, words := findVerb(text), listWords(text)
-	if verb < 0 || verb == len(text)-1 && isAuxiliary(text[verb]) || words[0] == "not" || slices.ContainsFunc(words[:verb], questionWords.Has) && !isNoun(text[0]) && !isArticle(text[0]) || isInverted(text) || isAdverbial(text) || !isWellFormed(text) {
+	if verb < 0 || !isMainClause(text, verb) {
 		return nil
 	}
-	isAboutMeeting := c.isSmallTalk() || topicOpeners.Find(words).Exists() || c.stance == stanceOpen && len(listNounPhrases(text[:verb])) == 0 || c.stance == stanceDoubt
+	isAboutMeeting := c.isSmallTalk() || topicOpeners.Find(words).Exists() ||
+		c.stance == stanceOpen && len(listNounPhrases(text[:verb])) == 0 || c.stance == stanceDoubt
 	if isAboutMeeting || musings.Find(words).Exists() || slices.Contains(words, "you") || isSpeculative(text) || v.isUnconfirmed(c) {
 		return nil
 	}
@@ -27,6 +28,13 @@ func (v *conversation) wordStatement(c *clause) grammar.Text {
 		return nil
 	}
 	return convertToWrittenStyle(removeFirstPerson(text))
+}
+
+// isMainClause reports whether text, whose finite verb is at index verb, is a whole declarative sentence.
+func isMainClause(text grammar.Text, verb int) bool {
+	isElided := verb == len(text)-1 && isAuxiliary(text[verb])
+	isRelative := slices.ContainsFunc(listWords(text[:verb]), questionWords.Has) && !isNoun(text[0]) && !isArticle(text[0])
+	return !isElided && !isRelative && text[0].Word != "not" && !isInverted(text) && !isAdverbial(text) && isWellFormed(text)
 }
 
 // isComplete reports whether the speaker finished c: its sentence ends there with a period, or goes on with a conjunction.

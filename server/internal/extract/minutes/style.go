@@ -37,7 +37,8 @@ func convertToWrittenStyle(text grammar.Text) grammar.Text {
 // startsMainClause reports whether rest is the main clause after condition, which has no comma yet.
 func startsMainClause(condition, rest grammar.Text) bool {
 	isComplete := countFiniteVerbs(condition) == 1 && !slices.Contains(listWords(condition), ",") && !isEmbedding(condition[len(condition)-1])
-	return isComplete && (rest[0].Tag == "PRP" || isArticle(rest[0])) && countFiniteVerbs(rest) > 0 && startsWithSubject(rest) && !isDangling(condition[len(condition)-1])
+	return isComplete && (rest[0].Tag == "PRP" || isArticle(rest[0])) && countFiniteVerbs(rest) > 0 &&
+		startsWithSubject(rest) && !isDangling(condition[len(condition)-1])
 }
 
 // reorderDates turns "the 15th of February" into "February 15".
@@ -62,7 +63,11 @@ func convertToInnerCase(text grammar.Text) grammar.Text {
 		return text
 	}
 	first := &text[0]
-	if first.HasSpaceBefore = true; first.Entity == nil && (!first.HasTag("NNP") || first.Entry.IsWord() && first.Entry.Flags == "" && !isDate(*first) && len(first.Word) > 1) && (first.Entry.IsWord() || first.Start == first.End || first.Entry.NounCategory > 0 && first.Entry.Flags == "") && first.Text == document.Capitalize(strings.ToLower(first.Text)) {
+	first.HasSpaceBefore = true
+	isPlainWord := first.Entry.IsWord() && first.Entry.Flags == "" && !isDate(*first) && len(first.Word) > 1
+	isKnown := first.Entry.IsWord() || first.Start == first.End || first.Entry.NounCategory > 0 && first.Entry.Flags == ""
+	isName := first.Entity != nil || first.HasTag("NNP") && !isPlainWord || !isKnown
+	if !isName && first.Text == document.Capitalize(strings.ToLower(first.Text)) {
 		first.Text = strings.ToLower(first.Text)
 	}
 	return text

@@ -8,7 +8,7 @@ import (
 )
 
 func isDemonstrative(piece grammar.Piece) bool {
-	return piece.Word == "that" || piece.Word == "this" || piece.Word == "those" || piece.Word == "these"
+	return isOneOf(piece.Word, "that", "this", "those", "these")
 }
 
 // isNominal reports whether piece can be the last word of a subject.
@@ -82,18 +82,19 @@ func isWordFragment(piece grammar.Piece) bool {
 
 // isImpossiblePair reports whether English grammar excludes right directly after left.
 func isImpossiblePair(left, right grammar.Piece) bool {
-	isNominative := right.Word == "we" || right.Word == "i" || right.Word == "they" || right.Word == "he" || right.Word == "she"
+	isNominative := isOneOf(right.Word, "we", "i", "they", "he", "she")
 	switch {
 	case isArticle(left):
 		return left.Word != "'s" && (grammar.IsFunctionWord(right.Word) && !isNoun(right) || !right.IsWord() && grammar.IsSeparator(right.Token))
-	case left.Word == "of" || left.Word == "with" || left.Word == "to" || left.Word == "for" || left.Word == "at":
-		return isNominative || isFinite(right) && isAuxiliary(right) || right.Word == "of" || right.Word == "to" || right.Word == "with"
+	case isOneOf(left.Word, "of", "with", "to", "for", "at"):
+		return isNominative || isFinite(right) && isAuxiliary(right) || isOneOf(right.Word, "of", "to", "with")
 	case left.Tag == "PRP":
-		return isNominative || (left.Word == "we" || left.Word == "i" || left.Word == "they") && !isFinite(right) && !right.HasTag("VB") && right.Tag != "RB" && right.Word != "all" && right.Word != "both"
+		return isNominative || (isOneOf(left.Word, "we", "i", "they")) && !isFinite(right) && !right.HasTag("VB") &&
+			right.Tag != "RB" && right.Word != "all" && right.Word != "both"
 	case isAuxiliary(left) && isFinite(left):
 		return isNominative || isAuxiliary(right) && isFinite(right)
 	case left.Word == "and" || left.Word == "or":
-		return right.Word == "and" || right.Word == "or" || right.Word == "but"
+		return isOneOf(right.Word, "and", "or", "but")
 	}
 	return false
 }
@@ -128,9 +129,11 @@ func isFluent(text grammar.Text) bool {
 	const maxLength = 20
 	isSeen, verbCount := map[string]bool{}, 0
 	for index, piece := range text {
-		isUnknown := piece.Entity == nil && piece.Tag != "CD" && piece.Start < piece.End && !piece.Entry.IsWord() && !piece.IsCapitalized() && !strings.ContainsAny(piece.Word, "-'")
+		isUnknown := piece.Entity == nil && piece.Tag != "CD" && piece.Start < piece.End && !piece.Entry.IsWord() &&
+			!piece.IsCapitalized() && !strings.ContainsAny(piece.Word, "-'")
 		isRepeated := isSeen[piece.Word] && !grammar.IsFunctionWord(piece.Word)
-		isStacked := grammar.Prepositions.Has(piece.Word) && !grammar.Particles.Has(piece.Word) && grammar.IsFunctionWord(text.WordAt(index+1)) && pieceAt(text, index+1).Tag != "DT" && !pieceAt(text, index+1).HasTag("PRP")
+		isStacked := grammar.Prepositions.Has(piece.Word) && !grammar.Particles.Has(piece.Word) && grammar.IsFunctionWord(text.WordAt(index+1)) &&
+			pieceAt(text, index+1).Tag != "DT" && !pieceAt(text, index+1).HasTag("PRP")
 		if !piece.IsWord() || isUnknown || isRepeated || isStacked || piece.Word == "you" || piece.Word == "like" || conditionWords.Has(piece.Word) {
 			return false
 		}

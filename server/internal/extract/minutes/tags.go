@@ -26,13 +26,16 @@ func chooseLexicalTag(text grammar.Text, index int) string {
 	piece := text[index]
 	entry, word := piece.Entry, piece.Word
 	isVerb := canBeVerb(piece) || piece.BaseVerb != ""
+	isFalseVerb := piece.HasTag("VB") && !isVerb && !isOneOf(word, "be", "been") &&
+		(entry.NounCategory > 0 || entry.IsCommonWord() && !isOneOf(piece.Tag, "VBN", "VBD", "VBG"))
 	switch {
 	case len(word) == 1 && word != "i" && index > 0 && piece.IsCapitalized():
 		// A capital letter names an option, and its folded form would read as the article.
 		text[index].Text = strings.TrimSuffix(piece.Text, ".")
 		text[index].Word = text[index].Text
 		return "NNP"
-	case piece.Text == "IT" || weekdays.Has(word) || months.Has(word) && (piece.IsCapitalized() && index > 0 || pieceAt(text, index+1).IsNumber() || text.WordAt(index-1) == "in"):
+	case piece.Text == "IT" || weekdays.Has(word) || months.Has(word) &&
+		(piece.IsCapitalized() && index > 0 || pieceAt(text, index+1).IsNumber() || text.WordAt(index-1) == "in"):
 		return "NNP"
 	case adverbs.Has(word):
 		return "RB"
@@ -48,100 +51,32 @@ func chooseLexicalTag(text grammar.Text, index int) string {
 			return "JJ"
 		}
 		return chooseNounTag(piece)
-	case piece.Tag == "NN" || piece.Tag == "ADD" || piece.Tag == "FW" || piece.HasTag("VB") && !isVerb && word != "be" && word != "been" && (entry.NounCategory > 0 || entry.IsCommonWord() && !piece.HasTag("VBN") && piece.Tag != "VBD" && piece.Tag != "VBG"),
+	case isOneOf(piece.Tag, "NN", "ADD", "FW"), isFalseVerb,
 		piece.HasTag("JJ") && entry.NounCategory > 0 && !entry.IsAdjective() && piece.BaseVerb == "":
 		return chooseNounTag(piece)
 	}
 	return piece.Tag
 }
 
-// findHost returns the index of the last word before index that is no adverb.
-func findHost(text grammar.Text, index int) int {
-	for index--; adverbs.Has(text.WordAt(index)); {
-		index--
-	}
-	return index
-}
-
-func chooseContextualTag(text grammar.Text, index int) string {
-	piece, previous, next, hostIndex := text[index], pieceAt(text, index-1), pieceAt(text, index+1), findHost(text, index)
-	host, beforeHost := pieceAt(text, hostIndex), pieceAt(text, findHost(text, hostIndex))
-	isObjectForm := host.Word == "it" || host.Word == "you" || host.Word == "there"
-	isAfterSubject := grammar.SubjectPronouns.Has(host.Word) && host.Tag != "NNP" && !isAuxiliary(beforeHost) && (!isObjectForm || !beforeHost.HasTag("VB") && !grammar.Prepositions.Has(beforeHost.Word))
-	isInPhrase := isArticle(previous) || previous.HasTag("JJ") && isArticle(pieceAt(text, index-2))
-	after := pieceAt(text, index+2)
-	isModifying := isNoun(next) && (next.BaseVerb == "" || !isPlural(next) || after.Tag != "CD" && !isArticle(after)) || next.HasTag("JJ") || next.Tag == "CD" || next.Word == "one"
-	switch {
-	case isAuxiliary(piece):
-		return chooseAuxiliaryTag(piece, host)
-	case grammar.IsFunctionWord(piece.Word) || grammar.Particles.Has(piece.Word) || adverbs.Has(piece.Word) || piece.Tag == "NNP" && piece.IsCapitalized():
-	case isAfterSubject && piece.BaseVerb != "" && !grammar.IsGerund(piece.Token) && !canBeVerb(piece):
-		return chooseInflectedTag(piece, "VBP")
-	case isAfterSubject && canBeVerb(piece) && host.Word != "it" && host.Word != "there" && piece.Tag != "VBD":
-		return "VBP"
-	case canBeVerb(piece) && (host.Tag == "MD" || host.Word == "us" && beforeHost.Word == "let" || host.Tag == "PRP" && (beforeHost.Tag == "MD" || isDoSupport(beforeHost)) && host.Word != "it"):
-		return "VB"
-	case isInPhrase && (piece.HasTag("VB") || piece.HasTag("JJ") && !isModifying && ordinalValues[piece.Word] == 0):
-		if piece.Entry.NounCategory > 0 || grammar.IsGerund(piece.Token) && !isModifying {
-			return chooseNounTag(piece)
-		}
-		return "JJ"
-	case piece.HasTag("JJ") && piece.Entry.NounCategory > 0 && previous.Tag == "NN" && isArticle(pieceAt(text, index-2)) && startsPhrase(text, index-2) && !next.IsWord():
-		return "NN"
-	case piece.Tag == "NN" && previous.Word == "and" && canBeVerb(piece) && (isArticle(next) || pieceAt(text, index-2).Tag == "CD" && grammar.Prepositions.Has(next.Word) && next.Word != "of"):
-		return "VB"
-	case piece.Tag == "VBG" && piece.Entry.NounCategory > 0 && (previous.Tag == "JJ" || previous.Tag == "NN") && !isArticle(next) && isObjectStart(pieceAt(text, index-2)):
-		return "NN"
-	case piece.Tag == "VBG" && grammar.Prepositions.Has(previous.Word) && (!next.IsWord() || next.Word == "first"):
-		return "NN"
-	case piece.Tag == "RB" && isObjectStart(previous) && next.Entry.NounCategory > 0 && !grammar.IsFunctionWord(next.Word):
-		return "JJ"
-	case piece.Tag == "VBZ" && piece.Entry.NounCategory > 0 && startsPhrase(text, index) && next.Word == ",":
-		return "NNS"
-	case piece.Tag == "VBZ" && isNoun(previous) && !next.IsWord() && slices.ContainsFunc(text[max(0, index-3):index], func(other grammar.Piece) bool { return other.Tag == "VB" && !isEmbedding(other) }):
-		return "NNS"
-	case isFinite(piece) && (isAuxiliary(host) || !next.IsWord() && slices.ContainsFunc(text[max(0, index-3):index], isAuxiliary)) && grammar.IsPastForm(piece.Token):
-		return "VBN"
-	case isNoun(piece) && isCopula(host) && !isAuxiliary(pieceAt(text, 0)) && piece.Entry.IsAdjective() && !isNoun(next):
-		return "JJ"
-	case (piece.HasTag("VB") || piece.HasTag("JJ")) && piece.Entry.NounCategory > 0 && startsPhrase(text, index) && isSubjectOf(text, index):
-		return "NN"
-	}
-	return piece.Tag
-}
-
-func isObjectStart(piece grammar.Piece) bool {
-	return piece.Word == "a" || piece.Word == "want" || piece.Word == "need"
-}
-
-func startsPhrase(text grammar.Text, index int) bool {
-	previous := pieceAt(text, index-1)
-	return !previous.IsWord() || discourseMarkers.Has(previous.Word)
-}
-
-// isSubjectOf reports whether a verb follows the word at index, directly or after one more noun: "crash rate is".
-func isSubjectOf(text grammar.Text, index int) bool {
-	next, after := pieceAt(text, index+1), pieceAt(text, index+2)
-	isThirdPerson := next.BaseVerb != "" && strings.HasSuffix(next.Word, "s") && (next.BaseUsage == lexicon.VerbMostly || !lexicon.IsActionVerb(text[index].Word)) && after.IsWord()
-	return isAuxiliary(next) || isThirdPerson && !text[index].HasTag("JJ") || isNoun(next) && isAuxiliary(after) && !text[index].HasTag("JJ")
-}
-
 // chooseClauseTag makes the word after a noun the verb of a clause that has none,
 // as in "the date clashes with the match" and "does the effect hold".
 func chooseClauseTag(text grammar.Text, index int) string {
 	piece, next, host := text[index], pieceAt(text, index+1), pieceAt(text, findHost(text, index))
-	if isFinite(piece) || !isNoun(host) && host.Tag != "CD" || !canBeVerb(piece) && piece.BaseVerb == "" || grammar.IsGerund(piece.Token) || grammar.IsFunctionWord(piece.Word) || grammar.Particles.Has(piece.Word) {
+	if isFinite(piece) || !isNoun(host) && host.Tag != "CD" || !canBeVerb(piece) && piece.BaseVerb == "" ||
+		grammar.IsGerund(piece.Token) || grammar.IsFunctionWord(piece.Word) || grammar.Particles.Has(piece.Word) {
 		return piece.Tag
 	}
 	start, end := index, index
 	for !startsPhrase(text, start) {
 		start--
 	}
-	for end < len(text) && text[end].IsWord() && !grammar.Coordinators.Has(text[end].Word) && !grammar.Subordinators.Has(text[end].Word) && !grammar.SubjectPronouns.Has(text[end].Word) {
+	for end < len(text) && text[end].IsWord() && !grammar.Coordinators.Has(text[end].Word) &&
+		!grammar.Subordinators.Has(text[end].Word) && !grammar.SubjectPronouns.Has(text[end].Word) {
 		end++
 	}
 	isVerb := func(other grammar.Piece) bool { return other.HasTag("VB") || other.Tag == "MD" }
-	if isDoSupport(text[start]) && start+1 < index && piece.BaseVerb == "" && !isNoun(next) && !slices.ContainsFunc(text[start+1:end], func(other grammar.Piece) bool { return other.Tag == "VB" }) && text[start].Word != "do" {
+	if isDoSupport(text[start]) && start+1 < index && piece.BaseVerb == "" && !isNoun(next) &&
+		!slices.ContainsFunc(text[start+1:end], func(other grammar.Piece) bool { return other.Tag == "VB" }) && text[start].Word != "do" {
 		return "VB"
 	}
 	if hasVerbTag(text[start:end]) || slices.ContainsFunc(text[start:index], isVerb) || !isVerbInPlace(piece, host, next) {

@@ -56,7 +56,8 @@ func (v *conversation) startThread(current, previous *point) *thread {
 		if isBefore && isShift && c.announcement == nil {
 			started.isShift, started.announcement, started.clauses = true, nil, nil
 		}
-		isPrompt := c.isQuestion && !slices.Contains(current.first.opening, "so") && !c.hasCue(cuePersonal) && c.leadIn == "" && current.first.index-c.index <= maxPromptDistance && getStance(findVerdict(v.listReplies(c))) != stanceNo
+		isPrompt := c.isQuestion && !slices.Contains(current.first.opening, "so") && !c.hasCue(cuePersonal) && c.leadIn == "" &&
+			current.first.index-c.index <= maxPromptDistance && getStance(findVerdict(v.listReplies(c))) != stanceNo
 		if c == current.first || !c.isSmallTalk() && (c.index >= current.first.index || isPrompt || c.announcement != nil || document.CountSharedStems(c.stems, current.stems) > 0) {
 			started.clauses = append(started.clauses, c)
 		}

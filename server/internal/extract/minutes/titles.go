@@ -73,7 +73,8 @@ func findSecondSubject(title grammar.Text, t *thread, candidates []titleCandidat
 	covered, uncovered = sortStems(covered), sortStems(uncovered)
 	for _, candidate := range candidates {
 		isApart := document.CountSharedStems(candidate.stems, covered) == 0 && document.CountSharedStems(candidate.stems, uncovered) > 0
-		if hasVerdict && isApart && candidate.score >= minScoreShare*candidates[0].score && len(title)+len(candidate.text) <= maxTitleLength && !slices.ContainsFunc(title, isConnector) {
+		if hasVerdict && isApart && candidate.score >= minScoreShare*candidates[0].score &&
+			len(title)+len(candidate.text) <= maxTitleLength && !slices.ContainsFunc(title, isConnector) {
 			return candidate.text
 		}
 	}
@@ -92,7 +93,8 @@ func (r *titler) specifyTitle(title grammar.Text, t *thread, candidates []titleC
 		isCompound := len(candidate.text) > len(title) && isNoun(candidate.text[len(candidate.text)-2]) && !r.isUsed[candidate.text.String()]
 		// A task's "window schedule" is narrower than the topic "windows".
 		hasSameHead := getStem(candidate.text[len(candidate.text)-1]) == getStem(title[len(title)-1])
-		isExtension := document.CountSharedStems(stems, candidate.stems) == len(stems) && (hasSameHead || !candidate.isInTask || len(title) > 1 && candidate.text[0].Word == title[0].Word)
+		isExtension := document.CountSharedStems(stems, candidate.stems) == len(stems) &&
+			(hasSameHead || !candidate.isInTask || len(title) > 1 && candidate.text[0].Word == title[0].Word)
 		if isCompound && isExtension && candidate.score >= candidates[0].score/2 {
 			return candidate.text
 		}

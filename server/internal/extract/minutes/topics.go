@@ -71,7 +71,8 @@ func mergeThreads(threads []*thread) []*thread {
 			overlap := measureOverlap(current, earlier) + 0.5*float64(countIf(!current.hasKind(kindAgreed, kindOpen, kindFact)))
 			isApart := position < len(merged)-1 && overlap < 2 && (len(current.points) > 1 || !current.hasKind(kindTask))
 			// "Salary" after "Let's start with Ana" is still about Ana.
-			isAspect := position == len(merged)-1 && len(earlier.announcement) == 1 && isPerson(earlier.announcement[0]) && slices.Contains(current.nouns, getStem(earlier.announcement[0]))
+			isAspect := position == len(merged)-1 && len(earlier.announcement) == 1 && isPerson(earlier.announcement[0]) &&
+				slices.Contains(current.nouns, getStem(earlier.announcement[0]))
 			if isAspect || overlap >= minOverlap && current.announcement == nil && !isApart {
 				best, minOverlap = earlier, overlap
 			}

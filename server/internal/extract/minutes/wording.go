@@ -108,7 +108,7 @@ func completeDecision(text grammar.Text, current *clause, earlier []*clause) gra
 			}
 			return slices.Concat(text, connector, topic)
 		}
-	case termVerbs.Has(text[0].Word) && slices.Contains([]string{"by", "for", "until", "to"}, text.WordAt(1)):
+	case termVerbs.Has(text[0].Word) && isOneOf(text.WordAt(1), "by", "for", "until", "to"):
 		return slices.Concat(text[:1], topic, text[1:])
 	}
 	if previous := len(earlier) - 1; isBare && previous >= 0 && earlier[previous].sentence == current.sentence && isNounPhrase(earlier[previous].text) {
@@ -122,7 +122,8 @@ func completeDecision(text grammar.Text, current *clause, earlier []*clause) gra
 // restoreArticle puts "the" before phrase if a speaker used it there before.
 func restoreArticle(phrase grammar.Text, earlier []*clause) grammar.Text {
 	for _, c := range earlier {
-		if index := slices.Index(c.words, phrase[0].Word); index > 0 && c.words[index-1] == "the" && phrase[0].Entity == nil && (len(phrase) == 1 || !isNumberWord(phrase[0])) {
+		if index := slices.Index(c.words, phrase[0].Word); index > 0 && c.words[index-1] == "the" &&
+			phrase[0].Entity == nil && (len(phrase) == 1 || !isNumberWord(phrase[0])) {
 			return slices.Concat(grammar.Text{newPiece("the", "DT")}, phrase)
 		}
 	}
