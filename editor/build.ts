@@ -54,7 +54,8 @@ function renderPage(script: string, styles: string): string {
   return [
     '<!doctype html><html lang="en"><head><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
-    '<meta name="viewport" content="width=device-width, initial-scale=1">',
+    // iOS zooms in on a focused element whose font is under 16px, as it is with a small system text size.
+    '<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">',
     `<title>Daymark</title><style>${styles}</style></head>`,
     `<body><script>${script}</script></body></html>`,
   ].join('');
