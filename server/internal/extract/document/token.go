@@ -20,7 +20,7 @@ var (
 	negatedStems           = spelling.Map("negated stems")
 	pronounHosts           = spelling.Set("pronoun hosts")
 	auxiliaryFollowers     = spelling.Set("auxiliary followers")
-	domainEndings          = spelling.Set("domain endings")
+	linkEndings            = spelling.Set("link endings")
 	punctuationSubstitutes = spelling.Map("punctuation substitutes")
 	nounPrefixes           = spelling.Set("noun prefixes")
 	shorthand              = spelling.Map("shorthand")
@@ -60,11 +60,11 @@ func (t Token) IsCapitalized() bool {
 // IsNumber reports whether the token starts with a digit.
 func (t Token) IsNumber() bool { return t.Word != "" && t.Word[0] >= '0' && t.Word[0] <= '9' }
 
-// IsLink reports whether the token is a URL or a host name.
+// IsLink reports whether the token is a URL, a host name or a file name.
 func (t Token) IsLink() bool {
 	host, _, _ := strings.Cut(t.Word, "/")
 	period := strings.LastIndexByte(host, '.')
-	return strings.Contains(t.Word, "://") || (period > 0 && domainEndings.Has(host[period+1:]))
+	return strings.Contains(t.Word, "://") || (period > 0 && linkEndings.Has(host[period+1:]))
 }
 
 // HasTag reports whether the part of speech starts with prefix: "NN" covers every noun.

@@ -37,6 +37,7 @@ var (
 	weekSuffixes      = lists.Group("week suffixes")
 	dayParts          = lists.Set("day parts", "time zones")
 	timeConnectors    = lists.Set("time connectors")
+	weatherLinks      = lists.Set("weather links")
 	measures          = lists.Set("measures")
 	followers         = lists.Set("followers")
 )

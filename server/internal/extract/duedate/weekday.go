@@ -91,7 +91,8 @@ func (p parser) isUsedAsWeekday(index int) bool {
 	}
 	next := p.TokenAt(index + 1)
 	isFinal := !next.IsWord() || next.IsNumber() || p.skipTimeForward(index+1) > index+1
-	if previous.Tag == "DT" || token.Text == "SAT" {
+	isWeather := token.Text == "sun" && (previous.HasTag("JJ") || weatherLinks.Has(previous.Word))
+	if previous.Tag == "DT" || token.Text == "SAT" || isWeather {
 		return false
 	}
 	return isFinal || token.Word == "wed" || (index > 0 && token.IsCapitalized())

@@ -26,7 +26,7 @@ func isNoun(sentence *document.Sentence, index int) bool {
 func isModifier(sentence *document.Sentence, index int) bool {
 	token := sentence.Tokens[index]
 	isParticiple := (token.Tag == "VBN" || token.Tag == "VBG" || token.Tag == "VBD") && Determiners.Has(sentence.WordAt(index-1))
-	return token.IsWord() && (token.HasTag("JJ") || token.Tag == "CD" || token.Word == "'s" || isParticiple)
+	return token.IsWord() && !Openers.Has(token.Word) && (token.HasTag("JJ") || token.Tag == "CD" || token.Word == "'s" || isParticiple)
 }
 
 // FindNounPhrases returns the simple noun phrases in span, without their determiners.

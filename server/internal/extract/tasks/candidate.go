@@ -5,7 +5,6 @@ import (
 	"strings"
 
 	"daymark/server/internal/extract/document"
-	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/lexicon"
 )
@@ -98,7 +97,7 @@ func (p *passage) matchVerb(position int) *candidate {
 	}
 	isCued := frame.Exists() && frame.Class != frameAnd && frame.Class != frameInfinitive && frame.Class != "or" && frame.Class != frameNegated && p.skeleton[position-1] != "is"
 	opensWithObject := position == 0 && grammar.Determiners.Has(p.WordAt(p.tokenIndexes[position]+1)) && !token.Entry.IsCommonWord() && !strings.HasSuffix(token.Word, "ed") && token.Entry.NounCategory == 0
-	isUnlistedVerb := token.BaseVerb == "" && (isCued && (!token.Entry.IsWord() || token.Tag == "VB") || opensWithObject)
+	isUnlistedVerb := token.BaseVerb == "" && (isCued && !token.IsCapitalized() && p.skeleton[position-1] != "go" && (!token.Entry.IsWord() || token.Tag == "VB") || opensWithObject)
 	isIrregularPast := token.Tag == "VBD" && grammar.IsPastForm(token) || token.Word == "found"
 	if (token.Entry.VerbUsage == lexicon.VerbNever && !isUnlistedVerb) || frame.Class == "" || isIrregularPast {
 		return nil
@@ -106,7 +105,7 @@ func (p *passage) matchVerb(position int) *candidate {
 	return p.newCandidate(formVerb, position, frame)
 }
 
-// isAuxiliaryAt reports whether the token at index is the first word of "have called", "don't" or "let's".
+// isAuxiliaryAt reports whether the token at index is the first word of "have called", "don't", "try not to" or "let's".
 func (p *passage) isAuxiliaryAt(index int) bool {
 	next := p.TokenAt(index + 1)
 	switch p.Words[index] {
@@ -115,6 +114,8 @@ func (p *passage) isAuxiliaryAt(index int) bool {
 		return !strings.EqualFold(p.Tokens[index].Text, "have") || grammar.IsPastForm(participle) || participle.Tag == "VBN" || participle.Word == "had"
 	case "do":
 		return next.Word == "not" || next.Word == "is" || grammar.SubjectPronouns.Has(next.Word) && next.Word != "it"
+	case "try":
+		return next.Word == "not"
 	case "let":
 		return next.Word == "us" && next.Text != "us"
 	}
@@ -169,29 +170,6 @@ func (p *passage) matchNoun(position int) *candidate {
 		return nil
 	}
 	return p.newCandidate(formNoun, position, frame)
-}
-
-// matchFragment finds a line without a verb, or a noun phrase with a deadline such as "deck due Friday".
-func (p *passage) matchFragment() *candidate {
-	start := 0
-	if label := p.findInlineLabel(len(p.Words)); label.Length() > 0 && p.classifySection(label) != "other" {
-		start = label.End + 1
-	}
-	position, _ := slices.BinarySearch(p.tokenIndexes, start)
-	if position == len(p.skeleton) || p.IsSpeech() || p.endsWithColon() {
-		return nil
-	}
-	end := p.findSeparator(p.tokenIndexes[position])
-	hasDeadline := slices.ContainsFunc(p.dates, func(date duedate.Expression) bool { return slices.Contains(p.Words[date.Start:date.End], "due") })
-	isPlainLine := p.StartsLine && (p.isListItem() || p.introduction != nil || start > 0) || start > 0
-	if !hasDeadline && (!isPlainLine || p.NameAt(start) != nil && p.WordAt(p.NameAt(start).End) == "to" || p.hasFiniteVerb(document.Span{Start: start, End: end})) {
-		return nil
-	}
-	fragment := p.newCandidate(formFragment, position, lexicon.Match{Start: position, End: position, Class: frameStart})
-	if hasDeadline {
-		fragment.frame = frameDue
-	}
-	return fragment
 }
 
 // getLeadStart returns the token index where the candidate's frame and subject start.

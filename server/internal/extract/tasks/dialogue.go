@@ -128,7 +128,7 @@ func (c *candidate) isFirmlyAssigned() bool {
 }
 
 // isMusing reports whether a spoken action without a date is vague, or is about people in general.
-func (c *candidate) isMusing(own []string) bool {
+func (c *candidate) isMusing() bool {
 	isGeneral := c.subject.class == "you" && c.frame != frameAsk && c.findAddressee() == nil && c.getReplyClass() != replyVolunteer
-	return c.IsSpeech() && !c.hasDueDate() && (isGeneral || musings.Find(own).Exists())
+	return !c.hasDueDate() && (isGeneral || musings.Find(c.Words[c.head:c.findClauseEnd()]).Exists())
 }

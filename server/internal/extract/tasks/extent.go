@@ -72,7 +72,8 @@ func (c *candidate) isTitleBoundary(index int, takesClause bool) bool {
 	case token.Word == ":":
 		return c.Words[index-1] != "re" && index > c.head+1
 	case grammar.IsSeparator(token):
-		return true
+		isRange := (token.Word == "-" || token.Word == "–") && c.Tokens[index-1].IsNumber() && next.IsNumber()
+		return !isRange
 	case c.findUrgencyAt(index).Start == index && c.findUrgencyAt(index).Exists():
 		return !c.isUrgencyModifier(c.findUrgencyAt(index)) && !grammar.Prepositions.Has(c.WordAt(c.findUrgencyAt(index).End))
 	case token.Word == "then" || token.Word == "also":

@@ -18,7 +18,7 @@ const (
 	minTaskProbability = 0.75
 	// minSupportedProbability applies to a plain imperative or spoken commitment that nothing speaks against.
 	minSupportedProbability = 0.5
-	// minFramedProbability applies to a written obligation that nothing speaks against.
+	// minFramedProbability applies to a written obligation, with a task verb or a date, that nothing speaks against.
 	minFramedProbability = 0.15
 )
 
@@ -79,7 +79,7 @@ func (c *candidate) decide(talkFactor float64) bool {
 	switch {
 	case support != supportStrong || len(objections) > 0:
 		return probability >= minTaskProbability
-	case c.getConstruction() == constructionFramed && !c.IsSpeech():
+	case c.getConstruction() == constructionFramed && !c.IsSpeech() && (lexicon.IsActionVerb(c.getVerb()) || c.hasDueDate()):
 		return probability >= minFramedProbability
 	}
 	return probability >= minSupportedProbability

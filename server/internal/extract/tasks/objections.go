@@ -4,110 +4,110 @@ import (
 	"slices"
 	"strings"
 
-	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
 )
 
-// maxCellCount bounds the search of a table row for an owner or a status.
-const maxCellCount = 12
+// objection is a reason why a candidate may be no task. frames.txt lists the names that are vetoes.
+type objection struct {
+	name    string
+	applies bool
+}
 
-// listObjections returns the reasons why c may be no task despite its construction.
+// listObjections returns the names of the reasons why c may be no task despite its construction.
 func (c *candidate) listObjections() []string {
-	end := c.findClauseEnd()
+	var names []string
+	for _, check := range slices.Concat(c.checkCertainty(), c.checkAction(), c.checkOwner(), c.checkSpeech()) {
+		if check.applies {
+			names = append(names, check.name)
+		}
+	}
+	return names
+}
+
+// isExplicit reports whether a frame, a date or an urgency cue marks c.
+func (c *candidate) isExplicit() bool {
+	return c.getConstruction() == constructionFramed || c.hasDueDate() || len(c.urgencyCues) > 0
+}
+
+// checkCertainty asks whether the action is still to be done, for certain and once.
+func (c *candidate) checkCertainty() []objection {
 	// Without punctuation a clause has no clear start, so only the nearest words count.
 	const maxLeadLength = 4
-	clauseStart := max(grammar.FindClauseStart(c.Sentence, c.getLeadStart()), c.getLeadStart()-maxLeadLength)
-	lead, own, after := c.Words[max(0, clauseStart-1):c.head], c.Words[c.head:end], c.Words[end:]
-	isExplicit := c.getConstruction() == constructionFramed || c.hasDueDate() || len(c.urgencyCues) > 0
-	isOthers := !c.IsSpeech() && c.form == formVerb && c.subject.class == subjectOther && c.getConstruction() != constructionImperative && !c.isOwnedBySpeaker()
-	checks := []struct {
-		name    string
-		applies bool
-	}{
-		{"question", c.isQuestion() && !c.IsSpeech() && !c.isJotting() && c.frame != frameRequest && c.frame != frameAsk && !slices.Contains(after, ",") && !c.isAnswered()},
+	end, leadStart, isFramed := c.findClauseEnd(), c.getLeadStart(), c.getConstruction() == constructionFramed
+	clauseStart := max(grammar.FindClauseStart(c.Sentence, leadStart), leadStart-maxLeadLength)
+	lead, opener := c.Words[max(0, clauseStart-1):c.head], c.WordAt(leadStart-1)
+	isRequest := (c.frame == frameRequest || c.frame == frameAsk) && !questionWords.Find(lead).Exists()
+	isWritten := !c.IsSpeech()
+	isFollowedByClause := slices.Contains(c.Words[end:], ",") || c.frame == frameObligation && grammar.SubjectPronouns.Has(c.WordAt(end))
+	return []objection{
+		{"question", isWritten && c.isQuestion() && !c.isJotting() && !isRequest && !isFollowedByClause && !c.isAnswered()},
+		{"inversion", isWritten && c.frame == frameCommitment && grammar.SubjectPronouns.Has(c.WordAt(leadStart)) && grammar.Auxiliaries.Has(opener)},
 		{"hedge", hedges.Find(lead).Exists() || hedges.MatchBefore(c.Words, end).Exists()},
-		{"condition", c.followsCondition() && c.WordAt(c.getLeadStart()-1) != "so" && len(c.urgencyCues) == 0 && c.frame != frameRequest && c.frame != frameAsk},
+		{"modal", isFramed && c.framePosition > 0 && modals.Has(c.skeleton[c.framePosition-1]) && c.frame != frameRequest},
+		{"condition", c.followsCondition() && opener != "so" && len(c.urgencyCues) == 0 && !isRequest},
+		{"circumstance", isWritten && isFramed && c.frame != frameRequest && c.frame != framePresent && c.subject.class != subjectNone && circumstances.Has(opener)},
+		{"subordinate", c.frame == framePresent && grammar.Subordinators.Has(opener)},
 		{"negation", c.frame != frameReminder && c.frame != frameOverdue && c.frame != frameAsk && slices.ContainsFunc(lead, negations.Has)},
 		{"withdrawal", c.isWithdrawn(end)},
-		{"involuntary", c.form == formVerb && verbClasses.GetClass(c.getVerb()) == "involuntary"},
+		{"past", !c.isExplicit() && c.isPastTense() || c.WordAt(end) == "and" && c.TokenAt(end+1).Tag == "VBD"},
+		{"habit", isWritten && (habits.Find(lead).Exists() || habits.MatchBefore(c.Words, end).Exists() || slices.Contains(c.Words[c.head:end], "every")) && !c.hasDueDate()},
+		{"continuation", c.continuesRejectedVerb()},
+		{"section", !c.isExplicit() && excludedSections.Has(c.getSection(c.head))},
+		{"aside", !c.isExplicit() && c.isInParentheses()},
+	}
+}
+
+// checkAction asks whether the words name something to do.
+func (c *candidate) checkAction() []objection {
+	hasVerb, verbClass, next := c.form != formNoun && c.form != formFragment, verbClasses.GetClass(c.getVerb()), c.describeNext()
+	isEnclosure := c.getVerb() == "find" && (slices.Contains(c.Words, "attached") || slices.Contains(c.Words, "enclosed"))
+	isLabel := c.next != nil && c.next.introduction == c.passage && !c.isListItem() && c.findClauseEnd() >= len(c.Words)-1
+	return []objection{
+		{"involuntary", hasVerb && verbClass == "involuntary"},
+		{"state verb", hasVerb && verbClass == "state" && !c.hasDueDate()},
+		{"idiom", idioms.MatchAt(c.Words, c.head).Exists() || isEnclosure},
+		{"vague", c.isVagueAt(c.head+1) || (c.form == formNoun && c.isVagueAt(c.head+2))},
+		{"no object", hasVerb && next == "end" && !c.hasDueDate() && c.frame != frameNeeded},
 		{"fact", c.form == formFragment && c.statesFact()},
-		{"idiom", idioms.MatchAt(c.Words, c.head).Exists() || c.getVerb() == "find" && (slices.Contains(own, "attached") || slices.Contains(own, "enclosed"))},
+		{"statement", c.frame == frameReminder && !strings.HasSuffix(c.frameText, " to") && c.describeReading() == readingNoun},
+		{"label", isLabel && !c.hasDueDate() && next != "object"},
+		{"arrival", c.frame == frameDue && !slices.ContainsFunc(c.Words, isDeliverable) && !c.isListItem()},
+		{"decision", c.isDecision()},
+	}
+}
+
+// checkOwner asks whether the action falls to the writer of a note.
+func (c *candidate) checkOwner() []objection {
+	if c.IsSpeech() {
+		return nil
+	}
+	isImperative := c.getConstruction() == constructionImperative
+	hasSubject := (c.form == formVerb || c.form == formGerund) && c.frame != frameNeeded && !isImperative
+	isOthers := hasSubject && c.subject.class == subjectOther && !c.isOwnedBySpeaker()
+	isPolite := c.frame == frameAsk || politeWords.Find(c.Words).Exists()
+	return []objection{
 		{"delegation", isOthers && !c.subject.isInherited && c.frame != frameInfinitive},
 		{"other subject", isOthers},
-		{"subordinate", c.frame == framePresent && grammar.Subordinators.Has(c.WordAt(c.getLeadStart()-1))},
-		{"continuation", c.continuesRejectedVerb()},
-		{"state verb", c.form == formVerb && verbClasses.GetClass(c.getVerb()) == "state" && !c.hasDueDate()},
-		{"habit", !c.IsSpeech() && (habits.Find(lead).Exists() || habits.MatchBefore(c.Words, end).Exists() || slices.Contains(own, "every")) && !c.hasDueDate()},
-		{"procedure", c.IsSpeech() && (meetingProcedure.MatchAt(c.Words, c.head).Exists() || meetingObjects.Find(c.Words[c.head:]).Exists()) && (!c.hasDueDate() || c.subject.class == "we" && slices.Contains(c.Words, "today"))},
-		{"outsider", c.IsSpeech() && c.subject.class == subjectOther && c.subject.person == nil && c.getConstruction() == constructionFramed && c.frame != frameRequest && !c.isDelivery()},
-		{"musing", c.isMusing(own)},
-		{"decision", c.isDecision()},
-		{"refusal", c.IsSpeech() && (c.frame == frameAsk || c.frame == frameSuggestion || c.frame == frameOffer) && c.getReplyClass() == replyRefuse},
-		{"section", !isExplicit && excludedSections.Has(c.getSection(c.head))},
-		{"owner", c.hasOtherOwner(own)},
-		{"past", !isExplicit && c.isPastTense()},
-		{"vague", c.isVagueAt(c.head+1) || (c.form == formNoun && c.isVagueAt(c.head+2))},
-		{"quotation", c.isQuoted() && c.frame != frameAsk && !politeWords.Find(c.Words).Exists() && (c.subject.class != subjectNone || !c.hasDueDate())},
-		{"inversion", c.subject.class != subjectNone && c.subject.position > 0 && grammar.SubjectPronouns.Has(c.skeleton[c.subject.position]) && !c.IsSpeech() && c.frame == frameCommitment && grammar.Auxiliaries.Has(c.skeleton[c.subject.position-1])},
-		{"statement", c.frame == frameReminder && !strings.HasSuffix(c.frameText, " to") && c.describeReading() == readingNoun},
-		{"no object", c.form != formFragment && c.describeNext() == "end" && !c.hasDueDate() && c.frame != frameNeeded},
-		{"aside", c.isInParentheses() && !isExplicit},
-		{"modal", c.framePosition > 0 && modals.Has(c.skeleton[c.framePosition-1]) && c.getConstruction() == constructionFramed && c.frame != frameRequest && c.frame != frameNegated},
+		{"owner", !isPolite && c.hasOtherOwner()},
+		{"quotation", !isPolite && c.isQuoted() && (c.subject.class != subjectNone || !c.hasDueDate())},
+		{"appeal", isImperative && c.form == formVerb && c.WordAt(c.head+1) == "me" && c.getVerb() != "remind" && !c.isQuoted()},
 	}
-	var objections []string
-	for _, check := range checks {
-		if check.applies {
-			objections = append(objections, check.name)
-		}
-	}
-	return objections
 }
 
-// isVagueAt reports whether a whole object such as "a break" starts at index.
-func (c *candidate) isVagueAt(index int) bool {
-	object := vagueObjects.MatchAt(c.Words, index)
-	return object.Exists() && (!c.TokenAt(object.End).HasTag("NN") || c.findDateAt(object.End) != nil)
-}
-
-// isQuoted reports whether a quotation opens before the head, in its sentence, and is still open.
-func (c *candidate) isQuoted() bool {
-	isOpen := false
-	for _, word := range c.Words[:c.head] {
-		isOpen = isOpen != grammar.IsQuotationMark(word)
+// checkSpeech asks whether a spoken action is taken on, for after the meeting.
+func (c *candidate) checkSpeech() []objection {
+	if !c.IsSpeech() {
+		return nil
 	}
-	return isOpen
-}
-
-func (c *candidate) isInParentheses() bool {
-	for _, word := range slices.Backward(c.Words[:c.head]) {
-		if word == "(" || word == ")" {
-			return word == "("
-		}
+	isProcedure := meetingProcedure.MatchAt(c.Words, c.head).Exists() || meetingObjects.Find(c.Words[c.head:]).Exists()
+	isAgenda := c.subject.class == "we" && slices.Contains(c.Words, "today")
+	isOutsider := c.subject.class == subjectOther && c.subject.person == nil && c.getConstruction() == constructionFramed
+	return []objection{
+		{"procedure", isProcedure && (!c.hasDueDate() || isAgenda)},
+		{"outsider", isOutsider && c.frame != frameRequest && !c.isDelivery()},
+		{"musing", c.isMusing()},
+		{"refusal", (c.frame == frameAsk || c.frame == frameSuggestion || c.frame == frameOffer) && c.getReplyClass() == replyRefuse},
 	}
-	return false
-}
-
-// followsCondition reports whether "if" or an inverted "had" or "were" opens an earlier clause of the sentence.
-func (c *candidate) followsCondition() bool {
-	const maxDistance = 16
-	before := c.Words[max(0, c.head-maxDistance):c.head]
-	isInverted := (c.Words[0] == "had" || c.Words[0] == "were") && c.frame == frameHypothetical
-	return isInverted || conditions.Find(before).Exists() && !concessions.Find(before).Exists()
-}
-
-// continuesRejectedVerb reports whether c shares a frame that is no task: "they want to redo it and launch".
-func (c *candidate) continuesRejectedVerb() bool {
-	isLinked := c.frame == frameAnd || c.frame == "or" || (c.frame == frameComma && c.WordAt(c.head-1) == "then")
-	if !isLinked {
-		return false
-	}
-	var earlier *candidate
-	for _, other := range c.candidates {
-		if other.head < c.head && other.form != formFragment && (other.isTask || other.getConstruction() == constructionFramed || other.frame == frameInfinitive) {
-			earlier = other
-		}
-	}
-	return earlier != nil && len(c.listTasks()) == 0 && !c.hasFiniteVerb(document.Span{Start: earlier.head + 1, End: c.head})
 }
 
 // isDecision reports whether c is what a group settled, which is an agreement rather than a task.
@@ -121,25 +121,4 @@ func (c *candidate) isDecision() bool {
 // isAnswered reports whether the sentence after a question accepts it: "Can I send it? Yes."
 func (p *passage) isAnswered() bool {
 	return p.isSameBlock(p.next) && p.next.classifyReply() != "" && p.next.classifyReply() != replyRefuse
-}
-
-// hasOtherOwner reports whether a label or an owner column gives the action to a named person.
-func (c *candidate) hasOtherOwner(own []string) bool {
-	if c.IsSpeech() || c.subject.class == "i" || slices.Contains(own, "her") || slices.Contains(own, "him") || slices.Contains(own, "his") {
-		return false
-	}
-	if c.Block.Kind != document.BlockTableRow {
-		return c.getSection(c.head) == string(document.KindPerson) && c.frame != frameRequest && c.frame != frameAsk && !politeWords.Find(c.Words).Exists()
-	}
-	cell := c.passage
-	for c.isSameBlock(cell.previous) && c.Index-cell.Index < maxCellCount {
-		cell = cell.previous
-	}
-	for ; c.isSameBlock(cell) && cell.Index-c.Index <= maxCellCount; cell = cell.next {
-		if cell.introduction != nil && ownerColumns.Find(cell.introduction.Words).Exists() {
-			isObject := slices.ContainsFunc(c.Names, func(name document.Name) bool { return len(cell.Names) > 0 && name.Entity == cell.Names[0].Entity })
-			return cell != c.passage && !isObject && !selfWords.Find(cell.Words).Exists()
-		}
-	}
-	return false
 }

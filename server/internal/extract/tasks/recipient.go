@@ -61,7 +61,7 @@ func (c *candidate) addRequester(text grammar.Text) grammar.Text {
 	if hasRecipient || !isToRequester || !transferVerbs.Has(text[0].Word) || len(text) < 2 {
 		return text
 	}
-	recipient := c.findReferent(document.KindPerson, "")
+	recipient := c.findRequester()
 	if recipient == nil {
 		return text
 	}
@@ -70,6 +70,18 @@ func (c *candidate) addRequester(text grammar.Text) grammar.Text {
 		preposition = "with"
 	}
 	return slices.Concat(text[:1], dropArticle(text[1:]), grammar.Text{grammar.NewWord(preposition)}, recipient)
+}
+
+// findRequester returns the organization that is the sentence's subject, or else the last person named.
+func (c *candidate) findRequester() grammar.Text {
+	for _, name := range slices.Backward(c.Names) {
+		if name.End <= c.head && name.Entity.Kind == document.KindOrganization && !grammar.Prepositions.Has(c.WordAt(name.Start-1)) {
+			return grammar.Text{grammar.NewName(name.Entity)}
+		} else if name.End <= c.head && name.Entity.Kind == document.KindPerson {
+			break
+		}
+	}
+	return c.findReferent(document.KindPerson, c.skeleton[c.subject.position])
 }
 
 func dropArticle(text grammar.Text) grammar.Text {

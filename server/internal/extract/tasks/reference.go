@@ -91,7 +91,7 @@ func (c *candidate) resolvePronouns(text grammar.Text) grammar.Text {
 		switch word := piece.Word; {
 		case (word == "him" || word == "her" || word == "his") && !hasPerson:
 			replacement = c.findReferent(document.KindPerson, word)
-			isPossessive := word == "his" || (word == "her" && !endsPhrase && !c.isRecipient(text, index) && next != "know" && next != "that")
+			isPossessive := word == "his" || (word == "her" && !endsPhrase && !c.isRecipient(text, index) && next != "know" && next != "that" && !grammar.SubjectPronouns.Has(next))
 			if isPossessive {
 				replacement = addPossessive(replacement)
 			}
@@ -129,7 +129,8 @@ func (c *candidate) resolveProVerb() {
 	if c.acceptsRequest() {
 		c.isTask = false
 	}
-	if !isProVerb || c.TokenAt(c.head+2).HasTag("NN") && c.findDateAt(c.head+2) == nil {
+	isPassiveProVerb := c.Words[c.head] == "done" && c.subject.class == subjectThing && grammar.IsFunctionWord(c.Words[c.getLeadStart()])
+	if !isPassiveProVerb && (!isProVerb || c.TokenAt(c.head+2).HasTag("NN") && c.findDateAt(c.head+2) == nil) {
 		return
 	}
 	for _, p := range []*passage{c.passage, c.previous} {

@@ -4,7 +4,6 @@ import (
 	"slices"
 	"strings"
 
-	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/duedate"
 	"daymark/server/internal/extract/grammar"
 	"daymark/server/internal/extract/lexicon"
@@ -25,10 +24,14 @@ func (c *candidate) getSupport() string {
 		return c.getFragmentSupport()
 	case c.form == formNoun:
 		return c.getNounSupport()
-	case c.frame == frameNeeded && (c.subject.class != "word" || !strings.HasPrefix(c.frameText, "to ")) || c.frame == framePriority || c.isDelivery():
+	case c.frame == framePriority || c.isDelivery():
 		return supportStrong
+	case c.form != formVerb && c.frame != frameAnd:
+		return c.getInflectedSupport()
 	case c.getConstruction() == constructionImperative || c.frame == frameAnd:
 		return c.getImperativeSupport()
+	case !c.IsSpeech() && !c.hasDueDate() && (c.hasWeakFrame() || c.subject.class == "you" && c.frame != frameAsk) && c.isOwnedBySpeaker():
+		return supportWeak
 	case (bindingFrames.Has(c.frame) || c.IsSpeech() && c.frame == frameOffer && c.hasDueDate()) && c.isOwnedBySpeaker():
 		return supportStrong
 	case c.isOwnedBySpeaker() && (c.hasDueDate() || c.IsSpeech() && c.frame == frameOffer) && c.frame != frameInfinitive && c.frame != frameNegated && c.frame != "past":
@@ -36,6 +39,22 @@ func (c *candidate) getSupport() string {
 	case c.frame == frameInfinitive && (c.isPendingObject() || c.subject.class == "i" && c.subject.position == 0):
 		return supportStrong
 	case c.frame == frameInfinitive && c.hasDueDate() && (c.subject.class == subjectThing || c.IsSpeech()):
+		return supportWeak
+	}
+	return supportNone
+}
+
+// getInflectedSupport covers "needs cleaning", "has to be sent", "will be sending" and "haven't sent".
+// They describe as often as they oblige, so without a date they need a common task verb.
+func (c *candidate) getInflectedSupport() string {
+	isAction, isDated := lexicon.IsActionVerb(c.getVerb()), c.hasDueDate() || len(c.urgencyCues) > 0
+	isPlan := c.frameText == "will be" || c.frameText == "to be" || c.frame == frameOverdue && c.form == formParticiple
+	switch {
+	case c.frame != frameNeeded && !c.isOwnedBySpeaker(), !isAction && !isDated:
+		return supportNone
+	case c.frame == frameNeeded && !isPlan, bindingFrames.Has(c.frame) && (!isPlan || isDated && c.frame == frameOverdue):
+		return supportStrong
+	case isDated || c.frame == frameOverdue:
 		return supportWeak
 	}
 	return supportNone
@@ -126,43 +145,9 @@ func (c *candidate) getNounSupport() string {
 	return supportNone
 }
 
-func (c *candidate) getFragmentSupport() string {
-	section := c.getSection(c.head)
-	switch {
-	case section == sectionTodo || (c.isListItem() && c.frame != frameDue && c.hasDeadline() && !c.Tokens[c.head].IsNumber() && !slices.ContainsFunc(c.Tokens, grammar.IsPastForm)):
-		return supportStrong
-	case c.isJotting() && !c.statesFact():
-		return supportStrong
-	case c.frame == frameDue:
-		return supportWeak
-	}
-	return supportNone
-}
-
 // followsTaskNoun reports whether the frame is the "is to" of "the next step is to".
 func (c *candidate) followsTaskNoun() bool {
 	return c.frame == frameObligation && verbFrames.MatchAt(c.skeleton, c.framePosition).Class == frameCopula
-}
-
-// isJotting reports whether p is one list item with nothing around it, which people write to get something done.
-func (p *passage) isJotting() bool {
-	return p.isListItem() && p.previous == nil && (p.next == nil || p.isSameBlock(p.next) && p.next.next == nil)
-}
-
-// statesFact reports whether a fragment is a bookmark, or says how something is or was: "sales up 4%", "slept badly", "no news".
-func (c *candidate) statesFact() bool {
-	end := c.findSeparator(c.head)
-	if slices.ContainsFunc(c.Tokens, document.Token.IsLink) {
-		return true
-	}
-	for index := c.head; index < end; index++ {
-		isPast := grammar.IsPastForm(c.Tokens[index]) && (index == c.head || !c.isBeforeNoun(index)) && c.NameAt(index) == nil
-		isOpinion := index == c.head && (statusWords.Has(c.Words[index]) || negations.Has(c.Words[index]))
-		if isPast || isOpinion || c.isStatusAt(index, end) {
-			return !complementVerbs.Has(c.Words[c.head])
-		}
-	}
-	return false
 }
 
 // isPendingObject reports whether c is the verb of "I have three essays to mark".
@@ -179,4 +164,9 @@ func (c *candidate) isPendingObject() bool {
 	})
 	hasNoObject := next == "end" || next == "date" || next == "for" || next == "before" || next == "and" || grammar.Particles.Has(next)
 	return isSimple && hasNoObject && (start+verb.Start == 0 || c.classifySubject(start+verb.Start-1).class != subjectOther)
+}
+
+func (c *candidate) hasWeakFrame() bool {
+	frame := strings.Fields(c.frameText)
+	return len(frame) > 0 && weakFrames.MatchAt(frame, 0).End == len(frame)
 }

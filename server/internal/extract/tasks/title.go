@@ -79,8 +79,11 @@ func trimTitle(text grammar.Text) grammar.Text {
 
 // fillObject supplies the object that precedes the verb: "the gutters need cleaning", "forms to sign".
 func (c *candidate) fillObject(text grammar.Text) grammar.Text {
+	if c.form == formParticiple && text.WordAt(1) == "by" && selfSubjects.Has(text.WordAt(2)) {
+		text = slices.Delete(text, 1, 3)
+	}
 	objectIndex := 1
-	if grammar.Particles.Has(text.WordAt(1)) && (len(text) == 2 || c.frame == frameNeeded) {
+	if grammar.Particles.Has(text.WordAt(1)) && (len(text) == 2 || c.frame == frameNeeded && !text[2].HasTag("NN")) {
 		objectIndex = 2
 	}
 	if len(text) == 3 && grammar.Coordinators.Has(text[1].Word) {
