@@ -44,15 +44,27 @@ func TestWordsThatResembleDatesStayInTheTitle(t *testing.T) {
 
 func TestTaskWordings(t *testing.T) {
 	for text, titles := range map[string][]string{
-		"I promised to return the ladder.":                     {"Return the ladder"},
-		"Ana asked me to review the lease.":                    {"Review the lease"},
-		"gotta f/u w/ ana tmrw":                                {"Follow up with Ana Ruiz"},
-		"dont forget to water the plants":                      {"Water the plants"},
-		"Need to order a laptop for Ana and book her flights.": {"Order a laptop for Ana Ruiz", "Book Ana Ruiz's flights"},
-		"Buy milk, eggs and bread.":                            {"Buy milk, eggs and bread"},
-		"The passport expired, need to renew it.":              {"Renew passport"},
-		"The gutters need cleaning.":                           {"Clean the gutters"},
-		"I owe Ana the contract.":                              {"Send contract to Ana Ruiz"},
+		"I promised to return the ladder.":                                {"Return the ladder"},
+		"Ana asked me to review the lease.":                               {"Review the lease"},
+		"gotta f/u w/ ana tmrw":                                           {"Follow up with Ana Ruiz"},
+		"dont forget to water the plants":                                 {"Water the plants"},
+		"Need to order a laptop for Ana and book her flights.":            {"Order a laptop for Ana Ruiz", "Book Ana Ruiz's flights"},
+		"Buy milk, eggs and bread.":                                       {"Buy milk, eggs and bread"},
+		"The passport expired, need to renew it.":                         {"Renew passport"},
+		"The gutters need cleaning.":                                      {"Clean the gutters"},
+		"I need to do the laundry.":                                       {"Do the laundry"},
+		"Lunch with Ana so need to book a table.":                         {"Book a table"},
+		"Told the landlord I'd send photos of the damp.":                  {"Send photos of the damp to landlord"},
+		"Ana wondered if I might check the figures.":                      {"Check the figures"},
+		"My next job is to bleed the radiators.":                          {"Bleed the radiators"},
+		"I have three essays to mark tonight.":                            {"Mark three essays"},
+		"I owe Ana a reply.":                                              {"Reply to Ana Ruiz"},
+		"Ask Ana whether 10% off is OK.":                                  {"Ask Ana Ruiz whether 10% off is OK"},
+		"Renew the permit. No need to order ice.":                         {"Renew the permit"},
+		"rent paid / order the towels / feet dead":                        {"Order the towels"},
+		"fix the latch period the dog is fine period":                     {"Fix the latch"},
+		"The heater in the shed broke. What a pain. Replace it tomorrow.": {"Replace heater"},
+		"I owe Ana the contract.":                                         {"Send contract to Ana Ruiz"},
 	} {
 		t.Run(text, func(t *testing.T) {
 			assert.Equal(t, titles, listTitles(extractParagraph(t, text, anaRuiz)))
@@ -71,6 +83,18 @@ func TestStatementsThatAreNoTasks(t *testing.T) {
 		"Ana will send the budget by Friday.",
 		"Call went well.",
 		"Dentist on Thursday at 3.",
+		"Should've booked earlier.",
+		"Let's not do that again.",
+		"They want to redo the logo and launch in May.",
+		"The plumber's going to replace the valve.",
+		"Ana asked me to sign the form, signed it on the spot.",
+		"Renew car tax ✅",
+		"The roof may need patching.",
+		"The courier is due on Friday.",
+		"I hate it when I have to chase the bank.",
+		"Give me a quiet week and I am happy.",
+		"Ana wrote: \"I'll bring the projector.\"",
+		"Test coverage up to 81%.",
 		"⏰ 15:30 — call the studio",
 	} {
 		t.Run(text, func(t *testing.T) {
@@ -102,6 +126,48 @@ func TestEachTaskOfASentenceKeepsItsOwnDate(t *testing.T) {
 
 	require.Len(t, result.Tasks, 2)
 	assert.Equal(t, []string{"2027-01-11", "2027-01-14"}, []string{result.Tasks[0].DueDate, result.Tasks[1].DueDate})
+}
+
+func TestDueDateOutsideTheAction(t *testing.T) {
+	for text, expected := range map[string]string{
+		"Ana is off on Friday so ask her for the keys before then.": "2027-01-15",
+		"Get the prescription before they shut tonight.":            "2027-01-11",
+		"Finish the deck by noon.":                                  "2027-01-11",
+		"Iron the tablecloths for Sunday lunch.":                    "",
+	} {
+		t.Run(text, func(t *testing.T) {
+			result := extractParagraph(t, text, anaRuiz)
+
+			require.Len(t, result.Tasks, 1)
+			assert.Equal(t, expected, result.Tasks[0].DueDate)
+		})
+	}
+}
+
+func TestLoneListItemIsATaskUnlessItIsARemark(t *testing.T) {
+	for text, titles := range map[string][]string{
+		"boiler service":       {"Boiler service"},
+		"Brief at example.com": nil,
+		"slept badly":          nil,
+		"sales up 4%":          nil,
+	} {
+		t.Run(text, func(t *testing.T) {
+			assert.Equal(t, titles, listTitles(runExtractor(t, extract.Input{Blocks: makeBlocks(extract.BlockListItem, text)})))
+		})
+	}
+}
+
+func TestMeetingTalkThatIsNoTask(t *testing.T) {
+	for _, turns := range [][]string{
+		{"So we launch on the ninth", "We agree", "Good"},
+		{"We agree on the price then.", "Yes, we agree."},
+		{"I'll explain the forecast in a second.", "Sure."},
+		{"Could you build another shelf?", "Not with this shoulder."},
+	} {
+		t.Run(turns[0], func(t *testing.T) {
+			assert.Empty(t, extractMeeting(t, turns...).Tasks)
+		})
+	}
 }
 
 func TestTaskTakesItsProjectFromTheHeading(t *testing.T) {

@@ -2,62 +2,11 @@
 package duedate
 
 import (
-	_ "embed"
-	"strconv"
+	"strings"
 	"time"
 
 	"daymark/server/internal/extract/document"
-	"daymark/server/internal/extract/lexicon"
 )
-
-//go:embed words.txt
-var wordsFile string
-
-var (
-	lists             = lexicon.ParseLists(wordsFile)
-	months            = readNumbers("months")
-	weekdays          = readNumbers("weekdays")
-	cardinals         = readNumbers("cardinals")
-	ordinals          = readNumbers("ordinals")
-	counts            = lists.Group("count")
-	units             = lists.Group("unit")
-	offsetPrefixes    = lists.Set("offset prefixes")
-	offsetSuffixes    = lists.Set("offset suffixes")
-	relativeMonths    = lists.Group("month")
-	relativeYears     = lists.Group("year")
-	centuryPrefixes   = lists.Set("century prefixes")
-	monthParts        = lists.Group("month part")
-	dayLinks          = lists.Set("day links")
-	weekdayLinks      = lists.Set("weekday links")
-	ambiguousWeekdays = lists.Set("ambiguous weekdays")
-	relativePhrases   = lists.Group("relative")
-	holidays          = readHolidays()
-	leadIns           = lists.Group("lead-in")
-	weekModifiers     = lists.Group("week modifiers")
-	weekSuffixes      = lists.Group("week suffixes")
-	dayParts          = lists.Set("day parts", "time zones")
-	timeConnectors    = lists.Set("time connectors")
-	weatherLinks      = lists.Set("weather links")
-	measures          = lists.Set("measures")
-	followers         = lists.Set("followers")
-)
-
-func readNumbers(section string) map[string]int {
-	numbers := map[string]int{}
-	for word, value := range lists.Map(section) {
-		numbers[word] = mustParseInt(value)
-	}
-	return numbers
-}
-
-// mustParseInt parses a number from the embedded word list.
-func mustParseInt(text string) int {
-	number, err := strconv.Atoi(text)
-	if err != nil {
-		panic(err)
-	}
-	return number
-}
 
 // Role is how a sentence uses a date.
 type Role string
@@ -102,6 +51,9 @@ func Find(sentence *document.Sentence, today time.Time) []Expression {
 	var expressions []Expression
 	previousEnd := 0
 	for index := 0; index < len(p.Words); index++ {
+		if !canStartDate(p.Words[index]) {
+			continue
+		}
 		found := p.parseDate(index)
 		// The tagger takes "Guy Fawkes" in "Guy Fawkes night" for a name.
 		if found.end == 0 || (p.NameAt(index) != nil && holidays.MatchAt(p.Words, index).End <= p.NameAt(index).End) {
@@ -115,6 +67,11 @@ func Find(sentence *document.Sentence, today time.Time) []Expression {
 		return p.findTimeLimit()
 	}
 	return expressions
+}
+
+// canStartDate spares the grammar the words that are no numbers and start no listed phrase.
+func canStartDate(word string) bool {
+	return firstWords[word] || strings.ContainsAny(word, "0123456789-")
 }
 
 // parseDate returns the longest date that starts at index.

@@ -113,6 +113,9 @@ func (c *candidate) getImperativeSupport() string {
 			return supportWeak
 		}
 		return supportNone
+	case isVerb && reading == readingLikelyVerb && !isContinuation && !c.isExplicit() && c.isInRunningText() && c.getSection(c.head) != sectionTodo:
+		// In running text, "Water tomatoes" is spelled like "Train strike".
+		return supportWeak
 	case isVerb || reading == readingAlone && c.frame == frameComma && c.Tokens[c.head].Entry.VerbUsage == lexicon.VerbMostly && c.describeNext() == "date":
 		return supportStrong
 	case reading == readingLikelyVerb || c.hasDueDate():
