@@ -32,3 +32,10 @@ test('calendar: permission denied', async ({ page, account }) => {
   await expect(getButton(page, 'Open Settings').last()).toBeVisible();
   await captureScene(page, 'calendar-denied');
 });
+
+test('calendar: failed read', async ({ page, account }) => {
+  await signIn(page, account, { isCalendarFailing: true });
+  await openDestination(page, 'Calendar');
+  await expect(getButton(page, 'Try again').last()).toBeVisible();
+  await captureScene(page, 'calendar-failed');
+});

@@ -16,6 +16,11 @@ export function AtlasScreen() {
     pushScreen('Entity', { entityId }),
   );
   const [isAdding, setIsAdding] = useState(false);
+  const [initialName, setInitialName] = useState('');
+  const openForm = (name: string) => {
+    setInitialName(name);
+    setIsAdding(true);
+  };
   const hasEntities = useTableSelector(
     'entities',
     entities => entities.getAll().length > 0,
@@ -25,7 +30,7 @@ export function AtlasScreen() {
     icon: 'plus',
     label: t('form.addTitle'),
     isFullWidth: !hasEntities,
-    onPress: () => setIsAdding(true),
+    onPress: () => openForm(''),
   });
 
   return (
@@ -35,9 +40,12 @@ export function AtlasScreen() {
       placeholder={hasEntities && <RecentMentions onOpen={selection.open} />}
     >
       <Screen title={t('title')} actions={[searchAction]}>
-        <EntityList selection={selection} />
+        <EntityList selection={selection} onAdd={openForm} />
       </Screen>
       <EntityFormSheet
+        // Another name discards the retained draft.
+        key={initialName}
+        initialName={initialName}
         isOpen={isAdding}
         onClose={() => setIsAdding(false)}
         onCreate={selection.open}

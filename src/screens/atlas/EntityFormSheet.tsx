@@ -26,6 +26,7 @@ type FormState = EntityDraft & { typedAlias: string; initial: EntityDraft };
 type FormProps = {
   /** Absent when adding one. */
   entity?: Entity;
+  initialName?: string;
   onClose: () => void;
   onCreate?: (entityId: string) => void;
 };
@@ -46,6 +47,7 @@ export function EntityFormSheet({
 
 function EntityForm({
   entity,
+  initialName,
   onClose,
   onCreate,
   draftRef,
@@ -55,6 +57,7 @@ function EntityForm({
   const initial = entity ?? EMPTY_DRAFT;
   const [form, updateForm] = useRetainedDraft(draftRef, {
     ...initial,
+    name: initialName ?? initial.name,
     typedAlias: '',
     initial,
   });

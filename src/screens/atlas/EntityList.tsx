@@ -25,7 +25,9 @@ import { MergeSuggestion } from './MergeSuggestion';
 
 type Item = { entity: Entity } | { kind: EntityKind; entityCount: number };
 
-export function EntityList({ selection }: { selection: Selection }) {
+type Props = { selection: Selection; onAdd: (name: string) => void };
+
+export function EntityList({ selection, onAdd }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('atlas');
   const navigation = useNavigation();
@@ -78,7 +80,10 @@ export function EntityList({ selection }: { selection: Selection }) {
         help={t('empty.noMatchHelp')}
         action={
           kindFilter === 'all'
-            ? undefined
+            ? {
+                label: t('picker.create', { name: query.trim() }),
+                onPress: () => onAdd(query.trim()),
+              }
             : { label: t('empty.showAll'), onPress: () => setKindFilter('all') }
         }
       />

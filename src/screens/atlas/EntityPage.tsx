@@ -117,7 +117,7 @@ function ExistingEntityPage({ entity }: { entity: Entity }) {
       />
       <EntityPickerSheet
         isOpen={openSheet === 'merge'}
-        title={t('merge.pickerTitle', { name: entity.name })}
+        title={t('merge.pickerTitle')}
         duplicate={entity}
         onSelect={mergeInto}
         onClose={closeSheet}

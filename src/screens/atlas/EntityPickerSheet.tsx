@@ -9,6 +9,7 @@ import {
   SettingsGroup,
   SettingsRow,
   Sheet,
+  SheetHeader,
   Text,
 } from '../../components';
 import { collapseWhitespace } from '../../domain/collapseWhitespace';
@@ -44,8 +45,15 @@ export function EntityPickerSheet({
   onClose,
   ...pickerProps
 }: Props) {
+  const { t } = useTranslation();
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose}>
+    <Sheet isOpen={isOpen} onClose={onClose}>
+      <SheetHeader
+        title={title}
+        doneLabel={t(pickerProps.duplicate ? 'cancel' : 'done')}
+        isSubmit={false}
+        onDone={onClose}
+      />
       <EntityPicker {...pickerProps} />
     </Sheet>
   );

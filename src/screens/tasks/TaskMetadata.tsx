@@ -36,7 +36,7 @@ export function TaskMetadata({
   const parts: { text: string; color: ColorName }[] = [];
   if (task.completedAt && !isDateHidden) {
     const date = formatRelativeDay(toCalendarDate(task.completedAt), today);
-    parts.push({ text: date, color: 'success' });
+    parts.push({ text: t('completedOn', { date }), color: 'muted' });
   } else if (task.dueDate && !isDateHidden) {
     const isOverdue = task.status === 'open' && task.dueDate < today;
     parts.push({
