@@ -44,27 +44,28 @@ func TestWordsThatResembleDatesStayInTheTitle(t *testing.T) {
 
 func TestTaskWordings(t *testing.T) {
 	for text, titles := range map[string][]string{
-		"I promised to return the ladder.":                                {"Return the ladder"},
-		"Ana asked me to review the lease.":                               {"Review the lease"},
-		"gotta f/u w/ ana tmrw":                                           {"Follow up with Ana Ruiz"},
-		"dont forget to water the plants":                                 {"Water the plants"},
-		"Need to order a laptop for Ana and book her flights.":            {"Order a laptop for Ana Ruiz", "Book Ana Ruiz's flights"},
-		"Buy milk, eggs and bread.":                                       {"Buy milk, eggs and bread"},
-		"The passport expired, need to renew it.":                         {"Renew passport"},
-		"The gutters need cleaning.":                                      {"Clean the gutters"},
-		"I need to do the laundry.":                                       {"Do the laundry"},
-		"Lunch with Ana so need to book a table.":                         {"Book a table"},
-		"Told the landlord I'd send photos of the damp.":                  {"Send photos of the damp to landlord"},
-		"Ana wondered if I might check the figures.":                      {"Check the figures"},
-		"My next job is to bleed the radiators.":                          {"Bleed the radiators"},
-		"I have three essays to mark tonight.":                            {"Mark three essays"},
-		"I owe Ana a reply.":                                              {"Reply to Ana Ruiz"},
-		"Ask Ana whether 10% off is OK.":                                  {"Ask Ana Ruiz whether 10% off is OK"},
-		"Renew the permit. No need to order ice.":                         {"Renew the permit"},
-		"rent paid / order the towels / feet dead":                        {"Order the towels"},
-		"fix the latch period the dog is fine period":                     {"Fix the latch"},
-		"The heater in the shed broke. What a pain. Replace it tomorrow.": {"Replace heater"},
-		"I owe Ana the contract.":                                         {"Send contract to Ana Ruiz"},
+		"I promised to return the ladder.":                                         {"Return the ladder"},
+		"Ana asked me to review the lease.":                                        {"Review the lease"},
+		"gotta f/u w/ ana tmrw":                                                    {"Follow up with Ana Ruiz"},
+		"dont forget to water the plants":                                          {"Water the plants"},
+		"Need to order a laptop for Ana and book her flights.":                     {"Order a laptop for Ana Ruiz", "Book Ana Ruiz's flights"},
+		"Buy milk, eggs and bread.":                                                {"Buy milk, eggs and bread"},
+		"The passport expired, need to renew it.":                                  {"Renew passport"},
+		"The gutters need cleaning.":                                               {"Clean the gutters"},
+		"I need to do the laundry.":                                                {"Do the laundry"},
+		"Lunch with Ana so need to book a table.":                                  {"Book a table"},
+		"Told the landlord I'd send photos of the damp.":                           {"Send photos of the damp to landlord"},
+		"Ana wondered if I might check the figures.":                               {"Check the figures"},
+		"My next job is to bleed the radiators.":                                   {"Bleed the radiators"},
+		"I have three essays to mark tonight.":                                     {"Mark three essays"},
+		"I owe Ana a reply.":                                                       {"Reply to Ana Ruiz"},
+		"Ask Ana whether 10% off is OK.":                                           {"Ask Ana Ruiz whether 10% off is OK"},
+		"Renew the permit. No need to order ice.":                                  {"Renew the permit"},
+		"rent paid / order the towels / feet dead":                                 {"Order the towels"},
+		"fix the latch period the dog is fine period":                              {"Fix the latch"},
+		"The heater in the shed broke. What a pain. Replace it tomorrow.":          {"Replace heater"},
+		"I promised Ana a revised quote by Wednesday. Also need to call the bank.": {"Send revised quote to Ana Ruiz", "Call the bank"},
+		"I owe Ana the contract.":                                                  {"Send contract to Ana Ruiz"},
 	} {
 		t.Run(text, func(t *testing.T) {
 			assert.Equal(t, titles, listTitles(extractParagraph(t, text, anaRuiz)))
@@ -155,6 +156,13 @@ func TestLoneListItemIsATaskUnlessItIsARemark(t *testing.T) {
 			assert.Equal(t, titles, listTitles(runExtractor(t, extract.Input{Blocks: makeBlocks(extract.BlockListItem, text)})))
 		})
 	}
+}
+
+func TestVolunteerTurnsAProposalIntoATask(t *testing.T) {
+	result := extractMeeting(t, "We should send a reminder to the parents.", "Yeah, I'll do that this week.")
+
+	require.Equal(t, []string{"Send a reminder to the parents"}, listTitles(result))
+	assert.Equal(t, "2027-01-15", result.Tasks[0].DueDate)
 }
 
 func TestMeetingTalkThatIsNoTask(t *testing.T) {

@@ -64,6 +64,14 @@ func (c *candidate) addDialogueFeatures(set *featureSet) {
 	set.addIf(c.findAddressee() != nil, "addressee")
 }
 
+// isTakenOn reports whether the next sentence volunteers for c: "Someone should call them." "I'll do that."
+func (c *candidate) isTakenOn() bool {
+	if !c.IsSpeech() || c.next == nil || c.getConstruction() != constructionFramed || c.frame == frameNegated || c.frame == "past" || c.frame == framePresent {
+		return false
+	}
+	return c.next.classifyReply() == replyVolunteer && lexicon.IsActionVerb(c.getVerb()) && !c.isVolunteering()
+}
+
 // isVolunteering reports whether c is part of a phrase such as "I'll do that".
 func (c *candidate) isVolunteering() bool {
 	return slices.ContainsFunc(volunteering.FindAll(c.Words), func(cue lexicon.Match) bool { return cue.Start <= c.head && c.head < cue.End })
@@ -124,7 +132,7 @@ func (c *candidate) acceptsRequest() bool {
 // isFirmlyAssigned reports whether a spoken action has a date, a named owner, or a speaker who says "I will".
 func (c *candidate) isFirmlyAssigned() bool {
 	isPromise := c.frame == frameCommitment && c.subject.class == "i" && lexicon.IsActionVerb(c.getVerb())
-	return isPromise || c.hasDueDate() || c.findAssignee() != nil
+	return isPromise || c.isTakenOn() || c.hasDueDate() || c.findAssignee() != nil
 }
 
 // isMusing reports whether a spoken action without a date is vague, or is about people in general.

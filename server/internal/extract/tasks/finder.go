@@ -16,10 +16,10 @@ import (
 const (
 	// minTaskProbability is above one half because a false task costs more than a missed one.
 	minTaskProbability = 0.75
-	// minSupportedProbability applies to a plain imperative or spoken commitment that nothing speaks against.
+	// minSupportedProbability applies to any other strong construction that nothing speaks against.
 	minSupportedProbability = 0.5
-	// minFramedProbability applies to a written obligation, with a task verb or a date, that nothing speaks against.
-	minFramedProbability = 0.15
+	// minCommitmentProbability applies to a plain commitment that nothing speaks against.
+	minCommitmentProbability = 0.15
 )
 
 // Task is an action that is still to be done.
@@ -79,8 +79,8 @@ func (c *candidate) decide(talkFactor float64) bool {
 	switch {
 	case support != supportStrong || len(objections) > 0:
 		return probability >= minTaskProbability
-	case c.getConstruction() == constructionFramed && !c.IsSpeech() && (lexicon.IsActionVerb(c.getVerb()) || c.hasDueDate()):
-		return probability >= minFramedProbability
+	case c.isPlainCommitment():
+		return probability >= minCommitmentProbability
 	}
 	return probability >= minSupportedProbability
 }

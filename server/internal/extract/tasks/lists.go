@@ -40,6 +40,7 @@ var (
 	questionWords    = frameLists.Set("question words")
 	circumstances    = frameLists.Set("circumstances")
 	weakFrames       = frameLists.Set("weak frames")
+	takingVerbs      = frameLists.Set("taking verbs")
 	adverbs          = frameLists.Set("adverbs")
 	hedges           = frameLists.Set("hedges")
 	conditions       = frameLists.Set("conditions")

@@ -126,6 +126,7 @@ func (c *candidate) resolveProVerb() {
 	object := c.WordAt(c.head + 1)
 	isProVerb := (c.Words[c.head] == "do" || c.Words[c.head] == "have" || c.Words[c.head] == "get" && c.WordAt(c.head+2) == "done") &&
 		(object == "it" || object == "that" || object == "so" || object == "this")
+	isProVerb = isProVerb || c.IsSpeech() && object == "that" && !c.TokenAt(c.head+2).IsWord() && takingVerbs.Has(c.Words[c.head])
 	if c.acceptsRequest() {
 		c.isTask = false
 	}

@@ -24,7 +24,7 @@ func (c *candidate) getSupport() string {
 		return c.getFragmentSupport()
 	case c.form == formNoun:
 		return c.getNounSupport()
-	case c.frame == framePriority || c.isDelivery():
+	case c.frame == framePriority || c.isDelivery() || c.isTakenOn():
 		return supportStrong
 	case c.form != formVerb && c.frame != frameAnd:
 		return c.getInflectedSupport()
@@ -172,4 +172,17 @@ func (c *candidate) isPendingObject() bool {
 func (c *candidate) hasWeakFrame() bool {
 	frame := strings.Fields(c.frameText)
 	return len(frame) > 0 && weakFrames.MatchAt(frame, 0).End == len(frame)
+}
+
+// isPlainCommitment reports whether c is worded as clearly as "I need to call" or "I promised her a quote by Friday".
+func (c *candidate) isPlainCommitment() bool {
+	switch {
+	case c.form == formNoun:
+		return c.frame == frameOwed && c.hasDeadline()
+	case c.getConstruction() != constructionFramed:
+		return false
+	case c.IsSpeech():
+		return c.isTakenOn() || c.subject.class == "i" && c.frame == frameCommitment && lexicon.IsActionVerb(c.getVerb())
+	}
+	return lexicon.IsActionVerb(c.getVerb()) || c.hasDueDate()
 }
