@@ -86,7 +86,7 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
   bar: {
     flexDirection: 'column-reverse',
     overflow: 'hidden',
-    width: '80%',
+    width: '100%',
     maxWidth: digestSizes.barMaxWidth,
     minHeight: digestSizes.emptyBarHeight,
     borderRadius: radii.badge,

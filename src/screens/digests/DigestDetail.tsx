@@ -1,18 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Digest, DigestBody } from '../../api/schema.gen';
-import {
-  Screen,
-  showToast,
-  useConfirm,
-  useScreenFrame,
-  type IconAction,
-} from '../../components';
-import { usePlatform } from '../../platform';
-import { useActions, useRecord } from '../../store';
+import { Screen } from '../../components';
+import { useRecord } from '../../store';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { DigestMenu } from './DigestMenu';
 import { DigestReport } from './DigestReport';
 import { DigestStatus } from './DigestStatus';
-import { formatDigestText, formatRange } from './formatDigest';
+import { formatRange } from './formatDigest';
 
 export function DigestDetail({ digestId }: { digestId: string }) {
   const { t } = useTranslation('digests');
@@ -42,61 +37,28 @@ function hasActivity(body: DigestBody): boolean {
 
 function LoadedDigest({ digest }: { digest: Digest }) {
   const { t } = useTranslation(['digests', 'common']);
-  const { sharing } = usePlatform();
-  const actions = useActions();
-  const confirm = useConfirm();
-  const { close } = useScreenFrame();
-  const range = formatRange(digest);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const body = digest.body && hasActivity(digest.body) ? digest.body : null;
-
-  const deleteDigest = async () => {
-    if (
-      await confirm({
-        title: t('deleteTitle'),
-        message: t('deleteMessage'),
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      })
-    ) {
-      close();
-      actions.deleteDigest(digest.id);
-    }
-  };
-  const deleteAction: IconAction = {
-    icon: 'trash-can-outline',
-    label: t('delete'),
-    onPress: deleteDigest,
-  };
-  if (!body) {
-    return (
-      <Screen
-        title={t('digest')}
-        subtitle={range}
-        actions={[deleteAction]}
-        isInset
-      >
-        <DigestStatus digest={digest} />
-      </Screen>
-    );
-  }
-
-  const shareDigest = () =>
-    sharing
-      .shareText({
-        title: t('shareTitle', { range }),
-        text: formatDigestText(digest, body),
-      })
-      .catch(() => showToast({ message: t('shareFailed'), isError: true }));
   return (
     <Screen
       title={t('digest')}
-      subtitle={range}
+      subtitle={formatRange(digest)}
       actions={[
-        { icon: 'export-variant', label: t('share'), onPress: shareDigest },
-        deleteAction,
+        {
+          icon: 'dots-horizontal',
+          label: t('common:more'),
+          onPress: () => setIsMenuOpen(true),
+        },
       ]}
+      isInset={!body}
     >
-      <DigestReport body={body} />
+      {body ? <DigestReport body={body} /> : <DigestStatus digest={digest} />}
+      <DigestMenu
+        digest={digest}
+        body={body}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </Screen>
   );
 }
