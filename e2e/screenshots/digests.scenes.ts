@@ -113,7 +113,7 @@ test('each status of a digest, and the monthly limit', async ({
       },
     }),
   };
-  await serveRecords(page, { digests: Object.values(digests) });
+  await serveRecords(page, 'digests', Object.values(digests));
   await account.request('POST', '/dev/usage', {
     email: account.email,
     meetingMinutes: 0,

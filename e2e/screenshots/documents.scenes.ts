@@ -134,7 +134,7 @@ test('documents: uploading, refused and being read', async ({
       hasThumbnail: false,
     },
   });
-  await serveRecords(page, { documents: [reading] });
+  await serveRecords(page, 'documents', [reading]);
   await signIn(page, account);
   await openDestination(page, 'Documents');
   const pendingUpload = new Promise<Route>(resolve =>

@@ -36,19 +36,17 @@ test('meetings: each status', async ({ page, account }) => {
   });
   const silent = buildPastMeeting(25, { title: 'Meeting at 11:00' });
   const withoutAudio = { hasAudio: false, durationSec: 0 };
-  await serveRecords(page, {
-    meetings: [
-      buildPastMeeting(0, { ...withoutAudio, status: 'recording' }),
-      buildPastMeeting(1, {
-        ...withoutAudio,
-        title: 'Design check-in',
-        status: 'uploading',
-      }),
-      processing,
-      failed,
-      silent,
-    ],
-  });
+  await serveRecords(page, 'meetings', [
+    buildPastMeeting(0, { ...withoutAudio, status: 'recording' }),
+    buildPastMeeting(1, {
+      ...withoutAudio,
+      title: 'Design check-in',
+      status: 'uploading',
+    }),
+    processing,
+    failed,
+    silent,
+  ]);
   await signIn(page, account);
   await openDestination(page, 'Meetings');
   await expect(getButton(page, /Supplier call/)).toBeVisible();

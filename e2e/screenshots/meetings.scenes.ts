@@ -21,12 +21,16 @@ test('meetings: list and detail', async ({ page }) => {
     .last()
     .scrollIntoViewIfNeeded();
   await captureScene(page, 'meetings-summary-end');
-  await page
-    .getByRole('tab', { name: isTablet() ? 'Notes' : 'Transcript' })
-    .click();
+  if (!isTablet()) {
+    await page.getByRole('tab', { name: 'Transcript' }).click();
+  }
   await getButton(page, /Then we agreed/).click();
   await getButton(page, 'Pause').click();
   await captureScene(page, 'meetings-transcript');
+  await page.getByRole('tab', { name: 'Notes' }).click();
+  await getMeetingNotes(page).press('End');
+  await captureScene(page, 'meetings-notes');
+  await getButton(page, 'Hide keyboard').click();
   await getButton(page, 'More').click();
   await captureScene(page, 'meetings-menu');
   await getButton(page, 'Rename').click();

@@ -85,19 +85,17 @@ test('a running import, and an export without a connection', async ({
   context,
   account,
 }) => {
-  await serveRecords(page, {
-    imports: [
-      {
-        id: randomUUID(),
-        processState: 'pending',
-        totalCount: 1200,
-        importedCount: 480,
-        skippedCount: 0,
-        skippedFiles: [],
-        createdAt: new Date().toISOString(),
-      },
-    ],
-  });
+  await serveRecords(page, 'imports', [
+    {
+      id: randomUUID(),
+      processState: 'pending',
+      totalCount: 1200,
+      importedCount: 480,
+      skippedCount: 0,
+      skippedFiles: [],
+      createdAt: new Date().toISOString(),
+    },
+  ]);
   await signIn(page, account);
   await openSettingsPage(page, 'Export & import');
   await expect(page.getByText('Importing notes')).toBeVisible();

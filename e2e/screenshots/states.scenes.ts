@@ -60,7 +60,7 @@ test('every status pill, with a toast', async ({ page, context, account }) => {
 test('a screen that fails to render', async ({ page, account }) => {
   const summary = [{ title: 'Malformed' } as MeetingTopic];
   const meeting = buildMeeting({ summary });
-  await serveRecords(page, { meetings: [meeting] });
+  await serveRecords(page, 'meetings', [meeting]);
   await signIn(page, account);
   await openLink(page, `daymark://meeting/${meeting.id}`);
   await expect(page.getByText('Something went wrong')).toBeVisible();

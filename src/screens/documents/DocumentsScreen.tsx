@@ -40,7 +40,7 @@ export function DocumentsScreen({ navigation }: StackScreenProps<'Documents'>) {
       icon="file-document-outline"
       title={t('emptyTitle')}
       help={t('emptyHelp')}
-      action={{ label: t('takePhoto'), onPress: addMenu.takePhoto }}
+      action={{ label: t('addFirst'), onPress: addMenu.open }}
     />
   );
 

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import type { Meeting } from '../../api';
-import { EdgeFade } from '../../components';
 import { useUpload } from '../../store';
-import { createStyleHook, spacing as spacingTokens } from '../../theme';
+import { createStyleHook } from '../../theme';
 import { PlayerBar } from './PlayerBar';
 import type { Playback } from './usePlayback';
 
@@ -16,9 +15,6 @@ export function MeetingPlayer({ meeting, playback }: Props) {
     meeting.durationSec > 0 && (meeting.hasAudio || upload !== undefined);
   return canPlay ? (
     <View style={styles.player}>
-      <View style={styles.fadeAnchor}>
-        <EdgeFade edge="bottom" height={spacingTokens.lg} solidHeight={0} />
-      </View>
       <PlayerBar playback={playback} durationSec={meeting.durationSec} />
     </View>
   ) : null;
@@ -29,5 +25,4 @@ const useStyles = createStyleHook(({ spacing }) => ({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
   },
-  fadeAnchor: { position: 'absolute', top: 0, left: 0, right: 0 },
 }));

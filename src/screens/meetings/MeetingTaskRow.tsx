@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Task } from '../../api';
 import { IconButton, Text } from '../../components';
+import { useFirstLineOffset } from '../../hooks/useFontScale';
 import { usePushScreen } from '../../navigation';
 import { createStyleHook } from '../../theme';
 import { TaskMetadata } from '../tasks/TaskMetadata';
@@ -14,6 +15,7 @@ type Props = { task: Task; onOpenEvidence: (evidence: Evidence) => void };
 export function MeetingTaskRow({ task, onOpenEvidence }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('meetings');
+  const iconOffset = useFirstLineOffset('row');
   const pushScreen = usePushScreen();
   const { isDone, toggleTask } = useTaskToggle(task);
   return (
@@ -41,12 +43,14 @@ export function MeetingTaskRow({ task, onOpenEvidence }: Props) {
           <TaskMetadata task={task} isOriginHidden />
         </View>
       </EvidenceRow>
-      <IconButton
-        icon="chevron-right"
-        color="muted"
-        label={t('openTask', { title: task.title })}
-        onPress={() => pushScreen('TaskDetail', { taskId: task.id })}
-      />
+      <View style={{ marginTop: iconOffset }}>
+        <IconButton
+          icon="chevron-right"
+          color="muted"
+          label={t('openTask', { title: task.title })}
+          onPress={() => pushScreen('TaskDetail', { taskId: task.id })}
+        />
+      </View>
     </View>
   );
 }

@@ -2,14 +2,15 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Meeting } from '../../api';
-import { DetailCard, EmptyState, Icon, Text } from '../../components';
+import { DetailCard, EmptyState } from '../../components';
 import type { MeetingState } from '../../domain/meetingState';
-import { useFirstLineOffset } from '../../hooks/useFontScale';
 import { useIndexedRecords } from '../../store';
 import { createStyleHook } from '../../theme';
 import { EntityChips } from '../atlas/EntityChips';
 import { MergeSuggestion } from '../atlas/MergeSuggestion';
-import { EvidenceRow, type Evidence } from './EvidenceRow';
+import { AgreementRow } from './AgreementRow';
+import type { Evidence } from './EvidenceRow';
+import { FadingPane } from './FadingPane';
 import { MeetingTaskRow } from './MeetingTaskRow';
 import { StateNotice } from './StateNotice';
 import { SummaryTopic } from './SummaryTopic';
@@ -40,7 +41,6 @@ export function SummaryPane({
 }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('meetings');
-  const iconOffset = useFirstLineOffset('row');
   const tasks = useMeetingTasks(meeting.id);
   const mentions = useIndexedRecords('mentions', 'sourceId', meeting.id);
   const entityIds = useMemo(
@@ -54,59 +54,61 @@ export function SummaryPane({
   const emptyKey = EMPTY_KEYS[kind] ?? 'summaryPending';
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      {header}
-      {hasNotice && (
-        <StateNotice meeting={meeting} variant={isEmpty ? 'page' : 'banner'} />
-      )}
-      {isEmpty && !hasNotice && (
-        <EmptyState
-          icon="text-box-outline"
-          title={t(`${emptyKey}.title`)}
-          help={t(`${emptyKey}.help`)}
-        />
-      )}
-      {agreements.length > 0 && (
-        <DetailCard caption={t('sections.agreements')}>
-          {agreements.map((agreement, index) => (
-            <View key={index} style={styles.agreement}>
-              <EvidenceRow evidence={agreement} onOpen={onOpenEvidence}>
-                <View style={[styles.icon, { marginTop: iconOffset }]}>
-                  <Icon name="check-decagram-outline" color="success" />
-                </View>
-                <Text style={styles.statement}>{agreement.text}</Text>
-              </EvidenceRow>
-            </View>
-          ))}
-        </DetailCard>
-      )}
-      {tasks.length > 0 && (
-        <DetailCard caption={t('sections.tasks')}>
-          {tasks.map(task => (
-            <MeetingTaskRow
-              key={task.id}
-              task={task}
-              onOpenEvidence={onOpenEvidence}
-            />
-          ))}
-        </DetailCard>
-      )}
-      {summary.length > 0 && (
-        <DetailCard caption={t('sections.topics')}>
-          {summary.map((topic, index) => (
-            <SummaryTopic
-              key={index}
-              topic={topic}
-              onOpenEvidence={onOpenEvidence}
-            />
-          ))}
-        </DetailCard>
-      )}
-      <EntityChips caption={t('sections.mentioned')} entityIds={entityIds} />
-      <View style={styles.fullWidth}>
-        <MergeSuggestion entityIds={entityIds} />
-      </View>
-    </ScrollView>
+    <FadingPane>
+      <ScrollView contentContainerStyle={styles.content}>
+        {header}
+        {hasNotice && (
+          <StateNotice
+            meeting={meeting}
+            variant={isEmpty ? 'page' : 'banner'}
+          />
+        )}
+        {isEmpty && !hasNotice && (
+          <EmptyState
+            icon="text-box-outline"
+            title={t(`${emptyKey}.title`)}
+            help={t(`${emptyKey}.help`)}
+          />
+        )}
+        {agreements.length > 0 && (
+          <DetailCard caption={t('sections.agreements')}>
+            {agreements.map((agreement, index) => (
+              <AgreementRow
+                key={index}
+                agreement={agreement}
+                onOpenEvidence={onOpenEvidence}
+              />
+            ))}
+          </DetailCard>
+        )}
+        {tasks.length > 0 && (
+          <DetailCard caption={t('sections.tasks')}>
+            {tasks.map(task => (
+              <MeetingTaskRow
+                key={task.id}
+                task={task}
+                onOpenEvidence={onOpenEvidence}
+              />
+            ))}
+          </DetailCard>
+        )}
+        {summary.length > 0 && (
+          <DetailCard caption={t('sections.topics')}>
+            {summary.map((topic, index) => (
+              <SummaryTopic
+                key={index}
+                topic={topic}
+                onOpenEvidence={onOpenEvidence}
+              />
+            ))}
+          </DetailCard>
+        )}
+        <EntityChips caption={t('sections.mentioned')} entityIds={entityIds} />
+        <View style={styles.fullWidth}>
+          <MergeSuggestion entityIds={entityIds} />
+        </View>
+      </ScrollView>
+    </FadingPane>
   );
 }
 
@@ -118,8 +120,5 @@ const useStyles = createStyleHook(({ spacing }) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xxl,
   },
-  agreement: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },
-  icon: { alignSelf: 'flex-start' },
-  statement: { flex: 1 },
   fullWidth: { marginHorizontal: -spacing.gutter },
 }));

@@ -3,6 +3,7 @@ import type { Meeting } from '../../api';
 import { Skeleton } from '../../components';
 import { useIsRecordLoaded, useRecord } from '../../store';
 import { createStyleHook } from '../../theme';
+import { FadingPane } from './FadingPane';
 import { StateNotice } from './StateNotice';
 import { TranscriptList } from './TranscriptList';
 import type { Playback } from './usePlayback';
@@ -11,9 +12,9 @@ type Props = { meeting: Meeting; initialOffsetMs?: number; playback: Playback };
 
 export function TranscriptPane(props: Props) {
   return (
-    <View style={useStyles().pane}>
+    <FadingPane>
       <TranscriptContent {...props} />
-    </View>
+    </FadingPane>
   );
 }
 
@@ -45,7 +46,6 @@ function TranscriptContent({ meeting, ...listProps }: Props) {
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  pane: { flex: 1, overflow: 'hidden' },
   banner: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  page: { flexGrow: 1 },
+  page: { flexGrow: 1, paddingBottom: spacing.lg },
 }));
