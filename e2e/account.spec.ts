@@ -1,3 +1,4 @@
+import { createHeadlessDevice } from '../test/headlessDevice';
 import {
   addDays,
   createAccount,
@@ -8,7 +9,9 @@ import {
   signIn,
   test,
 } from './support';
+import { serverUrl } from './support/environment';
 import { fetchNoteHtml, getEditor } from './support/note';
+import { goOffline, goOnline } from './support/offline';
 import {
   confirmDialog,
   exportArchive,
@@ -97,6 +100,45 @@ test('deleting the account ends its sessions, and the address starts afresh', as
   await expect(account.getChanges()).rejects.toThrow('401');
   await signIn(page, account);
   await expect(getEditor(page)).toHaveText('');
+});
+
+test("a deleted account's other device removes its copy when it reconnects", async ({
+  account,
+}) => {
+  await account.createTask({ title: 'Private task' });
+  const tablet = createHeadlessDevice(serverUrl);
+  await tablet.signIn(account);
+  await tablet.sync();
+  const listAccountKeys = async () =>
+    (await tablet.platform.storage.getAllKeys()).filter(key =>
+      key.includes(account.user.id),
+    );
+  await expect.poll(listAccountKeys).not.toEqual([]);
+  tablet.controls.setOnline(false);
+  await account.request('DELETE', '/me');
+
+  tablet.controls.setOnline(true);
+
+  await expect.poll(listAccountKeys).toEqual([]);
+  await tablet.close();
+});
+
+test('signing out offline ends the session once the device is online', async ({
+  page,
+  account,
+}) => {
+  const listSessions = () => account.request<unknown[]>('GET', '/sessions');
+  await signIn(page, account);
+  await openSettingsPage(page, ACCOUNT_PAGE);
+  await goOffline(page);
+  await getButton(page, 'Sign out').click();
+  await confirmDialog(page, 'Sign out');
+  await expect(page.getByLabel('Email', { exact: true })).toBeVisible();
+  expect(await listSessions()).toHaveLength(2);
+
+  await goOnline(page);
+
+  await expect.poll(listSessions).toHaveLength(1);
 });
 
 test('an export imports into another account and skips the day that has a note', async ({

@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { Digest } from '../src/api';
 import { addDays, expect, getButton, getToday, signIn, test } from './support';
-import { expectSavedText, getEditor, typeInNote } from './support/note';
+import {
+  expectSavedText,
+  getEditor,
+  processNote,
+  typeInNote,
+} from './support/note';
 import { expectUnsentCount, goOffline, goOnline } from './support/offline';
 
 function expectLines(page: Page, lines: string[]) {
@@ -120,6 +125,36 @@ test('a revoked session returns to sign-in and keeps its unsent edit', async ({
   await signIn(page, account);
 
   await expectSavedText(account, 'kept for later');
+});
+
+test('offline, a checkbox and its task follow each other, and the server agrees', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await typeInNote(page, '[] Book the venue');
+  await processNote(page);
+  const noteCheckbox = getEditor(page).getByRole('checkbox');
+  const taskCheckbox = page
+    .getByRole('region', { name: 'From this note' })
+    .getByRole('checkbox');
+  await goOffline(page);
+
+  await noteCheckbox.click();
+  await expect(taskCheckbox).toBeChecked();
+  await taskCheckbox.click();
+  await expect(noteCheckbox).not.toBeChecked();
+  await taskCheckbox.click();
+  await expect(noteCheckbox).toBeChecked();
+  await goOnline(page);
+
+  await expect(getButton(page, /unsent change/)).toBeHidden();
+  await expect
+    .poll(() => account.getChanges())
+    .toMatchObject({
+      tasks: [{ status: 'done' }],
+      notes: [{ contentHtml: expect.stringContaining('data-checked="true"') }],
+    });
 });
 
 const LOCAL_DATE = '2026-03-10';

@@ -116,6 +116,11 @@ const changeEntity: Operation = ({ device, random, stepIndex }) => {
   }
   random.pickItem([
     () => actions.updateEntity(entity.id, { name: `Person ${stepIndex}` }),
+    () =>
+      actions.updateEntity(entity.id, {
+        baseAliases: entity.aliases,
+        aliases: [...entity.aliases.slice(1), `Alias ${stepIndex}`],
+      }),
     () => actions.mergeEntity(entity.id, random.pickItem(entities).id),
     () => actions.deleteEntity(entity.id),
   ])();
