@@ -39,7 +39,7 @@ test('Biometric: with the lock on, a relaunch shows nothing until authentication
   );
 
   await page.reload();
-  await expect(page.getByText('That didn’t work')).toBeVisible();
+  await expect(page.getByText('Not recognised')).toBeVisible();
   await openLink(page, 'daymark://tasks');
   await expect(page.locator('iframe')).toHaveCount(0);
   await expect(page.getByText('Private task')).toHaveCount(0);
