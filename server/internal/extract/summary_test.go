@@ -104,6 +104,8 @@ func TestPointNeedsNoContext(t *testing.T) {
 		{"unknown pronoun", []string{"They sent it to the depot.", "The rent is 900."}, []string{"The rent is 900"}},
 		{"amount", []string{"The shipment is late.", "How late?", "About two weeks."}, []string{"The shipment is late (about two weeks)"}},
 		{"amount of something else", []string{"The vendor wants 900 a year.", "How much do we pay now?", "About 700."}, []string{"The vendor wants 900 a year"}},
+		{"asked amount", []string{"How much will the repair cost?", "Around eighteen thousand."}, []string{"The repair will cost around 18,000"}},
+		{"dismay", []string{"Priya is leaving in August.", "Oh no."}, []string{"Priya is leaving in August"}},
 		{"open question", []string{"What is the hotel budget?", "Twelve thousand."}, []string{"The hotel budget: 12,000"}},
 		{"suggested figure", []string{"Next item, the fees.", "Up ten dollars?", "The hall costs 900."}, []string{"The hall costs 900"}},
 		{"answer yes", []string{"Did the client sign the contract?", "Yes."}, []string{"The client signed the contract"}},

@@ -93,6 +93,9 @@ func (v *conversation) wordAnswer(c *clause) *point {
 		return v.wordPolarAnswer(c)
 	}
 	answer := v.findFragmentAnswer(c)
+	if answer != nil && !answer.isQuestion && hasNumber(answer.text) && len(c.text) > 2 && c.text[0].Word == "how" && isOneOf(c.text[1].Word, "much", "long") {
+		return v.wordAmountAnswer(c, answer)
+	}
 	subject := c.announcement
 	if isOpenQuestion(c.text) {
 		subject = findQuestionSubject(c.text)
@@ -102,6 +105,26 @@ func (v *conversation) wordAnswer(c *clause) *point {
 		return nil
 	}
 	fact := newPoint(kindFact, slices.Concat(subject, grammar.Text{newMark(":")}, convertToInnerCase(answer.text)), c)
+	fact.last, v.pointOf[answer] = answer, fact
+	return fact
+}
+
+// wordAmountAnswer turns "how much will the repair cost" and "about 900" into "the repair will cost about 900".
+func (v *conversation) wordAmountAnswer(c, answer *clause) *point {
+	question := c.text[2:]
+	var statement grammar.Text
+	switch last := question[len(question)-1]; {
+	case isCopula(question[0]) && isNounPhrase(question[1:]):
+		statement = slices.Concat(question[1:], question[:1])
+	case isInverted(question) && isOneOf(last.Word, "cost", "take", "last", "charge", "pay", "want"):
+		question = slices.Clone(question)
+		question[len(question)-1].Tag = "VB"
+		statement = convertToStatement(question, false)
+	}
+	if statement == nil || findAnaphor(statement) >= 0 || isPersonal(statement) {
+		return nil
+	}
+	fact := newPoint(kindFact, slices.Concat(statement, convertToInnerCase(answer.text)), c)
 	fact.last, v.pointOf[answer] = answer, fact
 	return fact
 }

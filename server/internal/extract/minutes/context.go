@@ -82,6 +82,7 @@ func findNounPhraseTag(text grammar.Text, index int) string {
 	// "the spring fair", "a summer outing", "about hiring"
 	case piece.HasTag("JJ") && canBeNoun && previous.Tag == "NN" && isArticle(beforePrevious) && startsPhrase(text, index-2) && !next.IsWord(),
 		piece.Tag == "VBG" && canBeNoun && isOneOf(previous.Tag, "JJ", "NN") && !isArticle(next) && isObjectStart(beforePrevious),
+		piece.Tag == "VBG" && canBeNoun && previous.Tag == "NN" && compoundNouns.Has(next.Word),
 		piece.Tag == "VBG" && grammar.Prepositions.Has(previous.Word) && (!next.IsWord() || next.Word == "first"):
 		return "NN"
 	// "now prizes, …", "ban weekend releases"

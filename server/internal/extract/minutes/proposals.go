@@ -27,6 +27,9 @@ func (v *conversation) addProposals() {
 		if reason := findReason(kind, replies, verdict); reason != nil {
 			added.remark, added.last, v.pointOf[reason] = formatRemark(reason.gist), reason, added
 		}
+		if kind == kindOpen && verdict.index > added.last.index && len(listNounPhrases(verdict.gist)) > 0 {
+			added.last = verdict
+		}
 		v.addPoint(added)
 	}
 }
@@ -78,7 +81,7 @@ func (v *conversation) wordProposal(c *clause) grammar.Text {
 		text[0].Tag = "VB"
 	}
 	// An aside after a comma, as in "mediation, my brother keeps asking", is no part of the proposal.
-	if comma := slices.Index(listWords(text), ","); comma > 0 && len(listNounPhrases(text[:comma])) > 0 && !hasNegation(text) {
+	if comma := slices.Index(listWords(text), ","); comma > 0 && len(listNounPhrases(text[:comma])) > 0 && !hasNegation(text) && !slices.Contains(c.words, "or") {
 		text = text[:comma]
 	}
 	return resolvePronoun(text, v.listBefore(c, referenceWindow))

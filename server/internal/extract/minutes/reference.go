@@ -150,24 +150,29 @@ func resolvePronoun(text grammar.Text, earlier []*clause) grammar.Text {
 	return text
 }
 
-// findTopicReferent returns the last announced topic if "it" stands for it: nothing else was named since,
-// or it is a project that the speakers went on to call "it". It returns nil otherwise.
+// findTopicReferent returns the last announced topic if "it" stands for it, or nil. That is certain when nothing
+// else was named since. It is also when the speakers went on to call the topic "it", and it is a project or has no rival.
 func findTopicReferent(earlier []*clause) grammar.Text {
-	const chainWindow = 3
+	const chainWindow = 5
 	for position, c := range slices.Backward(earlier) {
 		if c.announcement == nil {
 			continue
 		}
 		head, later := c.announcement[len(c.announcement)-1], earlier[position+1:]
 		isOnlyNoun := !slices.ContainsFunc(later, func(other *clause) bool { return len(listNounPhrases(other.gist)) > 0 })
-		isCalledIt := head.Entity != nil && head.Entity.Kind == document.KindProject &&
-			slices.ContainsFunc(later[:min(len(later), chainWindow)], func(other *clause) bool { return other.gist.WordAt(0) == "it" })
-		if isPerson(head) || isPlural(head) || !isOnlyNoun && !isCalledIt {
-			return nil
+		isCalledIt := slices.ContainsFunc(later[:min(len(later), chainWindow)], func(other *clause) bool { return other.gist.WordAt(0) == "it" })
+		isProject := head.Entity != nil && head.Entity.Kind == document.KindProject
+		if !isPerson(head) && !isPlural(head) && (isOnlyNoun || isCalledIt && (isProject || !slices.ContainsFunc(later, namesSingularThing))) {
+			return copyAnnouncement(c)
 		}
-		return copyAnnouncement(c)
+		break
 	}
 	return nil
+}
+
+// namesSingularThing reports whether c brings up something new that "it" could stand for.
+func namesSingularThing(c *clause) bool {
+	return findAnaphor(c.gist) != 0 && slices.ContainsFunc(listNounPhrases(c.gist), func(phrase document.Span) bool { return !isPlural(c.gist[phrase.End-1]) })
 }
 
 // findEarlierObject returns the object that verb had in one of the last clauses, or nil.

@@ -32,7 +32,7 @@ func startsRunOn(text grammar.Text, words []string, index int) bool {
 		return formula.End-formula.Start > 2 && !grammar.Prepositions.Has(word) && word != "that" || isOpener || isLink ||
 			startsWithSubject(trimMarkers(rest).text) || isOpenQuestion(rest) || isPerson(rest[0]) || word == "the"
 	case isOpener:
-		isPredicate := isCopula(previous) || (word == "okay" || word == "alright") && isOneOf(previous.Word, "not", "everyone", "everybody", "all", "you", "that")
+		isPredicate := isCopula(previous) || word == "anything" && previous.HasTag("VB") || (word == "okay" || word == "alright") && isOneOf(previous.Word, "not", "everyone", "everybody", "all", "you", "that")
 		return !isPredicate && (!isEmbedding(previous) || isNoun(previous) || previous.Word == "that")
 	case isUnfinished(left):
 		return false

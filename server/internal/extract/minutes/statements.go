@@ -72,8 +72,8 @@ func (v *conversation) isUnconfirmed(c *clause) bool {
 	if c.isQuestion {
 		return first.stance != stanceYes && (first.stance != "" || replies[len(replies)-1].stance != stanceYes)
 	}
-	// "No" agrees with a negative claim, and "no way" marvels at one.
-	isDenial := !first.isSameBlock(c) && first.words[0] == "no" && first.stance == stanceNo && !slices.Contains(first.words, "way")
+	// "No" agrees with a negative claim, and "oh no" and "no way" only react to one.
+	isDenial := !first.isSameBlock(c) && first.sentence.Words[0] == "no" && first.stance == stanceNo && !slices.Contains(first.words, "way")
 	return isDenial && !hasNegation(c.text) && !hasNumber(c.text)
 }
 

@@ -92,6 +92,10 @@ func isVerbInPlace(piece, host, next grammar.Piece) bool {
 	switch {
 	case isNumberWord(host) && piece.Tag == "NNS":
 		return false
+	case pastTenses[piece.Word] == piece.Word && piece.Entry.NounCategory == 0:
+		return true
+	case grammar.IsPastForm(piece.Token) && !next.IsWord():
+		return strings.HasSuffix(piece.Word, "ed") && !piece.Entry.IsAdjective() || problemWords.Has(piece.Word)
 	case grammar.IsPastForm(piece.Token):
 		return hasObject || isNoun(next) && isPlural(host) || hasComplement && next.Word != "by" && strings.HasSuffix(piece.Word, "ed")
 	case piece.BaseVerb != "":

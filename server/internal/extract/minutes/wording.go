@@ -68,7 +68,9 @@ func wordAgreement(clauses []*clause, index int) grammar.Text {
 		text = convertToPlural(text)
 	}
 	if isAnnouncedChoice(text) {
-		text = text[:len(text)-2].Trim()
+		if text = slices.Clone(text[:len(text)-2].Trim()); len(text) == 1 && text[0].Entity == nil && text[0].HasTag("VB") {
+			text[0].Tag = "NN"
+		}
 	}
 	if proposal := findFullerProposal(text, earlier); proposal != nil {
 		return proposal
