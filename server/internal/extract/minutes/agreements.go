@@ -9,7 +9,7 @@ import (
 )
 
 const (
-	minAgreementProbability = 0.33
+	minAgreementProbability = 0.4
 	// minUncuedProbability applies to a clause without any wording of decision.
 	minUncuedProbability = 0.5
 )
