@@ -64,10 +64,12 @@ func (config Config) getEnvironment() []string {
 		"SPEECH_MODEL_ARCHITECTURE=" + config.ModelArchitecture,
 		// ONNX Runtime's thread pool triples the CPU time and is no faster on these models.
 		"MOONSHINE_ORT_SINGLE_THREAD=1",
-		// By default glibc keeps freed tensors in its heaps, which adds 100 MB.
+		// By default glibc keeps large freed tensors in its heaps, which adds 100 MB.
 		"MALLOC_ARENA_MAX=1",
 		"MALLOC_MMAP_THRESHOLD_=4194304",
-		"MALLOC_TRIM_THRESHOLD_=8388608",
+		// Each token allocates and frees about 20 MB. Keeping that memory, in huge pages, avoids its page faults.
+		"MALLOC_TRIM_THRESHOLD_=67108864",
+		"GLIBC_TUNABLES=glibc.malloc.hugetlb=1",
 	}
 }
 

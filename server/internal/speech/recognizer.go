@@ -1,27 +1,18 @@
 package speech
 
-import (
-	"slices"
-	"strings"
-)
+import "strings"
 
 const (
-	// voicePaddingSeconds keeps the soft start and end of an utterance, which the detector misses.
-	voicePaddingSeconds = 0.2
-	// maxVoiceGapSeconds is the longest pause that stays inside one utterance.
-	maxVoiceGapSeconds = 2
 	// minSplitSamples is the shortest input whose halves still hold whole phrases.
 	minSplitSamples = 4 * sampleRate
 	// minInputSamples is above the 100 ms under which the encoder can fail.
 	minInputSamples = sampleRate / 4
-	// detectorFlushSamples of silence clear the detector's smoothing, which outlives a call.
-	detectorFlushSamples = sampleRate * 6 / 10
 )
 
 // recognizer transcribes windows. The model invents words for silence and noise,
 // so it only gets the stretches in which the library's detector finds a voice.
 type recognizer struct {
-	detector *model
+	detector voiceDetector
 	decoder  *model
 }
 
@@ -30,12 +21,7 @@ func loadRecognizer(config Config) (*recognizer, error) {
 	if err != nil {
 		return nil, err
 	}
-	detector, err := functions.loadModel(config, map[string]string{
-		"skip_transcription":       "true",
-		"vad_threshold":            "0.2",
-		"vad_max_segment_duration": "60",
-		"return_audio_data":        "false",
-	})
+	detector, err := loadVoiceDetector(functions, config)
 	if err != nil {
 		return nil, err
 	}
@@ -56,12 +42,12 @@ func (engine *recognizer) recognizeWindow(input window) ([]Segment, error) {
 	if len(input.Samples) < minInputSamples {
 		return nil, nil
 	}
-	voices, err := engine.detector.run(slices.Concat(normalizeLoudness(input.Samples), make([]float32, detectorFlushSamples)))
+	utterances, err := engine.detector.findUtterances(normalizeLoudness(input.Samples))
 	if err != nil {
 		return nil, err
 	}
 	var sentences []Segment
-	for _, utterance := range mergeVoices(voices, convertToSeconds(len(input.Samples))) {
+	for _, utterance := range utterances {
 		startIndex := convertToSamples(utterance.StartSeconds)
 		recognized, err := engine.recognizeUtterance(window{
 			StartSample: input.StartSample + startIndex,
@@ -105,19 +91,4 @@ func (engine *recognizer) recognizeHalves(input window) ([]Segment, error) {
 	}
 	second, err := engine.recognizeUtterance(window{StartSample: input.StartSample + cutIndex, Samples: input.Samples[cutIndex:]})
 	return append(first, second...), err
-}
-
-// mergeVoices pads the detector's ranges and joins those that a short pause separates.
-func mergeVoices(voices []Segment, durationSeconds float64) []Segment {
-	var utterances []Segment
-	for _, voice := range voices {
-		end := min(voice.EndSeconds+voicePaddingSeconds, durationSeconds)
-		start := min(max(voice.StartSeconds-voicePaddingSeconds, 0), end)
-		if last := len(utterances) - 1; last >= 0 && start-utterances[last].EndSeconds < maxVoiceGapSeconds {
-			utterances[last].EndSeconds = end
-			continue
-		}
-		utterances = append(utterances, Segment{StartSeconds: start, EndSeconds: end})
-	}
-	return utterances
 }

@@ -49,6 +49,26 @@ func TestSegmentsAreTimedFromFirstMinuteToLast(t *testing.T) {
 	assert.InDelta(t, 302, segments[1].StartSeconds, 2)
 }
 
+func TestSpeechOnBothSidesOfShortInterruptionIsKept(t *testing.T) {
+	cases := map[string]string{
+		"silence": speechtest.NewSilenceSource(8),
+		"noise":   "anoisesrc=r=16000:d=8:c=pink:a=0.15:seed=1",
+	}
+	for name, interruption := range cases {
+		t.Run(name, func(t *testing.T) {
+			path := speechtest.WriteAudio(t, "meeting.wav", speechtest.NewSpeechSource("We should review the budget."),
+				interruption, speechtest.NewSpeechSource("Thank you all for coming."))
+
+			var texts []string
+			for _, segment := range transcribeFile(t, path) {
+				texts = append(texts, segment.Text)
+			}
+
+			assert.Regexp(t, `(?i)^we should review the budget\W+thank you all for coming\W*$`, strings.Join(texts, " "))
+		})
+	}
+}
+
 func TestQuietSpeechIsTranscribed(t *testing.T) {
 	path := speechtest.WriteAudio(t, "quiet.aac", speechtest.NewSpeechSource("We should review the budget.")+",volume=-36dB")
 

@@ -55,18 +55,24 @@ func splitWindows(stream io.Reader, emit func(window) error) error {
 
 // findPause returns the sample index at the centre of the quietest stretch after minIndex.
 func findPause(samples []float32, minIndex int) int {
-	levels := computeFrameLevels(samples[minIndex:])
-	quietestIndex, quietestSum := 0, math.Inf(1)
-	for index := 0; index+pauseFrameCount <= len(levels); index++ {
+	frameIndex, _ := findQuietestStretch(samples[minIndex:], pauseFrameCount)
+	return minIndex + (frameIndex+pauseFrameCount/2)*frameSamples
+}
+
+// findQuietestStretch returns the first frame and the mean level of the quietest frameCount consecutive frames.
+func findQuietestStretch(samples []float32, frameCount int) (frameIndex int, meanLevel float64) {
+	levels := computeFrameLevels(samples)
+	quietestSum := math.Inf(1)
+	for index := 0; index+frameCount <= len(levels); index++ {
 		sum := 0.0
-		for _, level := range levels[index : index+pauseFrameCount] {
+		for _, level := range levels[index : index+frameCount] {
 			sum += level
 		}
 		if sum <= quietestSum {
-			quietestIndex, quietestSum = index, sum
+			frameIndex, quietestSum = index, sum
 		}
 	}
-	return minIndex + (quietestIndex+pauseFrameCount/2)*frameSamples
+	return frameIndex, quietestSum / float64(frameCount)
 }
 
 // computeFrameLevels returns the root mean square of each frame.
