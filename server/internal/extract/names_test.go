@@ -21,6 +21,7 @@ func TestNewNames(t *testing.T) {
 		"Spoke to José Álvarez (Uni Köln) today.":          {"person José Álvarez", "organization Uni Köln"},
 		"Tablet: coffee with Olek Nowak.":                  {"person Olek Nowak"},
 		"Write to Olek.Nowak@example.com":                  nil,
+		"Seeing Dana Sunday.":                              {"person Dana"},
 		"Flew to Lisbon on Monday and worked in Figma.":    nil,
 		"Mom called about the dentist and the legal team.": nil,
 	} {

@@ -69,6 +69,8 @@ func (a *augmenter) augmentSentences(sentences []Sentence) []corpus.Example {
 		if len(listMarks(example)) == 0 {
 			continue
 		}
+		// A second copy keeps the real names from being outweighed by their substitutes.
+		augmented = append(augmented, example)
 		for range sentence.VariantCount {
 			variant := a.makeVariant(example, sentenceLowercaseRate)
 			variant.Known = nil

@@ -1,8 +1,7 @@
 #!/usr/bin/env python3
-"""Build data/dictionary.tsv.gz from WordNet, SCOWL, Faker, Mimesis and GeoNames. See docs/extraction.md."""
+"""Build data/dictionary.tsv from WordNet, SCOWL, Faker, Mimesis and GeoNames. See docs/extraction.md."""
 
 import argparse
-import gzip
 import importlib
 import json
 import pkgutil
@@ -151,8 +150,8 @@ def main() -> None:
             noun_category = next((nouns[form] for form in forms if form in nouns), 0)
             fields = (rarities.get(word, 0), usages.get(word, 0), noun_category, flags[word])
             lines.append("\t".join(map(str, (word, *fields))) + "\n")
-    output_path = Path(__file__).parent / "data" / "dictionary.tsv.gz"
-    output_path.write_bytes(gzip.compress("".join(lines).encode(), mtime=0))
+    output_path = Path(__file__).parent / "data" / "dictionary.tsv"
+    output_path.write_text("".join(lines), encoding="ascii")
 
 
 if __name__ == "__main__":

@@ -71,7 +71,7 @@ def read_companies() -> set[str]:
 def read_seed_senses(frequencies: dict[str, np.ndarray]) -> dict[str, str]:
     """Return the sense of each word that the dictionary or a company list gives exactly one."""
     senses = {company: {"organization"} for company in read_companies()}
-    for line in gzip.decompress((DATA_DIRECTORY / "dictionary.tsv.gz").read_bytes()).decode().splitlines():
+    for line in (DATA_DIRECTORY / "dictionary.tsv").read_text(encoding="ascii").splitlines():
         word, rarity, _, _, flags = line.split("\t")
         letters_by_sense = {"given": "g", "family": "f", "place": "lc", "organization": "o"}
         word_senses = senses.setdefault(word, set())

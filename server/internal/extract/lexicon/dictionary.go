@@ -2,19 +2,18 @@
 package lexicon
 
 import (
-	"bytes"
-	"compress/gzip"
 	_ "embed"
 	"fmt"
-	"io"
 	"iter"
 	"maps"
 	"strconv"
 	"strings"
 )
 
-//go:embed data/dictionary.tsv.gz
-var compressedDictionary []byte
+// dictionaryTable is not compressed, so that the keys of a Dictionary refer to it without a copy.
+//
+//go:embed data/dictionary.tsv
+var dictionaryTable string
 
 // VerbUsage is how often a base form is a verb rather than a noun or an adjective.
 type VerbUsage uint8
@@ -76,16 +75,8 @@ type Dictionary struct {
 
 // LoadDictionary decodes the embedded dictionary and adds the words of data/vocabulary.txt.
 func LoadDictionary() (*Dictionary, error) {
-	reader, err := gzip.NewReader(bytes.NewReader(compressedDictionary))
-	if err != nil {
-		return nil, fmt.Errorf("open dictionary: %w", err)
-	}
-	var content strings.Builder
-	if _, err := io.Copy(&content, reader); err != nil {
-		return nil, fmt.Errorf("decompress dictionary: %w", err)
-	}
-	entries := make(map[string]Entry, strings.Count(content.String(), "\n"))
-	for line := range strings.Lines(content.String()) {
+	entries := make(map[string]Entry, strings.Count(dictionaryTable, "\n"))
+	for line := range strings.Lines(dictionaryTable) {
 		word, entry, err := parseEntry(strings.TrimSuffix(line, "\n"))
 		if err != nil {
 			return nil, fmt.Errorf("parse dictionary line %q: %w", line, err)

@@ -81,7 +81,7 @@ func (o occurrence) isDoubtful() bool {
 	return isInitial(o.sentence, o.Start) && first.Entry.IsWord() && !first.Entry.IsGivenName()
 }
 
-// trim removes titles, punctuation, possessives, the word "project" and what follows "Ltd" from the span.
+// trim removes titles, days, punctuation, possessives, the word "project" and what follows "Ltd" from the span.
 func (o *occurrence) trim() {
 	isAffix := func(token document.Token) bool {
 		return !token.IsWord() || token.Word == "project" || token.Word == "'s" || token.Word == "and" || token.Word == "of" ||
@@ -96,7 +96,7 @@ func (o *occurrence) trim() {
 		switch {
 		case isAffix(first) || (wordClasses.GetClass(first.Word) == classJobTitle && len(first.Word) <= 4 && first.Text == strings.ToUpper(first.Text)) || (isPerson && wordClasses.GetClass(first.Word) == classHonorific && !first.Entry.IsGivenName()):
 			o.Start++
-		case isAffix(last) && (isPerson || last.Word != "'s"), isPerson && o.Length() > 1 && trailingTitles.Has(last.Word):
+		case isAffix(last) && (isPerson || last.Word != "'s"), isPerson && o.Length() > 1 && (trailingTitles.Has(last.Word) || wordClasses.GetClass(last.Word) == "calendar"):
 			o.End--
 		default:
 			return

@@ -11,7 +11,7 @@ import (
 
 // buildFeatures returns the features of each token of sentence.
 func buildFeatures(sentence *document.Sentence, matches []match, documentUsage usage) []linear.Features {
-	const typicalFeatureCount = 104
+	const typicalFeatureCount = 120
 	views := buildViews(sentence, matches, documentUsage)
 	getView := func(position int) tokenView {
 		if position < 0 || position >= len(views) {
@@ -25,7 +25,7 @@ func buildFeatures(sentence *document.Sentence, matches []match, documentUsage u
 		features.Add("word", view.word)
 		features.Add("shapes", getView(position-1).shape, view.shape, getView(position+1).shape)
 		if view.isPlain {
-			addPlainFeatures(&features, view, getView(position-1), getView(position+1), getView(position+2))
+			addPlainFeatures(&features, position, getView)
 			rows[position] = features
 			continue
 		}
@@ -37,6 +37,10 @@ func buildFeatures(sentence *document.Sentence, matches []match, documentUsage u
 		if token := sentence.Tokens[position]; token.IsCapitalized() || !token.Entry.IsCommonWord() || view.known != "" {
 			run := findRun(sentence, position)
 			addRunFeatures(&features, view, run, position, getView)
+			addRunContextFeatures(&features, run, getView)
+			features.Add("cluster sense", view.profile.CapitalizedCluster, view.sense)
+			features.Add("senses casing", view.profile.Senses, view.profile.Casing)
+			features.Add("topic sense", view.profile.TopicCluster, view.sense)
 			addSpellingFeatures(&features, view, token)
 			features.Add("spacing", describeSpacing(sentence, position), view.shape)
 			features.Add("between", getView(position-1).word, getView(position+1).word)
@@ -50,8 +54,11 @@ func buildFeatures(sentence *document.Sentence, matches []match, documentUsage u
 	return rows
 }
 
-// addPlainFeatures adds what tells the "of" in "Bank of Ireland" from any other.
-func addPlainFeatures(features *linear.Features, view, previous, next, afterNext tokenView) {
+// addPlainFeatures adds what tells the "of" in "Bank of Ireland", or the comma in "Ruiz, Ana", from any other.
+func addPlainFeatures(features *linear.Features, position int, getView func(int) tokenView) {
+	view, previous, next, afterNext := getView(position), getView(position-1), getView(position+1), getView(position+2)
+	features.Add("plain around", view.word, getView(position-2).word, next.shape, afterNext.shape)
+	features.Add("plain senses", view.word, getView(position-2).shape, previous.sense, next.sense)
 	features.Add("plain", view.tag)
 	features.Add("plain between", view.word, previous.sense, next.sense, next.shape)
 	features.Add("plain after", view.word, previous.group, next.shape)
@@ -135,7 +142,7 @@ func findRun(sentence *document.Sentence, position int) document.Span {
 }
 
 func addRunFeatures(features *linear.Features, view tokenView, run document.Span, position int, getView func(int) tokenView) {
-	first, last, before, after := getView(run.Start), getView(run.End-1), getView(run.Start-1), getView(run.End)
+	first, last := getView(run.Start), getView(run.End-1)
 	length := strconv.Itoa(run.Length())
 	features.Add("run position", length, strconv.Itoa(position-run.Start), view.shape)
 	features.Add("run first", first.entry, length)
@@ -144,12 +151,26 @@ func addRunFeatures(features *linear.Features, view tokenView, run document.Span
 	features.Add("run last group", last.group, strconv.FormatBool(run.Length() > 1))
 	features.Add("run senses", first.sense, last.sense, length, strconv.Itoa(position-run.Start))
 	features.AddIf(run.Length() > 1, "run last topic", last.profile.TopicCluster)
-	features.Add("run before cluster", before.cluster)
-	features.Add("run after cluster", after.cluster)
+	features.AddIf(run.Length() > 1, "run last word", last.word)
+	features.AddIf(run.Length() > 1, "run first senses", first.profile.Senses)
+}
+
+// addRunContextFeatures adds the words on both sides of run.
+func addRunContextFeatures(features *linear.Features, run document.Span, getView func(int) tokenView) {
+	first, last, before, after := getView(run.Start), getView(run.End-1), getView(run.Start-1), getView(run.End)
+	features.Add("run shapes", first.shape, last.shape, strconv.Itoa(run.Length()), before.group, after.group)
+	features.Add("run tags", before.tag, after.tag, first.sense)
 	features.Add("run before", before.word)
+	features.Add("run before words", getView(run.Start-2).word, before.word)
+	features.Add("run before sense", before.word, first.sense, last.sense)
+	features.Add("run before cluster", before.cluster)
+	features.Add("run before far cluster", getView(run.Start-2).cluster, before.group)
 	features.Add("run before group", before.group)
 	features.Add("run before pair", getView(run.Start-2).entry, getView(run.Start-2).shape, before.word)
 	features.Add("run after", after.word)
+	features.Add("run after words", after.word, getView(run.End+1).word)
+	features.Add("run after sense", after.group, first.sense, last.sense)
+	features.Add("run after cluster", after.cluster)
 	features.Add("run after group", after.group)
 	features.Add("run around", before.word, after.tag)
 }
