@@ -1,8 +1,9 @@
-import { existsSync } from 'node:fs';
+import { config } from 'dotenv';
 
-/** Adds the variables of .env, which is optional, to `process.env`. */
+/**
+ * Adds the variables of .env, which is optional, to `process.env`. The
+ * `process.loadEnvFile` of Node.js 20 loses the variable after a line of spaces.
+ */
 export function loadEnvironmentFile(): void {
-  if (existsSync('.env')) {
-    process.loadEnvFile();
-  }
+  config({ quiet: true });
 }
