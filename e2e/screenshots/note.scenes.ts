@@ -10,7 +10,7 @@ test('daily note', async ({ page, account }) => {
   await openFilledNote(page, account);
   await captureScene(page, 'note-content');
 
-  await page.getByRole('button', { name: 'from earlier' }).click();
+  await page.getByRole('button', { name: 'earlier' }).click();
   await captureScene(page, 'note-day-tasks');
   await getButton(page, 'Done').click();
   await expect(page.getByRole('dialog')).toBeHidden();
