@@ -54,7 +54,7 @@ func convertToLowercase(example corpus.Example) corpus.Example {
 // TrainClassifiers fits the task and agreement classifiers to examples, as written and in lower case.
 func (t *Trainer) TrainClassifiers(examples []corpus.Example) (taskModel, agreementModel *linear.Model, err error) {
 	var taskExamples, agreementExamples []linear.Example
-	for _, example := range examples {
+	for _, example := range append(rewordTitles(examples), examples...) {
 		titles := make([]string, len(example.Tasks))
 		for index, task := range example.Tasks {
 			titles[index] = task.Title

@@ -13,13 +13,17 @@ import (
 	"daymark/server/internal/extract/linear"
 )
 
-const (
-	// minTaskProbability is above one half because a false task costs more than a missed one.
-	minTaskProbability = 0.75
-	// minSupportedProbability applies to any other strong construction that nothing speaks against.
-	minSupportedProbability = 0.5
-	// minCommitmentProbability applies to a plain commitment that nothing speaks against.
-	minCommitmentProbability = 0.15
+// thresholds holds the probabilities from which a candidate is a task.
+type thresholds struct {
+	// supported applies to a strong construction without objections, and other to the rest.
+	supported, other float64
+}
+
+// The rules were written for the training corpus, so the classifier is overconfident on other text,
+// and a false task costs more than a missed one. Choose these on notes that the rules have not seen.
+var (
+	writtenThresholds = thresholds{supported: 0.7, other: 0.8}
+	spokenThresholds  = thresholds{supported: 0.4, other: 0.75}
 )
 
 // Task is an action that is still to be done.
@@ -76,13 +80,14 @@ func (c *candidate) decide(talkFactor float64) bool {
 	if c.IsSpeech() && !c.isFirmlyAssigned() {
 		probability = linear.Dilute(probability, talkFactor)
 	}
-	switch {
-	case support != supportStrong || len(objections) > 0:
-		return probability >= minTaskProbability
-	case c.isPlainCommitment():
-		return probability >= minCommitmentProbability
+	minimum := writtenThresholds
+	if c.IsSpeech() {
+		minimum = spokenThresholds
 	}
-	return probability >= minSupportedProbability
+	if support == supportStrong && len(objections) == 0 {
+		return probability >= minimum.supported
+	}
+	return probability >= minimum.other
 }
 
 // isRedundant reports whether another task covers c: the second verb of "print and sign the form",

@@ -108,8 +108,3 @@ func (p *passage) findSeparator(start int) int {
 func (p *passage) listTasks() []*candidate {
 	return slices.DeleteFunc(slices.Clone(p.candidates), func(c *candidate) bool { return !c.isTask })
 }
-
-// isInRunningText reports whether p shares its line of a paragraph with another sentence.
-func (p *passage) isInRunningText() bool {
-	return !p.isListItem() && (!p.StartsLine || p.next != nil && !p.next.StartsLine)
-}

@@ -113,9 +113,6 @@ func (c *candidate) getImperativeSupport() string {
 			return supportWeak
 		}
 		return supportNone
-	case isVerb && reading == readingLikelyVerb && !isContinuation && !c.isExplicit() && c.isInRunningText() && c.getSection(c.head) != sectionTodo:
-		// In running text, "Water tomatoes" is spelled like "Train strike".
-		return supportWeak
 	case isVerb || reading == readingAlone && c.frame == frameComma && c.Tokens[c.head].Entry.VerbUsage == lexicon.VerbMostly && c.describeNext() == "date":
 		return supportStrong
 	case reading == readingLikelyVerb || c.hasDueDate():
@@ -174,15 +171,3 @@ func (c *candidate) hasWeakFrame() bool {
 	return len(frame) > 0 && weakFrames.MatchAt(frame, 0).End == len(frame)
 }
 
-// isPlainCommitment reports whether c is worded as clearly as "I need to call" or "I promised her a quote by Friday".
-func (c *candidate) isPlainCommitment() bool {
-	switch {
-	case c.form == formNoun:
-		return c.frame == frameOwed && c.hasDeadline()
-	case c.getConstruction() != constructionFramed:
-		return false
-	case c.IsSpeech():
-		return c.isTakenOn() || c.subject.class == "i" && c.frame == frameCommitment && lexicon.IsActionVerb(c.getVerb())
-	}
-	return lexicon.IsActionVerb(c.getVerb()) || c.hasDueDate()
-}
