@@ -170,4 +170,3 @@ func (c *candidate) hasWeakFrame() bool {
 	frame := strings.Fields(c.frameText)
 	return len(frame) > 0 && weakFrames.MatchAt(frame, 0).End == len(frame)
 }
-
