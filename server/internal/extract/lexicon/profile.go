@@ -2,12 +2,12 @@ package lexicon
 
 import (
 	_ "embed"
+	"hash/maphash"
 	"iter"
-	"sort"
 	"strings"
 )
 
-// profileTable has one word a line, in sorted order. It is searched in place, so it costs no time at start.
+// profileTable has one word a line, in sorted order.
 //
 //go:embed data/profiles.tsv
 var profileTable string
@@ -49,15 +49,37 @@ func (p Profile) IsAcronym() bool { return p.Casing != "" && p.Casing[1] >= '3' 
 // IsProperNoun reports whether "Word" or "WORD" makes up more than 65% of the word's occurrences.
 func (p Profile) IsProperNoun() bool { return strings.ContainsAny(p.Casing, "34") }
 
+// profileSlots is a hash table with linear probing, of the offsets of the lines of profileTable plus 1.
+// A map of this size would add tens of milliseconds to the start.
+var profileSlots = indexProfiles()
+
+var hashSeed = maphash.MakeSeed()
+
+// slotCount is more than twice the number of profiles.
+const slotCount = 1 << 19
+
+func indexProfiles() []uint32 {
+	slots, offset := make([]uint32, slotCount), 0
+	for line := range strings.Lines(profileTable) {
+		slot := hashWord(line[:strings.IndexByte(line, '\t')])
+		for slots[slot] != 0 {
+			slot = (slot + 1) % slotCount
+		}
+		slots[slot] = uint32(offset + 1)
+		offset += len(line)
+	}
+	return slots
+}
+
+func hashWord(word string) uint64 { return maphash.String(hashSeed, word) % slotCount }
+
 // LookupProfile returns the profile of a folded word.
 func LookupProfile(word string) Profile {
-	offset := sort.Search(len(profileTable), func(offset int) bool {
-		line := profileTable[strings.LastIndexByte(profileTable[:offset], '\n')+1:]
-		return line[:strings.IndexByte(line, '\t')] >= word
-	})
-	line, _, _ := strings.Cut(profileTable[offset:], "\n")
-	if lineWord, profile := parseProfile(line); lineWord == word {
-		return profile
+	for slot := hashWord(word); profileSlots[slot] != 0; slot = (slot + 1) % slotCount {
+		line, _, _ := strings.Cut(profileTable[profileSlots[slot]-1:], "\n")
+		if lineWord, profile := parseProfile(line); lineWord == word {
+			return profile
+		}
 	}
 	return Profile{}
 }

@@ -13,14 +13,16 @@ import (
 func buildFeatures(sentence *document.Sentence, matches []match, documentUsage usage) []linear.Features {
 	const typicalFeatureCount = 120
 	views := buildViews(sentence, matches, documentUsage)
-	getView := func(position int) tokenView {
+	var outside tokenView
+	getView := func(position int) *tokenView {
 		if position < 0 || position >= len(views) {
-			return tokenView{}
+			return &outside
 		}
-		return views[position]
+		return &views[position]
 	}
 	rows, storage := make([]linear.Features, len(views)), make(linear.Features, len(views)*typicalFeatureCount)
-	for position, view := range views {
+	for position := range views {
+		view := &views[position]
 		features := storage[position*typicalFeatureCount:][:0:typicalFeatureCount]
 		features.Add("word", view.word)
 		features.Add("shapes", getView(position-1).shape, view.shape, getView(position+1).shape)
@@ -55,7 +57,7 @@ func buildFeatures(sentence *document.Sentence, matches []match, documentUsage u
 }
 
 // addPlainFeatures adds what tells the "of" in "Bank of Ireland", or the comma in "Ruiz, Ana", from any other.
-func addPlainFeatures(features *linear.Features, position int, getView func(int) tokenView) {
+func addPlainFeatures(features *linear.Features, position int, getView func(int) *tokenView) {
 	view, previous, next, afterNext := getView(position), getView(position-1), getView(position+1), getView(position+2)
 	features.Add("plain around", view.word, getView(position-2).word, next.shape, afterNext.shape)
 	features.Add("plain senses", view.word, getView(position-2).shape, previous.sense, next.sense)
@@ -65,7 +67,7 @@ func addPlainFeatures(features *linear.Features, position int, getView func(int)
 	features.Add("plain before", view.word, next.group, afterNext.group)
 }
 
-func addOwnFeatures(features *linear.Features, view tokenView) {
+func addOwnFeatures(features *linear.Features, view *tokenView) {
 	features.Add("shape", view.shape)
 	features.Add("entry", view.entry)
 	features.Add("group", view.group)
@@ -82,7 +84,7 @@ func addOwnFeatures(features *linear.Features, view tokenView) {
 	}
 }
 
-func addProfileFeatures(features *linear.Features, view tokenView) {
+func addProfileFeatures(features *linear.Features, view *tokenView) {
 	profile := view.profile
 	features.Add("sense", view.sense, view.shape)
 	features.Add("sense entry", view.sense, view.entry)
@@ -99,7 +101,7 @@ func addProfileFeatures(features *linear.Features, view tokenView) {
 	features.Add("capitalized cluster", profile.CapitalizedCluster, view.shape)
 }
 
-func addNeighborFeatures(features *linear.Features, side string, view, near, far tokenView) {
+func addNeighborFeatures(features *linear.Features, side string, view, near, far *tokenView) {
 	features.Add(side, "word", near.word)
 	features.Add(side, "far word", far.word)
 	features.Add(side, "words", near.word, far.word)
@@ -141,7 +143,7 @@ func findRun(sentence *document.Sentence, position int) document.Span {
 	return run
 }
 
-func addRunFeatures(features *linear.Features, view tokenView, run document.Span, position int, getView func(int) tokenView) {
+func addRunFeatures(features *linear.Features, view *tokenView, run document.Span, position int, getView func(int) *tokenView) {
 	first, last := getView(run.Start), getView(run.End-1)
 	length := strconv.Itoa(run.Length())
 	features.Add("run position", length, strconv.Itoa(position-run.Start), view.shape)
@@ -156,7 +158,7 @@ func addRunFeatures(features *linear.Features, view tokenView, run document.Span
 }
 
 // addRunContextFeatures adds the words on both sides of run.
-func addRunContextFeatures(features *linear.Features, run document.Span, getView func(int) tokenView) {
+func addRunContextFeatures(features *linear.Features, run document.Span, getView func(int) *tokenView) {
 	first, last, before, after := getView(run.Start), getView(run.End-1), getView(run.Start-1), getView(run.End)
 	features.Add("run shapes", first.shape, last.shape, strconv.Itoa(run.Length()), before.group, after.group)
 	features.Add("run tags", before.tag, after.tag, first.sense)
@@ -175,7 +177,7 @@ func addRunContextFeatures(features *linear.Features, run document.Span, getView
 	features.Add("run around", before.word, after.tag)
 }
 
-func addSpellingFeatures(features *linear.Features, view tokenView, token document.Token) {
+func addSpellingFeatures(features *linear.Features, view *tokenView, token document.Token) {
 	const gramLength = 3
 	word := "^" + view.word + "$"
 	if token.Entry.IsWord() {
