@@ -142,6 +142,7 @@ func TestTitleNamesTheSubject(t *testing.T) {
 		{"announced inside a sentence", []string{"The other thing is the office move, the lease ends in March."}, []string{"Office move"}},
 		{"compound over a person", []string{"Maria Lopez says the card reader is broken."}, []string{"Card reader"}},
 		{"settled date", []string{"We agreed to move the audit to May 4."}, []string{"Audit date"}},
+		{"scheduled action", []string{"The security review is still open.", "We agreed to launch on May 4."}, []string{"Launch date"}},
 		{"settled price", []string{"We agreed to keep tickets at five pounds."}, []string{"Ticket price"}},
 		{"misheard word", []string{"The budget is 10,000 over big-alls of the contractors."}, []string{"Budget"}},
 		{"change of subject", []string{"The oven is broken.", "By the way, the rent is overdue."}, []string{"Oven", "Rent"}},

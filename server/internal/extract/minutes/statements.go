@@ -20,7 +20,7 @@ func (v *conversation) wordStatement(c *clause) grammar.Text {
 		return nil
 	}
 	isAboutMeeting := c.isSmallTalk() || topicOpeners.Find(words).Exists() ||
-		c.stance == stanceOpen && len(listNounPhrases(text[:verb])) == 0 || c.stance == stanceDoubt
+		c.stance == stanceOpen && !hasSubstance(text[:verb]) || c.stance == stanceDoubt
 	if isAboutMeeting || musings.Find(words).Exists() || slices.Contains(words, "you") || isSpeculative(text) || v.isUnconfirmed(c) {
 		return nil
 	}
@@ -55,7 +55,7 @@ func isSpeculative(text grammar.Text) bool {
 		case piece.Word == "could" && text.WordAt(index+1) != "not",
 			piece.Word == "should",
 			piece.Word == "may" && piece.Tag == "MD",
-			piece.Word == "would" && (!hasDigits(text) || slices.Contains(words, "if")):
+			piece.Word == "would" && (!hasNumber(text[index:]) || slices.Contains(words, "if")):
 			return true
 		}
 	}

@@ -22,6 +22,8 @@ func convertToWrittenStyle(text grammar.Text) grammar.Text {
 		case piece.Word == "not" && next.Word == "any" && isCopula(previous) && isNoun(pieceAt(text, index+2)):
 			result = append(result, newPiece("no", "DT"))
 			index++
+		case piece.Word == "that" && previous.Tag == "PRP" && next.HasTag("JJ") && countFiniteVerbs(text[index:]) == 0:
+			result = append(result, newPiece("the", "DT"))
 		case conditionWords.Has(text[0].Word) && startsMainClause(result, text[index:]):
 			result = append(result, newMark(","), piece)
 		case piece.Word == "thing" && isConcreteNoun(previous),

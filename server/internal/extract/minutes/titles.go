@@ -35,9 +35,14 @@ func newTitler(v *conversation) *titler {
 // more specific, and adds a second phrase where the first leaves most points uncovered.
 func (r *titler) chooseTitle(t *thread) string {
 	candidates := r.rankCandidates(t)
-	title := trimModifiers(t.announcement)
+	title := t.announcement
+	if ordinalValues[title.WordAt(0)] == 0 {
+		title = trimModifiers(title)
+	}
 	isAnnounced := len(title) > 0 && !slices.ContainsFunc(title, func(piece grammar.Piece) bool { return !r.isReliable(piece) && isNoun(piece) })
-	if !isAnnounced {
+	if event := findScheduledEvent(t); event != nil && !isAnnounced {
+		title = event
+	} else if !isAnnounced {
 		if len(candidates) == 0 {
 			return defaultTitle
 		}
@@ -54,6 +59,17 @@ func (r *titler) chooseTitle(t *thread) string {
 	}
 	r.isUsed[title.String()] = true
 	return title.String()
+}
+
+// findScheduledEvent returns "launch date" if t agrees to "launch on May 4", which names no noun. It returns nil otherwise.
+func findScheduledEvent(t *thread) grammar.Text {
+	for _, p := range t.points {
+		isDated := p.text.WordAt(1) == "on" && isDate(pieceAt(p.text, 2)) && !strings.HasSuffix(p.text[2].Word, "s")
+		if p.kind == kindAgreed && isDated && isAction(p.text[0]) && p.text[0].Entry.NounCategory > 0 && len(collectNounStems(p.text)) == 0 && p.text[0].Word != "go" {
+			return grammar.Text{p.text[0], newPiece("date", "NN")}
+		}
+	}
+	return nil
 }
 
 // findSecondSubject returns the subject of a verdict of t that shares no word with the points that title covers, or nil.
