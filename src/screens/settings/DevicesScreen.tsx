@@ -80,9 +80,7 @@ export function DevicesScreen() {
     <Screen title={t('devices.title')}>
       <ScrollContent>
         {sessions.status === 'loading' && (
-          <SettingsGroup>
-            <Skeleton rowCount={2} leading="ring" />
-          </SettingsGroup>
+          <Skeleton rowCount={2} leading="ring" />
         )}
         {sessions.status === 'failed' && (
           <ErrorState
