@@ -76,6 +76,6 @@ func markRestored(ctx context.Context, pool *sql.DB) error {
 	if err != nil {
 		return err
 	}
-	fmt.Printf("The devices of %d accounts will sync again.\n", userCount)
+	fmt.Printf("Accounts whose devices will sync again: %d\n", userCount)
 	return nil
 }
