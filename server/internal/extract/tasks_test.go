@@ -165,6 +165,14 @@ func TestVolunteerTurnsAProposalIntoATask(t *testing.T) {
 	assert.Equal(t, "2027-01-15", result.Tasks[0].DueDate)
 }
 
+func TestVolunteerAnswersARequestToAnyone(t *testing.T) {
+	result := extractMeeting(t, "Then somebody needs to get quotes from moving companies.", "I can do that by next Wed.",
+		"Maybe we could have a party, but let us not decide that now.")
+
+	require.Equal(t, []string{"Get quotes from moving companies"}, listTitles(result))
+	assert.Equal(t, "2027-01-20", result.Tasks[0].DueDate)
+}
+
 func TestMeetingTalkThatIsNoTask(t *testing.T) {
 	for _, turns := range [][]string{
 		{"So we launch on the ninth", "We agree", "Good"},

@@ -3,8 +3,6 @@ package duedate
 import (
 	"strconv"
 	"strings"
-
-	"daymark/server/internal/extract/document"
 )
 
 // number is a parsed numeral and the index after its last token. The zero number means none.
@@ -93,23 +91,3 @@ func (p parser) parseYear(index int) number {
 }
 
 func isYear(value int) bool { return value >= 1970 && value < 2100 }
-
-// ReadSpelledDay returns the day that words spells as an ordinal at index, after a month's name,
-// and the number of words that it takes. The length is 0 when there is none.
-func ReadSpelledDay(words []string, index int) (day, length int) {
-	if index == 0 || months[words[index-1]] == 0 || (words[index-1] == "may" && words[index] == "first") {
-		return 0, 0
-	}
-	p := parser{Sentence: &document.Sentence{Words: words}}
-	if found := p.parseDayNumber(index); found.isOrdinal {
-		return found.value, found.end - index
-	}
-	return 0, 0
-}
-
-// IsDateWord reports whether word is the name of a month or a weekday, or a spelled number.
-func IsDateWord(word string) bool {
-	_, isWeekday := weekdays[strings.TrimSuffix(word, "s")]
-	value, _ := parseNumberWord(word)
-	return isWeekday || months[word] > 0 || value > 0
-}

@@ -85,7 +85,7 @@ func (p *passage) findTaskBefore(end int) *candidate {
 	return nil
 }
 
-// namesThing reports whether phrase is no person, no time, and no verb that the tagger took for a noun.
+// namesThing reports whether phrase is no person, no time, no amount, and no verb that the tagger took for a noun.
 func (p *passage) namesThing(phrase document.Span) bool {
 	last := phrase.End - 1
 	word, name := p.Words[last], p.NameAt(last)
@@ -96,7 +96,8 @@ func (p *passage) namesThing(phrase document.Span) bool {
 	})
 	isAbstract := grammar.IsAbstractNoun(word) && phrase.Length() == 1
 	isRecipient := (p.WordAt(phrase.End) == "a" || p.WordAt(phrase.End) == "an") && p.findDateAt(phrase.End) == nil
-	return !isAgent && !isRecipient && !isCandidateVerb && !isAbstract && !p.isDescription(phrase) && !statusWords.Has(word) && p.skipAdverbial(last) == last
+	isAmount := p.Tokens[phrase.Start].Tag == "CD" && units.Has(word)
+	return !isAgent && !isAmount && !isRecipient && !isCandidateVerb && !isAbstract && !p.isDescription(phrase) && !statusWords.Has(word) && p.skipAdverbial(last) == last
 }
 
 // isDescription reports whether phrase only characterises something: "it is a mess", "what a day".

@@ -80,6 +80,7 @@ var (
 	currencies        = titleLists.Set("currencies")
 	farewells         = titleLists.Set("farewells")
 	emptyObjects      = titleLists.Set("empty objects")
+	units             = titleLists.Set("units", "currencies")
 	clauseVerbs       = titleLists.Set("clause verbs")
 	nonCues           = titleLists.Set("non-cues")
 	bookingVerbs      = titleLists.Set("booking verbs")
