@@ -41,7 +41,7 @@ func assertScores(t *testing.T, pattern string, minimums map[string]float64) {
 // The weights were fitted to these examples, so a drop means that code and weights no longer agree.
 func TestScoresOnTheTrainingCorpus(t *testing.T) {
 	assertScores(t, "data/*.txt", map[string]float64{
-		"note entity F1": 0.97, "note task F1": 0.93, "note task precision": 0.94, "note due date": 0.97, "note urgency": 0.98,
+		"note entity F1": 0.98, "note task F1": 0.93, "note task precision": 0.94, "note due date": 0.97, "note urgency": 0.98,
 		"note people": 0.94, "note project": 0.97, "meeting task F1": 0.87, "meeting agreement F1": 0.8,
 	})
 }
