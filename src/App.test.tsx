@@ -46,7 +46,7 @@ const pressButton = (name: string) =>
 test('a launch with the lock on mounts no content before authentication', async () => {
   await launchWithLock({ unlockResult: 'failed' });
 
-  await screen.findByText(/That didn’t work/, {}, WAIT);
+  await screen.findByText(/Not recognised/, {}, WAIT);
 
   expect(
     screen.queryByText('Tasks', { includeHiddenElements: true }),
