@@ -9,29 +9,28 @@ import { createStyleHook, spacing as spacingTokens } from '../theme';
 /** The height that the floating pills cover; 0 while none is shown. */
 export const StatusPillsHeightContext = createContext(0);
 
-type PillsProps = { routeName: string; onOpenSync: () => void };
-
 /** A pill for each thing in progress, except the one that the screen `routeName` shows. */
-export function StatusPills({ routeName, onOpenSync }: PillsProps) {
+export function StatusPills({ routeName }: { routeName: string }) {
   return routeName === 'Recorder' ? null : (
     <>
       <RecordingPill />
       {routeName !== 'Focus' && <FocusPill />}
-      <SyncIndicator onPress={onOpenSync} />
+      <SyncIndicator />
     </>
   );
 }
 
-type FloatingProps = PillsProps & {
+type Props = {
+  routeName: string;
   bottomOffset: number;
   onHeightChange: (height: number) => void;
 };
 
 export function FloatingStatusPills({
+  routeName,
   bottomOffset,
   onHeightChange,
-  ...pillsProps
-}: FloatingProps) {
+}: Props) {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   return (
@@ -44,7 +43,7 @@ export function FloatingStatusPills({
         onHeightChange(layout.height > 0 ? layout.height + spacingTokens.sm : 0)
       }
     >
-      <StatusPills {...pillsProps} />
+      <StatusPills routeName={routeName} />
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useToastInsets } from '../components/Toast';
 import { useWindowLayout } from '../hooks/useWindowLayout';
-import { SyncSheet } from '../screens/sync/SyncSheet';
+import { SyncSheetProvider } from '../screens/sync/SyncSheetProvider';
 import { TaskSheetsProvider } from '../screens/tasks/TaskSheetsProvider';
 import { createStyleHook, sizes, useTheme } from '../theme';
 import {
@@ -71,11 +71,8 @@ export function WorkspaceNavigation({
   const [isReady, setIsReady] = useState(false);
   const [state, setState] = useState<NavigationState>();
   const [pillsHeight, setPillsHeight] = useState(0);
-  // The pills remount when the sidebar comes or goes, so their sheet is kept here.
-  const [isSyncSheetOpen, setIsSyncSheetOpen] = useState(false);
   const routeName = state?.routes.at(-1)?.name ?? 'Workspace';
   const hasTabBar = routeName === 'Workspace' && !hasSidebar;
-  const pillsProps = { routeName, onOpenSync: () => setIsSyncSheetOpen(true) };
   useToastInsets({
     bottom:
       (ROUTES_WITH_BOTTOM_BAR.includes(routeName) ? TAB_BAR_RESERVE : 0) +
@@ -117,35 +114,33 @@ export function WorkspaceNavigation({
       onStateChange={setState}
     >
       <BottomSheetModalProvider>
-        <SafeAreaView edges={['left', 'right']} style={styles.window}>
-          {hasSidebar && (
-            <Sidebar
-              email={email}
-              activeDestination={getActiveDestination(state)}
-              onSelect={openDestination}
-            >
-              <StatusPills {...pillsProps} />
-            </Sidebar>
-          )}
-          <View style={styles.content}>
-            <StatusPillsHeightContext value={hasSidebar ? 0 : pillsHeight}>
-              <TaskSheetsProvider>
-                <RootStack />
-              </TaskSheetsProvider>
-            </StatusPillsHeightContext>
-            {!hasSidebar && (
-              <FloatingStatusPills
-                {...pillsProps}
-                bottomOffset={hasTabBar ? TAB_BAR_RESERVE : 0}
-                onHeightChange={setPillsHeight}
-              />
+        <SyncSheetProvider>
+          <SafeAreaView edges={['left', 'right']} style={styles.window}>
+            {hasSidebar && (
+              <Sidebar
+                email={email}
+                activeDestination={getActiveDestination(state)}
+                onSelect={openDestination}
+              >
+                <StatusPills routeName={routeName} />
+              </Sidebar>
             )}
-          </View>
-        </SafeAreaView>
-        <SyncSheet
-          isOpen={isSyncSheetOpen}
-          onClose={() => setIsSyncSheetOpen(false)}
-        />
+            <View style={styles.content}>
+              <StatusPillsHeightContext value={hasSidebar ? 0 : pillsHeight}>
+                <TaskSheetsProvider>
+                  <RootStack />
+                </TaskSheetsProvider>
+              </StatusPillsHeightContext>
+              {!hasSidebar && (
+                <FloatingStatusPills
+                  routeName={routeName}
+                  bottomOffset={hasTabBar ? TAB_BAR_RESERVE : 0}
+                  onHeightChange={setPillsHeight}
+                />
+              )}
+            </View>
+          </SafeAreaView>
+        </SyncSheetProvider>
         {isReady && children}
       </BottomSheetModalProvider>
     </NavigationContainer>

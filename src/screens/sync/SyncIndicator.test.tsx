@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderWithStore } from '../../../test/renderWithStore';
 import { SyncDetails } from './SyncDetails';
-import { PILL_DELAY_MS, SyncIndicator } from './SyncIndicator';
+import { SyncIndicator } from './SyncIndicator';
+import { PILL_DELAY_MS, SyncSheetProvider } from './SyncSheetProvider';
+
+const indicator = (
+  <SyncSheetProvider>
+    <SyncIndicator />
+  </SyncSheetProvider>
+);
 
 afterEach(() => jest.useRealTimers());
 
@@ -19,9 +26,7 @@ async function renderRejectedNote(code: 'too_large' | 'deleted' = 'too_large') {
 }
 
 test('being offline shows nothing until there is an unsent change', async () => {
-  const { workspace } = await renderWithStore(
-    <SyncIndicator onPress={jest.fn()} />,
-  );
+  const { workspace } = await renderWithStore(indicator);
   expect(screen.queryByRole('button')).toBeNull();
 
   act(() => workspace.actions.deleteTask('id'));
@@ -30,9 +35,7 @@ test('being offline shows nothing until there is an unsent change', async () => 
 });
 
 test('first sync shows its progress after a delay', async () => {
-  const { workspace } = await renderWithStore(
-    <SyncIndicator onPress={jest.fn()} />,
-  );
+  const { workspace } = await renderWithStore(indicator);
   jest.useFakeTimers();
   act(() =>
     workspace.status.setState({ firstSyncProgress: 0.42, isConnected: true }),
@@ -44,10 +47,23 @@ test('first sync shows its progress after a delay', async () => {
   expect(screen.getByText('Loading history 42%')).toBeTruthy();
 });
 
-test('an offline first sync says that it waits for a connection', async () => {
-  const { workspace } = await renderWithStore(
-    <SyncIndicator onPress={jest.fn()} />,
+test('a remounted pill does not wait again', async () => {
+  const { workspace, rerender } = await renderWithStore(indicator);
+  jest.useFakeTimers();
+  act(() => workspace.status.setState({ firstSyncProgress: 0 }));
+  act(() => jest.advanceTimersByTime(PILL_DELAY_MS));
+
+  rerender(
+    <SyncSheetProvider>
+      <SyncIndicator key="sidebar" />
+    </SyncSheetProvider>,
   );
+
+  expect(screen.getByText('Waiting for connection')).toBeTruthy();
+});
+
+test('an offline first sync says that it waits for a connection', async () => {
+  const { workspace } = await renderWithStore(indicator);
   jest.useFakeTimers();
   act(() => workspace.status.setState({ firstSyncProgress: 0 }));
 
@@ -57,9 +73,7 @@ test('an offline first sync says that it waits for a connection', async () => {
 });
 
 test('a failed storage write is shown', async () => {
-  const { workspace, controls, store } = await renderWithStore(
-    <SyncIndicator onPress={jest.fn()} />,
-  );
+  const { workspace, controls, store } = await renderWithStore(indicator);
   controls.setState({ isStorageFailing: true });
 
   await act(async () => workspace.actions.deleteTask('id'));

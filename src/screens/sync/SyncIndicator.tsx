@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill, type IconName } from '../../components';
 import {
@@ -7,29 +6,12 @@ import {
   useRejectedUploads,
 } from '../../store';
 import type { ColorName } from '../../theme';
-
-/** Work that ends sooner than this shows no pill. */
-export const PILL_DELAY_MS = 2000;
+import { useSyncSheet } from './SyncSheetProvider';
 
 interface PillContent {
   icon: IconName;
   iconColor?: ColorName;
   label: string;
-}
-
-function useIsTrueFor(value: boolean, durationMs: number): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    if (!value) {
-      return;
-    }
-    const timer = setTimeout(() => setHasElapsed(true), durationMs);
-    return () => {
-      clearTimeout(timer);
-      setHasElapsed(false);
-    };
-  }, [durationMs, value]);
-  return value && hasElapsed;
 }
 
 function usePillContent(): PillContent | null {
@@ -38,10 +20,7 @@ function usePillContent(): PillContent | null {
     useSyncStatus(status => status);
   const rejectedCount =
     useRejectedMutations().length + useRejectedUploads().length;
-  const isSlow = useIsTrueFor(
-    unsentCount > 0 || firstSyncProgress !== null,
-    PILL_DELAY_MS,
-  );
+  const { isSlow } = useSyncSheet();
 
   if (hasStorageFailure) {
     const label = t('pill.storageFailure');
@@ -72,7 +51,8 @@ function usePillContent(): PillContent | null {
   };
 }
 
-export function SyncIndicator({ onPress }: { onPress: () => void }) {
+export function SyncIndicator() {
+  const { open } = useSyncSheet();
   const content = usePillContent();
-  return content && <Pill {...content} onPress={onPress} />;
+  return content && <Pill {...content} onPress={open} />;
 }
