@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Task } from '../../api';
 import { Icon, Text } from '../../components';
 import { toCalendarDate } from '../../domain/calendarDate';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, formatRelativeDay } from '../../i18n/formatDate';
 import { sourceIcons } from '../../navigation';
@@ -18,7 +19,7 @@ export type TaskMetadataProps = {
   hiddenEntityId?: string;
 };
 
-/** One line of date, project, people and origin icon; nothing when the task has none. */
+/** The date, project, people and origin icon; nothing when the task has none. */
 export function TaskMetadata({
   task,
   isDateHidden,
@@ -31,6 +32,7 @@ export function TaskMetadata({
   const people = useEntities(task.personIds).filter(
     person => person.id !== hiddenEntityId,
   );
+  const isLargeText = useIsLargeText();
   const today = useToday();
 
   const parts: { text: string; color: ColorName }[] = [];
@@ -72,7 +74,7 @@ export function TaskMetadata({
       <Text
         variant="metadata"
         color="muted"
-        numberOfLines={1}
+        numberOfLines={isLargeText ? 2 : 1}
         style={styles.text}
       >
         {parts.map(({ text, color }, index) => (
