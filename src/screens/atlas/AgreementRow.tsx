@@ -14,7 +14,7 @@ export function AgreementRow({
   const pushScreen = usePushScreen();
   return (
     <EvidenceRow
-      icon="handshake-outline"
+      icon="check-decagram-outline"
       tone="success"
       date={formatRelativeDay(toCalendarDate(meeting.startedAt), today)}
       sourceLabel={meeting.title}
