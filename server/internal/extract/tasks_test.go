@@ -212,6 +212,20 @@ func TestOpenCheckboxIsAlwaysOneTask(t *testing.T) {
 	}
 }
 
+func TestCheckboxKeepsTheQualifierThatTellsItApart(t *testing.T) {
+	blocks := makeBlocks(extract.BlockCheckbox, "Renew insurance (car)", "Renew insurance - house", "Renew insurance (Friday)")
+
+	result := runExtractor(t, extract.Input{Blocks: blocks})
+
+	assert.Equal(t, []string{"Renew insurance (car)", "Renew insurance (house)", "Renew insurance"}, listTitles(result))
+}
+
+func TestShortActionOnFirstLineIsNoLabel(t *testing.T) {
+	result := extractParagraph(t, "Buy milk\nPay rent")
+
+	assert.Equal(t, []string{"Buy milk", "Pay rent"}, listTitles(result))
+}
+
 func TestCheckedBoxIsNoTask(t *testing.T) {
 	block := extract.Block{Kind: extract.BlockCheckbox, Text: "Call the bank", IsChecked: true}
 

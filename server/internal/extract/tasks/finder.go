@@ -138,6 +138,9 @@ func (c *candidate) buildTask(today time.Time, isCheckbox bool) (Task, bool) {
 	if isCheckbox && (task.Title == "" || !c.IsEnglish) {
 		task.Title = document.Capitalize(c.GetText(document.Span{End: len(c.Words)}))
 	}
+	if qualifier := c.findQualifier(area); qualifier != "" && isCheckbox && c.IsEnglish {
+		task.Title += " (" + qualifier + ")"
+	}
 	if date := c.findDueDate(area, today); date != nil {
 		task.DueDate = date.Date.Format(time.DateOnly)
 	}

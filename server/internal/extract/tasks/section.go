@@ -5,6 +5,7 @@ import (
 
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
+	"daymark/server/internal/extract/lexicon"
 )
 
 const (
@@ -65,8 +66,9 @@ func (p *passage) isLabel() bool {
 		return endsLine
 	}
 	startsBlock := !p.isSameBlock(p.previous)
+	isAction := lexicon.IsActionVerb(p.Words[0]) && len(p.Words) > 1 && !sectionCues.MatchBefore(p.Words, len(p.Words)).Exists()
 	return endsLine && startsBlock && len(p.Words) <= maxLabelLength && !p.hasFiniteVerb(document.Span{End: len(p.Words)}) &&
-		(p.next != nil && p.next.isListItem() || len(p.skeleton) <= 2)
+		(p.next != nil && p.next.isListItem() || len(p.skeleton) <= 2 && !isAction)
 }
 
 // findInlineLabel returns the span of "Label:" before index, or an empty span.

@@ -58,6 +58,23 @@ func (c *candidate) buildTitle(end int) grammar.Text {
 	return text
 }
 
+// findQualifier returns the short phrase that ends the sentence after a bracket or a dash, as in
+// "Renew insurance (car)". It may be all that tells two checkboxes apart.
+func (c *candidate) findQualifier(area scope) string {
+	const maxQualifierLength = 3
+	span := document.Span{Start: area.title.End + 1, End: c.findSeparator(area.title.End + 1)}
+	if !slices.Contains([]string{"(", "-", "–", "—"}, c.WordAt(area.title.End)) || span.Length() <= 0 || span.Length() > maxQualifierLength || span.End < len(c.Words)-1 {
+		return ""
+	}
+	for index := span.Start; index < span.End; index++ {
+		isField := c.findDateAt(index) != nil || c.findUrgencyAt(index).Exists() || c.NameAt(index) != nil
+		if isField || c.Tokens[index].HasTag("VB") || index >= area.after.End {
+			return ""
+		}
+	}
+	return c.GetText(span)
+}
+
 // trimTitle drops the fillers and the dangling words at the end of text.
 func trimTitle(text grammar.Text) grammar.Text {
 	for {
