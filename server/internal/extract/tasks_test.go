@@ -110,6 +110,7 @@ func TestUrgencyComesFromAnExplicitCue(t *testing.T) {
 		"Call the bank!!":                extract.UrgencyHigh,
 		"Call the bank. It's urgent.":    extract.UrgencyHigh,
 		"Call the bank, not urgent":      extract.UrgencyLow,
+		"Call the bank, never urgent":    extract.UrgencyLow,
 		"Someday I should call the bank": extract.UrgencyLow,
 		"Call the bank":                  extract.UrgencyNormal,
 	} {
@@ -163,6 +164,13 @@ func TestVolunteerTurnsAProposalIntoATask(t *testing.T) {
 
 	require.Equal(t, []string{"Send a reminder to the parents"}, listTitles(result))
 	assert.Equal(t, "2027-01-15", result.Tasks[0].DueDate)
+}
+
+func TestDelegatedActionIsOneTask(t *testing.T) {
+	result := extractMeeting(t, "Here is the contract.", "And I will get our legal team to review it by the 29th.")
+
+	require.Len(t, result.Tasks, 1)
+	assert.Contains(t, result.Tasks[0].Title, "Get our legal team to review")
 }
 
 func TestVolunteerAnswersARequestToAnyone(t *testing.T) {

@@ -91,13 +91,14 @@ func (c *candidate) decide(talkFactor float64) bool {
 }
 
 // isRedundant reports whether another task covers c: the second verb of "print and sign the form",
-// a fragment whose sentence has a verb, or a bare "I'll do that".
+// the infinitive of "get the team to review it", a fragment whose sentence has a verb, or a bare "I'll do that".
 func (c *candidate) isRedundant() bool {
 	if c.IsSpeech() && c.isVolunteering() {
 		return true
 	}
 	return slices.ContainsFunc(c.candidates, func(other *candidate) bool {
-		return other.isTask && (c.form == formFragment || other.sharesObjectWith(c))
+		isComplement := c.frame == frameInfinitive && other.form == formVerb && other.head < c.head && c.head < other.findClauseEnd()
+		return other.isTask && (c.form == formFragment || isComplement || other.sharesObjectWith(c))
 	})
 }
 

@@ -24,7 +24,8 @@ func findUrgencyCues(sentence *document.Sentence) []lexicon.Match {
 		return sentence.NameAt(cue.Start) != nil || nonCues.MatchAt(sentence.Words, cue.Start).Exists()
 	})
 	for index, cue := range cues {
-		if cue.Class == string(UrgencyHigh) && slices.Contains(sentence.Words[max(0, cue.Start-2):cue.Start], "not") {
+		lead := sentence.Words[max(0, cue.Start-2):cue.Start]
+		if cue.Class == string(UrgencyHigh) && (slices.Contains(lead, "not") || slices.Contains(lead, "never")) {
 			cues[index].Class = string(UrgencyLow)
 		}
 	}
