@@ -5,9 +5,9 @@ import type { CalendarDate } from '../../domain/calendarDate';
 import { getDayEvents } from '../../domain/calendarEvents';
 import { formatDate } from '../../i18n/formatDate';
 import { useIndexedRecords } from '../../store';
-import { SectionHint } from '../shared/SectionHint';
 import { describeDayEvents } from './describeEvents';
 import { TaskRows } from './DueTasks';
+import { EmptyDayHint } from './EmptyDayHint';
 import { EventRow } from './EventRow';
 import { NotePreview } from './NotePreview';
 import type { CalendarEvents } from './useCalendarEvents';
@@ -37,7 +37,7 @@ export function AgendaDay({ date, isToday, hasNote, calendar }: Props) {
       <TaskRows tasks={tasks} />
       {hasNote && <NotePreview date={date} lineCount={2} />}
       {!hasNote && dayEvents.length + tasks.length === 0 && (
-        <SectionHint
+        <EmptyDayHint
           text={t(calendar.status === 'ready' ? 'emptyDay' : 'noTasks')}
         />
       )}

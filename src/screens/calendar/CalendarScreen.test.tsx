@@ -88,3 +88,13 @@ test("a day's note opens from its preview", async () => {
     params: { date: MONDAY },
   });
 });
+
+test('does not call a day empty before the first sync has finished', async () => {
+  const { workspace } = await renderCalendar();
+  expect(await screen.findByText('Nothing due')).toBeOnTheScreen();
+
+  act(() => workspace.status.setState({ firstSyncProgress: 0 }));
+
+  expect(screen.queryByText('Nothing due')).toBeNull();
+  expect(screen.getByText('Not downloaded yet')).toBeOnTheScreen();
+});

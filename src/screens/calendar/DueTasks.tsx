@@ -7,8 +7,8 @@ import type { CalendarDate } from '../../domain/calendarDate';
 import { compareOpenTasks } from '../../domain/taskGroups';
 import { useIndexedRecords } from '../../store';
 import { createStyleHook } from '../../theme';
-import { SectionHint } from '../shared/SectionHint';
 import { TaskRow } from '../tasks/TaskRow';
+import { EmptyDayHint } from './EmptyDayHint';
 
 const COLLAPSED_TASK_COUNT = 4;
 
@@ -57,7 +57,7 @@ export function DueTasks({ date, excludedSourceId }: Props) {
       />
       <TaskRows key={date} tasks={tasks} />
       {tasks.length === 0 && (
-        <SectionHint
+        <EmptyDayHint
           text={t(dueTasks.length > 0 ? 'noOtherTasks' : 'noTasks')}
         />
       )}

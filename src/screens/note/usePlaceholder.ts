@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { useSyncStatus, useTableSelector } from '../../store';
+import { useIsFirstSyncPending } from '../shared/useIsFirstSyncPending';
 
 /** The text of an empty note. While the Atlas is empty, it explains the app. */
 export function usePlaceholder(
@@ -8,9 +9,7 @@ export function usePlaceholder(
   today: CalendarDate,
 ): string {
   const { t } = useTranslation('note');
-  const isFirstSyncPending = useSyncStatus(
-    status => status.firstSyncProgress !== null,
-  );
+  const isFirstSyncPending = useIsFirstSyncPending();
   const isConnected = useSyncStatus(status => status.isConnected);
   const isFirstRun = useTableSelector(
     'entities',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Skeleton } from '../../components';
 import { useIsHydrated, useSyncStatus } from '../../store';
 import type { TableName } from '../../store/recordTypes';
+import { useIsFirstSyncPending } from './useIsFirstSyncPending';
 
 type Props = {
   type: TableName;
@@ -19,9 +20,7 @@ export function MissingRecordsState({
 }: Props) {
   const { t } = useTranslation();
   const isHydrated = useIsHydrated(type);
-  const isFirstSyncPending = useSyncStatus(
-    status => status.firstSyncProgress !== null,
-  );
+  const isFirstSyncPending = useIsFirstSyncPending();
   const isConnected = useSyncStatus(status => status.isConnected);
   if (!isHydrated || (isFirstSyncPending && isConnected)) {
     return <Skeleton leading={skeletonLeading} />;
