@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Daymark API
-  version: 1.0.0
+  version: 1.1.0
   description: >-
     Every response has an `X-Server-Time` header in Unix milliseconds. Devices
     make record ids, and repeating a request is harmless. `updatedAt` in a
