@@ -53,6 +53,7 @@ func TestAgreementReadsAsADecision(t *testing.T) {
 		{"bare option", []string{"The terrace is bigger.", "Fine, terrace it is."}, "Go with the terrace"},
 		{"part of a proposal", []string{"What if we raise the fare to twelve euros?", "Yes.", "Okay, twelve euros, settled."}, "Raise the fare to 12 euros"},
 		{"bare figure", []string{"Next item is the deposit.", "Okay, thirty percent it is."}, "Go with 30% for the deposit"},
+		{"bare day", []string{"Can you start on May 4?", "No, sorry.", "Okay, the fifteenth it is."}, "Start on the 15th"},
 		{"implied object", []string{"First item, the cleaning contract.", "We agreed to renew for two years."}, "Renew the cleaning contract for two years"},
 		{"spliced sentence", []string{"Then let us move the audit to March 23, yes, agreed, thanks everyone."}, "Move the audit to March 23"},
 	}

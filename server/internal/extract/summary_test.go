@@ -78,6 +78,7 @@ func TestPointIsWrittenWithoutDisfluency(t *testing.T) {
 		{"contracted verb", []string{"the printer's out of toner"}, []string{"The printer is out of toner"}},
 		{"spoken future", []string{"The login thing isn't going to ship on the fifth of May."}, []string{"The login will not ship on May 5"}},
 		{"lone question mark", []string{"The pump is leaking.", "Hmm?"}, []string{"The pump is leaking"}},
+		{"ordinal in the subject", []string{"First response time is three hours."}, []string{"First response time is three hours"}},
 		{"no punctuation", []string{"the kiln is broken we lost forty pots"}, []string{"The kiln is broken", "We lost 40 pots"}},
 	})
 }
@@ -110,18 +111,56 @@ func TestPointNeedsNoContext(t *testing.T) {
 		{"suggested figure", []string{"Next item, the fees.", "Up ten dollars?", "The hall costs 900."}, []string{"The hall costs 900"}},
 		{"answer yes", []string{"Did the client sign the contract?", "Yes."}, []string{"The client signed the contract"}},
 		{"answer no", []string{"Has the parcel arrived?", "No."}, []string{"The parcel has not arrived"}},
+		{"pronoun for another option", []string{"The agency sent three logos.", "The second one isn't bad.", "It tested best with students."}, []string{"The agency sent three logos"}},
+		{"unknown action", []string{"The rent is 900.", "Last time we did that we got 40 complaints."}, []string{"The rent is 900"}},
+		{"contrast", []string{"Maria has no finance experience.", "True, but she learns fast."}, []string{"Maria has no finance experience, but she learns fast"}},
+		{"figure in a relative clause", []string{"Revenue was 900, which is 8% above plan."}, []string{"Revenue was 900, which is 8% above plan"}},
+		{"repeated correction", []string{"Signups are up twelve percent.", "No, twenty percent.", "Oh, twenty, sorry."}, []string{"Signups are up 20%"}},
 		{"corrected figure", []string{"The stall made three hundred.", "Three twenty.", "Sorry, three twenty."}, []string{"The stall made 320"}},
 	})
 }
 
-func TestProposalIsLabelledWithItsFate(t *testing.T) {
+func TestProposalIsLabelledWithItsVerdict(t *testing.T) {
 	runSummaryCases(t, listPoints, []summaryCase{
 		{"refused", []string{"What if we hired a marquee?", "No, the field is too wet."}, []string{"Rejected: Hire a marquee (the field is too wet)"}},
 		{"deferred", []string{"Should we raise the fees?", "Let's come back to that."}, []string{"Left open: Whether to raise the fees"}},
 		{"deferred question", []string{"Where do we hold the party?", "No idea yet."}, []string{"Left open: Where to hold the party"}},
 		{"pronoun without a certain referent", []string{"Next item, Harbor.", "The labels in the batch are wrong.", "We could redo it ourselves.", "No."}, []string{"The labels in the batch are wrong"}},
+		{"not yet", []string{"Should we cancel the lease?", "Not yet."}, []string{"Left open: Whether to cancel the lease"}},
+		{"yes with an objection", []string{"Should we hire a band?", "That sounds good, but we don't have the money."}, []string{"Left open: Whether to hire a band (we do not have the money)"}},
+		{"accepted", []string{"Should we turn off the disk alerts?", "Yes, definitely."}, []string{"Agreed: Turn off the disk alerts"}},
 		{"unanswered", []string{"We could start a referral scheme."}, []string{"Proposed: Start a referral scheme"}},
 	})
+}
+
+func TestOfferIsWrittenAsItemAndPrice(t *testing.T) {
+	runSummaryCases(t, listPoints, []summaryCase{
+		{"item first", []string{"For a new roof we would be at 9,000, half up front.", "Okay, let's do it."}, []string{"Agreed: A new roof for 9,000, half up front"}},
+		{"price first", []string{"I would charge 300 for the logo.", "That works."}, []string{"Agreed: The logo for 300"}},
+		{"too high", []string{"I can do the fence for 800.", "That's too high."}, []string{"Rejected: The fence for 800"}},
+		{
+			"replaced",
+			[]string{"For the whole floor we would be at 14,000.", "Hmm.", "If we do the hall, I could do it for 6,500.", "Let's do that."},
+			[]string{"Proposed: The whole floor for 14,000", "Agreed: The hall for 6,500"},
+		},
+	})
+}
+
+func TestRetractedClaimIsLeftOut(t *testing.T) {
+	runSummaryCases(t, listPoints, []summaryCase{
+		{"by the speaker", []string{"The rent is 900.", "We thought the meter was broken, but it wasn't."}, []string{"The rent is 900"}},
+		{"by the next speaker", []string{"The rent is 900.", "The checkout page is still slow.", "Actually it's not."}, []string{"The rent is 900"}},
+		{"after a yes", []string{"The rent is 900.", "Did the client sign the contract?", "Yes. Oh, no, wait, he didn't."}, []string{"The rent is 900"}},
+		{"abandoned plan", []string{"The rent is 900.", "We were going to lease the garage."}, []string{"The rent is 900"}},
+	})
+}
+
+func TestMeetingWithoutOutcomeKeepsMoreFacts(t *testing.T) {
+	facts := []string{"The ferry was late", "The hotel costs 900", "The stand had 40 visitors", "The printer broke", "The talk drew 200 students", "The van used 60 litres"}
+
+	result := extractMeeting(t, facts...)
+
+	assert.Equal(t, facts, listPoints(result))
 }
 
 func TestTaskPointNamesItsOwnerAndDueDate(t *testing.T) {
@@ -145,6 +184,9 @@ func TestTitleNamesTheSubject(t *testing.T) {
 		{"scheduled action", []string{"The security review is still open.", "We agreed to launch on May 4."}, []string{"Launch date"}},
 		{"settled price", []string{"We agreed to keep tickets at five pounds."}, []string{"Ticket price"}},
 		{"misheard word", []string{"The budget is 10,000 over big-alls of the contractors."}, []string{"Budget"}},
+		{"hyphenated announcement", []string{"Next, the on-call rotation.", "We had 19 pages last week."}, []string{"On-call rotation"}},
+		{"broad label", []string{"Next item, data.", "We agreed to put the files on the university server."}, []string{"Data: university server"}},
+		{"handover", []string{"Next item, the migration.", "The migration is late.", "And then Helen.", "The support team hired two agents."}, []string{"Migration", "Support team"}},
 		{"change of subject", []string{"The oven is broken.", "By the way, the rent is overdue."}, []string{"Oven", "Rent"}},
 	})
 }

@@ -55,7 +55,7 @@ func (v *conversation) findAgreements(typed []*clause, model *linear.Model, talk
 // meeting, most other candidates are broken remarks.
 func isClearDecision(p *point) bool {
 	c := p.first
-	isOfGroup := c.leadIn == leadInDecision || c.leadIn == leadInPoll || c.leadIn == leadInProposal || c.gist[0].Word == "we"
+	isOfGroup := c.leadIn == leadInDecision || c.isProposal() || c.gist[0].Word == "we"
 	isAction := isImperative(p.text) && !isCopula(p.text[0]) && p.text[0].Word != "need" || isDeclaredDecision(c)
 	isSelfContained := isFluent(p.text) && findAnaphor(p.text) < 0 && len(listNounPhrases(p.text)) > 0
 	return isOfGroup && isAction && isSelfContained && !c.hasCue(cueProcedure) && !isEmbedding(p.text[0])

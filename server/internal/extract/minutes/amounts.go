@@ -27,7 +27,7 @@ func (h *amountHistory) restoreThousands(text grammar.Text) {
 	for index, piece := range text {
 		digits, isThousands := strings.CutSuffix(piece.Word, ",000")
 		value, err := strconv.Atoi(digits)
-		previous, next := pieceAt(text, index-1), pieceAt(text, index+1)
+		previous, next := getPiece(text, index-1), getPiece(text, index+1)
 		if err != nil || value >= 1000 || (isNoun(next) || next.HasTag("JJ")) && !currencies.Has(next.Word) || next.Word == "of" || isNoun(previous) {
 			continue
 		}

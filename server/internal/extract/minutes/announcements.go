@@ -44,7 +44,7 @@ func findAnnouncedPhrase(c *clause) grammar.Text {
 func extendPhrase(text grammar.Text, phrase document.Span) grammar.Text {
 	if connector := text.WordAt(phrase.End); isOneOf(connector, "of", "for", "'s", "and") || connector == "to" && text.WordAt(phrase.End+1) == "the" {
 		rest := text[phrase.End+1:]
-		if following := listNounPhrases(rest); len(following) > 0 && following[0].Start <= countIf(isArticle(rest[0])) && !isFinite(pieceAt(rest, following[0].End)) {
+		if following := listNounPhrases(rest); len(following) > 0 && following[0].Start <= countIf(isArticle(rest[0])) && !isFinite(getPiece(rest, following[0].End)) {
 			phrase.End += 1 + following[0].End
 		}
 	}
@@ -56,7 +56,7 @@ func extendPhrase(text grammar.Text, phrase document.Span) grammar.Text {
 func isLabel(clauses []*clause, index int) bool {
 	c := clauses[index]
 	label := c.text
-	if comma := slices.Index(listWords(label), ","); comma > 0 && !hasVerbTag(label) {
+	if comma := slices.Index(listWords(label), ","); comma > 0 && !hasFiniteVerb(label) {
 		label = label[:comma]
 	}
 	isPlain := c.stance == "" && !c.isReaction() && !c.isSmallTalk() && len(c.closing) == 0
@@ -93,7 +93,7 @@ func canNameTopic(phrase grammar.Text) bool {
 	last := phrase[len(phrase)-1]
 	isCall := len(phrase) == 1 && last.Entry.IsPersonNoun() && !isPlural(last)
 	hasVagueHead := isNoun(last) && vagueWords.Has(last.Word) && !compoundNouns.Has(last.Word) && last.Word != "thing"
-	return !isCall && !(hasVagueHead && len(listNounPhrases(phrase)) == 1 && isNoun(pieceAt(phrase, len(phrase)-2)))
+	return !isCall && !(hasVagueHead && len(listNounPhrases(phrase)) == 1 && isNoun(getPiece(phrase, len(phrase)-2)))
 }
 
 // isEcho reports whether phrase repeats what one of the last clauses in earlier named.

@@ -3,6 +3,7 @@ package minutes
 import (
 	"slices"
 	"strconv"
+	"strings"
 
 	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
@@ -15,11 +16,11 @@ const maxAnswerLength = 10
 func (v *conversation) findFragmentAnswer(c *clause) *clause {
 	for _, reply := range v.listAfter(c, 1) {
 		words := listWords(reply.text)
-		isFragment := !hasVerbTag(reply.text) && !isImperative(reply.text) && reply.leadIn == "" &&
+		isFragment := !hasFiniteVerb(reply.text) && !isImperative(reply.text) && reply.leadIn == "" &&
 			reply.announcement == nil && (reply.stance == "" || reply.stance == stanceYes)
 		hasPronoun := slices.ContainsFunc(reply.text, func(piece grammar.Piece) bool { return piece.HasTag("PRP") })
 		if isFragment && !hasPronoun && v.pointOf[reply] == nil && len(words) <= maxAnswerLength &&
-			isWellFormed(reply.text) && !musings.Find(words).Exists() && !reply.isSmallTalk() {
+			isWellFormed(reply.text) && !speculations.Find(words).Exists() && !reply.isSmallTalk() {
 			return reply
 		}
 	}
@@ -47,7 +48,7 @@ func (v *conversation) addDetail(fact *point, c *clause) bool {
 
 // isFollowUpQuestion tells "how many?" from "how much do we pay now?", which is about something else than fact.
 func isFollowUpQuestion(fact *point, c *clause) bool {
-	isAboutFact := !hasVerbTag(c.text) || document.CountSharedStems(c.stems, fact.stems) > 0 || findAnaphor(c.text) >= 0
+	isAboutFact := !hasFiniteVerb(c.text) || document.CountSharedStems(c.stems, fact.stems) > 0 || findAnaphor(c.text) >= 0
 	return c.text[0].Word == "how" && isAboutFact && !slices.Contains(c.words, "last")
 }
 
@@ -61,7 +62,7 @@ func (v *conversation) givesFigure(fact *point, c *clause) bool {
 	if c.text[1].Word == "if" {
 		return hasNumber(fact.text)
 	}
-	return c.text[0].IsNumber() && !hasVerbTag(c.text) && !hasNumber(fact.text) && isNoun(fact.text[len(fact.text)-1])
+	return c.text[0].IsNumber() && !hasFiniteVerb(c.text) && !hasNumber(fact.text) && isNoun(fact.text[len(fact.text)-1])
 }
 
 // correctFigure replaces the figure that ends fact when c is another figure and a speaker accepts it as a correction.
@@ -76,6 +77,9 @@ func (v *conversation) correctFigure(fact *point, c *clause) bool {
 		return false
 	}
 	figure := c.text
+	if strings.TrimSuffix(fact.text[end].Word, "%") == figure[0].Word {
+		return true
+	}
 	// After "two hundred", "two forty" is 240.
 	if hundreds := numberValues[figure[0].Word] * 100; len(figure) > 1 && strconv.Itoa(hundreds) == fact.text[end].Word {
 		figure = grammar.Text{newPiece(strconv.Itoa(hundreds+parseSmallNumber(figure, 1).value), "CD")}
@@ -172,7 +176,7 @@ func convertToStatement(question grammar.Text, isNegative bool) grammar.Text {
 	if predicate.WordAt(0) == "still" && isNegative || predicate.WordAt(0) == "ever" {
 		predicate = predicate[1:]
 	}
-	if len(predicate) == 0 || isDoSupport(question[0]) && !canBeVerb(pieceAt(predicate, skipAdverbs(predicate, 0))) || predicate[0].Word == "of" {
+	if len(predicate) == 0 || isDoSupport(question[0]) && !canBeVerb(getPiece(predicate, skipAdverbs(predicate, 0))) || predicate[0].Word == "of" {
 		return nil
 	}
 	switch isIndefinite := isOneOf(subject[0].Word, "anyone", "anybody", "someone", "somebody"); {

@@ -59,8 +59,8 @@ func (r *titler) rankCandidates(t *thread) []titleCandidate {
 		for _, phrase := range listNounPhrases(c.gist) {
 			text := trimModifiers(c.gist[max(phrase.Start, phrase.End-maxTitleLength):phrase.End])
 			// In "a five page site", the number belongs to the modifier.
-			if start := phrase.End - len(text); len(text) > 1 && isNumberWord(pieceAt(c.gist, start-1)) &&
-				!isPlural(text[len(text)-1]) && isArticle(pieceAt(c.gist, start-2)) {
+			if start := phrase.End - len(text); len(text) > 1 && isNumberWord(getPiece(c.gist, start-1)) &&
+				!isPlural(text[len(text)-1]) && isArticle(getPiece(c.gist, start-2)) {
 				text = c.gist[start-1 : phrase.End]
 			}
 			head := text[len(text)-1]
@@ -136,7 +136,7 @@ func (r *titler) weighPhrase(text grammar.Text, phrase document.Span) float64 {
 // findComplement returns the preposition and the name that rest starts with, or nil.
 func findComplement(rest grammar.Text) grammar.Text {
 	name := 1 + countIf(rest.WordAt(1) == "the")
-	isName := pieceAt(rest, name).HasTag("NNP") && isConcreteNoun(rest[name]) && !isNoun(pieceAt(rest, name+1))
+	isName := getPiece(rest, name).HasTag("NNP") && isConcreteNoun(rest[name]) && !isNoun(getPiece(rest, name+1))
 	if isName && isOneOf(rest[0].Word, "with", "from", "for", "in") {
 		return rest[:name+1]
 	}

@@ -19,8 +19,8 @@ func findHost(text grammar.Text, index int) int {
 
 // chooseContextualTag corrects the tag at index by the words around it.
 func chooseContextualTag(text grammar.Text, index int) string {
-	piece, previous, next := text[index], pieceAt(text, index-1), pieceAt(text, index+1)
-	host := pieceAt(text, findHost(text, index))
+	piece, previous, next := text[index], getPiece(text, index-1), getPiece(text, index+1)
+	host := getPiece(text, findHost(text, index))
 	if isAuxiliary(piece) {
 		return chooseAuxiliaryTag(piece, host)
 	}
@@ -44,12 +44,12 @@ func chooseContextualTag(text grammar.Text, index int) string {
 
 // findVerbTag returns the tag of the word at index if a subject pronoun, a modal or "and" shows it to be a verb, else "".
 func findVerbTag(text grammar.Text, index int) string {
-	piece, next, hostIndex := text[index], pieceAt(text, index+1), findHost(text, index)
-	host, beforeHost := pieceAt(text, hostIndex), pieceAt(text, findHost(text, hostIndex))
+	piece, next, hostIndex := text[index], getPiece(text, index+1), findHost(text, index)
+	host, beforeHost := getPiece(text, hostIndex), getPiece(text, findHost(text, hostIndex))
 	isHostAnObject := isOneOf(host.Word, "it", "you", "there") && (beforeHost.HasTag("VB") || grammar.Prepositions.Has(beforeHost.Word))
 	isAfterSubject := grammar.SubjectPronouns.Has(host.Word) && host.Tag != "NNP" && !isAuxiliary(beforeHost) && !isHostAnObject
 	isInQuestion := host.Tag == "PRP" && host.Word != "it" && (beforeHost.Tag == "MD" || isDoSupport(beforeHost))
-	isSecondAction := isArticle(next) || pieceAt(text, index-2).Tag == "CD" && grammar.Prepositions.Has(next.Word) && next.Word != "of"
+	isSecondAction := isArticle(next) || getPiece(text, index-2).Tag == "CD" && grammar.Prepositions.Has(next.Word) && next.Word != "of"
 	switch {
 	case isAfterSubject && piece.BaseVerb != "" && !grammar.IsGerund(piece.Token) && !canBeVerb(piece):
 		return chooseInflectedTag(piece, "VBP")
@@ -65,8 +65,8 @@ func findVerbTag(text grammar.Text, index int) string {
 
 // findNounPhraseTag returns the tag of a supposed verb or adjective at index that is part of a noun phrase, else "".
 func findNounPhraseTag(text grammar.Text, index int) string {
-	piece, previous, beforePrevious := text[index], pieceAt(text, index-1), pieceAt(text, index-2)
-	next, after := pieceAt(text, index+1), pieceAt(text, index+2)
+	piece, previous, beforePrevious := text[index], getPiece(text, index-1), getPiece(text, index-2)
+	next, after := getPiece(text, index+1), getPiece(text, index+2)
 	canBeNoun := piece.Entry.NounCategory > 0
 	isNextAVerb := next.BaseVerb != "" && isPlural(next) && (after.Tag == "CD" || isArticle(after))
 	isModifying := isNoun(next) && !isNextAVerb || next.HasTag("JJ") || next.Tag == "CD" || next.Word == "one"
@@ -83,6 +83,7 @@ func findNounPhraseTag(text grammar.Text, index int) string {
 	case piece.HasTag("JJ") && canBeNoun && previous.Tag == "NN" && isArticle(beforePrevious) && startsPhrase(text, index-2) && !next.IsWord(),
 		piece.Tag == "VBG" && canBeNoun && isOneOf(previous.Tag, "JJ", "NN") && !isArticle(next) && isObjectStart(beforePrevious),
 		piece.Tag == "VBG" && canBeNoun && previous.Tag == "NN" && compoundNouns.Has(next.Word),
+		piece.Tag == "VBG" && previous.Tag == "NN" && startsPhrase(text, index-1) && isNoun(next) && isAuxiliary(after),
 		piece.Tag == "VBG" && grammar.Prepositions.Has(previous.Word) && (!next.IsWord() || next.Word == "first"):
 		return "NN"
 	// "now prizes, …", "ban weekend releases"
@@ -99,13 +100,13 @@ func isObjectStart(piece grammar.Piece) bool {
 }
 
 func startsPhrase(text grammar.Text, index int) bool {
-	previous := pieceAt(text, index-1)
+	previous := getPiece(text, index-1)
 	return !previous.IsWord() || discourseMarkers.Has(previous.Word)
 }
 
 // isSubjectOf reports whether a verb follows the word at index, directly or after one more noun: "crash rate is".
 func isSubjectOf(text grammar.Text, index int) bool {
-	next, after := pieceAt(text, index+1), pieceAt(text, index+2)
+	next, after := getPiece(text, index+1), getPiece(text, index+2)
 	isThirdPerson := next.BaseVerb != "" && strings.HasSuffix(next.Word, "s") &&
 		(next.BaseUsage == lexicon.VerbMostly || !lexicon.IsActionVerb(text[index].Word)) && after.IsWord()
 	return isAuxiliary(next) || isThirdPerson && !text[index].HasTag("JJ") || isNoun(next) && isAuxiliary(after) && !text[index].HasTag("JJ")

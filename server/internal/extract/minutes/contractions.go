@@ -8,7 +8,7 @@ import (
 
 // isVerbClitic tells the verb in "the hall's free" from the possessive in "the hall's roof".
 func isVerbClitic(text grammar.Text, index int) bool {
-	next, after := pieceAt(text, index+1), pieceAt(text, index+2)
+	next, after := getPiece(text, index+1), getPiece(text, index+2)
 	if grammar.IsFunctionWord(next.Word) || grammar.Particles.Has(next.Word) || adverbs.Has(next.Word) || isOneOf(next.Word, "been", "being", "got") {
 		return true
 	}
@@ -20,14 +20,14 @@ func isVerbClitic(text grammar.Text, index int) bool {
 		end++
 	}
 	isVerb := func(piece grammar.Piece) bool { return piece.HasTag("VB") && piece.Tag != "VBG" || isAuxiliary(piece) }
-	hasOtherVerb := index-start > 1 && slices.ContainsFunc(text[start+1:index-1], isVerb) || index+2 < end && (hasVerbTag(text[index+2:end]) || isAuxiliary(after))
+	hasOtherVerb := index-start > 1 && slices.ContainsFunc(text[start+1:index-1], isVerb) || index+2 < end && (hasFiniteVerb(text[index+2:end]) || isAuxiliary(after))
 	isPredicate := next.HasTag("JJ") || next.Entry.IsAdjective() || grammar.IsGerund(next.Token) || grammar.IsPastForm(next.Token)
 	return !hasOtherVerb && (next.Tag == "CD" || isPredicate && (!isNoun(after) || vagueWords.Has(after.Word) || weekdays.Has(after.Word)))
 }
 
 // expandClitic returns the full form of the contracted word at index.
 func expandClitic(text grammar.Text, index int) grammar.Piece {
-	piece, next := text[index], pieceAt(text, skipAdverbs(text, index+1))
+	piece, next := text[index], getPiece(text, skipAdverbs(text, index+1))
 	switch {
 	case piece.Word == "us" || piece.Word == "'s" && !isVerbClitic(text, index):
 	case (piece.Word == "'s" || piece.Word == "is") && isOneOf(next.Word, "got", "been", "gone", "had"):
@@ -50,7 +50,7 @@ func expandClitic(text grammar.Text, index int) grammar.Piece {
 // hasPluralHead reports whether the noun phrase that text starts with is plural.
 func hasPluralHead(text grammar.Text) bool {
 	head := slices.IndexFunc(text, func(piece grammar.Piece) bool { return isNoun(piece) || grammar.Prepositions.Has(piece.Word) })
-	return head >= 0 && isPlural(text[head]) && !isNoun(pieceAt(text, head+1)) && text[0].Word != "a"
+	return head >= 0 && isPlural(text[head]) && !isNoun(getPiece(text, head+1)) && text[0].Word != "a"
 }
 
 // expandContractions writes "we're" as "we are", and "we've got" as "we have".

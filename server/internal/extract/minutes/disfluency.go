@@ -13,7 +13,7 @@ func cleanSentence(sentence *document.Sentence) grammar.Text {
 
 // measureFiller returns the number of words of the filler or the hedge at index, or 0.
 func measureFiller(text grammar.Text, words []string, index int) int {
-	word, previous, next := words[index], pieceAt(text, index-1), pieceAt(text, index+1)
+	word, previous, next := words[index], getPiece(text, index-1), getPiece(text, index+1)
 	switch {
 	case word == "what" && next.Word == "," && (previous.Word == "," || parseNumber(text, index+2).end > 0):
 		return 1
@@ -27,7 +27,7 @@ func measureFiller(text grammar.Text, words []string, index int) int {
 	case isOneOf(word, "just", "really", "quite", "totally"):
 		return countIf(previous.Word != "not" && next.Word != "about" && next.Word != "over" && next.Word != "under" && next.Word != "a" && next.IsWord())
 	case word == "you" && next.Word == "see":
-		return 2 * countIf(!previous.IsWord() && !pieceAt(text, index+2).IsWord())
+		return 2 * countIf(!previous.IsWord() && !getPiece(text, index+2).IsWord())
 	case word == "pretty":
 		return countIf(next.HasTag("JJ") && next.Word != "much")
 	}
@@ -43,8 +43,8 @@ func isApproximation(text grammar.Text, index int) bool {
 	if text[index].Word != "like" {
 		return false
 	}
-	previous, next := pieceAt(text, index-1), pieceAt(text, index+1)
-	isVerb := isOneOf(previous.Word, "i", "we", "you", "they", "would", "people") || isPlural(previous) && !hasVerbTag(text[:index])
+	previous, next := getPiece(text, index-1), getPiece(text, index+1)
+	isVerb := isOneOf(previous.Word, "i", "we", "you", "they", "would", "people") || isPlural(previous) && !hasFiniteVerb(text[:index])
 	return !isVerb && (parseNumber(text, index+1).end > 0 || next.IsNumber() || next.Word == "half")
 }
 
@@ -68,9 +68,9 @@ func removeFillers(text grammar.Text) grammar.Text {
 		if text.WordAt(index+1) == "," && (len(result) == 0 || result[len(result)-1].Word == ",") {
 			index++
 			// Both commas go where the filler interrupts a phrase, as in "needs, uh, two days".
-			before := pieceAt(result, len(result)-2)
+			before := getPiece(result, len(result)-2)
 			isAfterVerb := before.HasTag("VB") && !startsPhrase(result, len(result)-2)
-			if isDangling(before) || isAfterVerb || isNoun(before) && pieceAt(text, index+1).HasTag("VB") {
+			if isDangling(before) || isAfterVerb || isNoun(before) && getPiece(text, index+1).HasTag("VB") {
 				result = result[:len(result)-1]
 			}
 		} else if text.WordAt(index+1) == "," && isDangling(result[len(result)-1]) {

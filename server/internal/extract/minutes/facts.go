@@ -15,10 +15,10 @@ func (v *conversation) addFacts() {
 	// open is the fact that the next clause may continue.
 	var open *point
 	for _, c := range v.clauses {
-		if c.isReaction() && findVerb(c.text) < 0 && !c.isQuestion {
+		if c.isReaction() && findVerb(c.text) < 0 && !c.isQuestion || v.isRetracted(c) || c.isRetraction() && findLink(c.opening) == "but" {
 			continue
 		}
-		if v.pointOf[c] != nil {
+		if v.pointOf[c] != nil || c.isRetraction() {
 			open = nil
 			continue
 		}
@@ -44,7 +44,8 @@ func (v *conversation) addFacts() {
 // changesFocus reports whether a pronoun after c may stand for something that c brings up.
 func changesFocus(c *clause) bool {
 	isFollowUp := len(c.text) <= 1 || c.text[0].Word == "how" || c.text[0].Word == "why"
-	return len(listNounPhrases(c.gist)) > 0 || c.leadIn == leadInProposal || c.isQuestion && !isFollowUp
+	isSingledOut := slices.ContainsFunc(c.gist, func(piece grammar.Piece) bool { return piece.Word == "one" || isDate(piece) }) && findVerb(c.gist) > 0
+	return isSingledOut || len(listNounPhrases(c.gist)) > 0 || c.leadIn == leadInProposal || c.isQuestion && !isFollowUp
 }
 
 // startFact adds a point for text, the statement of c, once its pronouns are resolved. It returns nil otherwise.
@@ -82,26 +83,28 @@ func findConjunction(previous, c *clause) string {
 func isParallel(previous, c *clause) bool {
 	const maxLength = 5
 	isItem := func(item *clause) bool {
-		return len(item.gist) <= maxLength && isCopula(pieceAt(item.gist, findVerb(item.gist)))
+		return len(item.gist) <= maxLength && isCopula(getPiece(item.gist, findVerb(item.gist)))
 	}
 	return c.sentence == previous.sentence && isItem(previous) && isItem(c)
 }
 
-// leansOn reports whether text, the statement of c, needs previous to be understood.
-func leansOn(previous, c *clause, text grammar.Text) bool {
+// dependsOnClause reports whether text, the statement of c, needs previous to be understood.
+func dependsOnClause(previous, c *clause, text grammar.Text) bool {
 	const maxDistance = 4
 	// Another speaker's "that's steep" is a comment.
 	if isDemonstrative(text[0]) && !c.isSameBlock(previous) && !hasNumber(text) || c.index-previous.index > maxDistance {
 		return false
 	}
 	isElliptical := len(listNounPhrases(text)) == 0 && (c.isSameBlock(previous) || c.index == previous.index+1 && text[0].Tag == "CD")
-	return isElliptical || findAnaphor(text) >= 0
+	// "We did that" stands for an action, which is seldom the previous statement.
+	anaphor := findAnaphor(text)
+	return isElliptical || anaphor >= 0 && !isDoSupport(getPiece(text, anaphor-1))
 }
 
 // extendFact reports whether text, the statement of c, belongs to fact, and joins it unless it adds nothing.
 func (v *conversation) extendFact(fact *point, c *clause, text grammar.Text) bool {
 	conjunction, isListed := findConjunction(fact.last, c), isParallel(fact.last, c)
-	isConnected := conjunction != "" || !v.isLong && (isListed || leansOn(fact.last, c, text))
+	isConnected := conjunction != "" || !v.isLong && (isListed || dependsOnClause(fact.last, c, text))
 	if !isConnected || fact.remark != "" || len(fact.text)+len(text) > maxPointLength || c.announcement != nil || c.isTopicShift() || !hasContent(text) {
 		return false
 	}
@@ -111,6 +114,9 @@ func (v *conversation) extendFact(fact *point, c *clause, text grammar.Text) boo
 	isFull := conjunction == "" && !isListed && slices.Contains(listWords(fact.text), ";")
 	if isFull || !hasSubstance(text) && (conjunction == "" || conjunction == "and") {
 		return findAnaphor(text) >= 0
+	}
+	if conjunction == "" && findLink(c.opening) == "but" && !slices.Contains(listWords(fact.text), "but") {
+		conjunction = "but"
 	}
 	fact.text, fact.last = joinClause(fact, conjunction, text), c
 	fact.stems = collectContentStems(fact.text)

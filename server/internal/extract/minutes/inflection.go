@@ -38,7 +38,7 @@ func convertToSingular(predicate grammar.Text) grammar.Text {
 	verb := skipAdverbs(predicate, 0)
 	for index, piece := range predicate {
 		isCoordinated := index > verb && predicate[index-1].Word == "and" && canBeVerb(piece) &&
-			!isAuxiliary(predicate[verb]) && (piece.HasTag("VB") || isArticle(pieceAt(predicate, index+1)))
+			!isAuxiliary(predicate[verb]) && (piece.HasTag("VB") || isArticle(getPiece(predicate, index+1)))
 		switch word := piece.Word; {
 		case index != verb && !isCoordinated:
 		case irregular[word] != "":

@@ -47,8 +47,10 @@ func continuesChunk(previous, current chunk, following []chunk) bool {
 		return false
 	case isAdverbial(current.text):
 		return isBare && hasContent(previous.text)
-	case !isBare || !hasContent(previous.text) || !hasContent(current.text) || first.Word == "which":
+	case !isBare || !hasContent(previous.text) || !hasContent(current.text):
 		return false
+	case first.Word == "which":
+		return hasDigits(current.text) && findVerb(previous.text) > 0
 	case isFinite(first) && !isInverted(current.text):
 		return true
 	}

@@ -36,8 +36,10 @@ var (
 	topicShifts       = cueLists.Set("topic shifts")
 	labelMarkers      = cueLists.Set("label markers")
 	smallTalk         = cueLists.Set("small talk")
-	musings           = cueLists.Set("musings")
+	speculations      = cueLists.Set("speculations")
 	clauseOpeners     = cueLists.Set("clause openers")
+	offerVerbs        = cueLists.Set("offer verbs")
+	acceptances       = cueLists.Set("acceptances")
 	questionFrames    = cueLists.Set("question frames")
 )
 

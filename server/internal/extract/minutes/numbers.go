@@ -140,7 +140,7 @@ func spellNumber(text grammar.Text, index int) (spelling string, end int) {
 	switch next := text.WordAt(end); {
 	case next == "percent":
 		return spelling + "%", end + 1
-	case text.WordAt(index-1) == "to" && text.WordAt(index-2) == "percent" && !isNoun(pieceAt(text, end)):
+	case text.WordAt(index-1) == "to" && text.WordAt(index-2) == "percent" && !isNoun(getPiece(text, end)):
 		return spelling + "%", end
 	case scaleValues[next] > 0 || text.WordAt(index-1) == "point" || next == "and" && text.WordAt(end+2) == "half":
 		return "", end

@@ -19,22 +19,22 @@ func isConcreteNoun(piece grammar.Piece) bool {
 
 // isCompoundPart reports whether the vague noun at index forms a compound, as in "night shift" and "pool hours".
 func isCompoundPart(text grammar.Text, index int) bool {
-	previous := pieceAt(text, index-1)
+	previous := getPiece(text, index-1)
 	isDated := isOneOf(previous.Word, "this", "next", "last", "every") || previous.Tag == "CD" || weekdays.Has(previous.Word)
 	isAfterNoun := isConcreteNoun(previous) && !isPlural(previous) && !isPerson(previous) || grammar.IsGerund(previous.Token) && index == 1
-	return compoundNouns.Has(text[index].Word) && isNoun(text[index]) && !isDated && (isAfterNoun || isConcreteNoun(pieceAt(text, index+1)) && !isPerson(text[index+1]))
+	return compoundNouns.Has(text[index].Word) && isNoun(text[index]) && !isDated && (isAfterNoun || isConcreteNoun(getPiece(text, index+1)) && !isPerson(text[index+1]))
 }
 
 // isIdentifier reports whether the number at index names the noun before it, as in "chapter three".
 func isIdentifier(text grammar.Text, index int) bool {
-	number, next := pieceAt(text, index), pieceAt(text, index+1)
-	isBare := text[index-1].Tag == "NN" && !grammar.Determiners.Has(text.WordAt(index-2)) && !isNoun(pieceAt(text, index-2))
+	number, next := getPiece(text, index), getPiece(text, index+1)
+	isBare := text[index-1].Tag == "NN" && !grammar.Determiners.Has(text.WordAt(index-2)) && !isNoun(getPiece(text, index-2))
 	return isBare && (numberValues[number.Word] > 0 || number.IsNumber() && len(number.Word) <= 2 && isNumberWord(number)) && (!next.IsWord() || isFinite(next))
 }
 
 func isPremodifier(text grammar.Text, index int) bool {
 	piece := text[index]
-	isParticiple := (piece.Tag == "VBN" || piece.Tag == "VBG") && isArticle(pieceAt(text, index-1)) || index == 0 && piece.Tag == "VBG" && len(text) == 2
+	isParticiple := (piece.Tag == "VBN" || piece.Tag == "VBG") && isArticle(getPiece(text, index-1)) || index == 0 && piece.Tag == "VBG" && len(text) == 2
 	return piece.IsWord() && (piece.HasTag("JJ") || isParticiple) && !discourseMarkers.Has(piece.Word)
 }
 

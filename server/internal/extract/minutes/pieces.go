@@ -21,8 +21,8 @@ func newMark(mark string) grammar.Piece {
 	return piece
 }
 
-// pieceAt returns the piece at index, or the zero Piece outside text.
-func pieceAt(text grammar.Text, index int) grammar.Piece {
+// getPiece returns the piece at index, or the zero Piece outside text.
+func getPiece(text grammar.Text, index int) grammar.Piece {
 	if index < 0 || index >= len(text) {
 		return grammar.Piece{}
 	}
@@ -41,7 +41,7 @@ func isFinite(piece grammar.Piece) bool {
 	return isOneOf(piece.Tag, "VBZ", "VBP", "VBD", "MD")
 }
 
-func hasVerbTag(text grammar.Text) bool { return slices.ContainsFunc(text, isFinite) }
+func hasFiniteVerb(text grammar.Text) bool { return slices.ContainsFunc(text, isFinite) }
 
 func isNoun(piece grammar.Piece) bool { return piece.HasTag("NN") }
 

@@ -10,13 +10,17 @@ import (
 // addProposals adds a point for each proposal that did not become an agreement, and for each question left open.
 func (v *conversation) addProposals() {
 	for _, c := range v.clauses {
+		if c.offer != nil && v.pointOf[c] == nil {
+			v.addOffer(c)
+			continue
+		}
 		if v.pointOf[c] != nil || c.isReaction() || c.stance == stanceOpen || !c.isProposal() && !c.isQuestion || c.isSmallTalk() {
 			continue
 		}
 		replies := v.listReplies(c)
 		verdict := findVerdict(replies)
-		kind := classifyProposal(getStance(verdict))
-		text := v.wordMatter(c, kind, replies)
+		kind := classifyProposal(verdict)
+		text := v.wordProposalPoint(c, kind, replies)
 		if !isWellFormed(text) || findAnaphor(text) >= 0 || !isConcreteProposal(text, kind) || v.isSettledNearby(c, kind) {
 			continue
 		}
@@ -36,8 +40,8 @@ func (v *conversation) addProposals() {
 
 func (c *clause) isProposal() bool { return c.leadIn == leadInProposal || c.leadIn == leadInPoll }
 
-// wordMatter returns what c puts to the group, for a point of kind, or nil if that makes no point.
-func (v *conversation) wordMatter(c *clause, kind pointKind, replies []*clause) grammar.Text {
+// wordProposalPoint returns what c puts to the group, for a point of kind, or nil if that makes no point.
+func (v *conversation) wordProposalPoint(c *clause, kind pointKind, replies []*clause) grammar.Text {
 	switch {
 	case c.announcement != nil:
 		// "What about the office?" is itself left open only if nobody proposes anything for it.
@@ -57,9 +61,13 @@ func (v *conversation) wordMatter(c *clause, kind pointKind, replies []*clause) 
 	return nil
 }
 
-func classifyProposal(stance string) pointKind {
-	switch stance {
+func classifyProposal(verdict *clause) pointKind {
+	switch getStance(verdict) {
 	case stanceNo:
+		// "Not yet" denies a fact, but only puts off a proposal.
+		if verdict.text.WordAt(1) == "yet" {
+			return kindOpen
+		}
 		return kindRejected
 	case stanceOpen, stanceDoubt:
 		return kindOpen
@@ -92,7 +100,7 @@ func (v *conversation) wordProposal(c *clause) grammar.Text {
 func isConcreteProposal(text grammar.Text, kind pointKind) bool {
 	const maxLength = 18
 	hasObject := len(listNounPhrases(text)) > 0 || hasNumber(text) && isImperative(text)
-	if !hasObject || isPersonal(text) || len(text) > maxLength || musings.Find(listWords(text)).Exists() {
+	if !hasObject || isPersonal(text) || len(text) > maxLength || speculations.Find(listWords(text)).Exists() {
 		return false
 	}
 	return kind != kindProposed || isImperative(text) && isInformative(text)
@@ -118,18 +126,19 @@ func findReason(kind pointKind, replies []*clause, verdict *clause) *clause {
 		isReason := hasNegation(reply.gist) && position == 0 || getStance(verdict) == stanceNo && reply.index-verdict.index <= maxDelay
 		if kind == kindOpen {
 			isCaveat := findLink(reply.opening) == "but" && (reply == verdict || position > 0 && replies[position-1] == verdict)
-			isReason = isCaveat || slices.Contains(reply.words, "depends") || reply.gist.WordAt(0) == "too" || hasNegation(reply.gist) && reply.stance == ""
+			isObstacle := hasNegation(reply.gist) && reply.stance == "" && reply.index-verdict.index <= maxDelay
+			isReason = isCaveat || isObstacle || slices.Contains(reply.words, "depends") || reply.gist.WordAt(0) == "too"
 		}
 		isConceded := position+1 < len(replies) && findConjunction(reply, replies[position+1]) == "but"
-		if isReason && !isConceded && readsAsReason(reply) {
+		if isReason && !isConceded && isUsableReason(reply) {
 			return reply
 		}
 	}
 	return nil
 }
 
-// readsAsReason reports whether c is a short, impersonal statement, or a phrase such as "too early to say".
-func readsAsReason(c *clause) bool {
+// isUsableReason reports whether c is a short, impersonal statement, or a phrase such as "too early to say".
+func isUsableReason(c *clause) bool {
 	const maxLength = 14
 	text, words := c.gist, listWords(c.gist)
 	if !isWellFormed(text) || len(text) > maxLength || c.isQuestion || c.leadIn != "" && c.leadIn != leadInOpinion || words[len(words)-1] == "not" {

@@ -14,13 +14,17 @@ func (v *conversation) rateDecisions(model *linear.Model, talkFactor float64) []
 	rated := make([]float64, len(v.clauses))
 	for index, c := range v.clauses {
 		switch {
-		case !mayStateDecision(v.clauses, index) || v.isTurnedDown(c):
+		case !mayStateDecision(v.clauses, index) || v.isDeclined(c):
 		case isDeclaredDecision(c):
 			rated[index] = 1
 		case isAnnouncedChoice(c.gist) && len(c.gist) <= maxChoiceLength && !c.isQuestion:
 			rated[index] = linear.Dilute(minUncuedProbability, talkFactor)
 		default:
-			rated[index] = linear.Dilute(model.Predict(buildFeatures(v.clauses, index)), talkFactor)
+			probability := model.Predict(buildFeatures(v.clauses, index))
+			if v.isAccepted(c) {
+				probability = max(probability, minUncuedProbability)
+			}
+			rated[index] = linear.Dilute(probability, talkFactor)
 		}
 	}
 	probabilities := v.poolRestatements(rated)
@@ -68,9 +72,9 @@ func (v *conversation) findConfirmed(c *clause, rated []float64) *clause {
 		}
 	}
 	// "Let's do it" after a quote takes the quote, not the word that somebody echoed last.
-	if best == nil || !hasVerbTag(best.gist) && !isImperative(best.gist) && !hasNumber(best.gist) {
+	if best == nil || !hasFiniteVerb(best.gist) && !isImperative(best.gist) && !hasNumber(best.gist) {
 		for _, other := range slices.Backward(v.listBefore(c, lookBehind+lookAhead)) {
-			if isOffer(other) && c.leadIn == leadInProposal {
+			if other.offer != nil && c.leadIn == leadInProposal && !v.isDeclined(other) {
 				return other
 			}
 		}
@@ -78,18 +82,36 @@ func (v *conversation) findConfirmed(c *clause, rated []float64) *clause {
 	return best
 }
 
-// isOffer reports whether c names a speaker's terms: "I would charge 300".
-func isOffer(c *clause) bool {
-	verb := findVerb(c.gist)
-	isOwn := verb > 0 && (c.gist[verb-1].Word == "i" || c.gist[verb-1].Word == "we")
-	return isOwn && (c.gist[verb].Word == "would" || c.gist[verb].Word == "can") && hasDigits(c.gist) && !hasNegation(c.gist) && !c.isQuestion && isWellFormed(c.gist)
+// isAccepted reports whether c is a proposal or an offer that the next speaker accepts without reservation.
+func (v *conversation) isAccepted(c *clause) bool {
+	const maxReplyCount = 3
+	isFigure := slices.Contains(c.opening, "then") && hasDigits(c.gist) && isChoice(c.gist)
+	isAction := c.leadIn == leadInProposal && isImperative(wordAction(c.gist)) && findAnaphor(c.gist) < 0 && !slices.Contains(c.words, "or")
+	if !isFigure && !isAction && c.offer == nil || c.announcement != nil {
+		return false
+	}
+	replies := v.listReplies(c)
+	replies = replies[:min(len(replies), maxReplyCount)]
+	hasReservation := slices.ContainsFunc(replies, func(reply *clause) bool {
+		return reply.stance != "" && reply.stance != stanceYes || slices.Contains(reply.words, "but") || slices.Contains(reply.words, "if")
+	})
+	if c.offer == nil {
+		replies = replies[:min(len(replies), 1)]
+	}
+	return !hasReservation && slices.ContainsFunc(replies, (*clause).isAcceptance)
 }
 
-// isTurnedDown reports whether c is a proposal that is refused or put off. "Let's" often concludes
-// rather than proposes, so only a direct refusal counts against it.
-func (v *conversation) isTurnedDown(c *clause) bool {
+// isDeclined reports whether c is a proposal or an offer that is refused, put off or replaced.
+// "Let's" often concludes rather than proposes, so only a direct refusal counts against it.
+func (v *conversation) isDeclined(c *clause) bool {
+	if c.offer == nil && (c.leadIn != leadInProposal || hasNegation(c.gist)) {
+		return false
+	}
+	if c.offer != nil && v.isSuperseded(c) {
+		return true
+	}
 	replies := v.listReplies(c)
-	if c.leadIn != leadInProposal || hasNegation(c.gist) || len(replies) == 0 {
+	if len(replies) == 0 {
 		return false
 	}
 	if c.text[0].Word == "let" {
@@ -108,11 +130,12 @@ func mayStateDecision(clauses []*clause, index int) bool {
 	}
 	isAsking := (isInverted(c.text) || isOpenQuestion(c.text)) && !c.hasCue(cuePoll) && !c.hasCue(cueProposal) && !c.hasCue(cueSettled)
 	isApproval := c.leadIn == "" && approvals.Find(c.words).Exists() && !c.hasCue(cueSettled) && findVerb(c.gist) == 1
-	isVague := !hasContent(c.gist) || c.gist[0].Word == "you" || musings.Find(listWords(c.gist)).Exists() || c.isSmallTalk()
+	isVague := !hasContent(c.gist) || c.gist[0].Word == "you" || speculations.Find(listWords(c.gist)).Exists() || c.isSmallTalk()
+	isAgendaItem := c.announcement != nil && c.hasCue(cueProcedure) && isChoice(c.gist)
 	switch {
-	case isDeclaredDecision(c):
+	case isDeclaredDecision(c) || c.offer != nil:
 		return true
-	case isAsking || isApproval || isVague || isSituation(c) || len(c.gist) > maxLength:
+	case isAsking || isApproval || isVague || isAgendaItem || isComplaint(c) || isSituation(c) || len(c.gist) > maxLength:
 		return false
 	}
 	return !isChoice(c.gist) || isConcluded(clauses, index)
@@ -120,7 +143,7 @@ func mayStateDecision(clauses []*clause, index int) bool {
 
 // isPast reports whether c tells of something that happened, or was decided, before the meeting.
 func isPast(c *clause) bool {
-	verb := pieceAt(c.gist, findVerb(c.gist))
+	verb := getPiece(c.gist, findVerb(c.gist))
 	if c.leadIn == leadInDecision {
 		return slices.Contains(c.words, "last") && verb.Word == "" && !isImperative(c.gist)
 	}
@@ -137,9 +160,18 @@ func isConcluded(clauses []*clause, index int) bool {
 // isSituation reports whether c tells where the group stands or what it must do: "we are at 300", "we need to pick one".
 func isSituation(c *clause) bool {
 	verb := skipAdverbs(c.gist, 1)
-	next := pieceAt(c.gist, skipAdverbs(c.gist, verb+1))
+	next := getPiece(c.gist, skipAdverbs(c.gist, verb+1))
 	word := c.gist.WordAt(verb)
-	return c.leadIn == "" && c.gist[0].Word == "we" && (word == "need" || word == "have" || word == "can" && hasNegation(c.gist) || word == "are" && !next.HasTag("VB") && !grammar.IsGerund(next.Token))
+	isLack := word == "can" && hasNegation(c.gist) || word == "do" && next.Word == "have" && describeForm(c) != formConclusion
+	isState := word == "are" && !next.HasTag("VB") && !grammar.IsGerund(next.Token)
+	return c.leadIn == "" && c.gist[0].Word == "we" && (word == "need" || word == "have" || isLack || isState)
+}
+
+// isComplaint reports whether c only finds fault: "parking is a problem", "the fee is too high".
+func isComplaint(c *clause) bool {
+	verb := findVerb(c.gist)
+	isFault := c.gist.WordAt(verb+1) == "too" || isOneOf(c.gist.WordAt(verb+2), "problem", "issue")
+	return verb > 0 && isCopula(c.gist[verb]) && isFault
 }
 
 // isDeclaredDecision reports whether c says in so many words that something was decided in this meeting.

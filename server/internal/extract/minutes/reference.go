@@ -11,11 +11,11 @@ import (
 func findAnaphor(text grammar.Text) int {
 	nounCount, verbCount := 0, 0
 	for index, piece := range text {
-		next := pieceAt(text, index+1)
+		next := getPiece(text, index+1)
 		switch piece.Word {
 		case "it", "they", "he", "she", "them", "him":
 			// The object of a verb is not its subject, so it needs another noun or another verb before it.
-			isObject := verbCount > 0 && text.WordAt(index-1) != "in" && !isFinite(pieceAt(text, skipAdverbs(text, index+1)))
+			isObject := verbCount > 0 && text.WordAt(index-1) != "in" && !isFinite(getPiece(text, skipAdverbs(text, index+1)))
 			if piece.Text != "IT" && (nounCount == 0 || isObject && nounCount == 1 && verbCount == 1) {
 				return index
 			}
@@ -34,8 +34,8 @@ func findAnaphor(text grammar.Text) int {
 		case "that", "this", "those", "these", "both", "neither":
 			isDeterminer := isNoun(next) || next.HasTag("JJ") || next.Tag == "CD"
 			isBackReference := isDemonstrative(piece) && piece.Word != "this" && isConcreteNoun(next) && verbCount > 0 &&
-				!isEmbedding(pieceAt(text, index-1)) && !isNoun(pieceAt(text, index-1)) && !startsWithSubject(text[index+1:])
-			isConjunction := piece.Word == "that" && index > 0 && (startsWithSubject(text[index+1:]) || isNoun(text[index-1]) && isFinite(next))
+				!isEmbedding(getPiece(text, index-1)) && !isNoun(getPiece(text, index-1)) && !startsWithSubject(text[index+1:])
+			isConjunction := piece.Word == "that" && index > 0 && !isDoSupport(text[index-1]) && (startsWithSubject(text[index+1:]) || isNoun(text[index-1]) && isFinite(next))
 			if !isDeterminer && !isConjunction && (piece.Word != "both" || nounCount == 0) || next.Word == "one" && nounCount == 0 || isBackReference {
 				return index
 			}
@@ -74,7 +74,7 @@ func findThing(isPluralPronoun bool, earlier []*clause) grammar.Text {
 	const maxDistance = 4
 	for _, c := range slices.Backward(earlier[max(0, len(earlier)-maxDistance):]) {
 		phrases := listNounPhrases(c.gist)
-		if len(phrases) == 0 && (c.isReaction() || !hasVerbTag(c.text) || findAnaphor(c.gist) == 0) {
+		if len(phrases) == 0 && (c.isReaction() || !hasFiniteVerb(c.text) || findAnaphor(c.gist) == 0) {
 			continue
 		}
 		var referent grammar.Text
@@ -107,7 +107,7 @@ func isSubject(c *clause, phrase document.Span) bool {
 // resolveAnaphor replaces the pronoun at index by its referent. It returns nil when the referent is not certain.
 func resolveAnaphor(text grammar.Text, index int, earlier []*clause) grammar.Text {
 	var referent grammar.Text
-	pronoun, next := text[index].Word, pieceAt(text, index+1)
+	pronoun, next := text[index].Word, getPiece(text, index+1)
 	switch pronoun {
 	case "he", "she", "him", "his", "her":
 		if referent = findPerson(pronoun, earlier); referent != nil && (pronoun == "his" || pronoun == "her" && isNoun(next)) {
@@ -135,7 +135,7 @@ func resolvePronoun(text grammar.Text, earlier []*clause) grammar.Text {
 	if index < 0 {
 		return text
 	}
-	if object := findEarlierObject(pieceAt(text, index-1), earlier); object != nil && (text[index].Word == "it" || text[index].Word == "them") {
+	if object := findEarlierObject(getPiece(text, index-1), earlier); object != nil && (text[index].Word == "it" || text[index].Word == "them") {
 		return slices.Concat(text[:index], object, text[index+1:])
 	}
 	if text[index].Word != "it" || index == 0 {
@@ -180,7 +180,7 @@ func findEarlierObject(verb grammar.Piece, earlier []*clause) grammar.Text {
 	for _, c := range slices.Backward(earlier[max(0, len(earlier)-contextWindow):]) {
 		for _, phrase := range listNounPhrases(c.gist) {
 			object := copyWithDeterminer(c.gist, phrase)
-			if before := pieceAt(c.gist, phrase.End-len(object)-1); verb.HasTag("VB") && convertToBaseForm(before).Word == verb.Word {
+			if before := getPiece(c.gist, phrase.End-len(object)-1); verb.HasTag("VB") && convertToBaseForm(before).Word == verb.Word {
 				return object
 			}
 		}
@@ -191,5 +191,5 @@ func findEarlierObject(verb grammar.Piece, earlier []*clause) grammar.Text {
 // copyAnnouncement returns the topic that c announces, with its article.
 func copyAnnouncement(c *clause) grammar.Text {
 	index := slices.IndexFunc(c.text, func(piece grammar.Piece) bool { return piece.Start == c.announcement[0].Start })
-	return convertToInnerCase(c.text[index-countIf(isArticle(pieceAt(c.text, index-1))) : index+len(c.announcement)])
+	return convertToInnerCase(c.text[index-countIf(isArticle(getPiece(c.text, index-1))) : index+len(c.announcement)])
 }

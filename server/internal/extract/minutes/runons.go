@@ -25,14 +25,18 @@ func startsRunOn(text grammar.Text, words []string, index int) bool {
 	}
 	left := trimMarkers(text[max(0, index-maxLeftLength):index]).text
 	switch {
-	case len(left) == 0 || isOpenQuestion(left) && !hasVerbTag(left) ||
+	case len(left) == 0 || isOpenQuestion(left) && !hasFiniteVerb(left) ||
 		slices.ContainsFunc(left, func(piece grammar.Piece) bool { return conditionWords.Has(piece.Word) }):
+		return false
+	case isAfterFormula && (ordinalValues[previous.Word] > 0 || previous.Word == "next") && isNoun(rest[0]) && rest[0].Entity == nil:
+		// In "second floor is flooded", the ordinal belongs to the subject.
 		return false
 	case isAfterFormula:
 		return formula.End-formula.Start > 2 && !grammar.Prepositions.Has(word) && word != "that" || isOpener || isLink ||
 			startsWithSubject(trimMarkers(rest).text) || isOpenQuestion(rest) || isPerson(rest[0]) || word == "the"
 	case isOpener:
-		isPredicate := isCopula(previous) || word == "anything" && previous.HasTag("VB") || (word == "okay" || word == "alright") && isOneOf(previous.Word, "not", "everyone", "everybody", "all", "you", "that")
+		isAdjective := isOneOf(word, "okay", "alright") && isOneOf(previous.Word, "not", "everyone", "everybody", "all", "you", "that")
+		isPredicate := isCopula(previous) || word == "anything" && previous.HasTag("VB") || isAdjective
 		return !isPredicate && (!isEmbedding(previous) || isNoun(previous) || previous.Word == "that")
 	case isUnfinished(left):
 		return false
@@ -53,14 +57,14 @@ func startsRunOn(text grammar.Text, words []string, index int) bool {
 
 // startsAnswer reports whether "no" or "yes" at index opens a clause, as in "in July no they will melt".
 func startsAnswer(text grammar.Text, index int) bool {
-	subject := pieceAt(text, index+1)
+	subject := getPiece(text, index+1)
 	return (text[index].Word == "no" || text[index].Word == "yes") && isNoun(text[index-1]) && subject.Tag == "PRP" && grammar.SubjectPronouns.Has(subject.Word)
 }
 
 // announcesTopic reports whether a phrase such as "the next topic is" starts at index.
 func announcesTopic(text grammar.Text, words []string, index int) bool {
 	opener := topicOpeners.MatchAt(words, index)
-	return opener.End > index+1 && (words[index] == "the" || words[index] == "next") && isCopula(pieceAt(text, opener.End))
+	return opener.End > index+1 && (words[index] == "the" || words[index] == "next") && isCopula(getPiece(text, opener.End))
 }
 
 // followsLabel reports whether rest is a clause of its own after the noun phrase left, as in
@@ -85,7 +89,7 @@ func followsClause(left, rest grammar.Text) bool {
 	verb, previous := findVerb(left), left[len(left)-1]
 	isComplete := (verb > 0 && verb < len(left)-1 || isInverted(left) && len(left) > 3) && !grammar.Prepositions.Has(previous.Word) &&
 		(!previous.HasTag("VB") || previous.Tag == "VBN" || previous.Tag == "VBG")
-	isAmbiguousPronoun := isOneOf(rest[0].Word, "you", "it", "there") && !isAuxiliary(pieceAt(rest, 1))
+	isAmbiguousPronoun := isOneOf(rest[0].Word, "you", "it", "there") && !isAuxiliary(getPiece(rest, 1))
 	if !isComplete || isAmbiguousPronoun || slices.ContainsFunc(left, isEmbedding) || weakClauseHeads.Has(previous.Word) || !startsWithSubject(rest) {
 		return false
 	}
@@ -95,7 +99,8 @@ func followsClause(left, rest grammar.Text) bool {
 // hasOwnObject tells a main clause from a relative one, which ends without its object: "you have got".
 func hasOwnObject(text grammar.Text) bool {
 	verb, last := findVerb(text), text[len(text)-1]
-	return verb < len(text)-1 && !isDangling(last) && (isCopula(text[verb]) && last.Tag != "VBG" || len(text) > verb+2 && !last.HasTag("VB") && !grammar.Prepositions.Has(last.Word))
+	endsInObject := len(text) > verb+2 && !last.HasTag("VB") && !grammar.Prepositions.Has(last.Word)
+	return verb < len(text)-1 && !isDangling(last) && (isCopula(text[verb]) && last.Tag != "VBG" || endsInObject)
 }
 
 func countFiniteVerbs(text grammar.Text) int {

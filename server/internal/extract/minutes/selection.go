@@ -13,6 +13,8 @@ const (
 	// maxPointCount bounds a summary, and maxFactCount the facts and proposals under one topic.
 	maxPointCount = 32
 	maxFactCount  = 4
+	// maxReportFactCount replaces maxFactCount in a meeting without an outcome, whose facts are its whole result.
+	maxReportFactCount = 8
 	// maxPointSimilarity is the similarity from which a point repeats another.
 	maxPointSimilarity = 0.6
 	// minLongMeetingScore is the score that a point needs in a long meeting, where most talk is not worth keeping.
@@ -90,14 +92,14 @@ func (v *conversation) findBusinessStart() int {
 			return other.first.index > p.last.index+1 && document.CountSharedStems(nouns, other.stems) > 0
 		})
 	})
-	if start < 0 || !slices.ContainsFunc(opening[:start], isChatty) {
+	if start < 0 || !slices.ContainsFunc(opening[:start], isSocialClause) {
 		return 0
 	}
 	return start
 }
 
-// isChatty reports whether c greets, asks something, or speaks of the speaker or the listener.
-func isChatty(c *clause) bool {
+// isSocialClause reports whether c greets, asks something, or speaks of the speaker or the listener.
+func isSocialClause(c *clause) bool {
 	return c.isQuestion || c.isSmallTalk() || slices.ContainsFunc(c.words, func(word string) bool {
 		return word == "you" || pluralPronouns[word] != "" || chatNouns.Has(word) || greetings.Has(word)
 	})
@@ -114,9 +116,12 @@ func isChat(p *point, selected []*point) bool {
 // limitFacts returns the outcomes of t and its best other points, in spoken order.
 func (v *conversation) limitFacts(t *thread) []*point {
 	var kept []*point
-	factCount := 0
+	factCount, limit := 0, maxFactCount
+	if !v.isLong && !v.hasOutcome() {
+		limit = maxReportFactCount
+	}
 	for _, candidate := range sortByScore(t.points) {
-		if factCount += countIf(!candidate.isOutcome()); factCount <= maxFactCount {
+		if factCount += countIf(!candidate.isOutcome()); factCount <= limit {
 			kept = append(kept, candidate)
 		}
 	}

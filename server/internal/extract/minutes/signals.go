@@ -23,8 +23,9 @@ const (
 )
 
 const (
-	formQuestion = "question"
-	roleNone     = "none"
+	formQuestion   = "question"
+	formConclusion = "conclusion"
+	roleNone       = "none"
 )
 
 // contextWindow is the number of clauses on each side that bear on a decision.
@@ -48,7 +49,7 @@ func describeForm(c *clause) string {
 	case c.isQuestion:
 		return formQuestion
 	case slices.ContainsFunc(c.opening, conclusionMarkers.Has) || slices.ContainsFunc(c.closing, conclusionMarkers.Has):
-		return "conclusion"
+		return formConclusion
 	}
 	return "statement"
 }
@@ -85,7 +86,7 @@ func describeResponse(clauses []*clause, index, direction int) string {
 
 // isPresentAction reports whether the verb of text is in the simple present, which states a rule: "the lamb stays".
 func isPresentAction(text grammar.Text) bool {
-	verb := pieceAt(text, findVerb(text))
+	verb := getPiece(text, findVerb(text))
 	return (verb.Tag == "VBZ" || verb.Tag == "VBP") && !isAuxiliary(verb) && !isEmbedding(verb) && text[0].Word != "i"
 }
 
@@ -118,15 +119,17 @@ func buildFeatures(clauses []*clause, index int) linear.Features {
 	features.Add("lead-in after", current.leadIn, after)
 	features.AddIf(isAnnouncedChoice(current.gist), "announced choice")
 	features.AddIf(current.gist[0].Word == "we" && len(current.gist) > 1 && current.gist[1].Tag == "VBP" && lexicon.IsActionVerb(current.gist[1].Word), "we act")
-	features.AddIf(current.gist.WordAt(0) == "we" && current.gist.WordAt(1) == "are", "we are", strconv.FormatBool(grammar.IsGerund(pieceAt(current.gist, skipAdverbs(current.gist, 2)).Token)))
+	isProgressive := grammar.IsGerund(getPiece(current.gist, skipAdverbs(current.gist, 2)).Token)
+	features.AddIf(current.gist.WordAt(0) == "we" && current.gist.WordAt(1) == "are", "we are", strconv.FormatBool(isProgressive))
 	features.AddIf(isPresentAction(current.gist), "present action", form)
 	features.AddIf(findAnaphor(current.gist) >= 0, "anaphor")
-	features.AddIf(slices.ContainsFunc(clauses[max(0, index-2*contextWindow):index], func(other *clause) bool {
+	earlier := clauses[max(0, index-2*contextWindow):index]
+	features.AddIf(slices.ContainsFunc(earlier, func(other *clause) bool {
 		return (other.leadIn == leadInProposal || other.isQuestion) && document.CountSharedStems(current.stems, other.stems) > 0
 	}), "answers", form)
 	features.AddIf(repeatsAcceptedChoice(clauses, index), "repeats accepted", form)
 	features.AddIf(standingRules.Find(current.words).Exists(), "standing rule")
-	features.AddIf(!slices.ContainsFunc(clauses[max(0, index-2*contextWindow):index], func(other *clause) bool { return other.leadIn != "" || other.stance != "" }), "unprompted", current.leadIn)
+	features.AddIf(!slices.ContainsFunc(earlier, func(other *clause) bool { return other.leadIn != "" || other.stance != "" }), "unprompted", current.leadIn)
 	features.Add("before shape", before, shape)
 	features.Add("stance", current.stance)
 	features.Add("shape", shape, form)

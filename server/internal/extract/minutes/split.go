@@ -88,6 +88,8 @@ func isDiscourseMarker(text grammar.Text, start, end int) bool {
 	case adjectiveMarkers.Has(word):
 		return next.Tag == "PRP" || isArticle(next) || isDemonstrative(next) || isOneOf(next.Word, "there", "not", "let") ||
 			discourseMarkers.Has(next.Word) || isInverted(text[end:])
+	case word == "although":
+		return false
 	case isOneOf(word, "look", "thanks", "sorry"):
 		return !grammar.Prepositions.Has(next.Word)
 	}

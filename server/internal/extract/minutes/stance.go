@@ -1,6 +1,10 @@
 package minutes
 
-import "slices"
+import (
+	"slices"
+
+	"daymark/server/internal/extract/grammar"
+)
 
 // The classes of stance, from the weakest to the strongest; cues.txt holds their phrases.
 const (
@@ -28,11 +32,41 @@ func classifyStance(c *clause) string {
 		(opening == "not" || opening == "too" || opening == "no" && len(c.text) == 2) {
 		return stanceNo
 	}
+	if stance == "" && isObjection(c.text) {
+		return stanceNo
+	}
 	// "No, not now" refuses more than it puts off.
 	if stance == stanceOpen && slices.Contains(c.opening, "no") && c.text.WordAt(0) == "not" {
 		return stanceNo
 	}
 	return stance
+}
+
+// isObjection reports whether text has the form of "that is too high" or "that is more than we have".
+func isObjection(text grammar.Text) bool {
+	degree := 2 + countIf(isOneOf(text.WordAt(2), "way", "far", "much", "still"))
+	return text.WordAt(0) == "that" && text.WordAt(1) == "is" &&
+		(text.WordAt(degree) == "too" && text.WordAt(degree+1) != "bad" || text.WordAt(degree) == "more" && text.WordAt(degree+2) == "we")
+}
+
+func (c *clause) isAcceptance() bool {
+	return c.isReaction() && !c.isQuestion && !hasNegation(c.text) && acceptances.Find(c.words).Exists()
+}
+
+// markReservations leaves a proposal open whose "yes" the same speaker takes back: "good idea, but we have no money".
+func markReservations(clauses []*clause) {
+	const maxDistance = 3
+	for index, reply := range clauses {
+		if index == 0 || reply.stance != stanceYes || !clauses[index-1].isProposal() || reply.isSameBlock(clauses[index-1]) {
+			continue
+		}
+		if slices.ContainsFunc(clauses[index+1:min(len(clauses), index+1+maxDistance)], func(later *clause) bool {
+			isContrary := findLink(later.opening) == "but" || slices.Contains(later.words, "although") || slices.Contains(later.words, "think")
+			return later.isSameBlock(reply) && isContrary && hasNegation(later.text) && later.leadIn == "" && later.stance != stanceYes
+		}) {
+			reply.stance = stanceOpen
+		}
+	}
 }
 
 // followsCallForObjections reports whether the last of earlier asks "any objections?", to which "no" consents.
@@ -77,5 +111,6 @@ func getStance(verdict *clause) string {
 }
 
 func (c *clause) isTopicShift() bool {
-	return topicShifts.Find(c.words).Exists() || len(c.text) == 1 && ordinalShifts.Has(c.text[0].Word)
+	isHandover := len(c.text) == 1 && isPerson(c.text[0]) && slices.Contains(c.opening, "then")
+	return isHandover || len(c.text) == 1 && ordinalShifts.Has(c.text[0].Word) || topicShifts.Find(c.words).Exists()
 }

@@ -21,7 +21,7 @@ func (v *conversation) wordStatement(c *clause) grammar.Text {
 	}
 	isAboutMeeting := c.isSmallTalk() || topicOpeners.Find(words).Exists() ||
 		c.stance == stanceOpen && !hasSubstance(text[:verb]) || c.stance == stanceDoubt
-	if isAboutMeeting || musings.Find(words).Exists() || slices.Contains(words, "you") || isSpeculative(text) || v.isUnconfirmed(c) {
+	if isAboutMeeting || speculations.Find(words).Exists() || slices.Contains(words, "you") || isSpeculative(text) || v.isUnconfirmed(c) {
 		return nil
 	}
 	if v.isLong && (!isFluent(text) || !startsWithSubject(text) || !v.isComplete(c)) {
@@ -47,6 +47,20 @@ func (v *conversation) isComplete(c *clause) bool {
 	return c.sentence.Words[len(c.sentence.Words)-1] == "."
 }
 
+// isRetraction reports whether c denies a claim without repeating it: "it was not", "that is not true".
+func (c *clause) isRetraction() bool {
+	isElided := len(c.text) == 3 || len(c.text) == 4 && c.text[3].Word == "true"
+	return isElided && isOneOf(c.text[0].Word, "it", "that", "they", "he", "she") && isAuxiliary(c.text[1]) && c.text[2].Word == "not"
+}
+
+// isRetracted reports whether a retraction follows c, which is a positive claim or a question that got a "yes".
+func (v *conversation) isRetracted(c *clause) bool {
+	const window = 4
+	replies := v.listAfter(c, window)
+	position := slices.IndexFunc(replies, func(reply *clause) bool { return len(reply.text) > 1 })
+	return position >= 0 && replies[position].isRetraction() && !hasNegation(c.text) && (!c.isQuestion || replies[0].stance == stanceYes)
+}
+
 // isSpeculative reports whether text is about what could be. A figure with "would" is an estimate, and counts.
 func isSpeculative(text grammar.Text) bool {
 	words := listWords(text)
@@ -54,6 +68,7 @@ func isSpeculative(text grammar.Text) bool {
 		switch {
 		case piece.Word == "could" && text.WordAt(index+1) != "not",
 			piece.Word == "should",
+			isOneOf(piece.Word, "was", "were") && text.WordAt(index+1) == "going" && text.WordAt(index+2) == "to",
 			piece.Word == "may" && piece.Tag == "MD",
 			piece.Word == "would" && (!hasNumber(text[index:]) || slices.Contains(words, "if")):
 			return true
@@ -88,7 +103,7 @@ func removeFirstPerson(text grammar.Text) grammar.Text {
 	isReport := position == 0 && isDoneAction(text)
 	switch {
 	case slices.Contains(words, "am") || slices.Contains(words, "myself"),
-		pronoun.Tag == "PRP$" && pieceAt(text, position+1).Entry.IsPersonNoun(),
+		pronoun.Tag == "PRP$" && getPiece(text, position+1).Entry.IsPersonNoun(),
 		pronoun.Word == "i" && !isReport && isAuxiliary(verb) && verb.Word != "would",
 		pronoun.Tag == "PRP" && !isReport && !hasNumber(text):
 		return nil
@@ -99,7 +114,7 @@ func removeFirstPerson(text grammar.Text) grammar.Text {
 // isDoneAction reports whether the verb of text is an action in the past or the perfect: "I have sent".
 func isDoneAction(text grammar.Text) bool {
 	verb := findVerb(text)
-	main := pieceAt(text, skipAdverbs(text, verb+1))
+	main := getPiece(text, skipAdverbs(text, verb+1))
 	return text[verb].Tag == "VBD" && isAction(text[verb]) || text[verb].Word == "have" && main.Tag == "VBN" && isAction(main)
 }
 

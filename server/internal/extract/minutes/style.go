@@ -13,13 +13,13 @@ import (
 func convertToWrittenStyle(text grammar.Text) grammar.Text {
 	var result grammar.Text
 	for index := 0; index < len(text); index++ {
-		piece, previous, next := text[index], pieceAt(result, len(result)-1), pieceAt(text, index+1)
+		piece, previous, next := text[index], getPiece(result, len(result)-1), getPiece(text, index+1)
 		host := findHost(result, len(result))
 		switch {
-		case piece.Word == "going" && next.Word == "to" && pieceAt(text, index+2).Tag == "VB" && (result.WordAt(host) == "is" || result.WordAt(host) == "are"):
+		case piece.Word == "going" && next.Word == "to" && getPiece(text, index+2).Tag == "VB" && (result.WordAt(host) == "is" || result.WordAt(host) == "are"):
 			result[host] = newPiece("will", "MD")
 			index++
-		case piece.Word == "not" && next.Word == "any" && isCopula(previous) && isNoun(pieceAt(text, index+2)):
+		case piece.Word == "not" && next.Word == "any" && isCopula(previous) && isNoun(getPiece(text, index+2)):
 			result = append(result, newPiece("no", "DT"))
 			index++
 		case piece.Word == "that" && previous.Tag == "PRP" && next.HasTag("JJ") && countFiniteVerbs(text[index:]) == 0:

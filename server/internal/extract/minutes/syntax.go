@@ -68,7 +68,7 @@ func isImperative(text grammar.Text) bool {
 
 // isUnfinished reports whether text breaks off, as "the round was" does.
 func isUnfinished(text grammar.Text) bool {
-	last := pieceAt(text, len(text)-1)
+	last := getPiece(text, len(text)-1)
 	return isDangling(last) || len(text) > 0 && !isAnnouncedChoice(text) && isAuxiliary(last) && last.Tag != "VB" && !slices.ContainsFunc(text[:len(text)-1], isFinite)
 }
 
@@ -77,7 +77,9 @@ func isWordFragment(piece grammar.Piece) bool {
 	if piece.Entity != nil || !piece.IsWord() || piece.Tag == "CD" || piece.Start == piece.End || piece.Word == "'s" || grammar.IsFunctionWord(piece.Word) {
 		return false
 	}
-	return len(piece.Word) <= 3 && piece.Text != strings.ToUpper(piece.Text) && (len(piece.Word) == 1 || !piece.Entry.IsCommonWord() && !months.Has(piece.Word))
+	singular := strings.TrimSuffix(piece.Text, "s")
+	isAcronym := singular != "" && singular == strings.ToUpper(singular)
+	return len(piece.Word) <= 3 && !isAcronym && (len(piece.Word) == 1 || !piece.Entry.IsCommonWord() && !months.Has(piece.Word))
 }
 
 // isImpossiblePair reports whether English grammar excludes right directly after left.
@@ -102,13 +104,13 @@ func isImpossiblePair(left, right grammar.Piece) bool {
 // isWellFormed reports whether text has no trace of a false start: no broken word, no impossible
 // pair of words, no dangling end, and no more finite verbs than its conjunctions account for.
 func isWellFormed(text grammar.Text) bool {
-	hasTag := text.WordAt(len(text)-1) == "no" && isNoun(pieceAt(text, len(text)-2))
+	hasTag := text.WordAt(len(text)-1) == "no" && isNoun(getPiece(text, len(text)-2))
 	if len(text) == 0 || hasTag || isUnfinished(text) || slices.ContainsFunc(text, isWordFragment) {
 		return false
 	}
 	verbAllowance := 1
 	for index, piece := range text {
-		next := pieceAt(text, index+1)
+		next := getPiece(text, index+1)
 		if next.Word != "" && isImpossiblePair(piece, next) {
 			return false
 		}
@@ -133,7 +135,7 @@ func isFluent(text grammar.Text) bool {
 			!piece.IsCapitalized() && !strings.ContainsAny(piece.Word, "-'")
 		isRepeated := isSeen[piece.Word] && !grammar.IsFunctionWord(piece.Word)
 		isStacked := grammar.Prepositions.Has(piece.Word) && !grammar.Particles.Has(piece.Word) && grammar.IsFunctionWord(text.WordAt(index+1)) &&
-			pieceAt(text, index+1).Tag != "DT" && !pieceAt(text, index+1).HasTag("PRP")
+			getPiece(text, index+1).Tag != "DT" && !getPiece(text, index+1).HasTag("PRP")
 		if !piece.IsWord() || isUnknown || isRepeated || isStacked || piece.Word == "you" || piece.Word == "like" || conditionWords.Has(piece.Word) {
 			return false
 		}

@@ -35,7 +35,7 @@ func chooseLexicalTag(text grammar.Text, index int) string {
 		text[index].Word = text[index].Text
 		return "NNP"
 	case piece.Text == "IT" || weekdays.Has(word) || months.Has(word) &&
-		(piece.IsCapitalized() && index > 0 || pieceAt(text, index+1).IsNumber() || text.WordAt(index-1) == "in"):
+		(piece.IsCapitalized() && index > 0 || getPiece(text, index+1).IsNumber() || text.WordAt(index-1) == "in"):
 		return "NNP"
 	case adverbs.Has(word):
 		return "RB"
@@ -61,7 +61,7 @@ func chooseLexicalTag(text grammar.Text, index int) string {
 // chooseClauseTag makes the word after a noun the verb of a clause that has none,
 // as in "the date clashes with the match" and "does the effect hold".
 func chooseClauseTag(text grammar.Text, index int) string {
-	piece, next, host := text[index], pieceAt(text, index+1), pieceAt(text, findHost(text, index))
+	piece, next, host := text[index], getPiece(text, index+1), getPiece(text, findHost(text, index))
 	if isFinite(piece) || !isNoun(host) && host.Tag != "CD" || !canBeVerb(piece) && piece.BaseVerb == "" ||
 		grammar.IsGerund(piece.Token) || grammar.IsFunctionWord(piece.Word) || grammar.Particles.Has(piece.Word) {
 		return piece.Tag
@@ -79,27 +79,26 @@ func chooseClauseTag(text grammar.Text, index int) string {
 		!slices.ContainsFunc(text[start+1:end], func(other grammar.Piece) bool { return other.Tag == "VB" }) && text[start].Word != "do" {
 		return "VB"
 	}
-	if hasVerbTag(text[start:end]) || slices.ContainsFunc(text[start:index], isVerb) || !isVerbInPlace(piece, host, next) {
+	if hasFiniteVerb(text[start:end]) || slices.ContainsFunc(text[start:index], isVerb) || !isVerbInContext(piece, host, next) {
 		return piece.Tag
 	}
 	return chooseInflectedTag(piece, "VBP")
 }
 
-// isVerbInPlace reports whether piece reads as a verb between the noun host and next.
-func isVerbInPlace(piece, host, next grammar.Piece) bool {
+// isVerbInContext reports whether piece reads as a verb between the noun host and next.
+func isVerbInContext(piece, host, next grammar.Piece) bool {
 	hasObject := isArticle(next) && next.Word != "'s" || next.Tag == "CD" || next.Tag == "PRP"
 	hasComplement := hasObject || next.IsWord() && !isNoun(next) && next.Word != "of"
 	switch {
 	case isNumberWord(host) && piece.Tag == "NNS":
 		return false
-	case pastTenses[piece.Word] == piece.Word && piece.Entry.NounCategory == 0:
-		return true
 	case grammar.IsPastForm(piece.Token) && !next.IsWord():
 		return strings.HasSuffix(piece.Word, "ed") && !piece.Entry.IsAdjective() || problemWords.Has(piece.Word)
 	case grammar.IsPastForm(piece.Token):
 		return hasObject || isNoun(next) && isPlural(host) || hasComplement && next.Word != "by" && strings.HasSuffix(piece.Word, "ed")
 	case piece.BaseVerb != "":
-		return hasObject || hasComplement && (piece.BaseUsage == lexicon.VerbMostly || piece.BaseUsage == lexicon.VerbOften && (next.Word == "to" || next.Word == "with" || grammar.Particles.Has(next.Word)))
+		isPhrasal := isOneOf(next.Word, "to", "with") || grammar.Particles.Has(next.Word)
+		return hasObject || hasComplement && (piece.BaseUsage == lexicon.VerbMostly || piece.BaseUsage == lexicon.VerbOften && isPhrasal)
 	}
 	isPluralSubject := host.Tag == "NNS" || host.Entity != nil || host.Tag == "CD"
 	return isPluralSubject && (hasObject && !isNumberWord(host) || hasComplement && (piece.Tag == "VB" || piece.Entry.VerbUsage == lexicon.VerbMostly))

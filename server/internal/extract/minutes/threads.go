@@ -8,8 +8,8 @@ import (
 )
 
 const (
-	// maxLeadUpLength is the most clauses before a point that count as talk about it.
-	maxLeadUpLength = 8
+	// maxPrecedingClauseCount is the most clauses before a point that count as talk about it.
+	maxPrecedingClauseCount = 8
 	// maxPromptDistance is the most clauses from a question to the point that answers it.
 	maxPromptDistance = 5
 	// maxFactGap is the most sentences between two facts of one thread that share no noun.
@@ -29,7 +29,7 @@ type thread struct {
 	nouns []string
 }
 
-func (t *thread) absorb(other *thread) {
+func (t *thread) mergeThread(other *thread) {
 	t.points, t.clauses = append(t.points, other.points...), append(t.clauses, other.clauses...)
 	t.nouns = sortStems(slices.Concat(t.nouns, other.nouns))
 }
@@ -40,7 +40,7 @@ func (t *thread) hasKind(kinds ...pointKind) bool {
 
 // startThread returns a thread of one point. previous is the point before it, or nil.
 func (v *conversation) startThread(current, previous *point) *thread {
-	start := max(0, current.first.index-maxLeadUpLength)
+	start := max(0, current.first.index-maxPrecedingClauseCount)
 	started := &thread{points: []*point{current}, nouns: collectNounStems(current.text)}
 	if previous != nil {
 		start, started.gap = min(max(start, previous.last.index+1), current.first.index), current.first.sentence.Index-previous.last.sentence.Index-1
@@ -56,17 +56,42 @@ func (v *conversation) startThread(current, previous *point) *thread {
 		if isBefore && isShift && c.announcement == nil {
 			started.isShift, started.announcement, started.clauses = true, nil, nil
 		}
-		isPrompt := c.isQuestion && !slices.Contains(current.first.opening, "so") && !c.hasCue(cuePersonal) && c.leadIn == "" &&
-			current.first.index-c.index <= maxPromptDistance && getStance(findVerdict(v.listReplies(c))) != stanceNo
-		if c == current.first || !c.isSmallTalk() && (c.index >= current.first.index || isPrompt || c.announcement != nil || document.CountSharedStems(c.stems, current.stems) > 0) {
+		isRelated := c.index >= current.first.index || c.announcement != nil || document.CountSharedStems(c.stems, current.stems) > 0
+		if c == current.first || (isRelated || v.isPrompt(c, current)) && !c.isSmallTalk() {
 			started.clauses = append(started.clauses, c)
 		}
+	}
+	if started.announcement != nil && v.leavesTopic(current, started.clauses[0]) {
+		started.isShift, started.announcement, started.clauses = true, nil, slices.Clone(v.clauses[current.first.index:current.last.index+1])
 	}
 	for _, c := range started.clauses {
 		started.nouns = append(started.nouns, collectNounStems(c.gist)...)
 	}
 	started.nouns = sortStems(started.nouns)
 	return started
+}
+
+// isPrompt reports whether c is the question that p answers. A request does not answer a yes-or-no question.
+func (v *conversation) isPrompt(c *clause, p *point) bool {
+	if !c.isQuestion || c.hasCue(cuePersonal) || c.leadIn != "" || p.first.index-c.index > maxPromptDistance {
+		return false
+	}
+	isNewRequest := p.kind == kindTask && p.first.isQuestion && isInverted(c.text)
+	return !isNewRequest && !slices.Contains(p.first.opening, "so") && getStance(findVerdict(v.listReplies(c))) != stanceNo
+}
+
+// leavesTopic reports whether p comes after talk about the topic that announcer opened, and shares no word with that talk.
+func (v *conversation) leavesTopic(p *point, announcer *clause) bool {
+	const minTalkLength = 3
+	talkLength := 0
+	for _, c := range v.clauses[announcer.index:p.first.index] {
+		if document.CountSharedStems(c.stems, p.stems) > 0 {
+			return false
+		}
+		talkLength += countIf(!c.isReaction())
+	}
+	isAfterConclusion := p.first.index > 0 && v.clauses[p.first.index-1].isReaction() && !v.clauses[p.first.index-1].isQuestion
+	return talkLength >= minTalkLength && isAfterConclusion && (p.kind == kindTask || p.kind == kindFact && findLink(p.first.opening) == "and")
 }
 
 // splitThreads cuts points where a speaker changes the subject, and where talk goes on after an outcome.
@@ -79,7 +104,7 @@ func (v *conversation) splitThreads(points []*point) []*thread {
 		if previous == nil || next.announcement != nil || next.isShift || current.first.index-previous.last.index > maxGap || isBreak(threads, next) {
 			threads = append(threads, next)
 		} else {
-			threads[len(threads)-1].absorb(next)
+			threads[len(threads)-1].mergeThread(next)
 		}
 		previous = current
 	}
@@ -94,17 +119,17 @@ func isBreak(threads []*thread, next *thread) bool {
 		return false
 	}
 	isRelated := document.CountSharedStems(next.nouns, last.nouns) > 0
-	isLedUp := slices.ContainsFunc(next.clauses, func(c *clause) bool { return c.index < current.first.index && len(collectNounStems(c.gist)) > 0 })
+	hasPrecedingTalk := slices.ContainsFunc(next.clauses, func(c *clause) bool { return c.index < current.first.index && len(collectNounStems(c.gist)) > 0 })
 	switch {
 	case current.kind == kindTask:
 		returnsToEarlier := slices.ContainsFunc(threads, func(earlier *thread) bool { return measureOverlap(next, earlier) >= 1 })
-		return !isRelated && (returnsToEarlier && previous.kind == kindFact || !isFollowUp(last, next)) || isLedUp && previous.kind == kindTask
+		return !isRelated && (returnsToEarlier && previous.kind == kindFact || !isFollowUp(last, next)) || hasPrecedingTalk && previous.kind == kindTask
 	case previous.isOutcome() || previous.kind == kindOpen:
 		return true
 	case isRelated || current.kind == kindAgreed || current.first.leadIn == leadInProposal:
 		return false
 	}
-	isAsked := current.first.isQuestion || isLedUp && next.clauses[0].isQuestion
+	isAsked := current.first.isQuestion || hasPrecedingTalk && next.clauses[0].isQuestion
 	return isAsked && len(last.points) > 1 || next.gap > maxFactGap || previous.kind == kindRejected && next.gap > 1
 }
 

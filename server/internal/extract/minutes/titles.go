@@ -9,10 +9,10 @@ import (
 )
 
 const (
-	defaultTitle   = "Discussion"
-	looseTitle     = "Other actions"
-	untitledTitle  = "Other business"
-	maxTitleLength = 4
+	defaultTitle    = "Discussion"
+	otherTasksTitle = "Other actions"
+	untitledTitle   = "Other business"
+	maxTitleLength  = 4
 	// possessionCategory is the WordNet category of nouns that are money already, such as "fee".
 	possessionCategory = 21
 )
@@ -39,7 +39,9 @@ func (r *titler) chooseTitle(t *thread) string {
 	if ordinalValues[title.WordAt(0)] == 0 {
 		title = trimModifiers(title)
 	}
-	isAnnounced := len(title) > 0 && !slices.ContainsFunc(title, func(piece grammar.Piece) bool { return !r.isReliable(piece) && isNoun(piece) })
+	isAnnounced := len(title) > 0 && !slices.ContainsFunc(title, func(piece grammar.Piece) bool {
+		return isNoun(piece) && !r.isReliable(piece) && !strings.Contains(piece.Word, "-")
+	})
 	if event := findScheduledEvent(t); event != nil && !isAnnounced {
 		title = event
 	} else if !isAnnounced {
@@ -57,6 +59,9 @@ func (r *titler) chooseTitle(t *thread) string {
 	if len(r.isUsed) == 0 && isAnnounced && len(title) <= 2 && !isPerson(title[0]) && !attributeNouns.Has(title[len(title)-1].Word) {
 		r.subject = title
 	}
+	if detail := findDetail(title, t, candidates); detail != nil {
+		title = slices.Concat(title, grammar.Text{newMark(":")}, convertToInnerCase(detail))
+	}
 	r.isUsed[title.String()] = true
 	return title.String()
 }
@@ -64,7 +69,7 @@ func (r *titler) chooseTitle(t *thread) string {
 // findScheduledEvent returns "launch date" if t agrees to "launch on May 4", which names no noun. It returns nil otherwise.
 func findScheduledEvent(t *thread) grammar.Text {
 	for _, p := range t.points {
-		isDated := p.text.WordAt(1) == "on" && isDate(pieceAt(p.text, 2)) && !strings.HasSuffix(p.text[2].Word, "s")
+		isDated := p.text.WordAt(1) == "on" && (isDate(getPiece(p.text, 2)) || len(p.text) > 2 && isDay(p.text[2:])) && !strings.HasSuffix(p.text[2].Word, "s")
 		if p.kind == kindAgreed && isDated && isAction(p.text[0]) && p.text[0].Entry.NounCategory > 0 && len(collectNounStems(p.text)) == 0 && p.text[0].Word != "go" {
 			return grammar.Text{p.text[0], newPiece("date", "NN")}
 		}
@@ -99,71 +104,4 @@ func findSecondSubject(title grammar.Text, t *thread, candidates []titleCandidat
 
 func isConnector(piece grammar.Piece) bool {
 	return grammar.Prepositions.Has(piece.Word) || piece.Word == "and"
-}
-
-// specifyTitle extends title to a longer compound that the speakers used. A title of one word can also
-// take what it belongs to ("Launch date"), what t settles about it, or the name that follows it.
-func (r *titler) specifyTitle(title grammar.Text, t *thread, candidates []titleCandidate) grammar.Text {
-	stems := collectContentStems(title)
-	for _, candidate := range candidates {
-		isCompound := len(candidate.text) > len(title) && isNoun(candidate.text[len(candidate.text)-2]) && !r.isUsed[candidate.text.String()]
-		// A task's "window schedule" is narrower than the topic "windows".
-		hasSameHead := getStem(candidate.text[len(candidate.text)-1]) == getStem(title[len(title)-1])
-		isExtension := document.CountSharedStems(stems, candidate.stems) == len(stems) &&
-			(hasSameHead || !candidate.isInTask || len(title) > 1 && candidate.text[0].Word == title[0].Word)
-		if isCompound && isExtension && candidate.score >= candidates[0].score/2 {
-			return candidate.text
-		}
-	}
-	if len(title) > 1 {
-		return title
-	}
-	if attributeNouns.Has(title[0].Word) {
-		return slices.Concat(r.findOwner(title[0], t, candidates), convertToInnerCase(title))
-	}
-	if attribute := findSettledAttribute(t, title[0]); attribute != "" {
-		noun := title[0]
-		if isPlural(noun) {
-			noun.Text = strings.TrimSuffix(noun.Text, "s")
-		}
-		return grammar.Text{noun, newPiece(attribute, "NN")}
-	}
-	for _, candidate := range candidates {
-		if slices.Equal(candidate.stems, stems) && candidate.complement != nil && title[0].Entity == nil {
-			return slices.Concat(title, candidate.complement)
-		}
-	}
-	return title
-}
-
-// findOwner returns what attribute, such as "date", belongs to: a thing in an outcome of t, else the meeting's subject.
-func (r *titler) findOwner(attribute grammar.Piece, t *thread, candidates []titleCandidate) grammar.Text {
-	for _, candidate := range candidates {
-		head := candidate.text[len(candidate.text)-1]
-		stem := getStem(head)
-		isInOutcome := slices.ContainsFunc(t.points, func(p *point) bool { return p.isOutcome() && slices.Contains(p.stems, stem) })
-		if isInOutcome && !slices.Contains(candidate.stems, getStem(attribute)) && !isPerson(head) && !isPlural(head) && r.clauseCounts[stem] > 1 {
-			return candidate.text
-		}
-	}
-	return r.subject
-}
-
-// findSettledAttribute returns "date" or "price" when an agreement of t sets that for noun, else "".
-func findSettledAttribute(t *thread, noun grammar.Piece) string {
-	for _, p := range t.points {
-		words := listWords(p.text)
-		if p.kind != kindAgreed || hasNegation(p.text) || !slices.Equal(collectNounStems(p.text), []string{getStem(noun)}) {
-			continue
-		}
-		day := slices.IndexFunc(p.text, isDate)
-		isOneDay := day >= 0 && !strings.HasSuffix(words[day], "s") && !isNoun(pieceAt(p.text, day+1)) && p.text.WordAt(day-1) != "of"
-		switch {
-		case isOneDay && !isPlural(noun) && !slices.Contains(words, "from") && !slices.Contains(words, "until"):
-			return "date"
-		case slices.ContainsFunc(words, currencies.Has) && noun.Entry.NounCategory != possessionCategory && !strings.HasSuffix(noun.Word, "es"):
-			return "price"
-		}
-	}
-	return ""
 }

@@ -15,12 +15,12 @@ const maxTopicCount = 7
 func (v *conversation) buildTopics() []Topic {
 	threads := limitThreads(v.dropAsides(mergeThreads(v.splitThreads(v.selectPoints()))))
 	titles := newTitler(v)
-	looseCount := len(slices.DeleteFunc(slices.Clone(threads), func(t *thread) bool { return !isLoose(t) }))
+	taskOnlyCount := len(slices.DeleteFunc(slices.Clone(threads), func(t *thread) bool { return !isTaskOnly(t) }))
 	var topics []Topic
 	for _, current := range threads {
 		topic := Topic{Title: titles.chooseTitle(current)}
-		if isLoose(current) && (looseCount > 1 || !strings.Contains(topic.Title, " ")) && looseCount < len(threads) {
-			topic.Title = looseTitle
+		if isTaskOnly(current) && (taskOnlyCount > 1 || !strings.Contains(topic.Title, " ")) && taskOnlyCount < len(threads) {
+			topic.Title = otherTasksTitle
 		} else if topic.Title == defaultTitle && len(threads) > 1 {
 			topic.Title = untitledTitle
 		}
@@ -36,15 +36,15 @@ func (v *conversation) buildTopics() []Topic {
 	if len(topics) == 0 {
 		return v.selectExcerpt()
 	}
-	closingTitles := []string{untitledTitle, looseTitle}
+	closingTitles := []string{untitledTitle, otherTasksTitle}
 	slices.SortStableFunc(topics, func(left, right Topic) int {
 		return slices.Index(closingTitles, left.Title) - slices.Index(closingTitles, right.Title)
 	})
 	return topics
 }
 
-// isLoose reports whether t holds only tasks that came up with no talk about them.
-func isLoose(t *thread) bool {
+// isTaskOnly reports whether t holds only tasks that came up with no talk about them.
+func isTaskOnly(t *thread) bool {
 	return !t.hasKind(kindFact, kindProposed, kindRejected, kindOpen, kindAgreed) && t.announcement == nil && t.clauses[0] == t.points[0].first
 }
 
@@ -70,20 +70,35 @@ func mergeThreads(threads []*thread) []*thread {
 		for position, earlier := range merged {
 			overlap := measureOverlap(current, earlier) + 0.5*float64(countIf(!current.hasKind(kindAgreed, kindOpen, kindFact)))
 			isApart := position < len(merged)-1 && overlap < 2 && (len(current.points) > 1 || !current.hasKind(kindTask))
-			// "Salary" after "Let's start with Ana" is still about Ana.
-			isAspect := position == len(merged)-1 && len(earlier.announcement) == 1 && isPerson(earlier.announcement[0]) &&
-				slices.Contains(current.nouns, getStem(earlier.announcement[0]))
-			if isAspect || overlap >= minOverlap && current.announcement == nil && !isApart {
+			if position == len(merged)-1 && continuesThread(earlier, current) || overlap >= minOverlap && current.announcement == nil && !isApart {
 				best, minOverlap = earlier, overlap
 			}
 		}
 		if best == nil {
 			merged = append(merged, current)
 		} else {
-			best.absorb(current)
+			best.mergeThread(current)
 		}
 	}
 	return merged
+}
+
+// continuesThread reports whether current has no subject of its own, or still speaks of the topic that previous announced.
+func continuesThread(previous, current *thread) bool {
+	// "Salary" after "Let's start with Ana" is still about Ana.
+	if len(previous.announcement) == 1 && isPerson(previous.announcement[0]) {
+		return slices.Contains(current.nouns, getStem(previous.announcement[0]))
+	}
+	topic := collectContentStems(previous.announcement)
+	namesTopic := len(topic) > 0 && slices.ContainsFunc(current.points, func(p *point) bool {
+		return p.kind == kindAgreed && slices.Contains(topic, getStem(p.text[0]))
+	})
+	hasSubject := slices.ContainsFunc(current.clauses, func(c *clause) bool {
+		return slices.ContainsFunc(listNounPhrases(c.gist), func(phrase document.Span) bool { return !isPerson(c.gist[phrase.Start]) })
+	})
+	isSequel := !hasSubject && current.gap <= maxFactGap && (!current.hasKind(kindFact) || hasFigureOrProblem(current.points[0].text))
+	concludesTalk := len(topic) > 0 && !previous.hasKind(kindAgreed, kindOpen, kindTask) && current.hasKind(kindAgreed) && measureOverlap(previous, current) >= 1
+	return current.announcement == nil && !current.isShift && (namesTopic || isSequel || concludesTalk)
 }
 
 // dropAsides removes the threads of one slight remark, unless the meeting has little else.
@@ -97,7 +112,7 @@ func (v *conversation) dropAsides(threads []*thread) []*thread {
 		}
 		return len(t.points) == 1 && only.kind == kindFact && isSlight
 	})
-	if len(kept) < minThreadCount && !slices.ContainsFunc(kept, func(t *thread) bool { return t.hasKind(kindAgreed, kindTask) }) {
+	if !v.hasOutcome() && (!v.isLong || len(kept) < minThreadCount) {
 		return threads
 	}
 	return kept
@@ -110,7 +125,7 @@ func limitThreads(threads []*thread) []*thread {
 			return cmp.Or(cmp.Compare(len(left.announcement), len(right.announcement)), cmp.Compare(len(left.points), len(right.points)))
 		})
 		position := slices.Index(threads, smallest)
-		threads[position-1].absorb(smallest)
+		threads[position-1].mergeThread(smallest)
 		threads = slices.Delete(threads, position, position+1)
 	}
 	return threads

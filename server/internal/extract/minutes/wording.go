@@ -21,24 +21,24 @@ func wordAction(gist grammar.Text) grammar.Text {
 	if text.WordAt(0) == "we" {
 		verb := skipAdverbs(text, 1)
 		main := skipAdverbs(text, verb+1)
-		isProgressive := text.WordAt(verb) == "are" && grammar.IsGerund(pieceAt(text, main).Token)
+		isProgressive := text.WordAt(verb) == "are" && grammar.IsGerund(getPiece(text, main).Token)
 		switch {
 		case main < len(text) && (isProgressive || text.WordAt(verb) == "do" && canBeVerb(text[main]) && text[main].HasTag("VB")):
 			text = keepNegation(text[:main], text[main:])
 		case verb < len(text) && !grammar.Auxiliaries.Has(text[verb].Word) && text[verb].Word != "need" && text[verb].Word != "want":
 			text = keepNegation(text[:verb], text[verb:])
 		}
-	} else if verb := 1 + countIf(text.WordAt(1) == "to"); text.WordAt(0) == "not" && canBeVerb(pieceAt(text, verb)) {
+	} else if verb := 1 + countIf(text.WordAt(1) == "to"); text.WordAt(0) == "not" && canBeVerb(getPiece(text, verb)) {
 		text = keepNegation(text[:1], text[verb:])
 	}
 	head := 2 * countIf(text.WordAt(0) == "do" && text.WordAt(1) == "not")
-	first := pieceAt(text, head)
+	first := getPiece(text, head)
 	if len(text) < len(gist) && canBeVerb(first) && !grammar.IsPastForm(first.Token) && !grammar.IsGerund(first.Token) && !isAuxiliary(first) {
 		text = slices.Clone(text)
 		text[head].Tag = "VB"
 		return text
 	}
-	isGerundAction := grammar.IsGerund(first.Token) && findVerb(text) < 0 && (first.HasTag("VB") || isArticle(pieceAt(text, 1)))
+	isGerundAction := grammar.IsGerund(first.Token) && findVerb(text) < 0 && (first.HasTag("VB") || isArticle(getPiece(text, 1)))
 	if first.BaseVerb == "" || len(text) == len(gist) && !isGerundAction || isCopula(first) {
 		return text
 	}
@@ -63,9 +63,12 @@ func keepNegation(dropped, action grammar.Text) grammar.Text {
 func wordAgreement(clauses []*clause, index int) grammar.Text {
 	const referenceWindow = 24
 	current, earlier := clauses[index], clauses[max(0, index-referenceWindow):index]
+	if current.offer != nil {
+		return current.offer.wordTerms()
+	}
 	text := wordAction(current.gist)
-	if isOffer(current) {
-		text = convertToPlural(text)
+	if len(text) > 1 && text[0].Word == "do" && isDay(text[1:]) {
+		text = text[1:]
 	}
 	if isAnnouncedChoice(text) {
 		if text = slices.Clone(text[:len(text)-2].Trim()); len(text) == 1 && text[0].Entity == nil && text[0].HasTag("VB") {
@@ -102,6 +105,9 @@ func completeDecision(text grammar.Text, current *clause, earlier []*clause) gra
 	isBare := len(listNounPhrases(text)) == 0
 	switch {
 	case isChoice(text):
+		if action := findScheduledAction(earlier); action != nil && isDay(text) {
+			return slices.Concat(action, convertToInnerCase(text))
+		}
 		text = slices.Concat(grammar.Text{newPiece("go", "VB"), newPiece("with", "IN")}, restoreArticle(convertToInnerCase(text), earlier))
 		if isBare && topic != nil && hasNumber(text) && len(text) <= maxFigureLength && !slices.Contains(listWords(text), "for") {
 			connector := grammar.Text{newPiece("for", "IN")}
@@ -119,6 +125,23 @@ func completeDecision(text grammar.Text, current *clause, earlier []*clause) gra
 		return slices.Concat(text, grammar.Text{newPiece("(", "(")}, label, grammar.Text{newMark(")")})
 	}
 	return text
+}
+
+// isDay reports whether text is only a day: "Tuesday", "May 4", "the 15th".
+func isDay(text grammar.Text) bool {
+	last := text[len(text)-1]
+	return len(text) <= 2 && (isDate(text[0]) && (len(text) == 1 || last.IsNumber()) || text[0].Word == "the" && last.IsNumber() && !isNumberWord(last))
+}
+
+// findScheduledAction returns "start on" if one of the last clauses in earlier asks "can you start on May 4", or nil.
+func findScheduledAction(earlier []*clause) grammar.Text {
+	for _, c := range slices.Backward(earlier[max(0, len(earlier)-contextWindow):]) {
+		day := slices.IndexFunc(c.gist, isDate)
+		if (c.isQuestion || c.isProposal()) && day >= 2 && c.gist[day-1].Word == "on" && c.gist[day-2].Tag == "VB" && isAction(c.gist[day-2]) {
+			return c.gist[day-2 : day]
+		}
+	}
+	return nil
 }
 
 // restoreArticle puts "the" before phrase if a speaker used it there before.
@@ -151,7 +174,7 @@ func findFullerProposal(text grammar.Text, earlier []*clause) grammar.Text {
 		return nil
 	}
 	for _, c := range slices.Backward(earlier[max(0, len(earlier)-2*contextWindow):]) {
-		isProposal := c.leadIn == leadInProposal || c.leadIn == leadInPoll || c.isQuestion && c.gist.WordAt(1) == "we"
+		isProposal := c.isProposal() || c.isQuestion && c.gist.WordAt(1) == "we"
 		if !isProposal || document.CountSharedStems(stems, c.stems) < len(stems) || len(c.stems) <= len(stems) || slices.Contains(c.words, "or") {
 			continue
 		}
