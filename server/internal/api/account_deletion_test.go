@@ -99,6 +99,36 @@ func TestAccountThatARestoredBackupLacksIsNotReportedAsDeleted(t *testing.T) {
 	assert.Nil(t, readUnauthorizedError(t, client).IsAccountDeleted)
 }
 
+func signInWithCachedSession(t *testing.T, server *apitest.Server) *apitest.Client {
+	t.Helper()
+	server.WaitForSubscribers(t, 1) // Subscribing clears the session cache.
+	client := server.SignIn(t)
+	client.Do(t, http.MethodGet, "/me", nil).RequireSuccess(t)
+	return client
+}
+
+func TestAccountLostInAFailoverIsNotReportedAsDeletedWhileItsSessionIsCached(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartAPI(t, testutil.NewDependencies(t))
+	client := signInWithCachedSession(t, server)
+
+	require.NoError(t, server.Dependencies.DB.WithContext(t.Context()).Delete(&model.User{}, "id = ?", client.User.ID).Error)
+
+	assert.Nil(t, readUnauthorizedError(t, client).IsAccountDeleted)
+}
+
+func TestDeletionIsReportedWhileTheSessionIsCached(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartAPI(t, testutil.NewDependencies(t))
+	client := signInWithCachedSession(t, server)
+	dependencies := server.Dependencies
+
+	_, err := account.NewDeleter(dependencies.DB, dependencies.Files, &recordingApple{}, time.Now).DeleteRows(t.Context(), client.User.ID)
+
+	require.NoError(t, err)
+	assert.Equal(t, new(true), readUnauthorizedError(t, client).IsAccountDeleted)
+}
+
 func TestFileWrittenByAJobAfterDeletionIsRemoved(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartAPI(t, testutil.NewDependencies(t))

@@ -3,6 +3,7 @@ package api
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
 	"net/netip"
@@ -14,6 +15,7 @@ import (
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/auth"
+	"daymark/server/internal/database"
 	"daymark/server/internal/deps"
 	"daymark/server/internal/events"
 	"daymark/server/internal/ratelimit"
@@ -61,7 +63,7 @@ func New(dependencies deps.Dependencies) (*API, error) {
 		return nil, err
 	}
 	router.GET("/socket.io/", serveSocket(hub, authenticator))
-	registerOperations(router.Group("", enforceContract(indexOperations(spec), authenticator)), routeHandlers)
+	registerOperations(router.Group("", enforceContract(indexOperations(spec), authenticator)), routeHandlers, sessions)
 	return &API{Handler: router, events: dependencies.Events, sessions: sessions, hub: hub}, nil
 }
 
@@ -97,8 +99,8 @@ func newRouter(dependencies deps.Dependencies) (*gin.Engine, error) {
 	return router, nil
 }
 
-func registerOperations(router gin.IRouter, server openapi.StrictServerInterface) {
-	middlewares := []openapi.StrictMiddlewareFunc{copyContext}
+func registerOperations(router gin.IRouter, server openapi.StrictServerInterface, sessions *auth.Sessions) {
+	middlewares := []openapi.StrictMiddlewareFunc{describeMissingUser(sessions), copyContext}
 	strictHandler := openapi.NewStrictHandlerWithOptions(server, middlewares, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  respondWithDecodeError,
 		HandlerErrorFunc:         respondWithError,
@@ -107,6 +109,20 @@ func registerOperations(router gin.IRouter, server openapi.StrictServerInterface
 	openapi.RegisterHandlersWithOptions(router, strictHandler, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { respondWithDecodeError(c, err) },
 	})
+}
+
+// describeMissingUser covers a request whose cached session has outlived its user's row. Only the
+// tombstone tells a deleted account, which devices wipe, from one that a failover has lost.
+func describeMissingUser(sessions *auth.Sessions) openapi.StrictMiddlewareFunc {
+	return func(next openapi.StrictHandlerFunc, _ string) openapi.StrictHandlerFunc {
+		return func(c *gin.Context, request any) (any, error) {
+			response, err := next(c, request)
+			if identity, isAuthenticated := findIdentity(c); isAuthenticated && errors.Is(err, database.ErrUserNotFound) {
+				return nil, sessions.DescribeEndedSession(c, identity.UserID)
+			}
+			return response, err
+		}
+	}
 }
 
 // copyContext gives the handler its own gin.Context. Gin reuses the original for the next request,

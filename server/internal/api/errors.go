@@ -67,7 +67,7 @@ func classifyError(err error) *apperror.Error {
 	}
 	switch {
 	case errors.Is(err, database.ErrUserNotFound):
-		return classifyError(apperror.AccountDeleted())
+		return &apperror.Error{Code: apperror.CodeUnauthorized, Message: "the account does not exist"}
 	case errors.Is(err, storage.ErrTooLarge):
 		return &apperror.Error{Code: apperror.CodeTooLarge, Message: "the file is larger than the limit"}
 	case errors.Is(err, storage.ErrFull):

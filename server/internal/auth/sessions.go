@@ -89,7 +89,7 @@ func (s *Sessions) touchSession(ctx context.Context, identity Identity) error {
 	var session model.Session
 	err := s.selectActive(ctx).Take(&session, "id = ? AND user_id = ?", identity.SessionID, identity.UserID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return s.describeEndedSession(ctx, identity.UserID)
+		return s.DescribeEndedSession(ctx, identity.UserID)
 	}
 	if err == nil && s.now().Sub(session.LastSeenAt) > lastSeenInterval {
 		err = s.db.WithContext(ctx).Model(&session).Update("last_seen_at", s.now()).Error
@@ -100,8 +100,8 @@ func (s *Sessions) touchSession(ctx context.Context, identity Identity) error {
 	return nil
 }
 
-// describeEndedSession returns the error for a valid token whose session no longer exists.
-func (s *Sessions) describeEndedSession(ctx context.Context, userID uuid.UUID) error {
+// DescribeEndedSession returns the error for a valid token whose session no longer exists.
+func (s *Sessions) DescribeEndedSession(ctx context.Context, userID uuid.UUID) error {
 	var tombstoneCount int64
 	err := s.db.WithContext(ctx).Model(&model.DeletedAccount{}).
 		Where("user_id_sha256 = ?", model.NewDeletedAccount(userID).UserIDSHA256).Count(&tombstoneCount).Error

@@ -11,7 +11,7 @@ import (
 )
 
 var (
-	// ErrUserNotFound is returned by Write when the account has been deleted.
+	// ErrUserNotFound is returned by Write when the user has no row.
 	ErrUserNotFound = errors.New("user not found")
 	// ErrNoChange, returned by a Write callback, rolls back and makes Write return nil.
 	ErrNoChange = errors.New("no change")
