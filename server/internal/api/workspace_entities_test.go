@@ -133,6 +133,18 @@ func TestOfflineEditOfAMergedEntityReachesItsSurvivor(t *testing.T) {
 	assert.Equal(t, []string{"Annie", "Anita"}, edited.Aliases)
 }
 
+func TestEditOfAMergedEntityKeepsWhatItsSurvivorIsDistinctFrom(t *testing.T) {
+	phone := startDevice(t)
+	merged, survivor := phone.createEntity("person", "Annie"), phone.createEntity("person", "Ana Ruiz")
+	first, second := phone.createEntity("person", "Ana Berg"), phone.createEntity("person", "Annie Lee")
+	phone.updateEntity(survivor.ID, jsonObject{"distinctIds": []uuid.UUID{first.ID}})
+	phone.mergeEntity(merged.ID, survivor.ID)
+
+	edited := phone.updateEntity(merged.ID, jsonObject{"distinctIds": []uuid.UUID{second.ID}})
+
+	assert.Equal(t, []uuid.UUID{first.ID, second.ID}, edited.DistinctIds)
+}
+
 func TestMergeMovesMentionsAliasesAndTasksToTheSurvivor(t *testing.T) {
 	phone := startDevice(t)
 	merged, survivor := phone.createEntity("person", "Annie"), phone.createEntity("person", "Ana Ruiz")

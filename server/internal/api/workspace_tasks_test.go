@@ -237,3 +237,15 @@ func TestChosenDueDateBeatsTheOneInTheTitle(t *testing.T) {
 
 	assert.Equal(t, "2027-02-01", task.DueDate.MustGet().String())
 }
+
+func TestReplayedCreationKeepsTheRemovalOfTheDateFromTheTitle(t *testing.T) {
+	phone := startDevice(t)
+	id := uuid.New()
+	creation := jsonObject{"title": "Pay rent friday", "readDateFromTitleOn": "2027-01-11"}
+	phone.sendEdit(http.MethodPut, "/tasks/"+id.String(), creation).RequireSuccess(t)
+	phone.updateTask(id, jsonObject{"dueDate": nil})
+
+	phone.sendEdit(http.MethodPut, "/tasks/"+id.String(), creation).RequireSuccess(t)
+
+	assert.True(t, phone.pullChanges("").Tasks[0].DueDate.IsNull())
+}

@@ -18,6 +18,7 @@ import (
 const (
 	fieldKind        = "kind"
 	fieldName        = "name"
+	fieldAliases     = "aliases"
 	fieldDistinctIDs = "distinctIds"
 )
 
@@ -77,6 +78,9 @@ func (s *Service) UpdateEntity(ctx context.Context, userID, id uuid.UUID, patch 
 	err = s.db.Write(ctx, userID, record.NewChange(openapi.RecordTypeEntities, id), func(tx *database.Tx) error {
 		if entity, err = findSurvivor(tx, id); err != nil {
 			return err
+		}
+		if entity.ID != id {
+			patch = rebasePatch(patch, entity)
 		}
 		writer := model.NewFieldWriter(&entity.FieldTimes, patch.UpdatedAt, s.now())
 		if err := applyNames(&entity, patch, writer); err != nil {

@@ -2,6 +2,7 @@ package workspace
 
 import (
 	"slices"
+	"time"
 
 	"daymark/server/internal/api/openapi"
 	"daymark/server/internal/model"
@@ -10,12 +11,12 @@ import (
 
 // getAliasField returns the key of alias in FieldTimes. Each alias is a field of its own.
 func getAliasField(alias string) string {
-	return "aliases." + normalizeName(alias)
+	return fieldAliases + "." + normalizeName(alias)
 }
 
 // applyNames applies the aliases and the name of patch.
 func applyNames(entity *model.Entity, patch openapi.EntityPatch, writer model.FieldWriter) error {
-	aliases, err := mergeAliases(entity.Aliases, patch, writer)
+	aliases, err := mergeAliases(*entity, patch, writer)
 	if err != nil {
 		return err
 	}
@@ -38,23 +39,33 @@ func applyNames(entity *model.Entity, patch openapi.EntityPatch, writer model.Fi
 	return nil
 }
 
-// mergeAliases returns stored with the removals and additions that lead from patch.BaseAliases to patch.Aliases.
-func mergeAliases(stored []string, patch openapi.EntityPatch, writer model.FieldWriter) ([]string, error) {
+// getBaseAliases returns the aliases that patch may remove. Without BaseAliases those are the stored ones,
+// unless patch is older than a rename, or than the edit time that version 1.0.0 stored for the whole list.
+func getBaseAliases(entity model.Entity, patch openapi.EntityPatch, editTime time.Time) []string {
+	switch {
+	case patch.BaseAliases != nil:
+		return *patch.BaseAliases
+	case editTime.UnixMilli() < max(entity.FieldTimes[fieldName], entity.FieldTimes[fieldAliases]):
+		return nil
+	default:
+		return entity.Aliases
+	}
+}
+
+// mergeAliases returns the aliases of entity with the removals and additions that lead from the base of patch to patch.Aliases.
+func mergeAliases(entity model.Entity, patch openapi.EntityPatch, writer model.FieldWriter) ([]string, error) {
 	if patch.Aliases == nil {
-		return stored, nil
+		return entity.Aliases, nil
 	}
-	base, edited := stored, *patch.Aliases
-	if patch.BaseAliases != nil {
-		base = *patch.BaseAliases
-	}
-	merged := slices.Clone(stored)
+	base, edited := getBaseAliases(entity, patch, writer.EditTime), *patch.Aliases
+	merged := slices.Clone(entity.Aliases)
 	for _, alias := range base {
 		if field := getAliasField(alias); !slices.Contains(edited, alias) && writer.ClaimField(field) {
 			merged = slices.DeleteFunc(merged, func(other string) bool { return getAliasField(other) == field })
 		}
 	}
 	for _, alias := range edited {
-		cleaned, err := record.CleanLine("aliases", alias)
+		cleaned, err := record.CleanLine(fieldAliases, alias)
 		if err != nil {
 			return nil, err
 		}

@@ -45,6 +45,17 @@ func findSurvivor(tx *database.Tx, id uuid.UUID) (model.Entity, error) {
 	return record.Find[model.Entity](tx.DB, openapi.RecordTypeEntities, tx.User.ID, id)
 }
 
+// rebasePatch keeps the lists in a patch of a merged entity from replacing those of survivor, which its device had not seen.
+func rebasePatch(patch openapi.EntityPatch, survivor model.Entity) openapi.EntityPatch {
+	if patch.BaseAliases == nil {
+		patch.BaseAliases = &[]string{}
+	}
+	if patch.DistinctIds != nil {
+		patch.DistinctIds = new(slices.Concat([]uuid.UUID(survivor.DistinctIDs), *patch.DistinctIds))
+	}
+	return patch
+}
+
 func mergeEntities(tx *database.Tx, merged, survivor *model.Entity, now time.Time) error {
 	addAliases(survivor, merged.ListNames()...)
 	survivor.MergedIDs = append(append(survivor.MergedIDs, merged.ID), merged.MergedIDs...)
