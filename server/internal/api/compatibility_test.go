@@ -37,7 +37,7 @@ func TestAliasEditOfAMergedEntityWithoutABaseKeepsTheAliasesOfItsSurvivor(t *tes
 	assert.Equal(t, []string{"AR", "Annie", "Anita"}, edited.Aliases)
 }
 
-func TestOlderAliasEditWithoutABaseKeepsAliasesStoredByVersion100(t *testing.T) {
+func TestOlderAliasEditWithoutABaseKeepsAliasesStoredBeforeTheUpgrade(t *testing.T) {
 	for _, field := range []string{"aliases", "name"} {
 		t.Run("after an edit of "+field, func(t *testing.T) {
 			t.Parallel()

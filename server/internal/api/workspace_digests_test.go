@@ -76,6 +76,20 @@ func TestDigestGainsTheResultOfAMeetingThatWasStillBeingProcessed(t *testing.T) 
 	assert.Equal(t, after.Meetings[0].Agreements, after.Digests[0].Body.Meetings[0].Agreements)
 }
 
+func TestDigestGainsTheResultOfAMeetingWhoseUTCDateIsOutsideItsRange(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	phone, id := newDevice(t, server.SignIn(t)), uuid.New()
+	phone.Do(t, http.MethodPatch, "/me", jsonObject{"timeZone": "Asia/Tokyo"}).RequireSuccess(t)
+	phone.sendEdit(http.MethodPut, "/meetings/"+id.String(), jsonObject{"title": "Kick-off", "startedAt": "2020-03-01T23:00:00Z"}).RequireSuccess(t)
+	phone.buildDigest("2020-03-02", "2020-03-02")
+	phone.sendEdit(http.MethodPatch, "/meetings/"+id.String(), jsonObject{"durationSec": 600}).RequireSuccess(t)
+
+	require.NoError(t, digest.NewService(server.Dependencies).UpdateMeeting(t.Context(), phone.User.ID, id))
+
+	assert.Equal(t, 600, phone.pullChanges("").Digests[0].Body.Meetings[0].DurationSec)
+}
+
 func TestDigestHasNothingOfAnotherUser(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

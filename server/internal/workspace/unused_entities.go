@@ -16,7 +16,7 @@ const deleteUnusedEntitiesSQL = `WITH deleted AS (
 	WHERE user_id = @userID AND id = ANY(@ids) AND field_times = '{}' AND merged_ids = '[]'
 		AND NOT EXISTS (SELECT FROM mentions WHERE user_id = @userID AND entity_id = entity.id)
 		AND NOT EXISTS (SELECT FROM tasks WHERE user_id = @userID AND deleted_at IS NULL
-			AND (project_id = entity.id OR person_ids <> '[]' AND jsonb_exists(person_ids, entity.id::text)))
+			AND (project_id = entity.id OR person_ids <> '[]' AND person_ids @> jsonb_build_array(entity.id)))
 		AND NOT EXISTS (SELECT FROM notes WHERE user_id = @userID AND process_state <> 'done'
 			AND strpos(content_html, entity.id::text) > 0)
 		AND NOT EXISTS (SELECT FROM meetings WHERE user_id = @userID AND strpos(notes_html, entity.id::text) > 0)
