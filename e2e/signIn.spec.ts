@@ -109,3 +109,14 @@ test('a revoked session returns to sign-in and keeps its unsent edits', async ({
     .poll(async () => (await account.getChanges()).tasks[0].status)
     .toBe('done');
 });
+
+test('a device says that its account was deleted elsewhere', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+
+  await account.request('DELETE', '/me');
+
+  await expect(page.getByText('This account was deleted')).toBeVisible();
+});

@@ -69,6 +69,7 @@ function SessionSwitch() {
         <>
           <SignInScreen
             expiredEmail={session.expiredEmail}
+            isAccountDeleted={session.isAccountDeleted}
             linkToken={links.signInToken}
             onLinkHandled={links.clearSignInToken}
           />

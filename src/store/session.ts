@@ -16,12 +16,17 @@ import { openWorkspace, type Workspace } from './workspace';
 const TOKEN_KEY = 'sessionToken';
 const USER_KEY = 'sessionUser';
 
+type SignOutCause = {
+  /** Set when the server ended the session; its data is kept. */
+  expiredEmail: string | null;
+  isAccountDeleted?: boolean;
+};
+
 type SessionState =
   | { status: 'loading' }
   /** The device's storage could not be read. */
   | { status: 'failed' }
-  /** `expiredEmail` is set when the server ended the session; its data is kept. */
-  | { status: 'signedOut'; expiredEmail: string | null }
+  | ({ status: 'signedOut' } & SignOutCause)
   | { status: 'signedIn'; workspace: Workspace };
 
 interface Options {
@@ -64,9 +69,9 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
     workspace = null;
   }
 
-  async function endSession(ended: Workspace, expiredEmail: string | null) {
+  async function endSession(ended: Workspace, cause: SignOutCause) {
     ended.stop();
-    setState({ status: 'signedOut', expiredEmail });
+    setState({ status: 'signedOut', ...cause });
     await secureStore.removeItem(TOKEN_KEY).finally(notifications.cancelAll);
   }
 
@@ -83,9 +88,9 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
             return;
           }
           if (isAccountDeleted) {
-            await wipeDevice();
+            await wipeDevice({ isAccountDeleted });
           } else if (store.getState().status === 'signedIn') {
-            await endSession(workspace, user.email);
+            await endSession(workspace, { expiredEmail: user.email });
           }
         }),
     });
@@ -128,17 +133,21 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
     });
   }
 
-  async function wipeDevice() {
+  async function wipeDevice(
+    cause: Pick<SignOutCause, 'isAccountDeleted'> = {},
+  ) {
     const ended = workspace;
     if (!ended) {
       return;
     }
     workspace = null;
     // A keychain or notification failure must not leave the records behind.
-    await endSession(ended, null).finally(async () => {
-      await storedUser.remove();
-      await wipeWorkspace(ended, platform);
-    });
+    await endSession(ended, { ...cause, expiredEmail: null }).finally(
+      async () => {
+        await storedUser.remove();
+        await wipeWorkspace(ended, platform);
+      },
+    );
   }
 
   async function queueRevocation() {
@@ -177,17 +186,19 @@ export function createSession({ platform, runtime, loadPreferences }: Options) {
           setState({ status: 'failed' });
         }),
       ),
-    signOut: () => revokeSession(wipeDevice),
+    signOut: () => revokeSession(() => wipeDevice()),
     /** Returns to sign-in and keeps the account's data, for a user who cannot pass the lock. */
     requireSignIn: () =>
       revokeSession(async () => {
         if (workspace) {
-          await endSession(workspace, workspace.getUser().email);
+          await endSession(workspace, {
+            expiredEmail: workspace.getUser().email,
+          });
         }
       }),
     async deleteAccount() {
       await workspace?.api.send({ route: 'DELETE /me' });
-      await runTransition(wipeDevice);
+      await runTransition(() => wipeDevice({ isAccountDeleted: true }));
     },
   };
 }

@@ -97,5 +97,6 @@ test("a deleted account's other device removes its records and files", async () 
   expect(session.store.getState()).toEqual({
     status: 'signedOut',
     expiredEmail: null,
+    isAccountDeleted: true,
   });
 });

@@ -17,7 +17,8 @@ import type { SignInRequest } from './useSignInRequest';
 
 type Props = {
   emailInput: string;
-  isSessionExpired: boolean;
+  /** Why the previous session ended. */
+  notice: string | null;
   request: SignInRequest;
   onChangeEmail: (text: string) => void;
   onSent: (email: string) => void;
@@ -25,7 +26,7 @@ type Props = {
 
 export function EmailStep({
   emailInput,
-  isSessionExpired,
+  notice,
   request,
   onChangeEmail,
   onSent,
@@ -67,8 +68,8 @@ export function EmailStep({
           {t('tagline')}
         </Text>
       </View>
-      {isSessionExpired && <Banner tone="info" message={t('expired')} />}
-      {!isSessionExpired && hasRoomForExample && <SignInExample />}
+      {notice ? <Banner tone="info" message={notice} /> : null}
+      {!notice && hasRoomForExample && <SignInExample />}
       <View style={styles.form}>
         {errorKey && errorKey !== 'email' && (
           <Banner tone="danger" message={t(`errors.${errorKey}`)} />

@@ -12,6 +12,7 @@ import { useSignInRequest } from './useSignInRequest';
 type Props = {
   /** The account whose session the server ended. */
   expiredEmail: string | null;
+  isAccountDeleted?: boolean;
   /** The token of a sign-in link that opened the app. */
   linkToken: string | null;
   onLinkHandled: () => void;
@@ -19,6 +20,7 @@ type Props = {
 
 export function SignInScreen({
   expiredEmail,
+  isAccountDeleted,
   linkToken,
   onLinkHandled,
 }: Props) {
@@ -65,7 +67,9 @@ export function SignInScreen({
     ) : (
       <EmailStep
         emailInput={emailInput}
-        isSessionExpired={expiredEmail !== null}
+        notice={
+          isAccountDeleted ? t('accountDeleted') : expiredEmail && t('expired')
+        }
         request={request}
         onChangeEmail={setEmailInput}
         onSent={setSentEmail}
