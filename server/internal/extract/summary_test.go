@@ -128,6 +128,8 @@ func TestProposalIsLabelledWithItsVerdict(t *testing.T) {
 		{"pronoun without a certain referent", []string{"Next item, Harbor.", "The labels in the batch are wrong.", "We could redo it ourselves.", "No."}, []string{"The labels in the batch are wrong"}},
 		{"not yet", []string{"Should we cancel the lease?", "Not yet."}, []string{"Left open: Whether to cancel the lease"}},
 		{"yes with an objection", []string{"Should we hire a band?", "That sounds good, but we don't have the money."}, []string{"Left open: Whether to hire a band (we do not have the money)"}},
+		{"yes to a part", []string{"Should we email the users?", "I agree we should tell them, but not by email."}, []string{"Left open: Whether to email the users"}},
+		{"accepted before an unrelated denial", []string{"Let's hire a courier.", "Sounds good.", "The tap is leaking.", "No, sorry."}, []string{"Agreed: Hire a courier"}},
 		{"accepted", []string{"Should we turn off the disk alerts?", "Yes, definitely."}, []string{"Agreed: Turn off the disk alerts"}},
 		{"unanswered", []string{"We could start a referral scheme."}, []string{"Proposed: Start a referral scheme"}},
 	})
@@ -144,6 +146,10 @@ func TestOfferIsWrittenAsItemAndPrice(t *testing.T) {
 			[]string{"Proposed: The whole floor for 14,000", "Agreed: The hall for 6,500"},
 		},
 	})
+}
+
+func TestSmallBareNumberIsNoOffer(t *testing.T) {
+	assert.Empty(t, extractMeeting(t, "I can do 20 by Friday.", "Sounds good.").Agreements)
 }
 
 func TestRetractedClaimIsLeftOut(t *testing.T) {
@@ -187,6 +193,7 @@ func TestTitleNamesTheSubject(t *testing.T) {
 		{"hyphenated announcement", []string{"Next, the on-call rotation.", "We had 19 pages last week."}, []string{"On-call rotation"}},
 		{"broad label", []string{"Next item, data.", "We agreed to put the files on the university server."}, []string{"Data: university server"}},
 		{"handover", []string{"Next item, the migration.", "The migration is late.", "And then Helen.", "The support team hired two agents."}, []string{"Migration", "Support team"}},
+		{"quantity that reads like a shift", []string{"Next item, the cleaning.", "The firm is late again.", "We agreed to give the firm one more month."}, []string{"Cleaning"}},
 		{"change of subject", []string{"The oven is broken.", "By the way, the rent is overdue."}, []string{"Oven", "Rent"}},
 	})
 }

@@ -2,6 +2,7 @@ package minutes
 
 import (
 	"slices"
+	"strings"
 
 	"daymark/server/internal/extract/grammar"
 )
@@ -56,12 +57,17 @@ func parseOfferObject(object grammar.Text) *offer {
 	return &offer{terms: object}
 }
 
-// startsWithPrice tells "about 900 a month" from "12 tables".
+// startsWithPrice tells "about 900" and "40 an hour" from "12 tables" and "9 on Thursday".
 func startsWithPrice(text grammar.Text) bool {
+	const minBareLength = 3
 	start := countIf(isOneOf(text.WordAt(0), "about", "around"))
-	start += countIf(getPiece(text, start).Tag == "$")
-	next := getPiece(text, start+1)
-	return getPiece(text, start).IsNumber() && isNumberWord(text[start]) && (!isNoun(next) || currencies.Has(next.Word))
+	number, next := getPiece(text, start), getPiece(text, start+1)
+	if number.Tag == "$" || strings.HasPrefix(number.Word, "$") {
+		return true
+	}
+	hasUnit := currencies.Has(next.Word) || isOneOf(next.Word, "a", "an", "per", "each")
+	isBare := len(number.Word) >= minBareLength && !isNoun(next) && !strings.Contains(number.Word, ":")
+	return number.IsNumber() && isNumberWord(number) && (hasUnit || isBare)
 }
 
 // wordTerms returns o without its conditional wording: "a new roof for 9,000, half up front".

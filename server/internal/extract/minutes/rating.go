@@ -84,21 +84,25 @@ func (v *conversation) findConfirmed(c *clause, rated []float64) *clause {
 
 // isAccepted reports whether c is a proposal or an offer that the next speaker accepts without reservation.
 func (v *conversation) isAccepted(c *clause) bool {
-	const maxReplyCount = 3
+	// A listener often repeats the terms of an offer before accepting it.
+	const maxOfferDelay = 2
 	isFigure := slices.Contains(c.opening, "then") && hasDigits(c.gist) && isChoice(c.gist)
 	isAction := c.leadIn == leadInProposal && isImperative(wordAction(c.gist)) && findAnaphor(c.gist) < 0 && !slices.Contains(c.words, "or")
 	if !isFigure && !isAction && c.offer == nil || c.announcement != nil {
 		return false
 	}
 	replies := v.listReplies(c)
-	replies = replies[:min(len(replies), maxReplyCount)]
-	hasReservation := slices.ContainsFunc(replies, func(reply *clause) bool {
-		return reply.stance != "" && reply.stance != stanceYes || slices.Contains(reply.words, "but") || slices.Contains(reply.words, "if")
-	})
-	if c.offer == nil {
-		replies = replies[:min(len(replies), 1)]
+	position := slices.IndexFunc(replies, (*clause).isAcceptance)
+	if position < 0 || position > maxOfferDelay*countIf(c.offer != nil) {
+		return false
 	}
-	return !hasReservation && slices.ContainsFunc(replies, (*clause).isAcceptance)
+	for index, reply := range replies {
+		isReservation := reply.stance != "" && reply.stance != stanceYes || slices.Contains(reply.words, "but") || slices.Contains(reply.words, "if")
+		if isReservation && (index <= position+1 || reply.isSameBlock(replies[position])) {
+			return false
+		}
+	}
+	return true
 }
 
 // isDeclined reports whether c is a proposal or an offer that is refused, put off or replaced.

@@ -3,6 +3,7 @@ package minutes
 import (
 	"slices"
 
+	"daymark/server/internal/extract/document"
 	"daymark/server/internal/extract/grammar"
 )
 
@@ -60,9 +61,10 @@ func markReservations(clauses []*clause) {
 		if index == 0 || reply.stance != stanceYes || !clauses[index-1].isProposal() || reply.isSameBlock(clauses[index-1]) {
 			continue
 		}
-		if slices.ContainsFunc(clauses[index+1:min(len(clauses), index+1+maxDistance)], func(later *clause) bool {
-			isContrary := findLink(later.opening) == "but" || slices.Contains(later.words, "although") || slices.Contains(later.words, "think")
-			return later.isSameBlock(reply) && isContrary && hasNegation(later.text) && later.leadIn == "" && later.stance != stanceYes
+		if slices.ContainsFunc(clauses[index:min(len(clauses), index+1+maxDistance)], func(later *clause) bool {
+			isContrary := slices.Contains(later.words, "but") || slices.Contains(later.words, "although") ||
+				slices.Contains(later.words, "think") && document.CountSharedStems(later.stems, clauses[index-1].stems) > 0
+			return later.isSameBlock(reply) && isContrary && hasNegation(later.text) && (later == reply || later.stance != stanceYes)
 		}) {
 			reply.stance = stanceOpen
 		}
@@ -112,5 +114,8 @@ func getStance(verdict *clause) string {
 
 func (c *clause) isTopicShift() bool {
 	isHandover := len(c.text) == 1 && isPerson(c.text[0]) && slices.Contains(c.opening, "then")
-	return isHandover || len(c.text) == 1 && ordinalShifts.Has(c.text[0].Word) || topicShifts.Find(c.words).Exists()
+	shift := topicShifts.Find(c.words)
+	// "One more month" counts something.
+	isQuantity := shift.Exists() && c.words[shift.End-1] == "more" && shift.Start > len(c.opening)
+	return isHandover || len(c.text) == 1 && ordinalShifts.Has(c.text[0].Word) || shift.Exists() && !isQuantity
 }
