@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { DeviceState } from '../../dev/standIns/controls';
 
 const TABS = ['Today', 'Tasks', 'Meetings', 'Atlas'] as const;
@@ -33,7 +33,10 @@ export async function openDestination(
     await getButton(page, name).click();
   } else {
     await getButton(page, 'Menu').click();
-    await getButton(page.getByRole('dialog'), name).click();
+    const destination = getButton(page.getByRole('dialog'), name);
+    // A click before the sheet has slid in lands in the editor's frame, where Playwright cannot retry it.
+    await expect(destination).toBeInViewport({ ratio: 0.99 });
+    await destination.click();
     await page.getByRole('dialog').waitFor({ state: 'detached' });
   }
 }
