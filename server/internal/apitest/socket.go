@@ -25,7 +25,9 @@ func (c *Client) OpenSocket(t testing.TB) *Socket {
 	t.Helper()
 	token := Decode[openapi.SocketToken](t, c.Do(t, http.MethodPost, "/auth/socket-token", nil)).Token
 	url := "ws" + strings.TrimPrefix(c.URL, "http") + "/socket.io/?EIO=3&transport=websocket&token=" + token
-	conn, response, err := websocket.DefaultDialer.DialContext(t.Context(), url, nil)
+	// One write for each packet: the server may close the socket after the first part of an oversized one.
+	dialer := websocket.Dialer{WriteBufferSize: 64 << 10}
+	conn, response, err := dialer.DialContext(t.Context(), url, nil)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
 	t.Cleanup(func() { _ = conn.Close() })
