@@ -9,6 +9,7 @@ import {
   test,
 } from './support';
 import {
+  createCheckboxTask,
   expectSavedText,
   fetchNoteHtml,
   getEditor,
@@ -172,12 +173,7 @@ test('a checkbox and its task stay in step both ways', async ({
   account,
 }) => {
   await signIn(page, account);
-  await typeInNote(page, '[] Book the venue');
-  await processNote(page);
-  const noteCheckbox = getEditor(page).getByRole('checkbox');
-  const taskCheckbox = page
-    .getByRole('region', { name: 'From this note' })
-    .getByRole('checkbox');
+  const { noteCheckbox, taskCheckbox } = await createCheckboxTask(page);
 
   await noteCheckbox.click();
   await expect(taskCheckbox).toBeChecked();

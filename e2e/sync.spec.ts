@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 import type { Digest } from '../src/api';
 import { addDays, expect, getButton, getToday, signIn, test } from './support';
 import {
+  createCheckboxTask,
   expectSavedText,
   getEditor,
-  processNote,
   typeInNote,
 } from './support/note';
 import { expectUnsentCount, goOffline, goOnline } from './support/offline';
@@ -132,12 +132,7 @@ test('offline, a checkbox and its task follow each other, and the server agrees'
   account,
 }) => {
   await signIn(page, account);
-  await typeInNote(page, '[] Book the venue');
-  await processNote(page);
-  const noteCheckbox = getEditor(page).getByRole('checkbox');
-  const taskCheckbox = page
-    .getByRole('region', { name: 'From this note' })
-    .getByRole('checkbox');
+  const { noteCheckbox, taskCheckbox } = await createCheckboxTask(page);
   await goOffline(page);
 
   await noteCheckbox.click();

@@ -44,3 +44,14 @@ export async function expectSavedText(
     .poll(async () => convertNoteToText(await fetchNoteHtml(account, date)))
     .toBe(text);
 }
+
+/** Writes and processes one checkbox, and returns it with the checkbox of its task. */
+export async function createCheckboxTask(page: Page) {
+  await typeInNote(page, '[] Book the venue');
+  await processNote(page);
+  const noteCheckbox = getEditor(page).getByRole('checkbox');
+  const taskCheckbox = page
+    .getByRole('region', { name: 'From this note' })
+    .getByRole('checkbox');
+  return { noteCheckbox, taskCheckbox };
+}

@@ -221,11 +221,7 @@ func TestRandomSpeechGivesNoEmptyLine(t *testing.T) {
 		"next item;can we agree;it is;settled;maybe;park it;sorry;I'll send;,;,;.;?;(;|;|;|", ";")
 	random := rand.New(rand.NewPCG(8, 8))
 	for range meetingCount {
-		words := make([]string, 1+random.IntN(maxPhraseCount))
-		for index := range words {
-			words[index] = phrases[random.IntN(len(phrases))]
-		}
-		speech := strings.Join(words, " ")
+		speech := joinRandomPhrases(random, phrases, maxPhraseCount)
 
 		result := extractMeeting(t, strings.Split(speech, "|")...)
 
